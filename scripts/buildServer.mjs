@@ -1,0 +1,35 @@
+import { readFileSync, readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { build } from 'esbuild';
+
+const root = fileURLToPath(new URL('..', import.meta.url));
+const sourceDir = join(root, 'server/src');
+
+/** Bundles the command and each `*.worker.ts`, since threads cannot load TypeScript. */
+export default async function buildServer() {
+  const { dependencies } = JSON.parse(
+    readFileSync(join(root, 'package.json'), 'utf8'),
+  );
+  const entries = readdirSync(sourceDir, { recursive: true }).filter(
+    file => file === 'cli.ts' || file.endsWith('.worker.ts'),
+  );
+  await build({
+    entryPoints: entries.map(file => ({
+      in: join(sourceDir, file),
+      out: basename(file, '.ts'),
+    })),
+    outdir: join(root, 'dist/server'),
+    outExtension: { '.js': '.mjs' },
+    external: Object.keys(dependencies),
+    absWorkingDir: root,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+  });
+}
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) {
+  await buildServer();
+}
