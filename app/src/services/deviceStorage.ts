@@ -1,0 +1,16 @@
+import {
+  createAsyncStorage,
+  type AsyncStorage,
+} from '@react-native-async-storage/async-storage';
+
+export type DeviceStorage = Pick<
+  AsyncStorage,
+  'getItem' | 'setItem' | 'removeItem' | 'getAllKeys'
+>;
+
+/**
+ * SQLite on phones, IndexedDB in browsers. In browsers `setItem` resolves once
+ * its transaction has committed, but `removeItem` does not wait for that: a key
+ * removed just as the tab closes may still be there next time.
+ */
+export const deviceStorage: DeviceStorage = createAsyncStorage('deskhand');

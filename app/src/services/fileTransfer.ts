@@ -1,0 +1,105 @@
+import { Platform, Share } from 'react-native';
+import BlobUtil, {
+  type FetchBlobResponse,
+  type StatefulPromise,
+} from 'react-native-blob-util';
+import uuid from 'react-native-uuid';
+import type {
+  ClearDownloads,
+  HandOverFile,
+  RemoteFile,
+  UploadFile,
+} from './platformTypes';
+import { DownloadRefusedError, parseBody } from './transfers/answers';
+import { safeFileName } from './transfers/safeFileName';
+import { withStallGuard } from './transfers/stallGuard';
+
+export { DownloadRefusedError };
+
+const downloadsFolder = (): string => `${BlobUtil.fs.dirs.CacheDir}/downloads`;
+
+function cancelOnAbort(
+  request: StatefulPromise<FetchBlobResponse>,
+  signal: AbortSignal,
+): Promise<FetchBlobResponse> {
+  signal.addEventListener('abort', () => request.cancel());
+  return request;
+}
+
+export const uploadFile: UploadFile<string> = async upload => {
+  const { url, headers, file, onProgress } = upload;
+  const part = {
+    name: 'file',
+    filename: safeFileName(file.name),
+    type: file.mime,
+    data: BlobUtil.wrap(file.handle),
+  };
+  const response = await withStallGuard(({ signal, noteProgress }) => {
+    const request = BlobUtil.fetch(
+      'POST',
+      url,
+      { ...headers, 'Content-Type': 'multipart/form-data' },
+      [part],
+    ).uploadProgress((sent, total) => {
+      noteProgress();
+      if (total > 0) {
+        onProgress?.(sent / total);
+      }
+    });
+    return cancelOnAbort(request, signal);
+  }, upload.signal);
+  return {
+    status: response.info().status,
+    body: parseBody(await response.text()),
+  };
+};
+
+async function download({ url, headers, name }: RemoteFile): Promise<string> {
+  // A folder each, because many candidates call their resume "CV.pdf".
+  const folder = `${downloadsFolder()}/${uuid.v4()}`;
+  const path = `${folder}/${safeFileName(name)}`;
+  await BlobUtil.fs.mkdir(folder);
+  try {
+    const response = await withStallGuard(({ signal, noteProgress }) => {
+      const request = BlobUtil.config({ path })
+        .fetch('GET', url, headers)
+        .progress(noteProgress);
+      return cancelOnAbort(request, signal);
+    });
+    const { status } = response.info();
+    if (status !== 200) {
+      const text = await BlobUtil.fs.readFile(path, 'utf8');
+      throw new DownloadRefusedError(status, parseBody(text));
+    }
+    return path;
+  } catch (error) {
+    await BlobUtil.fs.unlink(folder);
+    throw error;
+  }
+}
+
+export const openFile: HandOverFile = async file => {
+  const path = await download(file);
+  if (Platform.OS === 'ios') {
+    await BlobUtil.ios.openDocument(path);
+  } else {
+    await BlobUtil.android.actionViewIntent(path, file.mime);
+  }
+};
+
+export const shareFile: HandOverFile = async file => {
+  const path = await download(file);
+  if (Platform.OS === 'ios') {
+    await Share.share({ url: path });
+  } else {
+    // React Native shares only text on Android; a title brings up the system's
+    // list of the apps that take this file.
+    await BlobUtil.android.actionViewIntent(path, file.mime, file.name);
+  }
+};
+
+export const clearDownloads: ClearDownloads = async () => {
+  if (await BlobUtil.fs.exists(downloadsFolder())) {
+    await BlobUtil.fs.unlink(downloadsFolder());
+  }
+};

@@ -1,0 +1,56 @@
+// The type checker resolves imports to the phone's modules, so these types are
+// what keeps each `.web.ts` twin interchangeable with them.
+
+export type TokenVault = {
+  read(): Promise<string | null>;
+  save(token: string): Promise<void>;
+  clear(): Promise<void>;
+};
+
+export type FileKind = 'resume' | 'sheet' | 'zip' | 'any';
+
+/** `Handle` is a path or content address on phones, and a `File` in browsers. */
+export type PickedFile<Handle = string> = {
+  name: string;
+  /** In bytes; 0 when the file's provider does not say. */
+  size: number;
+  mime: string;
+  handle: Handle;
+};
+
+/** Resolves with no files when the user cancels. */
+export type PickFiles<Handle> = (options: {
+  kinds: FileKind[];
+  multiple?: boolean;
+}) => Promise<PickedFile<Handle>[]>;
+
+/** `body` is the parsed JSON, or the text when the answer is not JSON. */
+export type TransferAnswer = { status: number; body: unknown };
+
+/** Resolves with any answer; rejects when the network fails, stalls or is aborted. */
+export type UploadFile<Handle> = (upload: {
+  url: string;
+  headers: Record<string, string>;
+  file: PickedFile<Handle>;
+  /** Called with the share sent so far, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
+}) => Promise<TransferAnswer>;
+
+export type RemoteFile = {
+  url: string;
+  headers: Record<string, string>;
+  name: string;
+  mime: string;
+};
+
+/** Rejects with `DownloadRefusedError` unless the server answers 200. */
+export type HandOverFile = (file: RemoteFile) => Promise<void>;
+
+export type ClearDownloads = () => Promise<void>;
+
+export type CopyText = (text: string) => Promise<void>;
+
+export type ShareText = (
+  text: string,
+) => Promise<'shared' | 'copied' | 'dismissed'>;
