@@ -1,0 +1,25 @@
+const untranspiledPackages = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  // The first test of a cold run also pays for compiling React Native.
+  testTimeout: 60_000,
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '../node_modules/@react-native-documents/picker/jest/build/jest/setup.js',
+    './jest.setup.js',
+    './src/i18n/index.ts',
+  ],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
+  ],
+};

@@ -1,0 +1,53 @@
+import activity from './activity.json';
+import auth from './auth.json';
+import candidates from './candidates.json';
+import clients from './clients.json';
+import common from './common.json';
+import contacts from './contacts.json';
+import deleted from './deleted.json';
+import files from './files.json';
+import imports from './imports.json';
+import inbox from './inbox.json';
+import jobs from './jobs.json';
+import mail from './mail.json';
+import merge from './merge.json';
+import more from './more.json';
+import notes from './notes.json';
+import pipeline from './pipeline.json';
+import privacy from './privacy.json';
+import resumes from './resumes.json';
+import search from './search.json';
+import stages from './stages.json';
+import sync from './sync.json';
+import tabs from './tabs.json';
+import team from './team.json';
+import templates from './templates.json';
+import timeline from './timeline.json';
+
+export const en = {
+  activity,
+  auth,
+  candidates,
+  clients,
+  common,
+  contacts,
+  deleted,
+  files,
+  imports,
+  inbox,
+  jobs,
+  mail,
+  merge,
+  more,
+  notes,
+  pipeline,
+  privacy,
+  resumes,
+  search,
+  stages,
+  sync,
+  tabs,
+  team,
+  templates,
+  timeline,
+};

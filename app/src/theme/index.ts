@@ -1,0 +1,11 @@
+export { inkOf, washOf } from './colors';
+export type { Colors, ColorToken, Hue } from './colors';
+export { makeStyles } from './makeStyles';
+export { motion } from './motion';
+export { radius } from './radius';
+export { shadows } from './shadows';
+export { sizes, spacing } from './spacing';
+export { appearances } from './themes';
+export type { Appearance, Theme } from './themes';
+export { fonts, fontScales, typography } from './typography';
+export type { TextVariant } from './typography';
