@@ -1,10 +1,16 @@
-module.exports = {
+const inlineApiUrl = [
+  'transform-inline-environment-variables',
+  { include: ['API_URL'] },
+];
+
+module.exports = api => ({
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['transform-inline-environment-variables', { include: ['API_URL'] }],
+    // Tests read the setting as they run; Jest's cache would keep an old value.
+    ...(api.env('test') ? [] : [inlineApiUrl]),
     // zod uses `export * as`, which the preset does not compile.
     '@babel/plugin-transform-export-namespace-from',
     // Must stay last.
     'react-native-worklets/plugin',
   ],
-};
+});
