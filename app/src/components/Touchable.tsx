@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { makeStyles, motion, sizes } from '../theme';
-import { spaceKeyProps } from './spaceKeyProps';
+import { spaceKeyProps } from './platformProps';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'children'> & {
   /** Buttons and cards shrink when pressed; rows and bare icons take a tint. */

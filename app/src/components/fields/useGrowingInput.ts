@@ -1,0 +1,8 @@
+import type { RefObject } from 'react';
+import type { TextInput } from 'react-native';
+
+/** On phones a multiline input grows with its text by itself. */
+export function useGrowingInput(
+  _input: RefObject<TextInput | null>,
+  _text?: string,
+): void {}

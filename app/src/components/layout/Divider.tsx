@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../../theme';
+
+export const Divider = (): ReactElement => <View style={useStyles().line} />;
+
+const useStyles = makeStyles(colors => ({
+  line: { height: 1, backgroundColor: colors.line },
+}));

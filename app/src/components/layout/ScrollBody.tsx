@@ -1,0 +1,29 @@
+import type { ReactElement, Ref } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { spacing } from '../../theme';
+import { useScrolling, type ScrollingOptions } from './useScrolling';
+
+type Props = ScrollViewProps & ScrollingOptions & { ref?: Ref<ScrollView> };
+
+/** The scrolling part of a form or a record, with the gutter and the gap between its groups. */
+export const ScrollBody = ({
+  onRefresh,
+  underDock = false,
+  contentContainerStyle,
+  ...rest
+}: Props): ReactElement => {
+  const { scrollProps, contentStyle } = useScrolling({ onRefresh, underDock });
+  return (
+    <ScrollView
+      contentContainerStyle={[
+        contentStyle,
+        styles.groups,
+        contentContainerStyle,
+      ]}
+      {...scrollProps}
+      {...rest}
+    />
+  );
+};
+
+const styles = StyleSheet.create({ groups: { gap: spacing.lg } });

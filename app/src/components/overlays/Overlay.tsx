@@ -1,0 +1,114 @@
+import {
+  useId,
+  useLayoutEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  Animated,
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, spacing } from '../../theme';
+import { useEntrance } from '../hooks/useEntrance';
+import { useScreenFocused } from '../hooks/useScreenFocused';
+import { ToastOutlet } from '../toast/ToastOutlet';
+import { OverlayWindow } from './OverlayWindow';
+import { Presence } from './Presence';
+
+type LayerProps = {
+  label: string;
+  onClose: () => void;
+  /** Centres a panel of this width. Without it, the panel rises from the bottom edge. */
+  width?: number;
+  children: ReactNode;
+};
+
+const Layer = ({
+  label,
+  onClose,
+  width,
+  leaving,
+  children,
+}: LayerProps & { leaving: boolean }): ReactElement => {
+  const styles = useStyles();
+  const id = useId();
+  const { height } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const { progress, slideFrom } = useEntrance(!leaving);
+
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, []);
+
+  const placement = width
+    ? [{ maxWidth: width, opacity: progress }, slideFrom(spacing.lg)]
+    : slideFrom(height * 0.9);
+
+  return (
+    <OverlayWindow label={label} onClose={onClose}>
+      <View
+        tabIndex={-1}
+        aria-hidden={leaving}
+        onAccessibilityEscape={onClose}
+        style={[styles.fill, leaving && styles.inert]}
+      >
+        <Animated.View
+          aria-hidden
+          style={[styles.scrim, { opacity: progress }]}
+        >
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => onClose()}
+            style={styles.fill}
+          />
+        </Animated.View>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[
+            styles.stage,
+            width ? styles.centre : styles.bottom,
+            { paddingTop: top },
+          ]}
+        >
+          <Animated.View
+            style={[styles.panel, { maxHeight: height * 0.9 }, placement]}
+          >
+            {children}
+          </Animated.View>
+        </KeyboardAvoidingView>
+        {!leaving && <ToastOutlet overlayId={id} />}
+      </View>
+    </OverlayWindow>
+  );
+};
+
+/** The scrim, motion and focus that sheets and dialogs share. It hides while its screen is covered. */
+export const Overlay = ({
+  visible,
+  ...layer
+}: LayerProps & { visible: boolean }): ReactElement => {
+  const focused = useScreenFocused();
+  return (
+    <Presence visible={visible && focused}>
+      {leaving => <Layer leaving={leaving} {...layer} />}
+    </Presence>
+  );
+};
+
+const useStyles = makeStyles(colors => ({
+  fill: { flex: 1 },
+  inert: { pointerEvents: 'none' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  centre: { justifyContent: 'center', paddingHorizontal: spacing.gutter },
+  bottom: { justifyContent: 'flex-end' },
+  panel: { width: '100%', flexShrink: 1 },
+}));

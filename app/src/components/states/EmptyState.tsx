@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing, type Hue } from '../../theme';
+import type { Action } from '../action';
+import { Button, type ButtonVariant } from '../buttons/Button';
+import type { IconName } from '../Icon';
+import { IconTile } from '../labels/IconTile';
+import { Text } from '../Text';
+import { CardsDrawing } from './CardsDrawing';
+
+type Props = {
+  title: string;
+  detail?: string;
+  /** Takes the place of the drawing. */
+  icon?: IconName;
+  hue?: Hue;
+  action?: Action & { variant?: ButtonVariant };
+  secondaryAction?: Action;
+  /** For one section of a screen, rather than all of it. */
+  compact?: boolean;
+};
+
+export const EmptyState = ({
+  title,
+  detail,
+  icon,
+  hue,
+  action,
+  secondaryAction,
+  compact,
+}: Props): ReactElement => (
+  <View style={[styles.state, !compact && styles.filling]}>
+    {icon ? (
+      <IconTile round icon={icon} hue={hue} size={compact ? 48 : 64} />
+    ) : (
+      !compact && <CardsDrawing />
+    )}
+    <View aria-live="polite" style={styles.words}>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant={compact ? 'strong' : 'heading'}
+        centered
+      >
+        {title}
+      </Text>
+      {detail ? (
+        <Text color="inkSoft" centered>
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+    {action && (
+      <View style={[styles.actions, !compact && !icon && styles.broad]}>
+        <Button variant={compact ? 'tint' : 'solid'} {...action} />
+        {secondaryAction && <Button variant="quiet" {...secondaryAction} />}
+      </View>
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  state: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
+  filling: { flexGrow: 1, gap: spacing.lg },
+  words: { maxWidth: sizes.dialog, width: '100%', gap: 6 },
+  actions: { gap: spacing.sm },
+  broad: { minWidth: 250 },
+});
