@@ -1,0 +1,34 @@
+import { agencyRoutes, authRoutes, memberRoutes } from '../accounts/routes';
+import { activityRoutes } from '../activity/routes';
+import { candidateRoutes } from '../candidates/routes';
+import { clientRoutes } from '../clients/routes';
+import { contactRoutes } from '../contacts/routes';
+import { deletedRoutes } from '../deleted/routes';
+import { fileRoutes } from '../files/routes';
+import { inboxRoutes } from '../inbox/routes';
+import { jobRoutes } from '../jobs/routes';
+import { noteRoutes } from '../notes/routes';
+import { pipelineRoutes } from '../pipeline/routes';
+import { searchRoutes } from '../search/routes';
+import { stageRoutes } from '../stages/routes';
+import { syncRoutes } from '../sync/routes';
+
+/** The whole API. Validation, the app's typed client and /openapi.json all come from this table. */
+export const routes = {
+  ...authRoutes,
+  ...agencyRoutes,
+  ...memberRoutes,
+  ...candidateRoutes,
+  ...clientRoutes,
+  ...contactRoutes,
+  ...jobRoutes,
+  ...stageRoutes,
+  ...pipelineRoutes,
+  ...noteRoutes,
+  ...fileRoutes,
+  ...inboxRoutes,
+  ...searchRoutes,
+  ...deletedRoutes,
+  ...activityRoutes,
+  ...syncRoutes,
+};

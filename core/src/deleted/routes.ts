@@ -1,0 +1,3 @@
+import { defineRoutes } from '../api/route';
+
+export const deletedRoutes = defineRoutes({});

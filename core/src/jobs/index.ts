@@ -1,0 +1,3 @@
+export * from './job';
+export * from './routes';
+export * from './status';

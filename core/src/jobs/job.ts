@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import type { FieldErrors } from '../api/errors';
+import { skillsField } from '../candidates/candidate';
+import { clientField } from '../clients/client';
+import { line, paragraphs, requiredLine } from '../records/fields';
+import {
+  newRecordFields,
+  ownerField,
+  recordFields,
+  syncedFields,
+} from '../records/record';
+import { jobStatusSchema } from './status';
+
+export const employmentTypes = [
+  'full_time',
+  'part_time',
+  'contract',
+  'temp',
+] as const;
+export const salaryPeriods = ['year', 'month', 'day', 'hour'] as const;
+
+export const jobSchema = z.object({
+  ...syncedFields('job'),
+  ...recordFields,
+  clientId: z.string(),
+  clientName: z.string(),
+  title: z.string(),
+  location: z.string(),
+  employmentType: z.enum(employmentTypes),
+  salaryMin: z.number().nullable(),
+  salaryMax: z.number().nullable(),
+  salaryPeriod: z.enum(salaryPeriods),
+  currency: z.string(),
+  description: z.string(),
+  skills: z.array(z.string()),
+  openings: z.number(),
+  status: jobStatusSchema,
+  publishToWebsite: z.boolean(),
+  postToBoards: z.boolean(),
+  /** The number of cards in each stage, by the stage's id. */
+  stageCounts: z.record(z.string(), z.number()),
+});
+
+export type Job = z.infer<typeof jobSchema>;
+
+const salary = z.number().int().min(0).max(2_000_000_000).nullable();
+const essentials = {
+  title: requiredLine('Title required'),
+  clientId: clientField,
+};
+
+const jobTermsSchema = z.object({
+  location: line(),
+  employmentType: z.enum(employmentTypes),
+  salaryMin: salary,
+  salaryMax: salary,
+  salaryPeriod: z.enum(salaryPeriods),
+  currency: line()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'Use a three-letter currency, such as GBP'),
+  description: paragraphs(20_000),
+  skills: skillsField,
+  openings: z.number().int().min(1).max(10_000),
+  publishToWebsite: z.boolean(),
+  postToBoards: z.boolean(),
+});
+
+/** What a new job holds in the fields that were left out. */
+export function blankJob(
+  currency: string,
+): z.infer<typeof jobTermsSchema> & Pick<Job, 'status' | 'stageCounts'> {
+  return {
+    location: '',
+    employmentType: 'full_time',
+    salaryMin: null,
+    salaryMax: null,
+    salaryPeriod: 'year',
+    currency,
+    description: '',
+    skills: [],
+    openings: 1,
+    status: 'draft',
+    publishToWebsite: false,
+    postToBoards: false,
+    stageCounts: {},
+  };
+}
+
+export const jobPatchSchema = z
+  .object({ ...essentials, ...jobTermsSchema.shape, ownerId: ownerField })
+  .partial();
+
+export const newJobSchema = jobPatchSchema.extend({
+  ...newRecordFields,
+  ...essentials,
+});
+
+/** The rules across a job's fields. */
+export function checkJob({
+  salaryMin,
+  salaryMax,
+}: Pick<Job, 'salaryMin' | 'salaryMax'>): FieldErrors {
+  return salaryMin !== null && salaryMax !== null && salaryMax < salaryMin
+    ? { salaryMax: "Maximum can't be below minimum" }
+    : {};
+}

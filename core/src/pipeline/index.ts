@@ -1,0 +1,3 @@
+export * from './application';
+export * from './routes';
+export * from './counts';

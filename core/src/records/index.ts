@@ -1,0 +1,4 @@
+export * from './fields';
+export * from './person';
+export * from './phones';
+export * from './record';

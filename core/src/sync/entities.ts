@@ -1,0 +1,39 @@
+import type { z } from 'zod';
+import { memberSchema } from '../accounts/member';
+import { candidateSchema } from '../candidates/candidate';
+import { clientSchema } from '../clients/client';
+import { contactSchema } from '../contacts/contact';
+import { fileEntities } from '../files/entities';
+import { inboxEntities } from '../inbox/entities';
+import { jobSchema } from '../jobs/job';
+import { noteEntities } from '../notes/entities';
+import { applicationSchema } from '../pipeline/application';
+import { searchEntities } from '../search/entities';
+import { stageSchema } from '../stages/stage';
+
+/** Everything that the change feed reports and a phone keeps. */
+export const entitySchemas = {
+  member: memberSchema,
+  stage: stageSchema,
+  candidate: candidateSchema,
+  client: clientSchema,
+  contact: contactSchema,
+  job: jobSchema,
+  application: applicationSchema,
+  ...noteEntities,
+  ...fileEntities,
+  ...inboxEntities,
+  ...searchEntities,
+};
+
+export type EntityName = keyof typeof entitySchemas;
+
+export type Entities = {
+  [Name in EntityName]: z.output<(typeof entitySchemas)[Name]>;
+};
+
+export const entityNames = Object.keys(entitySchemas) as EntityName[];
+
+export function isEntityName(name: unknown): name is EntityName {
+  return entityNames.includes(name as EntityName);
+}

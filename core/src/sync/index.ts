@@ -1,0 +1,3 @@
+export * from './entities';
+export * from './routes';
+export * from './settleEdit';

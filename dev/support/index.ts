@@ -1,0 +1,7 @@
+export * from './accounts';
+export * from './apiClient';
+export * from './mailbox';
+export * from './movableClock';
+export * from './records';
+export * from './serverProcess';
+export * from './testServer';

@@ -1,0 +1,19 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Clock } from './clock';
+import type { Database } from './db/database';
+import type { FileStore } from './files/fileStore';
+import type { Mailer } from './mail/mailer';
+import type { Settings } from './settings';
+
+/** What features may use besides their own agency's data. */
+export type Services = {
+  settings: Settings;
+  clock: Clock;
+  log: FastifyBaseLogger;
+  files: FileStore;
+  /** Undefined without `SMTP_URL`. */
+  mailer: Mailer | undefined;
+};
+
+/** Services and the unscoped database, for the few jobs that start before an agency is known. */
+export type Backend = Services & { database: Database };

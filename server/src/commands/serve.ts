@@ -1,0 +1,20 @@
+import type { Settings } from '../settings';
+import { startServer } from '../startServer';
+
+const shutdownGraceMs = 10_000;
+
+export async function serve(settings: Settings): Promise<void> {
+  const server = await startServer(settings);
+  console.log(`Deskhand is running at ${settings.publicUrl ?? server.url}/app/`);
+  console.log(`Its data is in ${settings.dataDir}`);
+  console.log(`It receives mail on port ${server.inboundPort}`);
+  if (!settings.smtpUrl) {
+    console.log('SMTP_URL is not set, so sign-in codes are printed here.');
+  }
+  await new Promise(resolve => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  });
+  // Everything acknowledged is already on disk, so a stuck connection is not worth waiting for.
+  setTimeout(() => process.exit(1), shutdownGraceMs).unref();
+  await server.stop();
+}

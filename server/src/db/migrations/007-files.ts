@@ -1,0 +1,3 @@
+import type { MigrationDb } from './columns';
+
+export async function up(_db: MigrationDb): Promise<void> {}

@@ -1,0 +1,30 @@
+import { Migrator, type Migration } from 'kysely';
+import type { Unscoped } from '../database';
+import * as accounts from './001-accounts';
+import * as journal from './002-journal';
+import * as records from './003-records';
+import * as pipeline from './004-pipeline';
+import * as search from './005-search';
+import * as notes from './006-notes';
+import * as files from './007-files';
+import * as inbox from './008-inbox';
+
+/** Forward only. A released migration is never edited. */
+const migrations: Record<string, Migration> = {
+  '001-accounts': accounts,
+  '002-journal': journal,
+  '003-records': records,
+  '004-pipeline': pipeline,
+  '005-search': search,
+  '006-notes': notes,
+  '007-files': files,
+  '008-inbox': inbox,
+};
+
+export async function migrate(db: Unscoped): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}

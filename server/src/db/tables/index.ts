@@ -1,0 +1,30 @@
+import { accountTables, type AccountRows } from './accounts';
+import { fileTables } from './files';
+import { inboxTables } from './inbox';
+import { journalTables, type ChangeRow } from './journal';
+import { noteTables } from './notes';
+import { pipelineTables } from './pipeline';
+import { recordTables } from './records';
+import { searchTables } from './search';
+import type { Table } from './table';
+
+/** Every table whose rows belong to one agency and have the key (agencyId, id). */
+export const tables = {
+  ...accountTables,
+  ...recordTables,
+  ...pipelineTables,
+  ...journalTables,
+  ...noteTables,
+  ...fileTables,
+  ...inboxTables,
+  ...searchTables,
+};
+
+export type TableName = keyof typeof tables;
+
+export type Rows = {
+  [Name in TableName]: (typeof tables)[Name] extends Table<infer Row> ? Row : never;
+};
+
+export type AgencySchema = Rows & { changes: ChangeRow };
+export type Schema = AgencySchema & AccountRows;

@@ -1,0 +1,42 @@
+import type { Candidate, Client, Contact, Job, Stamps } from '@deskhand/core';
+import { defineTable, type Keyed, type Stored } from './table';
+
+type Editable<Entity> = Stored<Entity> & { stamps: Stamps };
+
+/** One email or phone of a person, in the form that look-ups compare. */
+type AddressRow = Keyed & {
+  recordType: 'candidate' | 'contact';
+  recordId: string;
+  address: string;
+};
+
+export const recordTables = {
+  candidates: defineTable<Editable<Candidate>>({
+    entity: 'candidate',
+    encoded: {
+      skills: 'json',
+      otherEmails: 'json',
+      otherPhones: 'json',
+      links: 'json',
+      employments: 'json',
+      education: 'json',
+      languages: 'json',
+      tags: 'json',
+      doNotContact: 'boolean',
+      stamps: 'json',
+    },
+  }),
+  clients: defineTable<Editable<Client>>({ entity: 'client', encoded: { stamps: 'json' } }),
+  contacts: defineTable<Editable<Contact>>({ entity: 'contact', encoded: { stamps: 'json' } }),
+  jobs: defineTable<Editable<Job>>({
+    entity: 'job',
+    encoded: {
+      skills: 'json',
+      publishToWebsite: 'boolean',
+      postToBoards: 'boolean',
+      stageCounts: 'json',
+      stamps: 'json',
+    },
+  }),
+  addresses: defineTable<AddressRow>({ encoded: {} }),
+};

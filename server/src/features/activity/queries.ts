@@ -1,0 +1,30 @@
+import type { Tally } from '@deskhand/core';
+import type { SelectQueryBuilder } from 'kysely';
+import type { AgencyDb } from '../../db/agencyDb';
+import type { AgencySchema } from '../../db/tables';
+import type { Period } from './period';
+
+export type TallyRow = { memberId: string | null; tally: Tally | null; count: number };
+
+export function activitiesIn(
+  db: AgencyDb,
+  { start, end }: Period,
+  memberId: string | undefined,
+): SelectQueryBuilder<AgencySchema, 'activities', object> {
+  let query = db.selectFrom('activities');
+  if (start) {
+    query = query.where('position', '>=', start);
+  }
+  if (end) {
+    query = query.where('position', '<', end);
+  }
+  return memberId ? query.where('memberId', '=', memberId) : query;
+}
+
+export function countTallies(db: AgencyDb, period: Period, memberId: string | undefined): Promise<TallyRow[]> {
+  return activitiesIn(db, period, memberId)
+    .select(eb => ['memberId', 'tally', eb.fn.countAll<number>().as('count')])
+    .where('tally', 'is not', null)
+    .groupBy(['memberId', 'tally'])
+    .execute();
+}

@@ -1,0 +1,30 @@
+import type { authRoutes } from '@deskhand/core';
+import type { Backend } from '../../backend';
+import type { Handlers, Result } from '../../http/handlers';
+import { showMembership } from '../agencies/service';
+import { redeemCode } from './codes';
+import { sendCode } from './sendCode';
+import { endSession, identify, startSession, type Caller } from './sessions';
+
+function showAccount({ settings }: Backend, { membership }: Caller): Result<'getMe'> {
+  return membership ? showMembership(settings, membership) : { member: null, agency: null };
+}
+
+export const authHandlers: Handlers<typeof authRoutes> = {
+  health: async () => ({ status: 'ok' }),
+
+  requestCode: ({ backend, body }) => sendCode(backend, body.email),
+
+  async createSession({ backend, body }) {
+    await redeemCode(backend, body.email, body.code);
+    const token = await startSession(backend, body.email);
+    return { token, ...showAccount(backend, await identify(backend, `Bearer ${token}`)) };
+  },
+
+  async endSession({ backend, caller }) {
+    await endSession(backend, caller.session);
+    return {};
+  },
+
+  getMe: async ({ backend, caller }) => showAccount(backend, caller),
+};

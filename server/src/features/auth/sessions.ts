@@ -1,0 +1,116 @@
+import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { ApiError } from '@deskhand/core';
+import type { Backend } from '../../backend';
+import { dayMs, hourMs, timeAfter } from '../../clock';
+import type { Unscoped } from '../../db/database';
+import { prepared } from '../../db/prepared';
+import { selectRows } from '../../db/rowQueries';
+import type { AgencyRow, MemberRow, SessionRow } from '../../db/tables/accounts';
+
+export type MembershipRows = { member: MemberRow; agency: AgencyRow };
+export type Caller = { session: SessionRow; membership: MembershipRows | undefined };
+
+const idleLimitMs = 30 * dayMs;
+
+const hashToken = (token: string): string => hash('sha256', token, 'base64url');
+
+const signedOut = (): ApiError =>
+  new ApiError(401, { code: 'signed_out', message: "You've been signed out." });
+
+const findSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
+  db.selectFrom('sessions').selectAll().where('tokenHash', '=', tokenHash),
+);
+
+const findAgency = prepared((db, { agencyId }: { agencyId: string }) =>
+  db.selectFrom('agencies').selectAll().where('id', '=', agencyId),
+);
+
+async function membershipOf(db: Unscoped, { agencyId, memberId }: SessionRow): Promise<MembershipRows | undefined> {
+  if (!agencyId) {
+    return undefined;
+  }
+  const [member] = await selectRows<MemberRow>(db, 'members', { agencyId, id: memberId });
+  const [agency] = await findAgency(db, { agencyId });
+  if (member?.status !== 'active' || !agency) {
+    throw signedOut();
+  }
+  return { member, agency };
+}
+
+/** Read afresh for every request, so that a removed member's next one fails. */
+export async function identify({ database, clock }: Backend, authorization = ''): Promise<Caller> {
+  const tokenHash = hashToken(authorization.replace(/^Bearer /i, ''));
+  const [session] = await findSession(database.root, { tokenHash });
+  const now = clock.now();
+  const idleMs = session ? now.getTime() - Date.parse(session.lastSeenAt) : Infinity;
+  if (!session || idleMs > idleLimitMs) {
+    throw signedOut();
+  }
+  const membership = await membershipOf(database.root, session);
+  if (idleMs > hourMs) {
+    await database.root
+      .updateTable('sessions')
+      .set({ lastSeenAt: now.toISOString() })
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  return { session, membership };
+}
+
+export function requireMembership({ membership }: Caller): MembershipRows {
+  if (!membership) {
+    throw new ApiError(401, { code: 'no_agency', message: 'Create or join an agency first.' });
+  }
+  return membership;
+}
+
+export function findActiveMember(db: Unscoped, email: string): Promise<MemberRow | undefined> {
+  return db.selectFrom('members').selectAll().where('email', '=', email).where('status', '=', 'active').executeTakeFirst();
+}
+
+/** Returns the token. Only its hash is stored. */
+export async function startSession({ database, clock }: Backend, email: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  const now = clock.now().toISOString();
+  await database.root.transaction().execute(async trx => {
+    const user = await trx
+      .insertInto('users')
+      .values({ id: randomUUID(), email, createdAt: now })
+      .onConflict(known => known.column('email').doUpdateSet({ email }))
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    const member = await findActiveMember(trx, email);
+    await trx
+      .deleteFrom('sessions')
+      .where('userId', '=', user.id)
+      .where('lastSeenAt', '<', timeAfter(now, -idleLimitMs))
+      .execute();
+    await trx
+      .insertInto('sessions')
+      .values({
+        tokenHash: hashToken(token),
+        userId: user.id,
+        email,
+        agencyId: member?.agencyId ?? null,
+        memberId: member?.id ?? null,
+        createdAt: now,
+        lastSeenAt: now,
+      })
+      .execute();
+  });
+  return token;
+}
+
+/** Lets the user's devices that are still on "Set up your desk" into the agency. */
+export async function admitSessions(trx: Unscoped, userId: string, agencyId: string, memberId: string): Promise<void> {
+  await trx
+    .updateTable('sessions')
+    .set({ agencyId, memberId })
+    .where('userId', '=', userId)
+    .where('agencyId', 'is', null)
+    .execute();
+}
+
+export async function endSession({ database }: Backend, { tokenHash }: SessionRow): Promise<void> {
+  await database.root.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+}

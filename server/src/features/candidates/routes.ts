@@ -1,0 +1,13 @@
+import type { candidateRoutes } from '@deskhand/core';
+import type { Handlers } from '../../http/handlers';
+import { getRecord } from '../records/lookup';
+import { candidates } from './keeper';
+import { createCandidate, updateCandidate } from './service';
+
+export const candidateHandlers: Handlers<typeof candidateRoutes> = {
+  createCandidate: ({ write, body }) => write(tx => createCandidate(tx, body)),
+  getCandidate: ({ db, params }) => getRecord(db, 'candidate', params.id),
+  updateCandidate: ({ write, params, body }) => write(tx => updateCandidate(tx, params.id, body)),
+  deleteCandidate: ({ write, params }) => write(tx => candidates.delete(tx, params.id)),
+  restoreCandidate: ({ write, params }) => write(tx => candidates.restore(tx, params.id)),
+};

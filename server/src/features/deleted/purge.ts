@@ -1,0 +1,3 @@
+import type { TaskContext } from '../../tasks/task';
+
+export async function purgeDeletedRecords(_context: TaskContext): Promise<void> {}

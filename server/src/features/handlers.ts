@@ -1,0 +1,38 @@
+import type { Routes } from '@deskhand/core';
+import type { Handlers } from '../http/handlers';
+import { activityHandlers } from './activity/routes';
+import { agencyHandlers } from './agencies/routes';
+import { authHandlers } from './auth/routes';
+import { candidateHandlers } from './candidates/routes';
+import { clientHandlers } from './clients/routes';
+import { contactHandlers } from './contacts/routes';
+import { deletedHandlers } from './deleted/routes';
+import { fileHandlers } from './files/routes';
+import { inboxHandlers } from './inbox/routes';
+import { jobHandlers } from './jobs/routes';
+import { memberHandlers } from './members/routes';
+import { noteHandlers } from './notes/routes';
+import { pipelineHandlers } from './pipeline/routes';
+import { searchHandlers } from './search/routes';
+import { stageHandlers } from './stages/routes';
+import { syncHandlers } from './sync/routes';
+
+/** A route without a handler is a type error here. */
+export const handlers: Handlers<Routes> = {
+...activityHandlers,
+...agencyHandlers,
+...authHandlers,
+...candidateHandlers,
+...clientHandlers,
+...contactHandlers,
+...deletedHandlers,
+...fileHandlers,
+...inboxHandlers,
+...jobHandlers,
+...memberHandlers,
+...noteHandlers,
+...pipelineHandlers,
+...searchHandlers,
+...stageHandlers,
+...syncHandlers,
+};

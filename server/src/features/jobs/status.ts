@@ -1,0 +1,25 @@
+import { nextStatuses, settleEdit, type JobStatus } from '@deskhand/core';
+import type { Rows } from '../../db/tables';
+import type { WriteTx } from '../../db/writeTx';
+import { conflict } from '../../errors';
+import type { Edited } from '../records/recordKeeper';
+import { jobs } from './keeper';
+
+const described: Record<JobStatus, string> = {
+  draft: 'a draft',
+  open: 'open',
+  on_hold: 'on hold',
+  filled: 'filled',
+  closed: 'closed',
+};
+
+export async function changeJobStatus(tx: WriteTx, job: Rows['jobs'], status: JobStatus): Promise<Edited<'job'>> {
+  const takesEffect = settleEdit(job, { status }, tx.edit).changes.status;
+  if (takesEffect && !nextStatuses[job.status].includes(status)) {
+    throw conflict(
+      'status_not_allowed',
+      `This job is ${described[job.status]}, so it can't be marked ${described[status]}.`,
+    );
+  }
+  return jobs.edit(tx, job, { status }, { kind: 'job_status_changed', detail: { status } });
+}

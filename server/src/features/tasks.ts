@@ -1,0 +1,6 @@
+import type { Task } from '../tasks/task';
+import { fileTasks } from './files/tasks';
+import { housekeeping } from './housekeeping';
+import { inboxTasks } from './inbox/tasks';
+
+export const tasks: Task<object>[] = [housekeeping, ...fileTasks, ...inboxTasks];

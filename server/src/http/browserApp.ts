@@ -1,0 +1,48 @@
+import { existsSync } from 'node:fs';
+import { extname, sep } from 'node:path';
+import helmet from '@fastify/helmet';
+import staticFiles from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { browserAppDir } from '../builtFiles';
+import { notFound } from '../errors';
+import type { Settings } from '../settings';
+
+/** The phone app's browser build. Register it under the prefix /app. */
+export async function browserApp(app: FastifyInstance, { apiUrl }: Pick<Settings, 'apiUrl'>): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        connectSrc: ["'self'", ...(apiUrl ? [new URL(apiUrl).origin] : [])],
+        imgSrc: ["'self'", 'data:'],
+        // react-native-web writes its styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'none'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+  await app.register(staticFiles, {
+    root: browserAppDir,
+    preCompressed: true,
+    suppressWarning: true,
+    cacheControl: false,
+    // The names under assets/ change with their content.
+    setHeaders: (reply, path) =>
+      reply.header(
+        'cache-control',
+        path.includes(`${sep}web${sep}assets${sep}`) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      ),
+  });
+  // Every screen has an address of its own, and all of them are the same page.
+  app.setNotFoundHandler((request, reply) => {
+    const [path = ''] = request.url.split('?');
+    if (request.method !== 'GET' || extname(path) || !existsSync(browserAppDir)) {
+      throw notFound('There is nothing at this address.');
+    }
+    return reply.sendFile('index.html');
+  });
+}

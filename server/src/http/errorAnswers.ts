@@ -1,0 +1,43 @@
+import { ApiError } from '@deskhand/core';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+export const maxJsonMegabytes = 1;
+export const maxUploadMegabytes = 50;
+
+const refusal = (status: number, code: string, message: string): ApiError =>
+  new ApiError(status, { code, message });
+
+/** Puts the refusals of Fastify and its plugins in our shape and words. */
+function asApiError(error: FastifyError): ApiError | undefined {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  switch (error.code) {
+    case 'FST_REQ_FILE_TOO_LARGE':
+      return refusal(413, 'too_large', `Choose a file up to ${maxUploadMegabytes} MB.`);
+    case 'FST_ERR_CTP_BODY_TOO_LARGE':
+      return refusal(413, 'too_large', `A request can hold up to ${maxJsonMegabytes} MB.`);
+    case 'FST_ERR_CTP_INVALID_MEDIA_TYPE':
+    case 'FST_ERR_CTP_INVALID_JSON_BODY':
+      return refusal(422, 'invalid', 'Send the request as valid JSON.');
+    case 'SQLITE_FULL':
+    case 'ENOSPC':
+      return refusal(503, 'disk_full', "The server's disk is full, so nothing was saved.");
+  }
+  return (error.statusCode ?? 500) < 500
+    ? refusal(422, 'invalid', "This request couldn't be read.")
+    : undefined;
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, problem, retryAfterMs } =
+    asApiError(error) ?? refusal(500, 'server_error', 'Something went wrong on the server. Try again.');
+  if (status >= 500) {
+    // The route's pattern, not its address, which can hold search text.
+    request.log.error({ err: error, method: request.method, route: request.routeOptions.url }, 'A request failed');
+  }
+  if (retryAfterMs !== undefined) {
+    reply.header('retry-after', Math.ceil(retryAfterMs / 1000));
+  }
+  reply.status(status).type('application/json').send({ error: problem });
+}

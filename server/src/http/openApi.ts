@@ -1,0 +1,43 @@
+import { routes, type Route } from '@deskhand/core';
+import swagger from '@fastify/swagger';
+import type { FastifyInstance, FastifySchema } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { version } from '../../../package.json';
+import { writeHeadersSchema } from './context';
+
+/** What the description says of a route beyond the schemas that Fastify checks. */
+function describe(name: string, route: Route, checked: FastifySchema): FastifySchema {
+  const isWrite = route.method !== 'GET' && route.access !== 'public';
+  return {
+    ...checked,
+    operationId: name,
+    summary: route.summary,
+    description: route.access === 'manager' ? 'Managers only.' : undefined,
+    security: route.access === 'public' ? [] : [{ session: [] }],
+    ...(isWrite && { headers: writeHeadersSchema }),
+    ...(route.body === 'file' && { consumes: ['multipart/form-data'], body: z.object({ file: z.file() }) }),
+    ...(route.response === 'file' && {
+      response: {
+        ...(checked.response as object),
+        200: { content: { 'application/octet-stream': { schema: z.file() } } },
+      },
+    }),
+  };
+}
+
+export async function serveOpenApi(app: FastifyInstance): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Deskhand', version },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: document => {
+      const name = document.route.config?.name;
+      const schema = name ? describe(name, routes[name], document.schema) : { hide: true };
+      return jsonSchemaTransform({ ...document, schema });
+    },
+  });
+  app.get('/openapi.json', async () => app.swagger());
+}

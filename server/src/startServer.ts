@@ -1,0 +1,78 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import type { Backend } from './backend';
+import { systemClock, type Clock } from './clock';
+import { openDatabase, type Database } from './db/database';
+import { tasks } from './features/tasks';
+import { createDiskStore } from './files/fileStore';
+import { buildServer } from './http/buildServer';
+import { createLog } from './log';
+import { startInboundMail } from './mail/inboundListener';
+import { createMailer } from './mail/mailer';
+import { SetupError, type Settings } from './settings';
+import { startTaskRunner, type TaskRunner } from './tasks/runner';
+
+export type ServerParts = {
+  database?: Database;
+  clock?: Clock;
+  log?: FastifyBaseLogger;
+  /** Adds plugins or hooks ahead of the routes. */
+  extend?(app: FastifyInstance): Promise<void>;
+};
+
+export type RunningServer = {
+  url: string;
+  inboundPort: number;
+  backend: Backend;
+  tasks: TaskRunner;
+  /** Lets requests and tasks under way finish, then releases everything. */
+  stop(): Promise<void>;
+};
+
+function explainListenFailure(settingNames: string): (error: NodeJS.ErrnoException) => never {
+  return error => {
+    throw error.syscall
+      ? new SetupError(`Deskhand can't listen where ${settingNames} say (${error.message}).`)
+      : error;
+  };
+}
+
+export async function startServer(settings: Settings, parts: ServerParts = {}): Promise<RunningServer> {
+  const filesDir = join(settings.dataDir, 'files');
+  mkdirSync(filesDir, { recursive: true, mode: 0o700 });
+  const database = parts.database ?? (await openDatabase(join(settings.dataDir, 'deskhand.sqlite')));
+  const backend: Backend = {
+    settings,
+    database,
+    clock: parts.clock ?? systemClock,
+    log: parts.log ?? createLog(),
+    files: createDiskStore(filesDir),
+    mailer: settings.smtpUrl ? createMailer(settings.smtpUrl) : undefined,
+  };
+
+  const app = await buildServer(backend, parts.extend);
+  const inbound = await startInboundMail(backend).catch(
+    explainListenFailure('INBOUND_SMTP_PORT and INBOUND_BIND_ADDRESS'),
+  );
+  const url = await app
+    .listen({ port: settings.port, host: settings.bindAddress })
+    .catch(explainListenFailure('PORT and BIND_ADDRESS'));
+  const runner = startTaskRunner(backend, tasks);
+
+  return {
+    url,
+    inboundPort: inbound.port,
+    backend,
+    tasks: runner,
+    async stop() {
+      database.closing.abort();
+      // A connection that falls idle after closing began would stay open until its keep-alive ran out.
+      const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+      await Promise.all([app.close(), inbound.stop(), runner.stop()]);
+      clearInterval(sweep);
+      backend.mailer?.close();
+      await database.root.destroy();
+    },
+  };
+}
