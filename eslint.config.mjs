@@ -19,6 +19,10 @@ export default [
   })),
   ...reactNative.map(config => ({ ...config, basePath: 'app' })),
   {
+    files: ['app/**/*.js'],
+    languageOptions: { parserOptions: { requireConfigFile: false } },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     rules: {
       curly: 'error',
@@ -38,7 +42,7 @@ export default [
   forbidImports(['server/src/**'], ['react*', '**/app/**', '**/dev/**']),
   forbidImports(
     ['server/src/features/**'],
-    ['react*', '**/app/**', '**/dev/**'],
+    ['react*', '**/app/**', '**/dev/**', '**/db/internals'],
     [
       {
         name: 'kysely',

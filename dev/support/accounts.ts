@@ -3,30 +3,66 @@ import type { Membership } from '@deskhand/core';
 import { ApiClient } from './apiClient';
 
 /** A server, and a way to read the codes that it mails. */
-export type Door = { url: string; mailbox: { takeCode(address: string): Promise<string> } };
+export type Door = {
+  url: string;
+  mailbox: { takeCode(address: string): Promise<string> };
+};
 
 export type User = ApiClient & Membership;
 
-export type Founder = { email?: string; memberName?: string; name?: string; country?: string; timeZone?: string };
+export type Founder = {
+  email?: string;
+  memberName?: string;
+  name?: string;
+  country?: string;
+  timeZone?: string;
+};
 
-export const freshEmail = (): string => `${randomUUID().slice(0, 8)}@example.com`;
+export const freshEmail = (): string =>
+  `${randomUUID().slice(0, 8)}@example.com`;
 
-export async function signIn({ url, mailbox }: Door, email = freshEmail()): Promise<ApiClient> {
+export async function signIn(
+  { url, mailbox }: Door,
+  email = freshEmail(),
+): Promise<ApiClient> {
   const visitor = new ApiClient(url);
   await visitor.call('requestCode', { body: { email } });
   const code = await mailbox.takeCode(email);
-  const { token } = await visitor.call('createSession', { body: { email, code } });
+  const { token } = await visitor.call('createSession', {
+    body: { email, code },
+  });
   return new ApiClient(url, token);
 }
 
-export async function foundAgency(door: Door, { email, ...fields }: Founder = {}): Promise<User> {
+export async function foundAgency(
+  door: Door,
+  { email, ...fields }: Founder = {},
+): Promise<User> {
   const client = await signIn(door, email);
-  const body = { name: 'North Staffing', memberName: 'Maya Okafor', country: 'GB', timeZone: 'Europe/London', ...fields };
+  const body = {
+    name: 'North Staffing',
+    memberName: 'Maya Okafor',
+    country: 'GB',
+    timeZone: 'Europe/London',
+    ...fields,
+  };
   return Object.assign(client, await client.call('createAgency', { body }));
 }
 
-export async function addRecruiter(door: Door, manager: User, memberName = 'Tom Lindqvist', email = freshEmail()): Promise<User> {
-  const { inviteCode } = await manager.call('inviteMember', { body: { email } });
+export async function addRecruiter(
+  door: Door,
+  manager: User,
+  memberName = 'Tom Lindqvist',
+  email = freshEmail(),
+): Promise<User> {
+  const { inviteCode } = await manager.call('inviteMember', {
+    body: { email },
+  });
   const client = await signIn(door, email);
-  return Object.assign(client, await client.call('joinAgency', { body: { inviteCode: inviteCode ?? '', memberName } }));
+  return Object.assign(
+    client,
+    await client.call('joinAgency', {
+      body: { inviteCode: inviteCode ?? '', memberName },
+    }),
+  );
 }

@@ -24,7 +24,12 @@ export class ApiClient {
   }
 
   /** Any request, with whatever comes back. A body that is not JSON arrives as bytes. */
-  async send(method: string, path: string, body?: unknown, headers: HeaderValues = {}): Promise<Reply> {
+  async send(
+    method: string,
+    path: string,
+    body?: unknown,
+    headers: HeaderValues = {},
+  ): Promise<Reply> {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(this.url + path, {
       method,
@@ -36,30 +41,62 @@ export class ApiClient {
       },
     });
     const bytes = Buffer.from(await response.arrayBuffer());
-    const answersJson = response.headers.get('content-type')?.startsWith('application/json');
-    return { status: response.status, headers: response.headers, body: answersJson ? JSON.parse(String(bytes)) : bytes };
+    const answersJson = response.headers
+      .get('content-type')
+      ?.startsWith('application/json');
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: answersJson ? JSON.parse(String(bytes)) : bytes,
+    };
   }
 
   /** A route by name, with whatever comes back. */
-  attempt(name: RouteName, request: AnyRequest = {}, headers?: HeaderValues): Promise<Reply> {
-    return this.send(routes[name].method, urlOf(name, request), request.body, headers);
+  attempt(
+    name: RouteName,
+    request: AnyRequest = {},
+    headers?: HeaderValues,
+  ): Promise<Reply> {
+    return this.send(
+      routes[name].method,
+      urlOf(name, request),
+      request.body,
+      headers,
+    );
   }
 
   /** A route by name. A refusal throws its `ApiError`. */
-  async call<Name extends RouteName>(name: Name, request?: RequestOf<Name>, headers?: HeaderValues): Promise<AnswerOf<Name>> {
-    const { status, body } = await this.attempt(name, request as AnyRequest, headers);
+  async call<Name extends RouteName>(
+    name: Name,
+    request?: RequestOf<Name>,
+    headers?: HeaderValues,
+  ): Promise<AnswerOf<Name>> {
+    const { status, body } = await this.attempt(
+      name,
+      request as AnyRequest,
+      headers,
+    );
     if (status >= 400) {
       throw new ApiError(status, errorAnswerSchema.parse(body).error);
     }
     return body as AnswerOf<Name>;
   }
 
-  upload<Name extends RouteName>(name: Name, fileName: string, bytes: Uint8Array | string): Promise<AnswerOf<Name>> {
-    return this.call(name, { body: fileForm(fileName, bytes) } as unknown as RequestOf<Name>);
+  upload<Name extends RouteName>(
+    name: Name,
+    fileName: string,
+    bytes: Uint8Array | string,
+  ): Promise<AnswerOf<Name>> {
+    return this.call(name, {
+      body: fileForm(fileName, bytes),
+    } as unknown as RequestOf<Name>);
   }
 }
 
-export function fileForm(fileName: string, bytes: Uint8Array | string): FormData {
+export function fileForm(
+  fileName: string,
+  bytes: Uint8Array | string,
+): FormData {
   const form = new FormData();
   form.append('file', new Blob([bytes]), fileName);
   return form;

@@ -25,7 +25,12 @@ export async function startMailbox(): Promise<Mailbox> {
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(mail => {
-        messages.push({ ...mail, recipients: envelope.rcptTo.map(({ address }) => address.toLowerCase()) });
+        messages.push({
+          ...mail,
+          recipients: envelope.rcptTo.map(({ address }) =>
+            address.toLowerCase(),
+          ),
+        });
         arrivals.emit('mail');
         done();
       }, done);
@@ -36,7 +41,9 @@ export async function startMailbox(): Promise<Mailbox> {
   async function take(address: string): Promise<CaughtMail> {
     const signal = AbortSignal.timeout(30_000);
     for (;;) {
-      const mail = messages.find(({ recipients }) => recipients.includes(address.toLowerCase()));
+      const mail = messages.find(({ recipients }) =>
+        recipients.includes(address.toLowerCase()),
+      );
       if (mail) {
         messages.splice(messages.indexOf(mail), 1);
         return mail;
@@ -49,7 +56,8 @@ export async function startMailbox(): Promise<Mailbox> {
     smtpUrl: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     messages,
     take,
-    takeCode: async address => (await take(address)).subject?.match(/\d{6}/)?.[0] ?? '',
+    takeCode: async address =>
+      (await take(address)).subject?.match(/\d{6}/)?.[0] ?? '',
     stop: () => new Promise(resolve => smtp.close(() => resolve())),
   };
 }

@@ -2,7 +2,9 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-const builtCommand = fileURLToPath(new URL('../../dist/server/cli.mjs', import.meta.url));
+const builtCommand = fileURLToPath(
+  new URL('../../dist/server/cli.mjs', import.meta.url),
+);
 
 export type ServerProcess = {
   url: string;
@@ -15,26 +17,37 @@ export type ServerProcess = {
 };
 
 /** Runs the built `deskhand serve` with only these settings, as an operator would. */
-export async function startServerProcess(settings: NodeJS.ProcessEnv & { DATA_DIR: string }): Promise<ServerProcess> {
+export async function startServerProcess(
+  settings: NodeJS.ProcessEnv & { DATA_DIR: string },
+): Promise<ServerProcess> {
   const child = spawn(process.execPath, [builtCommand, 'serve'], {
     // Away from any .env file in the checkout.
     cwd: settings.DATA_DIR,
-    env: { PORT: '0', INBOUND_SMTP_PORT: '0', RATE_LIMIT_PER_MINUTE: '100000000', ...settings },
+    env: {
+      PORT: '0',
+      INBOUND_SMTP_PORT: '0',
+      RATE_LIMIT_PER_MINUTE: '100000000',
+      ...settings,
+    },
   });
   const exited = once(child, 'close');
   let output = '';
-  const [, url = '', inboundPort] = await new Promise<RegExpMatchArray>((resolve, reject) => {
-    const collect = (chunk: Buffer): void => {
-      output += chunk;
-      const ready = output.match(/running at (\S+)\/app\/.*mail on port (\d+)\n/s);
-      if (ready) {
-        resolve(ready);
-      }
-    };
-    child.stdout.on('data', collect);
-    child.stderr.on('data', collect);
-    exited.then(() => reject(new Error(output)), reject);
-  });
+  const [, url = '', inboundPort] = await new Promise<RegExpMatchArray>(
+    (resolve, reject) => {
+      const collect = (chunk: Buffer): void => {
+        output += chunk;
+        const ready = output.match(
+          /running at (\S+)\/app\/.*mail on port (\d+)\n/s,
+        );
+        if (ready) {
+          resolve(ready);
+        }
+      };
+      child.stdout.on('data', collect);
+      child.stderr.on('data', collect);
+      exited.then(() => reject(new Error(output)), reject);
+    },
+  );
   return {
     url,
     inboundPort: Number(inboundPort),

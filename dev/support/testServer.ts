@@ -2,7 +2,11 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { readSettings } from '../../server/src/settings';
-import { startServer, type RunningServer, type ServerParts } from '../../server/src/startServer';
+import {
+  startServer,
+  type RunningServer,
+  type ServerParts,
+} from '../../server/src/startServer';
 import { startMailbox, type Mailbox } from './mailbox';
 import { createMovableClock, type MovableClock } from './movableClock';
 
@@ -14,11 +18,17 @@ export type TestServer = RunningServer & {
 };
 
 /** The real server in this process, on a SQLite file of its own and a real SMTP server. */
-export async function startTestServer(environment: NodeJS.ProcessEnv = {}, parts: ServerParts = {}): Promise<TestServer> {
+export async function startTestServer(
+  environment: NodeJS.ProcessEnv = {},
+  parts: ServerParts = {},
+): Promise<TestServer> {
   const dataDir = mkdtempSync(join(tmpdir(), 'deskhand-'));
   const mailbox = await startMailbox();
   const clock = createMovableClock();
-  const start = (PORT: string, INBOUND_SMTP_PORT: string): Promise<RunningServer> =>
+  const start = (
+    PORT: string,
+    INBOUND_SMTP_PORT: string,
+  ): Promise<RunningServer> =>
     startServer(
       readSettings({
         PORT,
@@ -38,7 +48,10 @@ export async function startTestServer(environment: NodeJS.ProcessEnv = {}, parts
     clock,
     async restart() {
       await running.stop();
-      running = await start(new URL(running.url).port, String(running.inboundPort));
+      running = await start(
+        new URL(running.url).port,
+        String(running.inboundPort),
+      );
       Object.assign(server, { backend: running.backend, tasks: running.tasks });
     },
     async stop() {

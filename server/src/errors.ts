@@ -1,4 +1,9 @@
-import { ApiError, problemWith, validate, type FieldErrors } from '@deskhand/core';
+import {
+  ApiError,
+  problemWith,
+  validate,
+  type FieldErrors,
+} from '@deskhand/core';
 import type { z } from 'zod';
 
 const noLongerAvailable = 'This record is no longer available.';
@@ -11,15 +16,27 @@ export function recordDeleted(message = noLongerAvailable): ApiError {
   return new ApiError(404, { code: 'record_deleted', message });
 }
 
-export function conflict(code: string, message: string, existingId?: string): ApiError {
+export function conflict(
+  code: string,
+  message: string,
+  existingId?: string,
+): ApiError {
   return new ApiError(409, { code, message, existingId });
 }
 
-export function invalid(field: string, message: string, code = 'invalid'): ApiError {
+export function invalid(
+  field: string,
+  message: string,
+  code = 'invalid',
+): ApiError {
   return new ApiError(422, { code, message, fields: { [field]: message } });
 }
 
-export function tooMany(code: string, message: string, retryAfterMs?: number): ApiError {
+export function tooMany(
+  code: string,
+  message: string,
+  retryAfterMs?: number,
+): ApiError {
   return new ApiError(429, { code, message }, retryAfterMs);
 }
 
@@ -30,7 +47,10 @@ export function refuseIfAny(errors: FieldErrors): void {
   }
 }
 
-export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+export function parseOrRefuse<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
   const checked = validate(schema, input);
   if (!checked.ok) {
     throw new ApiError(422, problemWith(checked.fields));

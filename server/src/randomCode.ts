@@ -4,5 +4,8 @@ import { randomInt } from 'node:crypto';
 const alphabet = 'ABCDEFGHJKMNPQRSTVWXYZ23456789';
 
 export function randomCode(length: number): string {
-  return Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('');
+  return Array.from(
+    { length },
+    () => alphabet[randomInt(alphabet.length)],
+  ).join('');
 }

@@ -7,7 +7,10 @@ export class SetupError extends Error {}
 
 const port = z.coerce.number('Enter a port number').int().min(0).max(65_535);
 const webAddress = z
-  .url({ protocol: /^https?$/, error: 'Enter an address that starts with https://' })
+  .url({
+    protocol: /^https?$/,
+    error: 'Enter an address that starts with https://',
+  })
   .overwrite(url => url.replace(/\/$/, ''));
 
 const environmentSchema = z.object({
@@ -15,17 +18,30 @@ const environmentSchema = z.object({
   BIND_ADDRESS: z.string().default('127.0.0.1'),
   PUBLIC_URL: webAddress.optional(),
   DATA_DIR: z.string().default('./deskhand-data'),
-  DATABASE_URL: z.undefined('PostgreSQL is not supported yet; leave this unset').optional(),
-  SMTP_URL: z
-    .url({ protocol: /^smtps?$/, error: 'Enter an address such as smtp://127.0.0.1:1025' })
+  DATABASE_URL: z
+    .undefined('PostgreSQL is not supported yet; leave this unset')
     .optional(),
-  MAIL_FROM: z.string().includes('@', "Enter the sender's email address").optional(),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      error: 'Enter an address such as smtp://127.0.0.1:1025',
+    })
+    .optional(),
+  MAIL_FROM: z
+    .string()
+    .includes('@', "Enter the sender's email address")
+    .optional(),
   INBOUND_SMTP_PORT: port.default(2525),
   INBOUND_BIND_ADDRESS: z.string().default('127.0.0.1'),
   INBOUND_DOMAIN: z.hostname('Enter a domain name').toLowerCase().optional(),
   AGENCY_CREATORS: z
     .string()
-    .transform(list => list.toLowerCase().split(/[\s,;]+/).filter(Boolean))
+    .transform(list =>
+      list
+        .toLowerCase()
+        .split(/[\s,;]+/)
+        .filter(Boolean),
+    )
     .refine(
       entries => entries.every(entry => entry === '*' || entry.includes('@')),
       'List email addresses or @domains, or use *',
@@ -70,7 +86,9 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   }
   const env = checked.value;
   const exposed = Boolean(env.PUBLIC_URL) || !isLoopback(env.BIND_ADDRESS);
-  const missing = (['SMTP_URL', 'AGENCY_CREATORS'] as const).filter(name => !env[name]);
+  const missing = (['SMTP_URL', 'AGENCY_CREATORS'] as const).filter(
+    name => !env[name],
+  );
   if (exposed && missing.length > 0) {
     throw new SetupError(
       `Other people can reach this server, so set ${missing.join(' and ')}. ` +
@@ -96,8 +114,14 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   };
 }
 
-export function mayCreateAgency({ agencyCreators }: Settings, email: string): boolean {
+export function mayCreateAgency(
+  { agencyCreators }: Settings,
+  email: string,
+): boolean {
   return agencyCreators.some(
-    entry => entry === '*' || entry === email || (entry.startsWith('@') && email.endsWith(entry)),
+    entry =>
+      entry === '*' ||
+      entry === email ||
+      (entry.startsWith('@') && email.endsWith(entry)),
   );
 }

@@ -30,18 +30,27 @@ export type RunningServer = {
   stop(): Promise<void>;
 };
 
-function explainListenFailure(settingNames: string): (error: NodeJS.ErrnoException) => never {
+function explainListenFailure(
+  settingNames: string,
+): (error: NodeJS.ErrnoException) => never {
   return error => {
     throw error.syscall
-      ? new SetupError(`Deskhand can't listen where ${settingNames} say (${error.message}).`)
+      ? new SetupError(
+          `Deskhand can't listen where ${settingNames} say (${error.message}).`,
+        )
       : error;
   };
 }
 
-export async function startServer(settings: Settings, parts: ServerParts = {}): Promise<RunningServer> {
+export async function startServer(
+  settings: Settings,
+  parts: ServerParts = {},
+): Promise<RunningServer> {
   const filesDir = join(settings.dataDir, 'files');
   mkdirSync(filesDir, { recursive: true, mode: 0o700 });
-  const database = parts.database ?? (await openDatabase(join(settings.dataDir, 'deskhand.sqlite')));
+  const database =
+    parts.database ??
+    (await openDatabase(join(settings.dataDir, 'deskhand.sqlite')));
   const backend: Backend = {
     settings,
     database,

@@ -5,7 +5,9 @@ const shutdownGraceMs = 10_000;
 
 export async function serve(settings: Settings): Promise<void> {
   const server = await startServer(settings);
-  console.log(`Deskhand is running at ${settings.publicUrl ?? server.url}/app/`);
+  console.log(
+    `Deskhand is running at ${settings.publicUrl ?? server.url}/app/`,
+  );
   console.log(`Its data is in ${settings.dataDir}`);
   console.log(`It receives mail on port ${server.inboundPort}`);
   if (!settings.smtpUrl) {

@@ -25,7 +25,10 @@ export class AgencyDb {
     return scoped.selectFrom.bind(scoped);
   }
 
-  async find<Name extends TableName>(table: Name, id: string): Promise<Rows[Name] | undefined> {
+  async find<Name extends TableName>(
+    table: Name,
+    id: string,
+  ): Promise<Rows[Name] | undefined> {
     const [row] = await this.list(table, { id } as Equalities<Rows[Name]>);
     return row;
   }
@@ -35,11 +38,17 @@ export class AgencyDb {
     table: Name,
     where: Equalities<Rows[Name]> = {},
   ): Promise<Rows[Name][]> {
-    return selectRows(this[internals].executor, table, { ...where, agencyId: this.agency.id });
+    return selectRows(this[internals].executor, table, {
+      ...where,
+      agencyId: this.agency.id,
+    });
   }
 
   /** The rows that exist, in the order of the ids. */
-  async findMany<Name extends TableName>(table: Name, ids: Iterable<string>): Promise<Rows[Name][]> {
+  async findMany<Name extends TableName>(
+    table: Name,
+    ids: Iterable<string>,
+  ): Promise<Rows[Name][]> {
     const rows: Rows[Name][] = [];
     for (const id of ids) {
       const row = await this.find(table, id);

@@ -19,7 +19,9 @@ export type Database = {
 
 export const taskSignal = Symbol('task');
 
-export async function openDatabase(file: string | undefined): Promise<Database> {
+export async function openDatabase(
+  file: string | undefined,
+): Promise<Database> {
   const root = new Kysely<Schema>({ dialect: sqliteDialect(file) });
   await migrate(root);
   const closing = new AbortController();

@@ -6,7 +6,9 @@ export function encodeValue(value: unknown): unknown {
   if (typeof value === 'boolean') {
     return value ? 1 : 0;
   }
-  return typeof value === 'object' && value !== null ? JSON.stringify(value) : value;
+  return typeof value === 'object' && value !== null
+    ? JSON.stringify(value)
+    : value;
 }
 
 /** Restores, in place, the lists and booleans of a row read from this table. */

@@ -9,15 +9,24 @@ type TextColumn<Row> = {
 }[keyof Row & string];
 
 function readCursor(cursor: string): { position: string; id: string } {
-  const [position, id, ...rest] = Buffer.from(cursor, 'base64url').toString().split(separator);
+  const [position, id, ...rest] = Buffer.from(cursor, 'base64url')
+    .toString()
+    .split(separator);
   if (position === undefined || !id || rest.length > 0) {
-    throw invalid('cursor', "This page marker isn't valid. Load the list again.");
+    throw invalid(
+      'cursor',
+      "This page marker isn't valid. Load the list again.",
+    );
   }
   return { position, id };
 }
 
 /** One page of a query on a single table, ordered by a text column and then by id. */
-export async function readPage<Db, Table extends keyof Db, Row extends { id: string }>(
+export async function readPage<
+  Db,
+  Table extends keyof Db,
+  Row extends { id: string },
+>(
   query: SelectQueryBuilder<Db, Table, Row>,
   column: TextColumn<Row>,
   direction: 'asc' | 'desc',
@@ -30,14 +39,18 @@ export async function readPage<Db, Table extends keyof Db, Row extends { id: str
   if (cursor) {
     const { position, id } = readCursor(cursor);
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');
-    page = page.where(sql<SqlBool>`(${sql.ref(column)}, "id") ${beyond} (${position}, ${id})`);
+    page = page.where(
+      sql<SqlBool>`(${sql.ref(column)}, "id") ${beyond} (${position}, ${id})`,
+    );
   }
   const rows = (await page.execute()) as Row[];
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit),
     nextCursor: last
-      ? Buffer.from(`${last[column]}${separator}${last.id}`).toString('base64url')
+      ? Buffer.from(`${last[column]}${separator}${last.id}`).toString(
+          'base64url',
+        )
       : null,
   };
 }

@@ -3,7 +3,10 @@ import type { Unscoped } from './database';
 
 const marker = '\u0000';
 
-export type Prepared<Values, Row> = (executor: Unscoped, values: Values) => Promise<Row[]>;
+export type Prepared<Values, Row> = (
+  executor: Unscoped,
+  values: Values,
+) => Promise<Row[]>;
 
 /**
  * A query that is built and compiled once, for paths where building costs more than running.
@@ -16,7 +19,10 @@ export function prepared<Values extends object, Row>(
   let names: (keyof Values | undefined)[] = [];
   return async (executor, values) => {
     if (!compiled) {
-      const standIns = new Proxy({}, { get: (_target, name) => marker + String(name) });
+      const standIns = new Proxy(
+        {},
+        { get: (_target, name) => marker + String(name) },
+      );
       compiled = build(executor, standIns as Values).compile();
       names = compiled.parameters.map(value =>
         typeof value === 'string' && value.startsWith(marker)

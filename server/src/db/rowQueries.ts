@@ -39,24 +39,46 @@ export async function selectRows<Row>(
   where: Values & { agencyId: string },
 ): Promise<Row[]> {
   const rows = await run(executor, `select ${table}`, where, (db, standIns) =>
-    db.selectFrom(table).selectAll().where(eb => eb.and(standIns)),
+    db
+      .selectFrom(table)
+      .selectAll()
+      .where(eb => eb.and(standIns)),
   );
   return rows.map(row => decodeRow(table, row as Row));
 }
 
-export function insertRow(executor: Unscoped, table: TableName, row: Keyed): Promise<unknown> {
+export function insertRow(
+  executor: Unscoped,
+  table: TableName,
+  row: Keyed,
+): Promise<unknown> {
   return run(executor, `insert ${table}`, row, (db, standIns) =>
     db.insertInto(table).values(standIns),
   );
 }
 
-export function updateRow(executor: Unscoped, table: TableName, changes: Keyed): Promise<unknown> {
-  return run(executor, `update ${table}`, changes, (db, { agencyId, id, ...standIns }) =>
-    db.updateTable(table).set(standIns).where(eb => eb.and({ agencyId, id })),
+export function updateRow(
+  executor: Unscoped,
+  table: TableName,
+  changes: Keyed,
+): Promise<unknown> {
+  return run(
+    executor,
+    `update ${table}`,
+    changes,
+    (db, { agencyId, id, ...standIns }) =>
+      db
+        .updateTable(table)
+        .set(standIns)
+        .where(eb => eb.and({ agencyId, id })),
   );
 }
 
-export function deleteRow(executor: Unscoped, table: TableName, key: Keyed): Promise<unknown> {
+export function deleteRow(
+  executor: Unscoped,
+  table: TableName,
+  key: Keyed,
+): Promise<unknown> {
   return run(executor, `delete ${table}`, key, (db, standIns) =>
     db.deleteFrom(table).where(eb => eb.and(standIns)),
   );

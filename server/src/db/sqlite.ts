@@ -56,5 +56,8 @@ export function sqliteDialect(file: string | undefined): Dialect {
 }
 
 export function isRepeatedKey(error: unknown): boolean {
-  return error instanceof Sqlite.SqliteError && error.code === 'SQLITE_CONSTRAINT_PRIMARYKEY';
+  return (
+    error instanceof Sqlite.SqliteError &&
+    error.code === 'SQLITE_CONSTRAINT_PRIMARYKEY'
+  );
 }

@@ -4,7 +4,12 @@ import { prepared } from './prepared';
 type Seen = { id: string; version: number };
 
 const findLaterChange = prepared((db, { id, version }: Seen) =>
-  db.selectFrom('changes').select('version').where('agencyId', '=', id).where('version', '>', version).limit(1),
+  db
+    .selectFrom('changes')
+    .select('version')
+    .where('agencyId', '=', id)
+    .where('version', '>', version)
+    .limit(1),
 );
 
 /** Resolves when the agency has a change past the version seen, at the timeout, or on shutdown. */
@@ -28,6 +33,9 @@ export function waitForChange(
     signals.on(agency.id, wake);
     closing.signal.addEventListener('abort', wake);
     // Look only after subscribing, so that no commit falls in between.
-    findLaterChange(root, agency).then(later => later.length > 0 && wake(), wake);
+    findLaterChange(root, agency).then(
+      later => later.length > 0 && wake(),
+      wake,
+    );
   });
 }

@@ -25,8 +25,9 @@ const takeNextVersion = prepared((db, { agencyId }: { agencyId: string }) =>
     .returningAll(),
 );
 
-const insertChange = prepared((db, { agencyId, version, touched, size }: ChangeRow) =>
-  db.insertInto('changes').values({ agencyId, version, touched, size }),
+const insertChange = prepared(
+  (db, { agencyId, version, touched, size }: ChangeRow) =>
+    db.insertInto('changes').values({ agencyId, version, touched, size }),
 );
 
 /** Adds the write to the change feed, if it touched anything that phones keep. */
@@ -65,10 +66,17 @@ export async function write<Result>(
     const tx = new WriteTx(database, agency, trx, {
       memberId: actor.memberId,
       now: now.toISOString(),
-      edit: { at: timeAfter(now, -(actor.editAgeMs ?? 0)), source: actor.editSource ?? null },
+      edit: {
+        at: timeAfter(now, -(actor.editAgeMs ?? 0)),
+        source: actor.editSource ?? null,
+      },
     });
     const result = await work(tx);
-    return { result, published: await publish(trx, tx), scheduled: tx.touched.has('tasks') };
+    return {
+      result,
+      published: await publish(trx, tx),
+      scheduled: tx.touched.has('tasks'),
+    };
   });
   if (done.published) {
     database.signals.emit(actor.agencyId);

@@ -9,7 +9,10 @@ import { isRepeatedKey } from './sqlite';
 import { tables, type Rows, type TableName } from './tables';
 import type { AgencyRow } from './tables/accounts';
 
-export type NewRow<Name extends TableName> = Omit<Rows[Name], 'agencyId' | 'id' | 'version'> & {
+export type NewRow<Name extends TableName> = Omit<
+  Rows[Name],
+  'agencyId' | 'id' | 'version'
+> & {
   id?: string;
 };
 
@@ -24,19 +27,29 @@ export class WriteTx extends AgencyDb {
   readonly edit: Edit;
   readonly touched = new Map<TableName, Set<string>>();
 
-  constructor(database: Database, agency: AgencyRow, trx: Unscoped, when: Circumstances) {
+  constructor(
+    database: Database,
+    agency: AgencyRow,
+    trx: Unscoped,
+    when: Circumstances,
+  ) {
     super(database, agency, trx);
     this.memberId = when.memberId;
     this.now = when.now;
     this.edit = when.edit;
   }
 
-  async insert<Name extends TableName>(table: Name, fields: NewRow<Name>): Promise<Rows[Name]> {
+  async insert<Name extends TableName>(
+    table: Name,
+    fields: NewRow<Name>,
+  ): Promise<Rows[Name]> {
     const row = { ...fields, ...this.#stamp(table, fields.id ?? randomUUID()) };
     try {
       await insertRow(this[internals].executor, table, row);
     } catch (error) {
-      throw isRepeatedKey(error) ? conflict('duplicate_id', 'This has already been saved.') : error;
+      throw isRepeatedKey(error)
+        ? conflict('duplicate_id', 'This has already been saved.')
+        : error;
     }
     return row as unknown as Rows[Name];
   }
@@ -56,7 +69,10 @@ export class WriteTx extends AgencyDb {
     await deleteRow(this[internals].executor, table, { agencyId, id });
   }
 
-  #stamp(table: TableName, id: string): { agencyId: string; id: string; version?: number } {
+  #stamp(
+    table: TableName,
+    id: string,
+  ): { agencyId: string; id: string; version?: number } {
     this.touched.set(table, (this.touched.get(table) ?? new Set()).add(id));
     const { id: agencyId, version } = this.agency;
     return tables[table].entity ? { agencyId, id, version } : { agencyId, id };

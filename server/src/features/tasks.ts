@@ -3,4 +3,8 @@ import { fileTasks } from './files/tasks';
 import { housekeeping } from './housekeeping';
 import { inboxTasks } from './inbox/tasks';
 
-export const tasks: Task<object>[] = [housekeeping, ...fileTasks, ...inboxTasks];
+export const tasks: Task<object>[] = [
+  housekeeping,
+  ...fileTasks,
+  ...inboxTasks,
+];

@@ -32,7 +32,8 @@ export function createDiskStore(root: string): FileStore {
       return storageKey;
     },
     read: storageKey => readFile(join(root, storageKey)),
-    stream: async storageKey => (await open(join(root, storageKey))).createReadStream(),
+    stream: async storageKey =>
+      (await open(join(root, storageKey))).createReadStream(),
     remove: storageKey => rm(join(root, storageKey), { force: true }),
   };
 }

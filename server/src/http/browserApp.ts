@@ -8,7 +8,10 @@ import { notFound } from '../errors';
 import type { Settings } from '../settings';
 
 /** The phone app's browser build. Register it under the prefix /app. */
-export async function browserApp(app: FastifyInstance, { apiUrl }: Pick<Settings, 'apiUrl'>): Promise<void> {
+export async function browserApp(
+  app: FastifyInstance,
+  { apiUrl }: Pick<Settings, 'apiUrl'>,
+): Promise<void> {
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
@@ -34,13 +37,19 @@ export async function browserApp(app: FastifyInstance, { apiUrl }: Pick<Settings
     setHeaders: (reply, path) =>
       reply.header(
         'cache-control',
-        path.includes(`${sep}web${sep}assets${sep}`) ? 'public, max-age=31536000, immutable' : 'no-cache',
+        path.includes(`${sep}web${sep}assets${sep}`)
+          ? 'public, max-age=31536000, immutable'
+          : 'no-cache',
       ),
   });
   // Every screen has an address of its own, and all of them are the same page.
   app.setNotFoundHandler((request, reply) => {
     const [path = ''] = request.url.split('?');
-    if (request.method !== 'GET' || extname(path) || !existsSync(browserAppDir)) {
+    if (
+      request.method !== 'GET' ||
+      extname(path) ||
+      !existsSync(browserAppDir)
+    ) {
       throw notFound('There is nothing at this address.');
     }
     return reply.sendFile('index.html');

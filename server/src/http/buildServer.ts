@@ -6,12 +6,21 @@ import type { z } from 'zod';
 import type { Backend } from '../backend';
 import { notFound, parseOrRefuse } from '../errors';
 import { browserApp } from './browserApp';
-import { maxJsonMegabytes, maxUploadMegabytes, sendError } from './errorAnswers';
+import {
+  maxJsonMegabytes,
+  maxUploadMegabytes,
+  sendError,
+} from './errorAnswers';
 import { serveOpenApi } from './openApi';
 import { registerRoutes } from './registerRoutes';
 
 const megabyte = 1024 * 1024;
-const proxyHeaders = ['forwarded', 'x-forwarded-for', 'x-forwarded-host', 'x-real-ip'];
+const proxyHeaders = [
+  'forwarded',
+  'x-forwarded-for',
+  'x-forwarded-host',
+  'x-real-ip',
+];
 
 /** Behind a proxy, a loopback server is public without the safeguards that `PUBLIC_URL` demands. */
 function refuseForwardedRequests(app: FastifyInstance): void {
@@ -21,7 +30,8 @@ function refuseForwardedRequests(app: FastifyInstance): void {
       forwarded
         ? new ApiError(403, {
             code: 'proxy_not_expected',
-            message: 'This request came through a proxy. Set PUBLIC_URL on the server to allow that.',
+            message:
+              'This request came through a proxy. Set PUBLIC_URL on the server to allow that.',
           })
         : undefined,
     );
@@ -32,8 +42,11 @@ function refuseForwardedRequests(app: FastifyInstance): void {
 function acceptEmptyJson(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
-    text ? parseJson(request, text, done) : done(null, {}),
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) =>
+      text ? parseJson(request, text, done) : done(null, {}),
   );
 }
 
@@ -43,13 +56,18 @@ export async function buildServer(
 ): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: backend.log,
-    disableRequestLogging: true,
     bodyLimit: maxJsonMegabytes * megabyte,
     trustProxy: backend.settings.publicUrl ? 'loopback' : false,
     frameworkErrors: sendError,
   });
-  app.setValidatorCompiler<z.ZodType>(({ schema }) => input => ({ value: parseOrRefuse(schema, input ?? {}) }));
-  app.setSerializerCompiler<z.ZodType>(({ schema }) => answer => JSON.stringify(schema.parse(answer)));
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => input => ({
+    value: parseOrRefuse(schema, input ?? {}),
+  }));
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      answer =>
+        JSON.stringify(schema.parse(answer)),
+  );
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw notFound('There is nothing at this address.');
@@ -61,10 +79,15 @@ export async function buildServer(
 
   await extend?.(app);
   await app.register(rateLimit, { global: false });
-  await app.register(multipart, { limits: { fileSize: maxUploadMegabytes * megabyte, files: 1, fields: 10 } });
+  await app.register(multipart, {
+    limits: { fileSize: maxUploadMegabytes * megabyte, files: 1, fields: 10 },
+  });
   await serveOpenApi(app);
   registerRoutes(app, backend);
-  await app.register(browserApp, { prefix: '/app', apiUrl: backend.settings.apiUrl });
+  await app.register(browserApp, {
+    prefix: '/app',
+    apiUrl: backend.settings.apiUrl,
+  });
   app.get('/', (_request, reply) => reply.redirect('/app/'));
   return app;
 }

@@ -8,7 +8,11 @@ import { AgencyDb } from '../db/agencyDb';
 import { waitForChange } from '../db/waitForChange';
 import { write } from '../db/write';
 import { parseOrRefuse } from '../errors';
-import { identify, requireMembership, type Caller } from '../features/auth/sessions';
+import {
+  identify,
+  requireMembership,
+  type Caller,
+} from '../features/auth/sessions';
 import type { MemberContext, Upload } from './handlers';
 import { once, receiptFor, type Receipt } from './receipts';
 
@@ -21,15 +25,35 @@ export const writeHeadersSchema = z.object({
 // A phone whose clock jumped can claim any age; its edit is then old, not refused.
 const oldestEditMs = 365 * dayMs;
 
-type Attempt = { receipt: Receipt | undefined; editAgeMs: number; editSource: string | undefined };
+type Attempt = {
+  receipt: Receipt | undefined;
+  editAgeMs: number;
+  editSource: string | undefined;
+};
 
-export function readAttempt(request: FastifyRequest, route: Route, caller: Caller): Attempt {
+export function readAttempt(
+  request: FastifyRequest,
+  route: Route,
+  caller: Caller,
+): Attempt {
   const headers = parseOrRefuse(writeHeadersSchema, request.headers);
   const key = headers[writeHeaders.key];
-  const content = route.body === 'file' ? hash('sha256', (request.body as Upload).bytes) : request.body;
+  const content =
+    route.body === 'file'
+      ? hash('sha256', (request.body as Upload).bytes)
+      : request.body;
   return {
-    receipt: key ? receiptFor(caller.session.userId, key, [request.method, request.url, content]) : undefined,
-    editAgeMs: Math.min(Math.max(headers[writeHeaders.ageMs] ?? 0, 0), oldestEditMs),
+    receipt: key
+      ? receiptFor(caller.session.userId, key, [
+          request.method,
+          request.url,
+          content,
+        ])
+      : undefined,
+    editAgeMs: Math.min(
+      Math.max(headers[writeHeaders.ageMs] ?? 0, 0),
+      oldestEditMs,
+    ),
     editSource: headers[writeHeaders.source] || undefined,
   };
 }
@@ -48,11 +72,20 @@ export function memberContext(
     db: new AgencyDb(backend.database, agency),
     write(work) {
       const { receipt, ...edit } = readAttempt(request, route, caller);
-      return write(backend, { agencyId: agency.id, memberId: member.id, ...edit }, once(receipt, work));
+      return write(
+        backend,
+        { agencyId: agency.id, memberId: member.id, ...edit },
+        once(receipt, work),
+      );
     },
     async nextChange(timeoutMs) {
       await waitForChange(backend.database, agency, timeoutMs);
-      return memberContext(backend, request, route, await identify(backend, request.headers.authorization));
+      return memberContext(
+        backend,
+        request,
+        route,
+        await identify(backend, request.headers.authorization),
+      );
     },
   };
 }

@@ -14,27 +14,51 @@ function asApiError(error: FastifyError): ApiError | undefined {
   }
   switch (error.code) {
     case 'FST_REQ_FILE_TOO_LARGE':
-      return refusal(413, 'too_large', `Choose a file up to ${maxUploadMegabytes} MB.`);
+      return refusal(
+        413,
+        'too_large',
+        `Choose a file up to ${maxUploadMegabytes} MB.`,
+      );
     case 'FST_ERR_CTP_BODY_TOO_LARGE':
-      return refusal(413, 'too_large', `A request can hold up to ${maxJsonMegabytes} MB.`);
+      return refusal(
+        413,
+        'too_large',
+        `A request can hold up to ${maxJsonMegabytes} MB.`,
+      );
     case 'FST_ERR_CTP_INVALID_MEDIA_TYPE':
     case 'FST_ERR_CTP_INVALID_JSON_BODY':
       return refusal(422, 'invalid', 'Send the request as valid JSON.');
     case 'SQLITE_FULL':
     case 'ENOSPC':
-      return refusal(503, 'disk_full', "The server's disk is full, so nothing was saved.");
+      return refusal(
+        503,
+        'disk_full',
+        "The server's disk is full, so nothing was saved.",
+      );
   }
   return (error.statusCode ?? 500) < 500
     ? refusal(422, 'invalid', "This request couldn't be read.")
     : undefined;
 }
 
-export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+export function sendError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
   const { status, problem, retryAfterMs } =
-    asApiError(error) ?? refusal(500, 'server_error', 'Something went wrong on the server. Try again.');
+    asApiError(error) ??
+    refusal(
+      500,
+      'server_error',
+      'Something went wrong on the server. Try again.',
+    );
   if (status >= 500) {
     // The route's pattern, not its address, which can hold search text.
-    request.log.error({ err: error, method: request.method, route: request.routeOptions.url }, 'A request failed');
+    request.log.error(
+      { err: error, method: request.method, route: request.routeOptions.url },
+      'A request failed',
+    );
   }
   if (retryAfterMs !== undefined) {
     reply.header('retry-after', Math.ceil(retryAfterMs / 1000));

@@ -1,5 +1,11 @@
 import type { Readable } from 'node:stream';
-import type { BodyOf, ParamsOf, QueryOf, RouteName, Routes } from '@deskhand/core';
+import type {
+  BodyOf,
+  ParamsOf,
+  QueryOf,
+  RouteName,
+  Routes,
+} from '@deskhand/core';
 import type { z } from 'zod';
 import type { Backend, Services } from '../backend';
 import type { AgencyDb } from '../db/agencyDb';
@@ -9,12 +15,17 @@ import type { Caller } from '../features/auth/sessions';
 import type { Receipt } from './receipts';
 
 export type Upload = { name: string; bytes: Buffer };
-export type Download = { name: string; mime: string; content: Buffer | Readable };
+export type Download = {
+  name: string;
+  mime: string;
+  content: Buffer | Readable;
+};
 
 /** What a handler returns. Fields that the route's schema does not name never leave the server. */
-export type Result<Name extends RouteName> = Routes[Name]['response'] extends z.ZodType
-  ? z.input<Routes[Name]['response']>
-  : Download;
+export type Result<Name extends RouteName> =
+  Routes[Name]['response'] extends z.ZodType
+    ? z.input<Routes[Name]['response']>
+    : Download;
 
 type Input<Name extends RouteName> = {
   params: ParamsOf<Name>;
@@ -44,4 +55,6 @@ export type Handler<Name extends RouteName> = (
 ) => Promise<Result<Name>>;
 
 /** A handler for every route of one part of the route table. */
-export type Handlers<Table> = { [Name in keyof Table & RouteName]: Handler<Name> };
+export type Handlers<Table> = {
+  [Name in keyof Table & RouteName]: Handler<Name>;
+};

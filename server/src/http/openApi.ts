@@ -7,7 +7,11 @@ import { version } from '../../../package.json';
 import { writeHeadersSchema } from './context';
 
 /** What the description says of a route beyond the schemas that Fastify checks. */
-function describe(name: string, route: Route, checked: FastifySchema): FastifySchema {
+function describe(
+  name: string,
+  route: Route,
+  checked: FastifySchema,
+): FastifySchema {
   const isWrite = route.method !== 'GET' && route.access !== 'public';
   return {
     ...checked,
@@ -16,7 +20,10 @@ function describe(name: string, route: Route, checked: FastifySchema): FastifySc
     description: route.access === 'manager' ? 'Managers only.' : undefined,
     security: route.access === 'public' ? [] : [{ session: [] }],
     ...(isWrite && { headers: writeHeadersSchema }),
-    ...(route.body === 'file' && { consumes: ['multipart/form-data'], body: z.object({ file: z.file() }) }),
+    ...(route.body === 'file' && {
+      consumes: ['multipart/form-data'],
+      body: z.object({ file: z.file() }),
+    }),
     ...(route.response === 'file' && {
       response: {
         ...(checked.response as object),
@@ -31,11 +38,15 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Deskhand', version },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+      },
     },
     transform: document => {
       const name = document.route.config?.name;
-      const schema = name ? describe(name, routes[name], document.schema) : { hide: true };
+      const schema = name
+        ? describe(name, routes[name], document.schema)
+        : { hide: true };
       return jsonSchemaTransform({ ...document, schema });
     },
   });

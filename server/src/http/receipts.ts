@@ -7,10 +7,18 @@ import { invalid } from '../errors';
 /** Names a request that may be sent again. */
 export type Receipt = { id: string; requestHash: string };
 
-const digest = (text: string): string => hash('sha256', text, 'base64url').slice(0, 22);
+const digest = (text: string): string =>
+  hash('sha256', text, 'base64url').slice(0, 22);
 
-export function receiptFor(userId: string, key: string, request: unknown): Receipt {
-  return { id: digest(`${userId} ${key}`), requestHash: digest(JSON.stringify(request)) };
+export function receiptFor(
+  userId: string,
+  key: string,
+  request: unknown,
+): Receipt {
+  return {
+    id: digest(`${userId} ${key}`),
+    requestHash: digest(JSON.stringify(request)),
+  };
 }
 
 export async function findEarlierAnswer<Answer>(
@@ -19,13 +27,20 @@ export async function findEarlierAnswer<Answer>(
 ): Promise<Answer | undefined> {
   const earlier = await db.find('receipts', receipt.id);
   if (earlier && earlier.requestHash !== receipt.requestHash) {
-    throw invalid(writeHeaders.key, 'This Idempotency-Key was used for another request.', 'key_reused');
+    throw invalid(
+      writeHeaders.key,
+      'This Idempotency-Key was used for another request.',
+      'key_reused',
+    );
   }
   return earlier && (JSON.parse(earlier.answer) as Answer);
 }
 
 /** Makes `work` happen once: a repeat gets the first answer. */
-export function once<Answer>(receipt: Receipt | undefined, work: Work<Answer>): Work<Answer> {
+export function once<Answer>(
+  receipt: Receipt | undefined,
+  work: Work<Answer>,
+): Work<Answer> {
   if (!receipt) {
     return work;
   }
@@ -35,7 +50,11 @@ export function once<Answer>(receipt: Receipt | undefined, work: Work<Answer>): 
       return earlier;
     }
     const answer = await work(tx);
-    await tx.insert('receipts', { ...receipt, answer: JSON.stringify(answer), createdAt: tx.now });
+    await tx.insert('receipts', {
+      ...receipt,
+      answer: JSON.stringify(answer),
+      createdAt: tx.now,
+    });
     return answer;
   };
 }

@@ -1,9 +1,19 @@
-import { ApiError, errorAnswerSchema, routes, type Route, type RouteName } from '@deskhand/core';
+import {
+  ApiError,
+  errorAnswerSchema,
+  routes,
+  type Route,
+  type RouteName,
+} from '@deskhand/core';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import type { Backend } from '../backend';
 import { minuteMs } from '../clock';
 import { tooMany } from '../errors';
-import { identify, requireMembership, type Caller } from '../features/auth/sessions';
+import {
+  identify,
+  requireMembership,
+  type Caller,
+} from '../features/auth/sessions';
 import { handlers } from '../features/handlers';
 import { memberContext, readAttempt } from './context';
 import type { Download } from './handlers';
@@ -22,7 +32,10 @@ function schemaOf({ query, body, response, status }: Route): FastifySchema {
   return {
     ...(query && { querystring: query }),
     ...(body && body !== 'file' && { body }),
-    response: { ...(response !== 'file' && { [status ?? 200]: response }), '4xx': errorAnswerSchema },
+    response: {
+      ...(response !== 'file' && { [status ?? 200]: response }),
+      '4xx': errorAnswerSchema,
+    },
   };
 }
 
@@ -32,11 +45,18 @@ function requireAccess({ access }: Route, caller: Caller): void {
   }
   const { member } = requireMembership(caller);
   if (access === 'manager' && member.role !== 'manager') {
-    throw new ApiError(403, { code: 'managers_only', message: 'Only managers can do this.' });
+    throw new ApiError(403, {
+      code: 'managers_only',
+      message: 'Only managers can do this.',
+    });
   }
 }
 
-function contextFor(backend: Backend, request: FastifyRequest, route: Route): object {
+function contextFor(
+  backend: Backend,
+  request: FastifyRequest,
+  route: Route,
+): object {
   const { caller } = request;
   if (!caller) {
     return { backend };
@@ -64,14 +84,24 @@ export function registerRoutes(app: FastifyInstance, backend: Backend): void {
       config: { name },
       // Before the body is read, so that a stranger's upload is never parsed.
       async onRequest(request, reply) {
-        reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+        reply.headers({
+          'cache-control': 'no-store',
+          'x-content-type-options': 'nosniff',
+        });
         if (route.access !== 'public') {
-          request.caller = await identify(backend, request.headers.authorization);
+          request.caller = await identify(
+            backend,
+            request.headers.authorization,
+          );
           requireAccess(route, request.caller);
         }
         const usage = await countRequest(request);
         if (!usage.isAllowed && usage.isExceeded) {
-          throw tooMany('too_many_requests', 'Too many requests. Try again in a minute.', usage.ttl);
+          throw tooMany(
+            'too_many_requests',
+            'Too many requests. Try again in a minute.',
+            usage.ttl,
+          );
         }
       },
       async handler(request, reply) {
@@ -79,7 +109,12 @@ export function registerRoutes(app: FastifyInstance, backend: Backend): void {
           request.body = await readUpload(request);
         }
         const { params, query, body } = request;
-        const answer = await handle({ params, query, body, ...contextFor(backend, request, route) });
+        const answer = await handle({
+          params,
+          query,
+          body,
+          ...contextFor(backend, request, route),
+        });
         return route.response === 'file'
           ? sendDownload(reply, answer as Download)
           : reply.status(route.status ?? 200).send(answer);

@@ -16,7 +16,10 @@ export type TaskRunner = {
 
 const pollMs = 1_000;
 
-async function contextOf(backend: Backend, { agencyId, attempts }: Rows['tasks']): Promise<TaskContext> {
+async function contextOf(
+  backend: Backend,
+  { agencyId, attempts }: Rows['tasks'],
+): Promise<TaskContext> {
   const agency = await backend.database.root
     .selectFrom('agencies')
     .selectAll()
@@ -24,21 +27,29 @@ async function contextOf(backend: Backend, { agencyId, attempts }: Rows['tasks']
     .executeTakeFirstOrThrow();
   return {
     db: new AgencyDb(backend.database, agency),
-    write: (work, memberId = null) => write(backend, { agencyId, memberId }, work),
+    write: (work, memberId = null) =>
+      write(backend, { agencyId, memberId }, work),
     services: backend,
     attempt: attempts,
   };
 }
 
-export function startTaskRunner(backend: Backend, tasks: Task<object>[]): TaskRunner {
+export function startTaskRunner(
+  backend: Backend,
+  tasks: Task<object>[],
+): TaskRunner {
   const running = new Map<Promise<void>, string>();
   let claiming = Promise.resolve();
   let stopped = false;
 
-  const report = (err: unknown): void => backend.log.error({ err }, 'Background work failed');
+  const report = (err: unknown): void =>
+    backend.log.error({ err }, 'Background work failed');
 
   async function run(task: Task<object>, row: Rows['tasks']): Promise<void> {
-    const renewal = setInterval(() => postpone(backend, row, leaseMs).catch(report), leaseMs / 3);
+    const renewal = setInterval(
+      () => postpone(backend, row, leaseMs).catch(report),
+      leaseMs / 3,
+    );
     const next = await contextOf(backend, row)
       .then(context => task.run(context, row.payload))
       .catch((error: unknown) => {
@@ -46,12 +57,16 @@ export function startTaskRunner(backend: Backend, tasks: Task<object>[]): TaskRu
         return { againInMs: Math.min(1_000 * 4 ** row.attempts, hourMs) };
       });
     clearInterval(renewal);
-    await (next ? postpone(backend, row, next.againInMs) : finish(backend, row));
+    await (next
+      ? postpone(backend, row, next.againInMs)
+      : finish(backend, row));
   }
 
   async function fillSlots(): Promise<void> {
     for (const task of tasks) {
-      const busy = [...running.values()].filter(kind => kind === task.kind).length;
+      const busy = [...running.values()].filter(
+        kind => kind === task.kind,
+      ).length;
       if (stopped || busy >= task.slots) {
         continue;
       }
@@ -69,7 +84,10 @@ export function startTaskRunner(backend: Backend, tasks: Task<object>[]): TaskRu
 
   function wake(): void {
     // SQLite answers without yielding, so a long queue would otherwise starve requests.
-    claiming = claiming.then(() => nextTurn()).then(fillSlots).catch(report);
+    claiming = claiming
+      .then(() => nextTurn())
+      .then(fillSlots)
+      .catch(report);
   }
 
   const poll = setInterval(wake, pollMs);

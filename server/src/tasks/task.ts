@@ -19,7 +19,10 @@ export type Task<Payload extends object> = {
   /** How many may run at once in one process. */
   slots: number;
   /** Returning a delay runs the task again after it. Throwing does too, with growing gaps. */
-  run(context: TaskContext, payload: Payload): Promise<{ againInMs: number } | void>;
+  run(
+    context: TaskContext,
+    payload: Payload,
+  ): Promise<{ againInMs: number } | void>;
 };
 
 /** Stored with the write that causes it, so neither exists without the other. */
@@ -29,5 +32,11 @@ export async function scheduleTask<Payload extends object>(
   payload: Payload,
   { id, delayMs = 0 }: { id?: string; delayMs?: number } = {},
 ): Promise<void> {
-  await tx.insert('tasks', { id, kind: task.kind, payload, runAt: timeAfter(tx.now, delayMs), attempts: 0 });
+  await tx.insert('tasks', {
+    id,
+    kind: task.kind,
+    payload,
+    runAt: timeAfter(tx.now, delayMs),
+    attempts: 0,
+  });
 }

@@ -9,21 +9,38 @@ export type SampleWorld = {
 };
 
 /** For each route, sets up what it needs and returns a request that succeeds, with every optional id filled in. */
-export type RouteSamples = Partial<Record<RouteName, (world: SampleWorld) => Promise<AnyRequest>>>;
+export type RouteSamples = Partial<
+  Record<RouteName, (world: SampleWorld) => Promise<AnyRequest>>
+>;
 
 type Create = (world: SampleWorld) => Promise<object>;
 
 /** Samples for the five routes that every kind of record has. */
-export function recordSamples(type: 'Candidate' | 'Client' | 'Contact' | 'Job', fields: Create): RouteSamples {
-  const body: Create = async world => ({ ...(await fields(world)), ownerId: world.manager.member.id });
-  const existing = async (world: SampleWorld): Promise<{ params: { id: string } }> => {
-    const created = await world.manager.attempt(`create${type}`, { body: await body(world) });
+export function recordSamples(
+  type: 'Candidate' | 'Client' | 'Contact' | 'Job',
+  fields: Create,
+): RouteSamples {
+  const body: Create = async world => ({
+    ...(await fields(world)),
+    ownerId: world.manager.member.id,
+  });
+  const existing = async (
+    world: SampleWorld,
+  ): Promise<{ params: { id: string } }> => {
+    const created = await world.manager.attempt(`create${type}`, {
+      body: await body(world),
+    });
     return { params: { id: (created.body as { id: string }).id } };
   };
   return {
-    [`create${type}`]: async (world: SampleWorld) => ({ body: await body(world) }),
+    [`create${type}`]: async (world: SampleWorld) => ({
+      body: await body(world),
+    }),
     [`get${type}`]: existing,
-    [`update${type}`]: async (world: SampleWorld) => ({ ...(await existing(world)), body: await body(world) }),
+    [`update${type}`]: async (world: SampleWorld) => ({
+      ...(await existing(world)),
+      body: await body(world),
+    }),
     [`delete${type}`]: existing,
     [`restore${type}`]: async (world: SampleWorld) => {
       const request = await existing(world);

@@ -28,7 +28,11 @@ export async function up(db: MigrationDb): Promise<void> {
     .addPrimaryKeyConstraint('sessions_key', ['tokenHash'])
     .addForeignKeyConstraint('sessions_userId', ['userId'], 'users', ['id'])
     .execute();
-  await db.schema.createIndex('sessions_by_userId').on('sessions').column('userId').execute();
+  await db.schema
+    .createIndex('sessions_by_userId')
+    .on('sessions')
+    .column('userId')
+    .execute();
 
   await table(db, 'agencies', {
     id: 'text',
@@ -61,5 +65,9 @@ export async function up(db: MigrationDb): Promise<void> {
       version: 'integer',
     },
   });
-  await db.schema.createIndex('members_by_email').on('members').column('email').execute();
+  await db.schema
+    .createIndex('members_by_email')
+    .on('members')
+    .column('email')
+    .execute();
 }

@@ -25,11 +25,25 @@ export async function up(db: MigrationDb): Promise<void> {
   });
 
   await createAgencyTable(db, 'tasks', {
-    columns: { kind: 'text', payload: 'text', runAt: 'text', attempts: 'integer' },
+    columns: {
+      kind: 'text',
+      payload: 'text',
+      runAt: 'text',
+      attempts: 'integer',
+    },
   });
-  await db.schema.createIndex('tasks_by_runAt').on('tasks').columns(['kind', 'runAt']).execute();
+  await db.schema
+    .createIndex('tasks_by_runAt')
+    .on('tasks')
+    .columns(['kind', 'runAt'])
+    .execute();
 
-  await table(db, 'changes', { agencyId: 'text', version: 'integer', size: 'integer', touched: 'text' })
+  await table(db, 'changes', {
+    agencyId: 'text',
+    version: 'integer',
+    size: 'integer',
+    touched: 'text',
+  })
     .addPrimaryKeyConstraint('changes_key', ['agencyId', 'version'])
     .execute();
 }

@@ -9,7 +9,12 @@ const record = {
   stamps: 'text',
 } as const;
 
-const person = { firstName: 'text', lastName: 'text', email: 'text?', phone: 'text?' } as const;
+const person = {
+  firstName: 'text',
+  lastName: 'text',
+  email: 'text?',
+  phone: 'text?',
+} as const;
 
 export async function up(db: MigrationDb): Promise<void> {
   await createAgencyTable(db, 'candidates', {
@@ -48,7 +53,13 @@ export async function up(db: MigrationDb): Promise<void> {
   });
 
   await createAgencyTable(db, 'contacts', {
-    columns: { ...record, ...person, clientId: 'text', clientName: 'text', position: 'text?' },
+    columns: {
+      ...record,
+      ...person,
+      clientId: 'text',
+      clientName: 'text',
+      position: 'text?',
+    },
     references: { ownerId: 'members', clientId: 'clients' },
     indexes: [['clientId'], ['deletedAt']],
   });

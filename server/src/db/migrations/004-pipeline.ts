@@ -2,7 +2,13 @@ import { createAgencyTable, type MigrationDb } from './columns';
 
 export async function up(db: MigrationDb): Promise<void> {
   await createAgencyTable(db, 'stages', {
-    columns: { name: 'text', order: 'integer', isTerminal: 'integer', kind: 'text', version: 'integer' },
+    columns: {
+      name: 'text',
+      order: 'integer',
+      isTerminal: 'integer',
+      kind: 'text',
+      version: 'integer',
+    },
   });
 
   await createAgencyTable(db, 'applications', {

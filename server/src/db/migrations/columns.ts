@@ -7,11 +7,17 @@ export type MigrationDb = Kysely<unknown>;
 /** A `?` allows null. */
 type Columns = Record<string, 'text' | 'text?' | 'integer' | 'integer?'>;
 
-export function table(db: MigrationDb, name: string, columns: Columns): CreateTableBuilder<string, string> {
+export function table(
+  db: MigrationDb,
+  name: string,
+  columns: Columns,
+): CreateTableBuilder<string, string> {
   return Object.entries(columns).reduce<CreateTableBuilder<string, string>>(
     (builder, [column, type]) =>
-      builder.addColumn(column, type.startsWith('text') ? 'text' : 'bigint', definition =>
-        type.endsWith('?') ? definition : definition.notNull(),
+      builder.addColumn(
+        column,
+        type.startsWith('text') ? 'text' : 'bigint',
+        definition => (type.endsWith('?') ? definition : definition.notNull()),
       ),
     db.schema.createTable(name),
   );
@@ -32,15 +38,18 @@ export async function createAgencyTable(
   name: string,
   { columns, references = {}, indexes = [], unique = [] }: AgencyTable,
 ): Promise<void> {
-  let builder = table(db, name, { agencyId: 'text', id: 'text', ...columns }).addPrimaryKeyConstraint(
-    `${name}_key`,
-    ['agencyId', 'id'],
-  );
+  let builder = table(db, name, {
+    agencyId: 'text',
+    id: 'text',
+    ...columns,
+  }).addPrimaryKeyConstraint(`${name}_key`, ['agencyId', 'id']);
   for (const [column, target] of Object.entries(references)) {
-    builder = builder.addForeignKeyConstraint(`${name}_${column}`, ['agencyId', column], target, [
-      'agencyId',
-      'id',
-    ]);
+    builder = builder.addForeignKeyConstraint(
+      `${name}_${column}`,
+      ['agencyId', column],
+      target,
+      ['agencyId', 'id'],
+    );
   }
   await builder.execute();
   for (const indexed of [...indexes, ...unique]) {

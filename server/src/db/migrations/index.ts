@@ -22,7 +22,10 @@ const migrations: Record<string, Migration> = {
 };
 
 export async function migrate(db: Unscoped): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const migrator = new Migrator({
+    db,
+    provider: { getMigrations: async () => migrations },
+  });
   const { error } = await migrator.migrateToLatest();
   if (error) {
     throw error;

@@ -52,5 +52,9 @@ export function memberShownTo(member: MemberRow, viewer: MemberRow): MemberRow {
 }
 
 export const accountTables = {
-  members: defineTable<MemberRow>({ entity: 'member', encoded: {}, shownTo: memberShownTo }),
+  members: defineTable<MemberRow>({
+    entity: 'member',
+    encoded: {},
+    shownTo: memberShownTo,
+  }),
 };

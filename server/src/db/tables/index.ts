@@ -23,7 +23,9 @@ export const tables = {
 export type TableName = keyof typeof tables;
 
 export type Rows = {
-  [Name in TableName]: (typeof tables)[Name] extends Table<infer Row> ? Row : never;
+  [Name in TableName]: (typeof tables)[Name] extends Table<infer Row>
+    ? Row
+    : never;
 };
 
 export type AgencySchema = Rows & { changes: ChangeRow };

@@ -8,9 +8,18 @@ type ActivityRow = Omit<Activity, 'recordName' | 'jobTitle'> & {
   position: string;
 };
 
-type ReceiptRow = Keyed & { requestHash: string; answer: string; createdAt: string };
+type ReceiptRow = Keyed & {
+  requestHash: string;
+  answer: string;
+  createdAt: string;
+};
 
-type TaskRow = Keyed & { kind: string; payload: object; runAt: string; attempts: number };
+type TaskRow = Keyed & {
+  kind: string;
+  payload: object;
+  runAt: string;
+  attempts: number;
+};
 
 /** One row for each write that phones need to hear of. */
 export type ChangeRow = {

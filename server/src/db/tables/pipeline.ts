@@ -8,7 +8,10 @@ type ApplicationRow = Stored<Application> & {
 };
 
 export const pipelineTables = {
-  stages: defineTable<Stored<Stage>>({ entity: 'stage', encoded: { isTerminal: 'boolean' } }),
+  stages: defineTable<Stored<Stage>>({
+    entity: 'stage',
+    encoded: { isTerminal: 'boolean' },
+  }),
   applications: defineTable<ApplicationRow>({
     entity: 'application',
     encoded: { candidate: 'json', stamps: 'json' },

@@ -26,8 +26,14 @@ export const recordTables = {
       stamps: 'json',
     },
   }),
-  clients: defineTable<Editable<Client>>({ entity: 'client', encoded: { stamps: 'json' } }),
-  contacts: defineTable<Editable<Contact>>({ entity: 'contact', encoded: { stamps: 'json' } }),
+  clients: defineTable<Editable<Client>>({
+    entity: 'client',
+    encoded: { stamps: 'json' },
+  }),
+  contacts: defineTable<Editable<Contact>>({
+    entity: 'contact',
+    encoded: { stamps: 'json' },
+  }),
   jobs: defineTable<Editable<Job>>({
     entity: 'job',
     encoded: {

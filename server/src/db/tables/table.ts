@@ -9,9 +9,11 @@ export type Encoding = 'json' | 'boolean';
 
 /** Columns hold only text and integers, so every other field has to say how it is kept. */
 type Encodings<Row> = {
-  [Column in keyof Row as NonNullable<Row[Column]> extends string | number
-    ? never
-    : Column]: NonNullable<Row[Column]> extends boolean ? 'boolean' : 'json';
+  [
+    Column in keyof Row as NonNullable<Row[Column]> extends string | number
+      ? never
+      : Column
+  ]: NonNullable<Row[Column]> extends boolean ? 'boolean' : 'json';
 };
 
 export type Table<Row extends Keyed> = {

@@ -25,12 +25,17 @@ export async function countActivity(
       rows: await countTallies(db, day, recruiter),
     })),
   );
-  const rows = days.length > 0 ? days.flatMap(day => day.rows) : await countTallies(db, period, recruiter);
+  const rows =
+    days.length > 0
+      ? days.flatMap(day => day.rows)
+      : await countTallies(db, period, recruiter);
   const members = await db.list('members', recruiter ? { id: recruiter } : {});
   return {
     counts: members.flatMap(({ id, status }) => {
       const own = rows.filter(row => row.memberId === id);
-      return status === 'active' || own.length > 0 ? [{ memberId: id, ...total(own) }] : [];
+      return status === 'active' || own.length > 0
+        ? [{ memberId: id, ...total(own) }]
+        : [];
     }),
     days: days.map(day => ({ day: day.day, ...total(day.rows) })),
   };

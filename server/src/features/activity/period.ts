@@ -13,16 +13,28 @@ const dayAfter = (day: string): string => timeAfter(day, dayMs).slice(0, 10);
 
 function startOf(day: string, timeZone: string): string {
   const date = new Date(day);
-  const midnight = new TZDate(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), timeZone);
+  const midnight = new TZDate(
+    date.getUTCFullYear(),
+    date.getUTCMonth(),
+    date.getUTCDate(),
+    timeZone,
+  );
   return new Date(midnight.getTime()).toISOString();
 }
 
 /** Both ends count, and a day runs midnight to midnight in the agency's time zone. */
-export function readPeriod(from: string | undefined, to: string | undefined, timeZone: string): Period {
-  const start = from && (isDay(from) ? startOf(from, timeZone) : timeAfter(from, 0));
+export function readPeriod(
+  from: string | undefined,
+  to: string | undefined,
+  timeZone: string,
+): Period {
+  const start =
+    from && (isDay(from) ? startOf(from, timeZone) : timeAfter(from, 0));
   // Past the year 9999, times no longer sort as text.
   const last = to && to < '9999' ? to : undefined;
-  const end = last && (isDay(last) ? startOf(dayAfter(last), timeZone) : timeAfter(last, 1));
+  const end =
+    last &&
+    (isDay(last) ? startOf(dayAfter(last), timeZone) : timeAfter(last, 1));
   if (start && end && end <= start) {
     throw invalid('to', "The end can't be before the start");
   }
@@ -30,13 +42,28 @@ export function readPeriod(from: string | undefined, to: string | undefined, tim
 }
 
 /** Each day of a range that is given in days and is short enough to chart. */
-export function listDays(from: string | undefined, to: string | undefined, timeZone: string): Day[] {
-  if (!from || !to || !isDay(from) || !isDay(to) || to >= '9999' || Date.parse(to) - Date.parse(from) >= maxChartedDays * dayMs) {
+export function listDays(
+  from: string | undefined,
+  to: string | undefined,
+  timeZone: string,
+): Day[] {
+  if (
+    !from ||
+    !to ||
+    !isDay(from) ||
+    !isDay(to) ||
+    to >= '9999' ||
+    Date.parse(to) - Date.parse(from) >= maxChartedDays * dayMs
+  ) {
     return [];
   }
   const days: Day[] = [];
   for (let day = from; day <= to; day = dayAfter(day)) {
-    days.push({ day, start: startOf(day, timeZone), end: startOf(dayAfter(day), timeZone) });
+    days.push({
+      day,
+      start: startOf(day, timeZone),
+      end: startOf(dayAfter(day), timeZone),
+    });
   }
   return days;
 }

@@ -4,7 +4,11 @@ import type { AgencyDb } from '../../db/agencyDb';
 import type { AgencySchema } from '../../db/tables';
 import type { Period } from './period';
 
-export type TallyRow = { memberId: string | null; tally: Tally | null; count: number };
+export type TallyRow = {
+  memberId: string | null;
+  tally: Tally | null;
+  count: number;
+};
 
 export function activitiesIn(
   db: AgencyDb,
@@ -21,7 +25,11 @@ export function activitiesIn(
   return memberId ? query.where('memberId', '=', memberId) : query;
 }
 
-export function countTallies(db: AgencyDb, period: Period, memberId: string | undefined): Promise<TallyRow[]> {
+export function countTallies(
+  db: AgencyDb,
+  period: Period,
+  memberId: string | undefined,
+): Promise<TallyRow[]> {
   return activitiesIn(db, period, memberId)
     .select(eb => ['memberId', 'tally', eb.fn.countAll<number>().as('count')])
     .where('tally', 'is not', null)

@@ -1,4 +1,10 @@
-import { recordName, type Activity, type AnswerOf, type Page, type QueryOf } from '@deskhand/core';
+import {
+  recordName,
+  type Activity,
+  type AnswerOf,
+  type Page,
+  type QueryOf,
+} from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
 import { readPage } from '../../db/paging';
 import type { Rows } from '../../db/tables';
@@ -8,28 +14,58 @@ import { readPeriod } from './period';
 import { activitiesIn } from './queries';
 
 /** Names are read, not stored, so that a purged person leaves none behind. */
-async function withNames(db: AgencyDb, page: Page<Rows['activities']>): Promise<Page<Activity>> {
+async function withNames(
+  db: AgencyDb,
+  page: Page<Rows['activities']>,
+): Promise<Page<Activity>> {
   const items: Activity[] = [];
   for (const entry of page.items) {
     const { recordType, recordId, jobId } = entry;
-    const record = recordType && recordId ? await findRecord(db, recordType, recordId) : undefined;
+    const record =
+      recordType && recordId
+        ? await findRecord(db, recordType, recordId)
+        : undefined;
     const job = jobId ? await db.find('jobs', jobId) : undefined;
-    items.push({ ...entry, recordName: record ? recordName(record) : null, jobTitle: job?.title ?? null });
+    items.push({
+      ...entry,
+      recordName: record ? recordName(record) : null,
+      jobTitle: job?.title ?? null,
+    });
   }
   return { ...page, items };
 }
 
-export async function listActivity(db: AgencyDb, query: QueryOf<'listActivity'>): Promise<AnswerOf<'listActivity'>> {
+export async function listActivity(
+  db: AgencyDb,
+  query: QueryOf<'listActivity'>,
+): Promise<AnswerOf<'listActivity'>> {
   const period = readPeriod(query.from, query.to, db.agency.timeZone);
-  const page = await readPage(activitiesIn(db, period, query.recruiter).selectAll(), 'position', 'desc', query);
-  return { ...(await withNames(db, page)), ...(await countActivity(db, period, query)) };
+  const page = await readPage(
+    activitiesIn(db, period, query.recruiter).selectAll(),
+    'position',
+    'desc',
+    query,
+  );
+  return {
+    ...(await withNames(db, page)),
+    ...(await countActivity(db, period, query)),
+  };
 }
 
-export async function getTimeline(db: AgencyDb, query: QueryOf<'getTimeline'>): Promise<Page<Activity>> {
+export async function getTimeline(
+  db: AgencyDb,
+  query: QueryOf<'getTimeline'>,
+): Promise<Page<Activity>> {
   const { recordType, recordId, jobId } = query;
   await getRecord(db, recordType, recordId);
   // A job's timeline also holds what happened to the cards on its board.
-  const about = recordType === 'job' ? { jobId: recordId } : { recordType, recordId, jobId };
-  const entries = db.selectFrom('activities').selectAll().where(eb => eb.and(about));
+  const about =
+    recordType === 'job'
+      ? { jobId: recordId }
+      : { recordType, recordId, jobId };
+  const entries = db
+    .selectFrom('activities')
+    .selectAll()
+    .where(eb => eb.and(about));
   return withNames(db, await readPage(entries, 'position', 'desc', query));
 }

@@ -11,24 +11,53 @@ import type { Result } from '../../http/handlers';
 import { findEarlierAnswer, once, type Receipt } from '../../http/receipts';
 import { randomCode } from '../../randomCode';
 import { mayCreateAgency, type Settings } from '../../settings';
-import { admitSessions, findActiveMember, type Caller, type MembershipRows } from '../auth/sessions';
+import {
+  admitSessions,
+  findActiveMember,
+  type Caller,
+  type MembershipRows,
+} from '../auth/sessions';
 import { scheduleHousekeeping } from '../housekeeping';
 import { acceptInvite, addFounder, getInvite } from '../members/invites';
 import { addDefaultStages } from '../stages/service';
 
 type Membership = Result<'createAgency'>;
-type Newcomer = { backend: Backend; caller: Caller; receipt: Receipt | undefined };
+type Newcomer = {
+  backend: Backend;
+  caller: Caller;
+  receipt: Receipt | undefined;
+};
 
-export function showMembership(settings: Settings, { member, agency }: MembershipRows): Membership {
-  return { member, agency: { ...agency, inboundAddress: `${agency.inboundName}@${settings.inboundDomain}` } };
+export function showMembership(
+  settings: Settings,
+  { member, agency }: MembershipRows,
+): Membership {
+  return {
+    member,
+    agency: {
+      ...agency,
+      inboundAddress: `${agency.inboundName}@${settings.inboundDomain}`,
+    },
+  };
 }
 
 const alreadyInAgency = (): ApiError =>
-  conflict('already_in_agency', 'This email already belongs to an agency. Use another email for a second one.');
+  conflict(
+    'already_in_agency',
+    'This email already belongs to an agency. Use another email for a second one.',
+  );
 
 /** A member can only be repeating the request that let them in. */
-async function answerRepeat({ backend, receipt }: Newcomer, { agency }: MembershipRows): Promise<Membership> {
-  const earlier = receipt && (await findEarlierAnswer<Membership>(new AgencyDb(backend.database, agency), receipt));
+async function answerRepeat(
+  { backend, receipt }: Newcomer,
+  { agency }: MembershipRows,
+): Promise<Membership> {
+  const earlier =
+    receipt &&
+    (await findEarlierAnswer<Membership>(
+      new AgencyDb(backend.database, agency),
+      receipt,
+    ));
   if (!earlier) {
     throw alreadyInAgency();
   }
@@ -44,7 +73,12 @@ function admit(
   return write(
     backend,
     seat,
-    once(receipt, async tx => showMembership(backend.settings, { member: await addMember(tx), agency: tx.agency })),
+    once(receipt, async tx =>
+      showMembership(backend.settings, {
+        member: await addMember(tx),
+        agency: tx.agency,
+      }),
+    ),
     async trx => {
       if (await findActiveMember(trx, session.email)) {
         throw alreadyInAgency();
@@ -57,11 +91,21 @@ function admit(
 
 /** Recognisable by the agency's name, and unguessable by its ending. */
 function inboundNameFor(agencyName: string): string {
-  const words = agencyName.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().slice(0, 24).match(/[a-z\d]+/g);
+  const words = agencyName
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .toLowerCase()
+    .slice(0, 24)
+    .match(/[a-z\d]+/g);
   return [...(words ?? ['desk']), randomCode(10).toLowerCase()].join('-');
 }
 
-async function insertAgency(trx: Unscoped, id: string, fields: BodyOf<'createAgency'>, now: Date): Promise<void> {
+async function insertAgency(
+  trx: Unscoped,
+  id: string,
+  fields: BodyOf<'createAgency'>,
+  now: Date,
+): Promise<void> {
   const { last } = await trx
     .selectFrom('agencies')
     .select(eb => eb.fn.max<number | null>('number').as('last'))
@@ -85,7 +129,10 @@ async function insertAgency(trx: Unscoped, id: string, fields: BodyOf<'createAge
     .execute();
 }
 
-export async function createAgency(newcomer: Newcomer, fields: BodyOf<'createAgency'>): Promise<Membership> {
+export async function createAgency(
+  newcomer: Newcomer,
+  fields: BodyOf<'createAgency'>,
+): Promise<Membership> {
   const { backend, caller } = newcomer;
   if (caller.membership) {
     return answerRepeat(newcomer, caller.membership);
@@ -93,7 +140,8 @@ export async function createAgency(newcomer: Newcomer, fields: BodyOf<'createAge
   if (!mayCreateAgency(backend.settings, caller.session.email)) {
     throw new ApiError(403, {
       code: 'not_a_creator',
-      message: "This email can't create an agency here. Ask your manager for an invite code.",
+      message:
+        "This email can't create an agency here. Ask your manager for an invite code.",
     });
   }
   const seat = { agencyId: randomUUID(), memberId: randomUUID() };
@@ -109,13 +157,22 @@ export async function createAgency(newcomer: Newcomer, fields: BodyOf<'createAge
   );
 }
 
-export async function joinAgency(newcomer: Newcomer, fields: BodyOf<'joinAgency'>): Promise<Membership> {
+export async function joinAgency(
+  newcomer: Newcomer,
+  fields: BodyOf<'joinAgency'>,
+): Promise<Membership> {
   const { backend, caller } = newcomer;
   if (caller.membership) {
     return answerRepeat(newcomer, caller.membership);
   }
-  const invite = await getInvite(backend.database.root, caller.session.email, fields.inviteCode);
-  return admit(newcomer, { agencyId: invite.agencyId, memberId: invite.id }, tx =>
-    acceptInvite(tx, invite.id, caller.session, fields.memberName),
+  const invite = await getInvite(
+    backend.database.root,
+    caller.session.email,
+    fields.inviteCode,
+  );
+  return admit(
+    newcomer,
+    { agencyId: invite.agencyId, memberId: invite.id },
+    tx => acceptInvite(tx, invite.id, caller.session, fields.memberName),
   );
 }

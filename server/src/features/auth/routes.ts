@@ -6,8 +6,13 @@ import { redeemCode } from './codes';
 import { sendCode } from './sendCode';
 import { endSession, identify, startSession, type Caller } from './sessions';
 
-function showAccount({ settings }: Backend, { membership }: Caller): Result<'getMe'> {
-  return membership ? showMembership(settings, membership) : { member: null, agency: null };
+function showAccount(
+  { settings }: Backend,
+  { membership }: Caller,
+): Result<'getMe'> {
+  return membership
+    ? showMembership(settings, membership)
+    : { member: null, agency: null };
 }
 
 export const authHandlers: Handlers<typeof authRoutes> = {
@@ -18,7 +23,10 @@ export const authHandlers: Handlers<typeof authRoutes> = {
   async createSession({ backend, body }) {
     await redeemCode(backend, body.email, body.code);
     const token = await startSession(backend, body.email);
-    return { token, ...showAccount(backend, await identify(backend, `Bearer ${token}`)) };
+    return {
+      token,
+      ...showAccount(backend, await identify(backend, `Bearer ${token}`)),
+    };
   },
 
   async endSession({ backend, caller }) {

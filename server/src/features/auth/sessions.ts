@@ -5,10 +5,17 @@ import { dayMs, hourMs, timeAfter } from '../../clock';
 import type { Unscoped } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import { selectRows } from '../../db/rowQueries';
-import type { AgencyRow, MemberRow, SessionRow } from '../../db/tables/accounts';
+import type {
+  AgencyRow,
+  MemberRow,
+  SessionRow,
+} from '../../db/tables/accounts';
 
 export type MembershipRows = { member: MemberRow; agency: AgencyRow };
-export type Caller = { session: SessionRow; membership: MembershipRows | undefined };
+export type Caller = {
+  session: SessionRow;
+  membership: MembershipRows | undefined;
+};
 
 const idleLimitMs = 30 * dayMs;
 
@@ -25,11 +32,17 @@ const findAgency = prepared((db, { agencyId }: { agencyId: string }) =>
   db.selectFrom('agencies').selectAll().where('id', '=', agencyId),
 );
 
-async function membershipOf(db: Unscoped, { agencyId, memberId }: SessionRow): Promise<MembershipRows | undefined> {
+async function membershipOf(
+  db: Unscoped,
+  { agencyId, memberId }: SessionRow,
+): Promise<MembershipRows | undefined> {
   if (!agencyId) {
     return undefined;
   }
-  const [member] = await selectRows<MemberRow>(db, 'members', { agencyId, id: memberId });
+  const [member] = await selectRows<MemberRow>(db, 'members', {
+    agencyId,
+    id: memberId,
+  });
   const [agency] = await findAgency(db, { agencyId });
   if (member?.status !== 'active' || !agency) {
     throw signedOut();
@@ -38,11 +51,16 @@ async function membershipOf(db: Unscoped, { agencyId, memberId }: SessionRow): P
 }
 
 /** Read afresh for every request, so that a removed member's next one fails. */
-export async function identify({ database, clock }: Backend, authorization = ''): Promise<Caller> {
+export async function identify(
+  { database, clock }: Backend,
+  authorization = '',
+): Promise<Caller> {
   const tokenHash = hashToken(authorization.replace(/^Bearer /i, ''));
   const [session] = await findSession(database.root, { tokenHash });
   const now = clock.now();
-  const idleMs = session ? now.getTime() - Date.parse(session.lastSeenAt) : Infinity;
+  const idleMs = session
+    ? now.getTime() - Date.parse(session.lastSeenAt)
+    : Infinity;
   if (!session || idleMs > idleLimitMs) {
     throw signedOut();
   }
@@ -59,17 +77,31 @@ export async function identify({ database, clock }: Backend, authorization = '')
 
 export function requireMembership({ membership }: Caller): MembershipRows {
   if (!membership) {
-    throw new ApiError(401, { code: 'no_agency', message: 'Create or join an agency first.' });
+    throw new ApiError(401, {
+      code: 'no_agency',
+      message: 'Create or join an agency first.',
+    });
   }
   return membership;
 }
 
-export function findActiveMember(db: Unscoped, email: string): Promise<MemberRow | undefined> {
-  return db.selectFrom('members').selectAll().where('email', '=', email).where('status', '=', 'active').executeTakeFirst();
+export function findActiveMember(
+  db: Unscoped,
+  email: string,
+): Promise<MemberRow | undefined> {
+  return db
+    .selectFrom('members')
+    .selectAll()
+    .where('email', '=', email)
+    .where('status', '=', 'active')
+    .executeTakeFirst();
 }
 
 /** Returns the token. Only its hash is stored. */
-export async function startSession({ database, clock }: Backend, email: string): Promise<string> {
+export async function startSession(
+  { database, clock }: Backend,
+  email: string,
+): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   const now = clock.now().toISOString();
   await database.root.transaction().execute(async trx => {
@@ -102,7 +134,12 @@ export async function startSession({ database, clock }: Backend, email: string):
 }
 
 /** Lets the user's devices that are still on "Set up your desk" into the agency. */
-export async function admitSessions(trx: Unscoped, userId: string, agencyId: string, memberId: string): Promise<void> {
+export async function admitSessions(
+  trx: Unscoped,
+  userId: string,
+  agencyId: string,
+  memberId: string,
+): Promise<void> {
   await trx
     .updateTable('sessions')
     .set({ agencyId, memberId })
@@ -111,6 +148,12 @@ export async function admitSessions(trx: Unscoped, userId: string, agencyId: str
     .execute();
 }
 
-export async function endSession({ database }: Backend, { tokenHash }: SessionRow): Promise<void> {
-  await database.root.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+export async function endSession(
+  { database }: Backend,
+  { tokenHash }: SessionRow,
+): Promise<void> {
+  await database.root
+    .deleteFrom('sessions')
+    .where('tokenHash', '=', tokenHash)
+    .execute();
 }

@@ -10,9 +10,12 @@ export async function refuseDuplicate(
   before: Rows['candidates'] | undefined,
 ): Promise<void> {
   const known = before ? addressesOf(db, before) : [];
-  const added = addressesOf(db, candidate).filter(address => !known.includes(address));
+  const added = addressesOf(db, candidate).filter(
+    address => !known.includes(address),
+  );
   const other = (await listHolders(db, added)).find(
-    holder => holder.recordType === 'candidate' && holder.recordId !== candidate.id,
+    holder =>
+      holder.recordType === 'candidate' && holder.recordId !== candidate.id,
   );
   if (other) {
     throw conflict('duplicate_candidate', 'Possible duplicate', other.recordId);

@@ -7,7 +7,10 @@ import { createCandidate, updateCandidate } from './service';
 export const candidateHandlers: Handlers<typeof candidateRoutes> = {
   createCandidate: ({ write, body }) => write(tx => createCandidate(tx, body)),
   getCandidate: ({ db, params }) => getRecord(db, 'candidate', params.id),
-  updateCandidate: ({ write, params, body }) => write(tx => updateCandidate(tx, params.id, body)),
-  deleteCandidate: ({ write, params }) => write(tx => candidates.delete(tx, params.id)),
-  restoreCandidate: ({ write, params }) => write(tx => candidates.restore(tx, params.id)),
+  updateCandidate: ({ write, params, body }) =>
+    write(tx => updateCandidate(tx, params.id, body)),
+  deleteCandidate: ({ write, params }) =>
+    write(tx => candidates.delete(tx, params.id)),
+  restoreCandidate: ({ write, params }) =>
+    write(tx => candidates.restore(tx, params.id)),
 };

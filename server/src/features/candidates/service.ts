@@ -28,7 +28,11 @@ export async function updateCandidate(
   { allowDuplicate, sourceEmailId, ...patch }: BodyOf<'updateCandidate'>,
 ): Promise<Edited<'candidate'>> {
   const before = await getRecord(tx, 'candidate', id);
-  const candidate = await candidates.edit(tx, before, withStoredPhones(tx, patch));
+  const candidate = await candidates.edit(
+    tx,
+    before,
+    withStoredPhones(tx, patch),
+  );
   if (!allowDuplicate) {
     await refuseDuplicate(tx, candidate, before);
   }

@@ -4,10 +4,15 @@ import { getRecord } from '../records/lookup';
 import { clients } from './keeper';
 
 export const clientHandlers: Handlers<typeof clientRoutes> = {
-  createClient: ({ write, body }) => write(tx => clients.create(tx, { ...blankClient, ...body })),
+  createClient: ({ write, body }) =>
+    write(tx => clients.create(tx, { ...blankClient, ...body })),
   getClient: ({ db, params }) => getRecord(db, 'client', params.id),
   updateClient: ({ write, params, body }) =>
-    write(async tx => clients.edit(tx, await getRecord(tx, 'client', params.id), body)),
-  deleteClient: ({ write, params }) => write(tx => clients.delete(tx, params.id)),
-  restoreClient: ({ write, params }) => write(tx => clients.restore(tx, params.id)),
+    write(async tx =>
+      clients.edit(tx, await getRecord(tx, 'client', params.id), body),
+    ),
+  deleteClient: ({ write, params }) =>
+    write(tx => clients.delete(tx, params.id)),
+  restoreClient: ({ write, params }) =>
+    write(tx => clients.restore(tx, params.id)),
 };

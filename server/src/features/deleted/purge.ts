@@ -1,3 +1,5 @@
 import type { TaskContext } from '../../tasks/task';
 
-export async function purgeDeletedRecords(_context: TaskContext): Promise<void> {}
+export async function purgeDeletedRecords(
+  _context: TaskContext,
+): Promise<void> {}

@@ -5,11 +5,17 @@ import { jobs } from './keeper';
 import { changeJobStatus } from './status';
 
 export const jobHandlers: Handlers<typeof jobRoutes> = {
-  createJob: ({ write, body }) => write(tx => jobs.create(tx, { ...blankJob(tx.agency.currency), ...body })),
+  createJob: ({ write, body }) =>
+    write(tx => jobs.create(tx, { ...blankJob(tx.agency.currency), ...body })),
   getJob: ({ db, params }) => getRecord(db, 'job', params.id),
-  updateJob: ({ write, params, body }) => write(async tx => jobs.edit(tx, await getRecord(tx, 'job', params.id), body)),
+  updateJob: ({ write, params, body }) =>
+    write(async tx =>
+      jobs.edit(tx, await getRecord(tx, 'job', params.id), body),
+    ),
   deleteJob: ({ write, params }) => write(tx => jobs.delete(tx, params.id)),
   restoreJob: ({ write, params }) => write(tx => jobs.restore(tx, params.id)),
   changeJobStatus: ({ write, params, body }) =>
-    write(async tx => changeJobStatus(tx, await getRecord(tx, 'job', params.id), body.status)),
+    write(async tx =>
+      changeJobStatus(tx, await getRecord(tx, 'job', params.id), body.status),
+    ),
 };

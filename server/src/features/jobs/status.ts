@@ -13,7 +13,11 @@ const described: Record<JobStatus, string> = {
   closed: 'closed',
 };
 
-export async function changeJobStatus(tx: WriteTx, job: Rows['jobs'], status: JobStatus): Promise<Edited<'job'>> {
+export async function changeJobStatus(
+  tx: WriteTx,
+  job: Rows['jobs'],
+  status: JobStatus,
+): Promise<Edited<'job'>> {
   const takesEffect = settleEdit(job, { status }, tx.edit).changes.status;
   if (takesEffect && !nextStatuses[job.status].includes(status)) {
     throw conflict(
@@ -21,5 +25,10 @@ export async function changeJobStatus(tx: WriteTx, job: Rows['jobs'], status: Jo
       `This job is ${described[job.status]}, so it can't be marked ${described[status]}.`,
     );
   }
-  return jobs.edit(tx, job, { status }, { kind: 'job_status_changed', detail: { status } });
+  return jobs.edit(
+    tx,
+    job,
+    { status },
+    { kind: 'job_status_changed', detail: { status } },
+  );
 }

@@ -6,6 +6,7 @@ import { changeRole, listMembers, removeMember } from './service';
 export const memberHandlers: Handlers<typeof memberRoutes> = {
   listMembers: ({ db, member, query }) => listMembers(db, member, query),
   inviteMember: ({ write, body }) => write(tx => inviteMember(tx, body.email)),
-  changeRole: ({ write, params, body }) => write(tx => changeRole(tx, params.id, body.role)),
+  changeRole: ({ write, params, body }) =>
+    write(tx => changeRole(tx, params.id, body.role)),
   removeMember: ({ write, params }) => write(tx => removeMember(tx, params.id)),
 };

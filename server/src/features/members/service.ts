@@ -8,12 +8,27 @@ import { noInvite } from './invites';
 
 const notOnTeam = 'This person is not on your team.';
 
-export async function listMembers(db: AgencyDb, viewer: MemberRow, query: PageQuery): Promise<Page<MemberRow>> {
-  const page = await readPage(db.selectFrom('members').selectAll(), 'email', 'asc', query);
-  return { ...page, items: page.items.map(member => memberShownTo(member, viewer)) };
+export async function listMembers(
+  db: AgencyDb,
+  viewer: MemberRow,
+  query: PageQuery,
+): Promise<Page<MemberRow>> {
+  const page = await readPage(
+    db.selectFrom('members').selectAll(),
+    'email',
+    'asc',
+    query,
+  );
+  return {
+    ...page,
+    items: page.items.map(member => memberShownTo(member, viewer)),
+  };
 }
 
-export async function getActiveMember(db: AgencyDb, id: string): Promise<MemberRow> {
+export async function getActiveMember(
+  db: AgencyDb,
+  id: string,
+): Promise<MemberRow> {
   const member = await db.find('members', id);
   if (member?.status !== 'active') {
     throw notFound(notOnTeam);
@@ -21,20 +36,31 @@ export async function getActiveMember(db: AgencyDb, id: string): Promise<MemberR
   return member;
 }
 
-async function changeMember(tx: WriteTx, id: string, changes: Partial<MemberRow>): Promise<MemberRow> {
+async function changeMember(
+  tx: WriteTx,
+  id: string,
+  changes: Partial<MemberRow>,
+): Promise<MemberRow> {
   const member = await tx.find('members', id);
   if (!member || member.status === 'removed') {
     throw notFound(notOnTeam);
   }
   const changed = await tx.update('members', member, changes);
-  const managers = await tx.list('members', { role: 'manager', status: 'active' });
+  const managers = await tx.list('members', {
+    role: 'manager',
+    status: 'active',
+  });
   if (managers.length === 0) {
     throw conflict('last_manager', 'Make someone else a manager first.');
   }
   return changed;
 }
 
-export function changeRole(tx: WriteTx, id: string, role: Role): Promise<MemberRow> {
+export function changeRole(
+  tx: WriteTx,
+  id: string,
+  role: Role,
+): Promise<MemberRow> {
   return changeMember(tx, id, { role });
 }
 

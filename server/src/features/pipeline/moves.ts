@@ -22,7 +22,11 @@ export async function moveApplication(
   }
   let job = await getRecord(tx, 'job', before.jobId);
   const stage = await getStage(tx, stageId);
-  const { changes, stamps, overwritten } = settleEdit(before, { stageId }, tx.edit);
+  const { changes, stamps, overwritten } = settleEdit(
+    before,
+    { stageId },
+    tx.edit,
+  );
   if (before.stageId === stageId) {
     return { application: before, job, fillsJob: false, overwritten };
   }
@@ -59,7 +63,8 @@ export async function moveApplication(
     stamps,
   });
   job = await shiftJobCount(tx, job, before.stageId, stageId);
-  const fillsJob = stage.kind === 'placed' && isFilledBy(job, job.stageCounts[stageId] ?? 0);
+  const fillsJob =
+    stage.kind === 'placed' && isFilledBy(job, job.stageCounts[stageId] ?? 0);
   if (fillsJob && fillJob) {
     job = await changeJobStatus(tx, job, 'filled');
   }

@@ -1,4 +1,8 @@
-import { cardCandidateSchema, takesCandidates, type BodyOf } from '@deskhand/core';
+import {
+  cardCandidateSchema,
+  takesCandidates,
+  type BodyOf,
+} from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
@@ -8,9 +12,14 @@ import { getRecord } from '../records/lookup';
 import { listStages } from '../stages/service';
 import { shiftJobCount } from './cards';
 
-export async function listApplications(db: AgencyDb, jobId: string): Promise<Rows['applications'][]> {
+export async function listApplications(
+  db: AgencyDb,
+  jobId: string,
+): Promise<Rows['applications'][]> {
   await getRecord(db, 'job', jobId);
-  return (await db.list('applications', { jobId })).filter(card => !card.deletedAt);
+  return (await db.list('applications', { jobId })).filter(
+    card => !card.deletedAt,
+  );
 }
 
 export async function addToJob(
@@ -21,10 +30,17 @@ export async function addToJob(
   const candidate = await getRecord(tx, 'candidate', candidateId);
   const [existing] = await tx.list('applications', { jobId, candidateId });
   if (existing) {
-    throw conflict('duplicate_application', 'This candidate is already in this job.', existing.id);
+    throw conflict(
+      'duplicate_application',
+      'This candidate is already in this job.',
+      existing.id,
+    );
   }
   if (!takesCandidates(job.status)) {
-    throw conflict('job_not_open', `This job is ${job.status}, so it takes no new candidates.`);
+    throw conflict(
+      'job_not_open',
+      `This job is ${job.status}, so it takes no new candidates.`,
+    );
   }
   const stage = (await listStages(tx)).find(({ kind }) => kind === 'active');
   if (!stage) {
@@ -49,7 +65,11 @@ export async function addToJob(
     recordType: 'candidate',
     recordId: candidateId,
     jobId,
-    detail: { applicationId: application.id, stageId: stage.id, stageName: stage.name },
+    detail: {
+      applicationId: application.id,
+      stageId: stage.id,
+      stageName: stage.name,
+    },
   });
   return application;
 }

@@ -13,12 +13,17 @@ export type Reachable = {
 };
 
 /** The same fields, with their phone numbers in international form. */
-export function withStoredPhones<Fields extends Reachable>({ agency }: AgencyDb, fields: Fields): Fields {
+export function withStoredPhones<Fields extends Reachable>(
+  { agency }: AgencyDb,
+  fields: Fields,
+): Fields {
   const store = (phone: string): string => storedPhone(phone, agency.country);
   return {
     ...fields,
     ...(fields.phone && { phone: store(fields.phone) }),
-    ...(fields.otherPhones && { otherPhones: distinct(fields.otherPhones.map(store)) }),
+    ...(fields.otherPhones && {
+      otherPhones: distinct(fields.otherPhones.map(store)),
+    }),
   };
 }
 
@@ -38,7 +43,10 @@ export async function saveAddresses(
   person: Reachable & { id: string },
 ): Promise<void> {
   const missing = new Set(addressesOf(tx, person));
-  for (const row of await tx.list('addresses', { recordId: person.id, recordType })) {
+  for (const row of await tx.list('addresses', {
+    recordId: person.id,
+    recordType,
+  })) {
     if (!missing.delete(row.address)) {
       await tx.remove('addresses', row.id);
     }
@@ -49,7 +57,10 @@ export async function saveAddresses(
 }
 
 /** Who has any of these addresses, deleted people included, in the order of the addresses. */
-export async function listHolders(db: AgencyDb, addresses: string[]): Promise<AddressRow[]> {
+export async function listHolders(
+  db: AgencyDb,
+  addresses: string[],
+): Promise<AddressRow[]> {
   const holders: AddressRow[] = [];
   for (const address of addresses) {
     holders.push(...(await db.list('addresses', { address })));

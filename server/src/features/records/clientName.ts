@@ -6,5 +6,7 @@ export async function deriveClientName(
   db: AgencyDb,
   { clientId }: { clientId?: string },
 ): Promise<{ clientName?: string }> {
-  return clientId ? { clientName: (await getRecord(db, 'client', clientId)).name } : {};
+  return clientId
+    ? { clientName: (await getRecord(db, 'client', clientId)).name }
+    : {};
 }

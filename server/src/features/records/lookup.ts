@@ -3,11 +3,14 @@ import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
 import { notFound, recordDeleted } from '../../errors';
 
-type Shared = Pick<Rows[`${RecordType}s`], keyof Rows[`${RecordType}s`]>;
+export type RecordRow<Type extends RecordType = RecordType> = {
+  candidate: Rows['candidates'];
+  contact: Rows['contacts'];
+  client: Rows['clients'];
+  job: Rows['jobs'];
+}[Type];
 
-export type RecordRow<Type extends RecordType = RecordType> = Rows[`${Type}s`] & Shared;
-
-export function tableOf<Type extends RecordType>(type: Type): `${Type}s` {
+export function tableOf(type: RecordType): `${RecordType}s` {
   return `${type}s`;
 }
 
@@ -20,7 +23,11 @@ export function findRecord<Type extends RecordType>(
   return db.find(tableOf(type), id) as Promise<RecordRow<Type> | undefined>;
 }
 
-export async function getRecord<Type extends RecordType>(db: AgencyDb, type: Type, id: string): Promise<RecordRow<Type>> {
+export async function getRecord<Type extends RecordType>(
+  db: AgencyDb,
+  type: Type,
+  id: string,
+): Promise<RecordRow<Type>> {
   const record = await findRecord(db, type, id);
   if (!record) {
     throw notFound();

@@ -1,4 +1,9 @@
-import { daysToRestore, settleEdit, type FieldErrors, type RecordType } from '@deskhand/core';
+import {
+  daysToRestore,
+  settleEdit,
+  type FieldErrors,
+  type RecordType,
+} from '@deskhand/core';
 import { dayMs, timeAfter } from '../../clock';
 import type { NewRow, WriteTx } from '../../db/writeTx';
 import { notFound, refuseIfAny } from '../../errors';
@@ -7,10 +12,16 @@ import { getActiveMember } from '../members/service';
 import { indexRecord } from '../search/indexing';
 import { findRecord, getRecord, tableOf, type RecordRow } from './lookup';
 
-type Bookkeeping = 'ownerId' | 'createdAt' | 'updatedAt' | 'deletedAt' | 'stamps' | 'clientName';
+type Bookkeeping =
+  'ownerId' | 'createdAt' | 'updatedAt' | 'deletedAt' | 'stamps' | 'clientName';
 
-export type NewRecord<Type extends RecordType> = Omit<NewRow<`${Type}s`>, Bookkeeping> & { ownerId?: string };
-export type Edited<Type extends RecordType> = RecordRow<Type> & { overwritten: string[] };
+export type NewRecord<Type extends RecordType> = Omit<
+  NewRow<`${Type}s`>,
+  Bookkeeping
+> & { ownerId?: string };
+export type Edited<Type extends RecordType> = RecordRow<Type> & {
+  overwritten: string[];
+};
 
 type Rules<Row> = {
   /** Rules across fields, checked on the record as it would be saved. */
@@ -31,13 +42,30 @@ export class RecordKeeper<Type extends RecordType> {
     this.#rules = rules;
   }
 
-  async create(tx: WriteTx, fields: NewRecord<Type>, entry: Partial<NewActivity> = {}): Promise<RecordRow<Type>> {
-    const owner = await getActiveMember(tx, fields.ownerId ?? tx.memberId ?? '');
+  async create(
+    tx: WriteTx,
+    fields: NewRecord<Type>,
+    entry: Partial<NewActivity> = {},
+  ): Promise<RecordRow<Type>> {
+    const owner = await getActiveMember(
+      tx,
+      fields.ownerId ?? tx.memberId ?? '',
+    );
     const { at } = tx.edit;
-    const given = { ...fields, ownerId: owner.id, createdAt: at, updatedAt: at, deletedAt: null, stamps: {} } as unknown as RecordRow<Type>;
+    const given = {
+      ...fields,
+      ownerId: owner.id,
+      createdAt: at,
+      updatedAt: at,
+      deletedAt: null,
+      stamps: {},
+    } as unknown as RecordRow<Type>;
     refuseIfAny(this.#rules.check?.(given) ?? {});
     const row = { ...given, ...(await this.#rules.derive?.(tx, given)) };
-    const record = (await tx.insert(tableOf(this.#type), row)) as RecordRow<Type>;
+    const record = (await tx.insert(
+      tableOf(this.#type),
+      row,
+    )) as RecordRow<Type>;
     await this.#saved(tx, record, undefined);
     await this.#log(tx, record, { kind: 'record_created', ...entry });
     return record;
@@ -55,23 +83,45 @@ export class RecordKeeper<Type extends RecordType> {
     if (changes.ownerId) {
       await getActiveMember(tx, changes.ownerId);
     }
-    const applied = { ...changes, ...(await this.#rules.derive?.(tx, changes)) };
+    const applied = {
+      ...changes,
+      ...(await this.#rules.derive?.(tx, changes)),
+    };
     const history = Object.entries(applied).map(([field, to]) => ({
       field,
       from: before[field as keyof RecordRow<Type>],
       to,
     }));
-    const updatedAt = history.length > 0 && tx.edit.at > before.updatedAt ? tx.edit.at : before.updatedAt;
-    const record = await this.change(tx, before, { ...applied, stamps, updatedAt });
+    const updatedAt =
+      history.length > 0 && tx.edit.at > before.updatedAt
+        ? tx.edit.at
+        : before.updatedAt;
+    const record = await this.change(tx, before, {
+      ...applied,
+      stamps,
+      updatedAt,
+    });
     if (history.length > 0) {
-      await this.#log(tx, record, { kind: 'record_updated', detail: { changes: history }, ...entry });
+      await this.#log(tx, record, {
+        kind: 'record_updated',
+        detail: { changes: history },
+        ...entry,
+      });
     }
     return { ...record, overwritten };
   }
 
   /** A change that follows from another one, so it has no Activity and loses to nothing. */
-  async change(tx: WriteTx, before: RecordRow<Type>, changes: Partial<RecordRow<Type>>): Promise<RecordRow<Type>> {
-    const record = (await tx.update(tableOf(this.#type), before, changes)) as RecordRow<Type>;
+  async change(
+    tx: WriteTx,
+    before: RecordRow<Type>,
+    changes: Partial<RecordRow<Type>>,
+  ): Promise<RecordRow<Type>> {
+    const record = (await tx.update(
+      tableOf(this.#type),
+      before,
+      changes,
+    )) as RecordRow<Type>;
     await this.#saved(tx, record, before);
     return record;
   }
@@ -85,25 +135,49 @@ export class RecordKeeper<Type extends RecordType> {
     if (!before) {
       throw notFound();
     }
-    if (before.deletedAt && before.deletedAt < timeAfter(tx.now, -daysToRestore * dayMs)) {
+    if (
+      before.deletedAt &&
+      before.deletedAt < timeAfter(tx.now, -daysToRestore * dayMs)
+    ) {
       throw notFound(`Records can only be restored for ${daysToRestore} days.`);
     }
     return before.deletedAt ? this.#setDeletedAt(tx, before, null) : before;
   }
 
-  async #setDeletedAt(tx: WriteTx, before: RecordRow<Type>, deletedAt: string | null): Promise<RecordRow<Type>> {
-    const record = await this.change(tx, before, { deletedAt } as Partial<RecordRow<Type>>);
-    await this.#log(tx, record, { kind: deletedAt ? 'record_deleted' : 'record_restored' });
+  async #setDeletedAt(
+    tx: WriteTx,
+    before: RecordRow<Type>,
+    deletedAt: string | null,
+  ): Promise<RecordRow<Type>> {
+    const record = await this.change(tx, before, { deletedAt } as Partial<
+      RecordRow<Type>
+    >);
+    await this.#log(tx, record, {
+      kind: deletedAt ? 'record_deleted' : 'record_restored',
+    });
     return record;
   }
 
-  async #saved(tx: WriteTx, record: RecordRow<Type>, before: RecordRow<Type> | undefined): Promise<void> {
+  async #saved(
+    tx: WriteTx,
+    record: RecordRow<Type>,
+    before: RecordRow<Type> | undefined,
+  ): Promise<void> {
     await this.#rules.afterSave?.(tx, record, before);
     await indexRecord(tx, this.#type, record, before);
   }
 
-  #log(tx: WriteTx, { id }: RecordRow<Type>, entry: Partial<NewActivity> & Pick<NewActivity, 'kind'>): Promise<unknown> {
+  #log(
+    tx: WriteTx,
+    { id }: RecordRow<Type>,
+    entry: Partial<NewActivity> & Pick<NewActivity, 'kind'>,
+  ): Promise<unknown> {
     const jobId = this.#type === 'job' ? id : null;
-    return logActivity(tx, { recordType: this.#type, recordId: id, jobId, ...entry });
+    return logActivity(tx, {
+      recordType: this.#type,
+      recordId: id,
+      jobId,
+      ...entry,
+    });
   }
 }

@@ -9,4 +9,9 @@ export async function indexRecord(
   _before: RecordRow | undefined,
 ): Promise<void> {}
 
-export async function touchRecord(_tx: WriteTx, _type: RecordType, _id: string, _at: string): Promise<void> {}
+export async function touchRecord(
+  _tx: WriteTx,
+  _type: RecordType,
+  _id: string,
+  _at: string,
+): Promise<void> {}

@@ -3,5 +3,8 @@ import type { Handlers } from '../../http/handlers';
 import { listStages } from './service';
 
 export const stageHandlers: Handlers<typeof stageRoutes> = {
-  listStages: async ({ db }) => ({ items: await listStages(db), nextCursor: null }),
+  listStages: async ({ db }) => ({
+    items: await listStages(db),
+    nextCursor: null,
+  }),
 };

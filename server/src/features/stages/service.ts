@@ -15,7 +15,11 @@ const defaultStages: Pick<Stage, 'name' | 'kind'>[] = [
 
 export async function addDefaultStages(tx: WriteTx): Promise<void> {
   for (const [order, stage] of defaultStages.entries()) {
-    await tx.insert('stages', { ...stage, order, isTerminal: stage.kind !== 'active' });
+    await tx.insert('stages', {
+      ...stage,
+      order,
+      isTerminal: stage.kind !== 'active',
+    });
   }
 }
 
@@ -23,7 +27,10 @@ export async function listStages(db: AgencyDb): Promise<Rows['stages'][]> {
   return (await db.list('stages')).sort((a, b) => a.order - b.order);
 }
 
-export async function getStage(db: AgencyDb, id: string): Promise<Rows['stages']> {
+export async function getStage(
+  db: AgencyDb,
+  id: string,
+): Promise<Rows['stages']> {
   const stage = await db.find('stages', id);
   if (!stage) {
     throw notFound('This stage no longer exists.');

@@ -11,6 +11,8 @@ export const syncHandlers: Handlers<typeof syncRoutes> = {
       return { cursor: currentCursor(viewer), changes: [] };
     }
     const page = await readChanges(viewer, since);
-    return page.cursor === since ? readChanges(await nextChange(waitMs), since) : page;
+    return page.cursor === since
+      ? readChanges(await nextChange(waitMs), since)
+      : page;
   },
 };

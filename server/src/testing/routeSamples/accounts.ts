@@ -1,20 +1,40 @@
-import { addCard, addOpenJob, addRecruiter, freshEmail } from '../../../../dev/support';
+import {
+  addCard,
+  addOpenJob,
+  addRecruiter,
+  freshEmail,
+} from '../../../../dev/support';
 import type { RouteSamples, SampleWorld } from '../samples';
 
-async function recruiter({ server, manager, marker }: SampleWorld): Promise<{ id: string }> {
+async function recruiter({
+  server,
+  manager,
+  marker,
+}: SampleWorld): Promise<{ id: string }> {
   return { id: (await addRecruiter(server, manager, marker)).member.id };
 }
 
 export const samples: RouteSamples = {
   listMembers: async () => ({}),
   inviteMember: async () => ({ body: { email: freshEmail() } }),
-  changeRole: async world => ({ params: await recruiter(world), body: { role: 'manager' } }),
+  changeRole: async world => ({
+    params: await recruiter(world),
+    body: { role: 'manager' },
+  }),
   removeMember: async world => ({ params: await recruiter(world) }),
-  listActivity: async ({ manager }) => ({ query: { recruiter: manager.member.id } }),
+  listActivity: async ({ manager }) => ({
+    query: { recruiter: manager.member.id },
+  }),
   async getTimeline({ manager, marker }) {
     const job = await addOpenJob(manager, { title: marker });
     const card = await addCard(manager, job.id, { lastName: marker });
-    return { query: { recordType: 'candidate', recordId: card.candidateId, jobId: job.id } };
+    return {
+      query: {
+        recordType: 'candidate',
+        recordId: card.candidateId,
+        jobId: job.id,
+      },
+    };
   },
   async getChanges({ manager, marker }) {
     const { cursor } = await manager.call('getChanges');

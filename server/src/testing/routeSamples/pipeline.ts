@@ -1,4 +1,9 @@
-import { addCandidate, addCard, addOpenJob, stageId } from '../../../../dev/support';
+import {
+  addCandidate,
+  addCard,
+  addOpenJob,
+  stageId,
+} from '../../../../dev/support';
 import type { RouteSamples } from '../samples';
 
 export const samples: RouteSamples = {
@@ -8,10 +13,18 @@ export const samples: RouteSamples = {
     return { params: { id } };
   },
   createApplication: async ({ manager, marker }) => ({
-    body: { jobId: (await addOpenJob(manager)).id, candidateId: (await addCandidate(manager, { lastName: marker })).id },
+    body: {
+      jobId: (await addOpenJob(manager)).id,
+      candidateId: (await addCandidate(manager, { lastName: marker })).id,
+    },
   }),
   async moveApplication({ manager, marker }) {
-    const { id } = await addCard(manager, (await addOpenJob(manager)).id, { lastName: marker });
-    return { params: { id }, body: { stageId: await stageId(manager, 'Interview') } };
+    const { id } = await addCard(manager, (await addOpenJob(manager)).id, {
+      lastName: marker,
+    });
+    return {
+      params: { id },
+      body: { stageId: await stageId(manager, 'Interview') },
+    };
   },
 };
