@@ -11,5 +11,6 @@ export * from './jobs';
 export * from './notes';
 export * from './pipeline';
 export * from './records';
+export * from './search';
 export * from './stages';
 export * from './sync';

@@ -1,1 +1,3 @@
-export const searchEntities = {};
+import { savedSearchSchema } from './savedSearch';
+
+export const searchEntities = { savedSearch: savedSearchSchema };
