@@ -1,0 +1,74 @@
+import type { RecordType, SearchDocument } from '@deskhand/core';
+import type { WriteTx } from '../writeTx';
+import { docIdRange } from './docIds';
+import { readValue, run } from './statement';
+import { indexTokens } from './tokens';
+
+export type RecordKey = { type: RecordType; id: string };
+
+const IS_RECORD = 'agencyNumber = ? and recordId = ? and type = ?';
+
+const keyValues = (tx: WriteTx, { type, id }: RecordKey): unknown[] => [
+  tx.agency.number,
+  id,
+  type,
+];
+
+function addDocument(tx: WriteTx, key: RecordKey): Promise<number> {
+  const { first, last } = docIdRange(tx.agency.number, key.type);
+  return readValue(
+    tx,
+    `insert into searchDocs (docId, agencyNumber, recordId, type, lastActivityMs)
+     values (coalesce((select max(docId) from searchDocs where docId between ? and ?) + 1, ?), ?, ?, ?, ?)
+     returning docId`,
+    [first, last, first, ...keyValues(tx, key), Date.parse(tx.edit.at)],
+  );
+}
+
+export async function writeDocument(
+  tx: WriteTx,
+  key: RecordKey,
+  document: SearchDocument,
+  ownerId: string,
+): Promise<void> {
+  const docId =
+    (await readValue<number | undefined>(
+      tx,
+      `select docId from searchDocs where ${IS_RECORD}`,
+      keyValues(tx, key),
+    )) ?? (await addDocument(tx, key));
+  // A plain insert would keep the old tokens beside the new ones.
+  await run(
+    tx,
+    'insert or replace into searchTokens (rowid, tokens) values (?, ?)',
+    [BigInt(docId), indexTokens(document, ownerId)],
+  );
+}
+
+export async function removeDocument(
+  tx: WriteTx,
+  key: RecordKey,
+): Promise<void> {
+  const docId = await readValue<number | undefined>(
+    tx,
+    `delete from searchDocs where ${IS_RECORD} returning docId`,
+    keyValues(tx, key),
+  );
+  if (docId !== undefined) {
+    await run(tx, 'delete from searchTokens where rowid = ?', [BigInt(docId)]);
+  }
+}
+
+/** Never moves back, since offline work can arrive after newer activity. */
+export async function touchDocument(
+  tx: WriteTx,
+  key: RecordKey,
+  at: string,
+): Promise<void> {
+  const atMs = Date.parse(at);
+  await run(
+    tx,
+    `update searchDocs set lastActivityMs = ? where ${IS_RECORD} and lastActivityMs < ?`,
+    [atMs, ...keyValues(tx, key), atMs],
+  );
+}

@@ -1,0 +1,75 @@
+import {
+  SEARCH_TIERS,
+  type SearchQuery,
+  type SearchTier,
+} from '@deskhand/core';
+import type { AgencyDb } from '../agencyDb';
+import { MATCH_EVERYTHING, matchExpression } from './expression';
+import { listLatest, listLatestOf, type Listed, type Position } from './latest';
+import { countMatches, listMatches, type Scope } from './matches';
+
+export type Rank = Position & { tier: SearchTier };
+export type Hit = Listed & Rank;
+
+export type RankingRequest = Scope & {
+  ownerId?: string;
+  tag?: string;
+  after?: Rank;
+  limit: number;
+};
+
+/** The best matches after a rank, by tier and then by latest activity, and how many match in all. */
+export async function rankMatches(
+  db: AgencyDb,
+  query: SearchQuery,
+  request: RankingRequest,
+): Promise<{ hits: Hit[]; total: number }> {
+  const { after, limit } = request;
+  const whole = matchExpression(query.tiers.longText, request);
+  if (whole === null) {
+    return { hits: [], total: 0 };
+  }
+  if (whole === MATCH_EVERYTHING && !request.jobId) {
+    const latest = await listLatest(db, request.type, request);
+    return {
+      hits: latest.map(listed => ({ ...listed, tier: 'fields' })),
+      total: await countMatches(db, whole, request),
+    };
+  }
+
+  const firstTier = after ? SEARCH_TIERS.indexOf(after.tier) : 0;
+  let hits: Hit[] = [];
+  let read: { expression: string | null; offsets: number[] } = {
+    expression: null,
+    offsets: [],
+  };
+  // Each tier takes in those before it, so a page reads only from the one above its first.
+  for (const tier of SEARCH_TIERS.slice(Math.max(firstTier - 1, 0))) {
+    const expression = matchExpression(query.tiers[tier], request);
+    if (
+      hits.length === limit ||
+      expression === null ||
+      expression === read.expression
+    ) {
+      continue;
+    }
+    const above = new Set(read.offsets);
+    read = { expression, offsets: await listMatches(db, expression, request) };
+    if (SEARCH_TIERS.indexOf(tier) >= firstTier) {
+      const latest = await listLatestOf(
+        db,
+        read.offsets.filter(offset => !above.has(offset)),
+        {
+          after: tier === after?.tier ? after : undefined,
+          limit: limit - hits.length,
+        },
+      );
+      hits = hits.concat(latest.map(listed => ({ ...listed, tier })));
+    }
+  }
+  const total =
+    read.expression === whole
+      ? read.offsets.length
+      : await countMatches(db, whole, request);
+  return { hits, total };
+}

@@ -1,0 +1,27 @@
+import { EventEmitter } from 'node:events';
+import { Kysely, sql } from 'kysely';
+import { workerData } from 'piscina';
+import { AgencyDb } from '../agencyDb';
+import type { Database } from '../database';
+import { sqliteDialect } from '../sqlite';
+import type { AgencyRow } from '../tables/accounts';
+
+const file: string = workerData;
+
+const database: Database = {
+  root: new Kysely({ dialect: sqliteDialect(file) }),
+  file,
+  signals: new EventEmitter(),
+  closing: new AbortController(),
+};
+await sql`pragma query_only = on`.execute(database.root);
+
+/** The worker's end of `readOffThread`. A transaction gives the read one steady view. */
+export function serveRead<Input, Output>(
+  read: (db: AgencyDb, input: Input) => Promise<Output>,
+): (task: { agency: AgencyRow; input: Input }) => Promise<Output> {
+  return ({ agency, input }) =>
+    database.root
+      .transaction()
+      .execute(trx => read(new AgencyDb(database, agency, trx), input));
+}

@@ -1,0 +1,21 @@
+import type { RecordType, SearchableRecord } from '@deskhand/core';
+import type { AgencyDb } from '../../db/agencyDb';
+import type { RecordRow } from '../records/lookup';
+
+export function toSearchable(
+  type: RecordType,
+  row: RecordRow,
+): SearchableRecord {
+  return { ...row, entity: type } as SearchableRecord;
+}
+
+export function resumeFileIdOf(record: SearchableRecord): string | null {
+  return record.entity === 'candidate' ? record.resumeFileId : null;
+}
+
+export async function findResumeText(
+  _db: AgencyDb,
+  _record: SearchableRecord,
+): Promise<string | null> {
+  return null;
+}
