@@ -36,6 +36,7 @@ body {
   margin: 0;
   overflow: hidden;
   background: var(--canvas);
+  text-rendering: geometricPrecision;
   -webkit-font-smoothing: antialiased;
 }
 
@@ -45,6 +46,10 @@ body {
 
 * {
   scrollbar-width: thin;
+}
+
+h2 {
+  text-wrap-style: balance;
 }
 
 :focus-visible {

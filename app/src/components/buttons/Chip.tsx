@@ -59,7 +59,7 @@ const useStyles = makeStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 9,
+    paddingHorizontal: 10,
     borderRadius: radius.round,
     borderWidth: 1,
     borderColor: colors.line,

@@ -3,20 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { ErrorState } from '../states/ErrorState';
-import type * as CalendarModule from './MonthCalendar';
+import { loadCalendar, type CalendarModule } from './loadCalendar';
+import type { MonthCalendarProps } from './MonthCalendar';
 
 /** The calendar library is large and seldom needed, so it loads when first shown. */
-export const LazyCalendar = (
-  props: CalendarModule.MonthCalendarProps,
-): ReactElement => {
+export const LazyCalendar = (props: MonthCalendarProps): ReactElement => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [library, setLibrary] = useState<
-    typeof CalendarModule | 'loading' | 'failed'
-  >('loading');
+  const [library, setLibrary] = useState<CalendarModule | 'loading' | 'failed'>(
+    'loading',
+  );
 
   const load = useCallback(() => {
-    import('./MonthCalendar').then(setLibrary, () => setLibrary('failed'));
+    loadCalendar().then(setLibrary, () => setLibrary('failed'));
   }, []);
   useEffect(load, [load]);
 

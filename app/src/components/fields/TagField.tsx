@@ -109,5 +109,5 @@ export const TagField = ({
 
 const styles = StyleSheet.create({
   box: { flexWrap: 'wrap', columnGap: 6, paddingVertical: 2 },
-  input: { minWidth: 90, minHeight: sizes.touchTarget },
+  input: { minWidth: 90, paddingLeft: 2, minHeight: sizes.touchTarget },
 });

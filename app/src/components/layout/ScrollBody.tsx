@@ -26,4 +26,6 @@ export const ScrollBody = ({
   );
 };
 
-const styles = StyleSheet.create({ groups: { gap: spacing.lg } });
+const styles = StyleSheet.create({
+  groups: { gap: spacing.lg, paddingTop: spacing.sm },
+});

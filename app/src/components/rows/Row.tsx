@@ -60,23 +60,34 @@ export const Row = ({
     style,
   ];
 
+  const valueText = value ? (
+    <Text variant="meta" color="inkSoft" style={styles.value}>
+      {value}
+    </Text>
+  ) : null;
+
   const content = (
     <>
       {leading}
       {icon &&
         (hue ? (
-          <IconTile icon={icon} hue={hue} size={subtitle ? 36 : 32} />
+          <IconTile icon={icon} hue={hue} size={34} />
         ) : (
           <Icon name={icon} />
         ))}
       <View style={styles.words}>
-        <Text
-          variant={titleVariant}
-          color={titleColor}
-          numberOfLines={numberOfLines}
-        >
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text
+            style={styles.words}
+            variant={titleVariant}
+            color={titleColor}
+            numberOfLines={numberOfLines}
+          >
+            {title}
+          </Text>
+          {/* Up here, the value leaves the full width to what is below. */}
+          {!!children && valueText}
+        </View>
         {subtitle ? (
           <Text variant="meta" color="inkSoft" numberOfLines={numberOfLines}>
             {subtitle}
@@ -84,11 +95,7 @@ export const Row = ({
         ) : null}
         {children ? <View style={styles.extra}>{children}</View> : null}
       </View>
-      {value ? (
-        <Text variant="meta" color="inkSoft" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!children && valueText}
       {trailing}
       {chevron && <Icon name="chevron-right" style={styles.chevron} />}
     </>
@@ -131,6 +138,7 @@ const useStyles = makeStyles(colors => ({
   beforeAction: { paddingRight: spacing.sm },
   selected: { backgroundColor: colors.brandWash },
   disabled: { opacity: 0.6 },
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   words: { flex: 1 },
   extra: { marginTop: 6, gap: 6 },
   value: { maxWidth: '45%', textAlign: 'right' },

@@ -39,6 +39,7 @@ export const EmptyState = ({
       <Text
         role="heading"
         aria-level={2}
+        textBreakStrategy="balanced"
         variant={compact ? 'strong' : 'heading'}
         centered
       >
