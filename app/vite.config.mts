@@ -24,7 +24,6 @@ const moduleTypes = { '.js': 'jsx' } as const;
 export default defineConfig(({ mode }) => ({
   base: '/app/',
   root: fromApp('web'),
-  cacheDir: fromApp('../.cache/vite'),
   plugins: [
     react(),
     worklets(),

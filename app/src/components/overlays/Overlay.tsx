@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, spacing } from '../../theme';
 import { useEntrance } from '../hooks/useEntrance';
 import { useScreenFocused } from '../hooks/useScreenFocused';
+import { useWideWindow } from '../hooks/useWideWindow';
 import { ToastOutlet } from '../toast/ToastOutlet';
 import { OverlayWindow } from './OverlayWindow';
 import { Presence } from './Presence';
@@ -96,8 +97,10 @@ export const Overlay = ({
   ...layer
 }: LayerProps & { visible: boolean }): ReactElement => {
   const focused = useScreenFocused();
+  // In a wide window a list stays in use beside the detail that has the focus.
+  const wide = useWideWindow();
   return (
-    <Presence visible={visible && focused}>
+    <Presence visible={visible && (focused || wide)}>
       {leaving => <Layer leaving={leaving} {...layer} />}
     </Presence>
   );
