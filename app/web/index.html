@@ -9,7 +9,7 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="description" content="Your whole desk, in one hand." />
     <title>Deskhand</title>
-    <link rel="icon" type="image/svg+xml" href="../src/assets/logo.svg" />
+    <link rel="icon" type="image/svg+xml" href="./favicon.svg" />
     <link rel="stylesheet" href="./styles.css" />
   </head>
   <body>
