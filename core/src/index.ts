@@ -11,6 +11,7 @@ export * from './jobs';
 export * from './notes';
 export * from './pipeline';
 export * from './records';
+export * from './resumes';
 export * from './search';
 export * from './stages';
 export * from './sync';
