@@ -1,0 +1,73 @@
+import type { Job } from './fields/employments';
+import type { Outline } from './fields/outline';
+import { isProse } from './fields/wording';
+import { findHeadingKind } from './layout/headings';
+import type { SectionKind } from './layout/sections';
+import { sumBy } from './lists';
+import { resumeTitle } from './words/headings';
+import {
+  letterClosing,
+  letterOpening,
+  otherDocumentPhrases,
+  otherDocumentTitle,
+} from './words/otherDocuments';
+
+type Findings = { hasName: boolean; hasContact: boolean; jobs: Job[] };
+
+const sectionWeights: Partial<Record<SectionKind, number>> = {
+  experience: 2,
+  education: 2,
+  skills: 1.5,
+  summary: 1,
+  contact: 0.5,
+  languages: 0.5,
+  certificates: 0.5,
+  interests: 0.5,
+  references: 0.5,
+};
+const leastResumeScore = 4;
+
+/** A resume is about one person and lays out their history; letters, adverts and invoices give themselves away by their wording. */
+export function isResume(
+  { lines }: Outline,
+  { hasName, hasContact, jobs }: Findings,
+): boolean {
+  const opening = lines.slice(0, 6).filter(line => line.text.length < 80);
+  const captions = lines.flatMap(
+    ({ text }) =>
+      findHeadingKind(/^[^:\t]{4,30}(?=[:\t])/.exec(text)?.[0] ?? '') ?? [],
+  );
+  const sections = sumBy(
+    [...new Set([...lines.map(line => line.section), ...captions])],
+    kind => sectionWeights[kind] ?? 0,
+  );
+  const datedJobs = jobs.filter(job => job.start);
+  const listsJobs = datedJobs.some(
+    ({ title }) =>
+      title &&
+      (title.line.section === 'experience' || !isProse(title.line.text)),
+  );
+  const phrases = new Set(
+    lines
+      .flatMap(line => line.text.match(otherDocumentPhrases) ?? [])
+      .map(phrase => phrase.toLowerCase()),
+  );
+  const letterMarks = [letterOpening, letterClosing].filter(mark =>
+    lines.some(line => mark.test(line.text)),
+  ).length;
+  // A resume may have its cover letter bound in, and its duties may read like an advert's.
+  const hasHistory = listsJobs && sections >= 3;
+
+  const evidenceFor =
+    sections +
+    Number(hasName) +
+    Number(hasContact) +
+    Math.min(datedJobs.length, 2) * 1.5 +
+    (opening.some(line => resumeTitle.test(line.text)) ? 2 : 0);
+  const evidenceAgainst =
+    (opening.some(line => otherDocumentTitle.test(line.text)) ? 4 : 0) +
+    (hasName ? 0 : 1) +
+    Math.min(phrases.size, 6) * (hasHistory ? 0.5 : 1.5) +
+    (hasHistory ? 0 : letterMarks * 2);
+  return evidenceFor - evidenceAgainst >= leastResumeScore;
+}

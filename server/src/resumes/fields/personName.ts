@@ -1,0 +1,211 @@
+import {
+  capitalise,
+  fold,
+  isUpperCase,
+  keyOf,
+  trimSeparators,
+  wordsOf,
+} from '../text';
+import { resumeTitle } from '../words/headings';
+import {
+  givenNames,
+  honorifics,
+  iberianSurnames,
+  leadingSurnames,
+  postNominals,
+  surnameParticles,
+} from '../words/names';
+
+/** `isClear` is false where the words could be divided another way. */
+export type PersonName = { first: string; last: string; isClear: boolean };
+
+const nameWord = /^(?:\p{L}[\p{L}\p{M}'’-]*\.?|(?:\p{L}\.)+\p{L}?)$/u;
+const eastAsianSyllables =
+  /^(?:(?:[zcstkpn]h|ng|tr|[bcdfghjklmnpqrstvwxyz])?[aeiouy]{1,3}(?:ng|nh|[nmkct])?-?){1,2}$/;
+const titleBeforeName = new RegExp(
+  `${resumeTitle.source}(?: (?:of|for|de|von|di)\\b)?|^(?:hi|hello)[,!]? i(?:['’]m| am)|^my name is`,
+  'giu',
+);
+
+const bare = (word: string): string => fold(word).replaceAll('.', '');
+const isInitial = (word: string): boolean =>
+  /^(?:\p{L}\.)*\p{L}\.?$/u.test(word) && word !== 'Ó';
+const isParticle = (word: string): boolean =>
+  surnameParticles.has(bare(word)) && !isInitial(word);
+const isPostNominal = (word: string): boolean =>
+  postNominals.has(bare(word).split(/[-/]/)[0] ?? '');
+
+export function isGivenName(word: string): boolean {
+  return givenNames.has(wordsOf(word)[0] ?? '');
+}
+
+/** Keeps the owner's own capitals, unless the word is all in one case. */
+function tidyCase(words: string[], isAllLowerCase: boolean): string {
+  return words
+    .map(word =>
+      isAllLowerCase || (isUpperCase(word) && /[aeiouy]|[^\0-~]/i.test(word))
+        ? capitalise(word)
+            .replace(
+              /\bMc(\p{L})/gu,
+              (_, letter: string) => `Mc${letter.toUpperCase()}`,
+            )
+            .replaceAll('i̇', 'i')
+            .normalize()
+        : word,
+    )
+    .join(' ');
+}
+
+function toWords(text: string): string[] {
+  const words = text
+    .replace(/\.(?=\p{L}{2}\p{L}*(?: |$))/gu, '. ')
+    .split(' ')
+    .filter(Boolean);
+  while (words.length > 1 && honorifics.has(wordsOf(words[0] ?? '')[0] ?? '')) {
+    words.shift();
+  }
+  while (words.length > 2 && isPostNominal(words.at(-1) ?? '')) {
+    words.pop();
+  }
+  return words;
+}
+
+/** Gives the given names, the surname's words, and whether that division is clear. */
+function divide(words: string[]): [string[], string[], boolean] {
+  const at = (index: number, isClear: boolean): ReturnType<typeof divide> => [
+    words.slice(0, index),
+    words.slice(index),
+    isClear,
+  ];
+  const [opening = '', ...others] = words;
+  if (words.length === 1) {
+    return at(1, false);
+  }
+  const capitals = words.filter(
+    word =>
+      isUpperCase(word) && !isInitial(word) && /[aeiouy]|[^\0-~]/i.test(word),
+  );
+  const rest = words.filter(word => !capitals.includes(word));
+  if (
+    capitals.join('').length > 2 &&
+    rest.some(
+      word =>
+        !isUpperCase(word) && !/^Ma?c\p{Lu}/u.test(word) && !isParticle(word),
+    )
+  ) {
+    const isGivenNameStressed =
+      capitals[0] === opening &&
+      isGivenName(opening) &&
+      !rest.some(isGivenName) &&
+      !leadingSurnames.has(fold(opening));
+    return isGivenNameStressed
+      ? [capitals, rest, true]
+      : [rest, capitals, true];
+  }
+  if (
+    leadingSurnames.has(fold(opening)) &&
+    !leadingSurnames.has(fold(words.at(-1) ?? '')) &&
+    others.every(word => eastAsianSyllables.test(fold(word)))
+  ) {
+    const isClear =
+      others.length > 1 || others.some(word => word.includes('-'));
+    return isClear || !/^(?:kim|lee)$/i.test(opening)
+      ? [others, [opening], isClear]
+      : at(1, false);
+  }
+  const particle = words.findIndex(
+    (word, index) => index > 0 && index < words.length - 1 && isParticle(word),
+  );
+  const iberian = words.findIndex(
+    (word, index) =>
+      index > 0 &&
+      (iberianSurnames.has(fold(word)) || /.{3}ez$/.test(fold(word))),
+  );
+  if (particle > 0 || iberian > 0) {
+    return at(
+      Math.min(...[particle, iberian].filter(index => index > 0)),
+      words.length < 5,
+    );
+  }
+  const middles = words.slice(1, -1);
+  if (
+    middles.length === 2 &&
+    !middles.some(isInitial) &&
+    !isGivenName(middles[1] ?? '')
+  ) {
+    return at(2, false);
+  }
+  return at(
+    -1,
+    middles.every(word => isInitial(word) || isGivenName(word)),
+  );
+}
+
+/** Reads text that has the shape of a person's name, leaving out titles, letters after it and nicknames. */
+export function readPersonName(
+  text: string,
+  isReversed = false,
+): PersonName | undefined {
+  const stripped = trimSeparators(
+    text
+      .replace(/['’]s (?=cv|resum)/i, ' ')
+      .replace(titleBeforeName, '')
+      .replace(/\([^()]*\)|["“][^"“”]*["”]/g, ' '),
+  );
+  const [beforeComma = '', ...afterCommas] = stripped
+    .split(',')
+    .map(part => part.trim());
+  const isLetters = (part: string): boolean =>
+    part
+      .split(' ')
+      .every(
+        word =>
+          isPostNominal(word) ||
+          (beforeComma.includes(' ') &&
+            /^[A-Z][A-Za-z.-]{0,5}[A-Z]\.?$/.test(word) &&
+            !isGivenName(word)),
+      );
+  const [given, ...excess] = afterCommas
+    .filter(part => !isLetters(part))
+    .map(toWords);
+  const words = toWords(beforeComma);
+  const allWords = [...words, ...(given ?? [])];
+  if (
+    excess.length > 0 ||
+    allWords.length > 6 ||
+    allWords.every(isInitial) ||
+    !allWords.every(word => nameWord.test(word))
+  ) {
+    return undefined;
+  }
+  const hasCapitalSurname =
+    words.some(isUpperCase) && !words.every(isUpperCase);
+  const [first, last, isClear] = given
+    ? [given, words, true]
+    : isReversed &&
+        words.length > 1 &&
+        !hasCapitalSurname &&
+        (!isGivenName(words[0] ?? '') || isGivenName(words.at(-1) ?? ''))
+      ? [words.slice(1), words.slice(0, 1), words.length === 2]
+      : divide(words);
+  const isAllLowerCase = !/\p{Lu}/u.test(stripped);
+  const spoken = first.filter(word => !isInitial(word));
+  return {
+    first: tidyCase(spoken.length > 0 ? spoken : first, isAllLowerCase),
+    last: tidyCase(last, isAllLowerCase).replace(/(?<=\p{L}{3})\.$/u, ''),
+    isClear: isClear && spoken.length > 0,
+  };
+}
+
+/** How much of a name shows in an address or file name: 2 for both ends of it, 1 for one, 0 for none. */
+export function echoOfName({ first, last }: PersonName, text: string): number {
+  const letters = keyOf(text).replaceAll(' ', '');
+  const spellings = [letters, letters.replace(/([aou])e/g, '$1')];
+  const shows = (part: string): boolean =>
+    wordsOf(part).some(word =>
+      word.length > 2
+        ? spellings.some(spelling => spelling.includes(word.slice(0, 7)))
+        : word.length > 1 && wordsOf(text).includes(word),
+    );
+  return Number(shows(first)) + Number(shows(last));
+}

@@ -1,0 +1,85 @@
+import type { SectionLine } from '../layout/sections';
+import { shareOf, uniqueBy } from '../lists';
+import { doubtful, foundIn, type Found } from './found';
+import { readListedSkills } from './listedSkills';
+import type { Outline } from './outline';
+import { findKnownSkills, findListedInProse } from './proseSkills';
+import { isKnownSkill, skillKey } from './skillVocabulary';
+import { isProse } from './wording';
+
+type Skill = { name: string; line: SectionLine };
+
+const skillsCaption =
+  /^(?:[\p{L}&]+ ){0,2}(?:skills|competenc\w+|expertise|strengths|technologies|tools|stack|keywords|software|kenntnisse|habilidades)(?: used)?(?: ?:|\t| [-–] )/iu;
+const enoughListed = 5;
+
+function readLists(lines: SectionLine[]): Skill[] {
+  return lines.flatMap((line, index) =>
+    readListedSkills(line, lines[index + 1]).map(name => ({ name, line })),
+  );
+}
+
+/** A section under an unfamiliar heading is about skills if a fair share of its items are known ones. */
+function readUnheadedLists(lines: SectionLine[]): Skill[] {
+  const sections: SectionLine[][] = [];
+  for (const line of lines.filter(({ section }) => section === 'unknown')) {
+    if (line.isHeading) {
+      sections.push([]);
+    } else {
+      sections.at(-1)?.push(line);
+    }
+  }
+  return sections
+    .filter(
+      section => !section.some(line => /\. |\b(?:19|20)\d\d\b/.test(line.text)),
+    )
+    .map(readLists)
+    .filter(skills => shareOf(skills, ({ name }) => isKnownSkill(name)) >= 0.2)
+    .flat();
+}
+
+/** With a list of the candidate's own at hand, sentences add only the tools that it left out. */
+function readMentions(lines: SectionLine[], toolsOnly: boolean): Skill[] {
+  return lines
+    .filter(({ section, bullet, text }) =>
+      ['top', 'summary', 'experience', 'projects', 'unknown'].includes(section)
+        ? (bullet && section !== 'top') || isProse(text)
+        : section === 'certificates' || section === 'languages',
+    )
+    .flatMap(line => {
+      const known = findKnownSkills(line.text).filter(
+        ({ kind }) => !toolsOnly || kind !== 'practice',
+      );
+      return [
+        ...(toolsOnly ? [] : findListedInProse(line.text)),
+        ...known.map(({ name }) => name),
+      ].map(name => ({ name, line }));
+    });
+}
+
+/** Skills as the candidate lists them, in any trade, then known ones that the text mentions. */
+export function findSkills({ lines }: Outline): Found<string[]> | undefined {
+  const listed = [
+    ...readLists(
+      lines.filter(
+        line =>
+          !line.isHeading &&
+          (line.section === 'skills' || skillsCaption.test(line.text)),
+      ),
+    ),
+    ...readUnheadedLists(lines),
+  ];
+  const skills = uniqueBy(
+    [...listed, ...readMentions(lines, listed.length >= enoughListed)],
+    ({ name }) => skillKey(name),
+  );
+  const names = skills.map(({ name }) =>
+    name.replace(/^\p{Ll}(?=[\p{Ll}-]*(?: |$))/u, letter =>
+      letter.toUpperCase(),
+    ),
+  );
+  return (
+    skills[0] &&
+    foundIn(skills[0].line, names, listed.length > 0 ? 0.85 : doubtful)
+  );
+}

@@ -1,0 +1,48 @@
+import { countWords, wordsOf } from '../text';
+import { legalForm, organisationWords } from '../words/organisations';
+import { roleEnding, roleWords, weakRoleWords } from '../words/roles';
+
+export function isRoleWord(word: string): boolean {
+  return roleWords.has(word) || (word.length > 5 && roleEnding.test(word));
+}
+
+export function namesRole(text: string): boolean {
+  return wordsOf(text).some(isRoleWord);
+}
+
+/** Above 0 for what reads like a job title, below 0 for an employer. The last word counts most: "Bank Nurse", "Driver Hire Group". */
+export function roleLeaning(text: string): number {
+  const words = wordsOf(text.replace(/\([^()]*\)/g, ''));
+  const last = words.at(-1) ?? '';
+  const opensWithRole =
+    isRoleWord(words[0] ?? '') || /^(?:head|chief) of/.test(words.join(' '));
+  const role = isRoleWord(last)
+    ? 3
+    : opensWithRole
+      ? 2.5
+      : words.some(isRoleWord)
+        ? 2.2
+        : Number(words.some(word => weakRoleWords.has(word)));
+  const organisation = organisationWords.has(last)
+    ? 2
+    : words.some(word => organisationWords.has(word))
+      ? 0.8
+      : 0;
+  return role - (legalForm.test(text) ? 4 : organisation);
+}
+
+const opensWithVerb =
+  /^(?:\p{Lu}\p{Ll}{2,}ed|Led|Ran|Built|Wrote|Took|Kept|Made|Gave|Drove|Won|Cut|Set|Grew|Taught|Sold|Met|Did|Put|Dealt|Oversaw|Responsible|Duties|I|My|We) [\p{Ll}\d]/u;
+
+/** Whether the text is a sentence, as opposed to a name, a title or a list of them. */
+export function isProse(text: string): boolean {
+  const lowerCaseWords = text.match(/(?<= )\p{Ll}{3,}/gu)?.length ?? 0;
+  const words = countWords(text);
+  return (
+    words > 22 ||
+    lowerCaseWords > 5 ||
+    (lowerCaseWords >= 2 &&
+      (opensWithVerb.test(text) || /\p{Ll}{4}\.$/u.test(text.slice(-5)))) ||
+    (lowerCaseWords >= 4 && lowerCaseWords > words * 0.6)
+  );
+}

@@ -1,0 +1,29 @@
+import type { ResumeFormat } from '../types';
+
+const zipSignature = Buffer.from('504b0304', 'hex');
+const compoundFileSignature = Buffer.from('d0cf11e0a1b11ae1', 'hex');
+
+/**
+ * Tells the format from signatures and part names. Nothing is unpacked, because this runs in the server's own
+ * process, and a cut-off or locked file must still be known for what it was meant to be.
+ */
+export async function detectResumeFormat(
+  bytes: Uint8Array,
+): Promise<ResumeFormat | null> {
+  const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  const startsWith = (signature: Buffer): boolean =>
+    file.subarray(0, signature.length).equals(signature);
+
+  if (startsWith(zipSignature)) {
+    return file.includes('word/document') || file.includes('word/_rels/')
+      ? 'docx'
+      : null;
+  }
+  if (startsWith(compoundFileSignature)) {
+    if (file.includes('WordDocument', 0, 'utf16le')) {
+      return 'doc';
+    }
+    return file.includes('EncryptedPackage', 0, 'utf16le') ? 'docx' : null;
+  }
+  return file.subarray(0, 1024).includes('%PDF-') ? 'pdf' : null;
+}

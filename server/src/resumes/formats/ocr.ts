@@ -1,0 +1,85 @@
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import Tesseract from 'tesseract.js';
+import type { Line, ResumeDocument } from '../document';
+import { joinPages, layOutPage } from '../layout/pages';
+import type { Fragment } from '../layout/rows';
+import { limits } from '../limits';
+import { median } from '../lists';
+import { longSidePixels, renderPage, toPgm } from './pageImage';
+import { openPages } from './pdfium';
+
+const pageHeight = 842;
+const pointsPerPixel = pageHeight / longSidePixels;
+/** Below this, out of 100, a line is a photo or a smudge. */
+const leastLineConfidence = 35;
+
+export async function startOcr(): Promise<Tesseract.Worker> {
+  const languagePackage = createRequire(import.meta.url).resolve(
+    '@tesseract.js-data/eng',
+  );
+  const ocr = await Tesseract.createWorker('eng', Tesseract.OEM.LSTM_ONLY, {
+    langPath: join(dirname(languagePackage), '4.0.0_best_int'),
+    cacheMethod: 'none',
+  });
+  await ocr.setParameters({
+    tessedit_pageseg_mode: Tesseract.PSM.AUTO,
+    user_defined_dpi: '220',
+  });
+  return ocr;
+}
+
+function toFragments(page: Tesseract.Page): Fragment[] {
+  const lines = (page.blocks ?? [])
+    .flatMap(block => block.paragraphs)
+    .flatMap(paragraph => paragraph.lines)
+    .filter(
+      line => line.confidence >= leastLineConfidence || line.text.includes('@'),
+    );
+  const skew = median(
+    lines.map(({ baseline: { x0, y0, x1, y1 } }) => (y1 - y0) / (x1 - x0 || 1)),
+  );
+  const usualHeight = median(lines.map(line => line.rowAttributes.rowHeight));
+
+  return lines.flatMap(
+    ({ words, baseline: { x0, y0 }, rowAttributes: { rowHeight } }) => {
+      // Measured heights wobble, and the layout rules compare sizes.
+      const size =
+        pointsPerPixel *
+        (Math.abs(rowHeight / usualHeight - 1) < 0.25
+          ? usualHeight
+          : rowHeight);
+      const baseline = (y0 - skew * x0) * pointsPerPixel;
+      const fragments: Fragment[] = [];
+      for (const { text, bbox } of words) {
+        const left = (bbox.x0 + skew * y0) * pointsPerPixel;
+        const right = (bbox.x1 + skew * y0) * pointsPerPixel;
+        const run = { text: `${text} `, size, bold: false, italic: false };
+        const fragment = fragments.at(-1);
+        if (fragment && left - fragment.right < 1.4 * size) {
+          fragment.runs.push(run);
+          fragment.right = right;
+        } else {
+          fragments.push({ runs: [run], left, right, baseline, size });
+        }
+      }
+      return fragments;
+    },
+  );
+}
+
+export async function readScan(
+  ocr: Tesseract.Worker,
+  bytes: Uint8Array,
+): Promise<ResumeDocument> {
+  const pages: Line[][] = [];
+  for (const { page } of openPages(bytes, limits.scannedPages)) {
+    const { data } = await ocr.recognize(
+      toPgm(renderPage(page)),
+      {},
+      { blocks: true },
+    );
+    pages.push(layOutPage(toFragments(data), pageHeight));
+  }
+  return { lines: joinPages(pages), links: [], scanned: true };
+}

@@ -1,0 +1,72 @@
+import type { Line, Link, ResumeDocument } from '../document';
+import { joinPages, layOutPage } from '../layout/pages';
+import { limits } from '../limits';
+import { shareOf } from '../lists';
+import { joinGlyphs } from './pdfFragments';
+import { readGlyphs, type Glyph } from './pdfGlyphs';
+import { openPages, pdfium } from './pdfium';
+import { readLinks } from './pdfLinks';
+
+/** More than the stamp that a scanning app puts on each page. */
+const fewestGlyphsOnAPage = 45;
+
+/** A font without a character map yields symbols in place of letters. */
+function isLegible(glyphs: Glyph[]): boolean {
+  return (
+    shareOf(glyphs.slice(0, 500), glyph =>
+      /[\p{L}\p{M}\d._=*-]/u.test(glyph.text),
+    ) > 0.6
+  );
+}
+
+function hasOnlyText(page: number): boolean {
+  const textObject = 1;
+  return Array.from({ length: pdfium.FPDFPage_CountObjects(page) }).every(
+    (_, index) =>
+      pdfium.FPDFPageObj_GetType(pdfium.FPDFPage_GetObject(page, index)) ===
+      textObject,
+  );
+}
+
+/** Text that runs up or down the page is laid out apart from the rest. */
+function layOutGlyphs(glyphs: Glyph[]): Line[] {
+  return [0, 1, 2, 3].flatMap(turns =>
+    layOutPage(
+      joinGlyphs(glyphs.filter(glyph => glyph.pen.quarterTurns === turns)),
+      turns === 0 ? 0 : Infinity,
+    ),
+  );
+}
+
+/** Null when the pages are pictures, which need OCR. */
+export function readPdf(bytes: Uint8Array): ResumeDocument | null {
+  const pages: Glyph[][] = [];
+  const links: Link[] = [];
+  let charactersLeft = limits.characters;
+  let hasText = false;
+  let hasPictures = false;
+
+  for (const handles of openPages(bytes, limits.pages)) {
+    const textPage = pdfium.FPDFText_LoadPage(handles.page);
+    const glyphs = readGlyphs(textPage, charactersLeft);
+    links.push(...readLinks(handles, textPage));
+    pdfium.FPDFText_ClosePage(textPage);
+    charactersLeft -= glyphs.length;
+    pages.push(glyphs);
+    if (glyphs.length < fewestGlyphsOnAPage) {
+      hasPictures ||= !hasOnlyText(handles.page);
+    } else if (isLegible(glyphs)) {
+      hasText = true;
+    } else {
+      hasPictures = true;
+    }
+  }
+  if (hasPictures && !hasText) {
+    return null;
+  }
+  return {
+    lines: joinPages(pages.map(layOutGlyphs)),
+    links,
+    scanned: shareOf(pages[0] ?? [], glyph => glyph.pen.invisible) > 0.8,
+  };
+}

@@ -1,0 +1,57 @@
+import { wordsOf } from '../text';
+import {
+  headingHints,
+  headingModifiers,
+  headingNouns,
+  headingPhrases,
+  type HeadingKind,
+} from '../words/headings';
+
+const longestHeading = 60;
+
+function indexByKind(
+  lists: Partial<Record<HeadingKind, Set<string>>>,
+): Map<string, HeadingKind> {
+  return new Map(
+    Object.entries(lists).flatMap(([kind, phrases]) =>
+      [...phrases].map(phrase => [
+        phrase.replace(/ and | /g, ''),
+        kind as HeadingKind,
+      ]),
+    ),
+  );
+}
+
+const kindOfNoun = indexByKind(headingNouns);
+const kindOfPhrase = indexByKind(headingPhrases);
+
+/** The section that these words would head, judged by the words alone. */
+export function findHeadingKind(text: string): HeadingKind | undefined {
+  if (
+    text.length > longestHeading ||
+    /[@\t]|\p{L}.*\d|:.*\p{L}|\p{Ll}\.$/u.test(text)
+  ) {
+    return undefined;
+  }
+  const words = wordsOf(text).filter(word => word !== 'and');
+  const joined = words.join('');
+  const isMadeOfHeadingWords = words.every(
+    word => kindOfNoun.has(word) || headingModifiers.has(word),
+  );
+  return (
+    kindOfPhrase.get(joined) ??
+    kindOfNoun.get(joined) ??
+    (isMadeOfHeadingWords ? guessHeadingKind(text) : undefined)
+  );
+}
+
+/** For text that is styled as a heading, one telling noun is enough. */
+export function guessHeadingKind(text: string): HeadingKind | undefined {
+  const kinds = wordsOf(text).flatMap(word => kindOfNoun.get(word) ?? []);
+  return kinds.find(kind => kind === 'skills') ?? kinds[0];
+}
+
+/** A last resort for headings in the writer's own words. */
+export function readHeadingHint(text: string): HeadingKind | undefined {
+  return headingHints.find(([, hint]) => hint.test(text))?.[0];
+}

@@ -1,0 +1,62 @@
+import type { Line } from '../document';
+import { median } from '../lists';
+import { readColumns } from './columns';
+import { intoFlow } from './flows';
+import { findHeadingKind } from './headings';
+import { fragmentsOf, groupIntoRows, textOf, type Fragment } from './rows';
+
+const pageNumber =
+  /^(?:(?:page|seite|p[aá]gina)\s)?[-–\s]*\d{1,2}(?:\s?(?:\/|of|von|de|sur)\s?\d{1,2})?[-–\s]*$/i;
+const edgeLines = 2;
+const bottomMargin = 75;
+
+/** Reads one page. A footer stands in the bottom margin, well below the body or in smaller type. */
+export function layOutPage(fragments: Fragment[], pageBottom: number): Line[] {
+  const rows = groupIntoRows(fragments);
+  const usualSize = median(rows.map(row => row.size));
+  const footerStart = rows.findIndex(
+    ({ baseline, size, fragments: [first] }, index) => {
+      const gap = (baseline - (rows[index - 1]?.baseline ?? baseline)) / size;
+      return (
+        baseline > pageBottom - bottomMargin &&
+        index >= rows.length - 4 &&
+        gap > (size < 0.92 * usualSize ? 2 : 3.5) &&
+        !findHeadingKind(textOf(first))
+      );
+    },
+  );
+  const footer = footerStart < 0 ? [] : rows.splice(footerStart);
+  return [
+    ...readColumns(fragmentsOf(rows)),
+    ...intoFlow(readColumns(fragmentsOf(footer)), 'footer'),
+  ];
+}
+
+const withoutDigits = (line: Line): string =>
+  line.text.replace(/\b\d{1,2}\b/g, '');
+
+/** Numbers the pages' lines, drops page numbers, and keeps running headers and footers once. */
+export function joinPages(pages: Line[][]): Line[] {
+  const seenAtEdge = new Map<string, Line>();
+  return pages.flatMap((lines, pageIndex) =>
+    lines.flatMap((unnumbered, index) => {
+      const line = { ...unnumbered, page: pageIndex + 1 };
+      const isAtTop = index < edgeLines;
+      if (
+        (!isAtTop && index < lines.length - edgeLines) ||
+        line.bullet ||
+        findHeadingKind(line.text)
+      ) {
+        return [line];
+      }
+      const key = `${isAtTop} ${withoutDigits(line)}`;
+      const earlier = seenAtEdge.get(key);
+      if (earlier && earlier.page < line.page) {
+        earlier.flow = isAtTop ? earlier.flow : 'footer';
+        return [];
+      }
+      seenAtEdge.set(key, line);
+      return pageNumber.test(line.text) ? [] : [line];
+    }),
+  );
+}

@@ -1,0 +1,123 @@
+import type { Line } from '../document';
+import { splitLabel } from '../fields/labels';
+import { findPeriod } from '../fields/periods';
+import { isProse, roleLeaning } from '../fields/wording';
+import { countWords, startsLowerCase } from '../text';
+import { isBrokenAddress } from './brokenAddresses';
+import { findHeadingKind } from './headings';
+import type { Row } from './rows';
+
+export type PlacedLine = { line: Line; row: Row };
+
+/** `syllable` takes away the hyphen that justified text added. */
+export type Joiner = '' | ' ' | 'syllable';
+
+/** Two neighbouring rows, the paragraph that the upper one ends, and the line after them. */
+type Break = {
+  paragraph: Line;
+  above: PlacedLine;
+  below: PlacedLine;
+  following?: Line;
+  columnRight: number;
+};
+
+const longestParagraph = 3000;
+const endsOpen = /(?:[,&/]|\p{L}-|\b(?:and|or|of|the|for|with|in|to|at|an?))$/u;
+const opensWithAddress = /^\S{0,80}(?:@|[a-z]{2}[._][a-z]{3}|:\/\/)/;
+
+function startsAfresh(above: string, below: string): boolean {
+  const isHeadingNear =
+    findHeadingKind(above) ??
+    (!startsLowerCase(below) && findHeadingKind(below));
+  return Boolean(
+    isHeadingNear ||
+    opensWithAddress.test(below) ||
+    /^https?:\S+$/.test(above) ||
+    splitLabel(below),
+  );
+}
+
+/** Whether a row that opens with a capital still belongs to the sentence or the list above it. */
+function readsOn(above: string, below: string): boolean {
+  const marks = (text: string): number =>
+    text.match(/, | [|•·/] /g)?.length ?? 0;
+  if (
+    /[.!?:]$|@|^\d/.test(above) ||
+    /^[^:]{1,40}:/.test(below) ||
+    findPeriod(below)?.start
+  ) {
+    return false;
+  }
+  const isSentence =
+    above.length > 60 && isProse(above) && /\.(?: |$)/.test(below);
+  return (
+    isSentence ||
+    (marks(above) > 0 && marks(above) + marks(below) >= 3 && !findPeriod(above))
+  );
+}
+
+/** What joins a row to the one above if it only carries that row on, or null. */
+export function findJoiner({
+  paragraph,
+  above,
+  below,
+  following,
+  columnRight,
+}: Break): Joiner | null {
+  const last = above.line.cells.at(-1);
+  const { text, size, bold, bullet, cells, spaceAbove } = below.line;
+  if (
+    !last ||
+    bullet ||
+    spaceAbove ||
+    cells.length > 1 ||
+    Math.abs(last.size - size) > 0.3 ||
+    paragraph.text.length > longestParagraph
+  ) {
+    return null;
+  }
+  const room = columnRight - above.row.right;
+  if (isBrokenAddress(last.text, text, room < 2 * size)) {
+    return '';
+  }
+  const indent = below.row.left - (above.row.fragments.at(-1)?.left ?? 0);
+  const hasLead = cells[0]?.lead !== undefined;
+  if (
+    (last.bold !== bold && !last.lead && !hasLead) ||
+    Math.abs(indent) > 4 * size ||
+    startsAfresh(last.text, text)
+  ) {
+    return null;
+  }
+  if (endsOpen.test(last.text.slice(-6))) {
+    const isHyphenated = room < size / 3 && startsLowerCase(text);
+    return last.text.endsWith('-') ? (isHyphenated ? 'syllable' : '') : ' ';
+  }
+  const firstWordWidth =
+    ((below.row.right - below.row.left) * (`${text} `.indexOf(' ') + 1)) /
+    text.length;
+  if (room > firstWordWidth + 2 * size) {
+    return null;
+  }
+  const hangsFromBullet =
+    above.line.bullet &&
+    below.row.left > above.row.left + size / 3 &&
+    !/@|^[+(]?\d/.test(last.text);
+  const isMidSentence =
+    startsLowerCase(text) &&
+    !/@|\d{3}$/.test(last.text) &&
+    (last.text.length > 40 || !startsLowerCase(paragraph.text));
+  const isLongTitle =
+    bold &&
+    !following?.bold &&
+    room < firstWordWidth &&
+    countWords(last.text) >= 3 &&
+    countWords(text) <= 3 &&
+    Math.abs(roleLeaning(last.text)) < 2 &&
+    !/\d{4}/.test(last.text + text);
+  return hangsFromBullet ||
+    isMidSentence ||
+    (!hasLead && (isLongTitle || readsOn(last.text, text)))
+    ? ' '
+    : null;
+}

@@ -1,0 +1,78 @@
+import { fork } from 'node:child_process';
+import { constants, getPriority, setPriority } from 'node:os';
+
+export type ProcessCaps = { timeoutMs: number; memoryBytes: number };
+
+export type CappedProcess<Request, Answer> = {
+  /** Answers null when the request crashed the process or hit a cap. */
+  ask(request: Request): Promise<Answer | null>;
+  isAlive(): boolean;
+  stop(): Promise<void>;
+};
+
+const outsideSignals = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+
+/** Starts a script that calls `answerRequests`, below the server's priority. */
+export function startCappedProcess<Request extends object, Answer>(
+  script: string,
+  caps: ProcessCaps,
+): CappedProcess<Request, Answer> {
+  const child = fork(script, [String(caps.memoryBytes)], {
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+    execArgv: [],
+    // It opens strangers' files, so it gets none of the server's secrets.
+    env: {},
+  });
+  let alive = true;
+  let stopped = false;
+  const ended = new Promise<void>(resolve => {
+    const end = (): void => {
+      alive = false;
+      deliver(null);
+      resolve();
+    };
+    child.on('exit', end).on('error', end);
+  });
+  if (child.pid) {
+    const { PRIORITY_BELOW_NORMAL, PRIORITY_LOW } = constants.priority;
+    setPriority(
+      child.pid,
+      Math.min(getPriority() + PRIORITY_BELOW_NORMAL, PRIORITY_LOW),
+    );
+  }
+
+  let deliver: (message: Answer | null) => void;
+  child.on('message', message => deliver(message as Answer));
+  const nextMessage = (): Promise<Answer | null> =>
+    new Promise(resolve => {
+      deliver = resolve;
+    });
+  const ready = nextMessage();
+
+  return {
+    async ask(request) {
+      await ready;
+      if (!alive) {
+        throw new Error(`${script} is not running.`);
+      }
+      const timer = setTimeout(() => child.kill('SIGKILL'), caps.timeoutMs);
+      child.send(request);
+      const answer = await nextMessage();
+      clearTimeout(timer);
+      if (
+        answer === null &&
+        (stopped || outsideSignals.includes(child.signalCode ?? ''))
+      ) {
+        throw new Error(`${script} was stopped before it answered.`);
+      }
+      return answer;
+    },
+    isAlive: () => alive && !child.killed,
+    stop() {
+      stopped = true;
+      child.kill('SIGKILL');
+      return ended;
+    },
+  };
+}

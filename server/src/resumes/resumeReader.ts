@@ -1,0 +1,49 @@
+import { workerPath } from '../builtFiles';
+import { detectResumeFormat } from './formats/detectResumeFormat';
+import { limits } from './limits';
+import { createProcessPool } from './processes/processPool';
+import type {
+  ReadRequest,
+  ResumeHints,
+  ResumeReading,
+  TextReading,
+} from './types';
+
+export type ResumeReader = {
+  /** Rejects only for a fault that is not the file's, such as a shutdown, so the caller can try again. */
+  read(bytes: Uint8Array, hints: ResumeHints): Promise<ResumeReading>;
+  close(): Promise<void>;
+};
+
+const unreadable = { status: 'unreadable' } as const;
+
+export function createResumeReader(): ResumeReader {
+  const text = createProcessPool<ReadRequest, TextReading>(
+    workerPath('resumeText'),
+    limits.text,
+  );
+  // Scans queue apart, so that they never hold up an ordinary file.
+  const ocr = createProcessPool<ReadRequest, ResumeReading>(
+    workerPath('resumeScan'),
+    limits.ocr,
+  );
+
+  return {
+    async read(bytes, hints) {
+      const format =
+        bytes.length <= limits.fileBytes && (await detectResumeFormat(bytes));
+      if (!format) {
+        return unreadable;
+      }
+      const request = { bytes, format, hints };
+      const reading = await text.run(request);
+      return (
+        (reading?.status === 'scanned' ? await ocr.run(request) : reading) ??
+        unreadable
+      );
+    },
+    async close() {
+      await Promise.all([text.close(), ocr.close()]);
+    },
+  };
+}

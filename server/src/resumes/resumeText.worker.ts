@@ -1,0 +1,21 @@
+import { readDoc } from './formats/doc';
+import { readDocx } from './formats/docx';
+import { readPdf } from './formats/pdf';
+import { parseDocument } from './parseDocument';
+import { answerRequests } from './processes/answerRequests';
+import type { ReadRequest, TextReading } from './types';
+
+const readers = { pdf: readPdf, docx: readDocx, doc: readDoc };
+
+answerRequests<ReadRequest, TextReading>(async ({ bytes, format, hints }) => {
+  try {
+    const document = await readers[format](bytes);
+    return document ? parseDocument(document, hints) : { status: 'scanned' };
+  } catch (error) {
+    // After a WebAssembly trap PDFium's memory cannot be trusted with the next file.
+    if (error instanceof Error && error.name === 'RuntimeError') {
+      throw error;
+    }
+    return { status: 'unreadable' };
+  }
+});
