@@ -5,12 +5,12 @@ import {
 
 export type DeviceStorage = Pick<
   AsyncStorage,
-  'getItem' | 'setItem' | 'removeItem' | 'getAllKeys'
+  'getItem' | 'setItem' | 'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'
 >;
 
 /**
- * SQLite on phones, IndexedDB in browsers. In browsers `setItem` resolves once
- * its transaction has committed, but `removeItem` does not wait for that: a key
+ * SQLite on phones, IndexedDB in browsers. In browsers a write resolves once
+ * its transaction has committed, but a removal does not wait for that: a key
  * removed just as the tab closes may still be there next time.
  */
 export const deviceStorage: DeviceStorage = createAsyncStorage('deskhand');

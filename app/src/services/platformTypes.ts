@@ -54,3 +54,17 @@ export type CopyText = (text: string) => Promise<void>;
 export type ShareText = (
   text: string,
 ) => Promise<'shared' | 'copied' | 'dismissed'>;
+
+/** Browser tabs share one storage, so each running copy of the app keeps its data in a slot of its own. */
+export type StorageSlots = {
+  claim(account: string): Promise<{ name: string; release(): void }>;
+  /** Runs `work` unless a running copy holds the slot. */
+  whileAbandoned(
+    account: string,
+    slot: string,
+    work: () => Promise<void>,
+  ): Promise<void>;
+};
+
+/** The server from the `API_URL` build setting, and whether Sign-in lets the user name another. */
+export type ServerAddress = { builtIn: string; changeable: boolean };

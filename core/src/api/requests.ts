@@ -27,9 +27,11 @@ type SchemaPart<Name extends RouteName, Key extends 'query' | 'body'> =
     : Partial<Record<Key, undefined>>;
 
 /** What a caller sends. */
-export type RequestOf<Name extends RouteName> = Part<'params', ParamsOf<Name>> &
-  SchemaPart<Name, 'query'> &
-  SchemaPart<Name, 'body'>;
+export type RequestOf<Name extends RouteName> = Name extends RouteName
+  ? Part<'params', ParamsOf<Name>> &
+      SchemaPart<Name, 'query'> &
+      SchemaPart<Name, 'body'>
+  : never;
 
 type Parsed<Name extends RouteName, Key extends string> =
   Routes[Name] extends Record<Key, infer Schema extends z.ZodType>

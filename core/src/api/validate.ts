@@ -52,3 +52,9 @@ export function validate<Schema extends z.ZodType>(
   }
   return { ok: false, fields };
 }
+
+/** What is wrong with the input, which is nothing if it is valid. */
+export function errorsIn(schema: z.ZodType, input: unknown): FieldErrors {
+  const checked = validate(schema, input);
+  return checked.ok ? {} : checked.fields;
+}

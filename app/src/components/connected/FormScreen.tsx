@@ -1,0 +1,75 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Button,
+  Dialog,
+  FooterBar,
+  Screen,
+  ScrollBody,
+  TopBar,
+} from '..';
+import type { Fields } from '../../hooks';
+import { sizes } from '../../theme';
+
+type Props = {
+  title: string;
+  form: Pick<Fields<object>, 'changes' | 'busy' | 'message' | 'isSaving'>;
+  saveLabel: string;
+  onSave: () => void;
+  /** Icon buttons for the top bar. */
+  actions?: ReactNode;
+  children: ReactNode;
+};
+
+/** A form with its Save pinned above the keyboard. Leaving with edits, by any way, asks first. */
+export const FormScreen = ({
+  title,
+  form,
+  saveLabel,
+  onSave,
+  actions,
+  children,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [wayOut, setWayOut] = useState<NavigationAction>();
+
+  usePreventRemove(Object.keys(form.changes).length > 0, ({ data }) =>
+    form.isSaving() ? navigation.dispatch(data.action) : setWayOut(data.action),
+  );
+
+  return (
+    <Screen maxWidth={sizes.form}>
+      <TopBar title={title} onClose={navigation.goBack}>
+        {actions}
+      </TopBar>
+      <ScrollBody>{children}</ScrollBody>
+      <FooterBar>
+        {form.message ? <Banner hue="bad" message={form.message} /> : null}
+        <Button label={saveLabel} busy={form.busy} onPress={onSave} />
+      </FooterBar>
+      <Dialog
+        visible={wayOut !== undefined}
+        onClose={() => setWayOut(undefined)}
+        icon="pencil-off-outline"
+        hue="amber"
+        title={t('sync.discard.title')}
+        message={t('sync.discard.message')}
+        cancelLabel={t('sync.discard.keep')}
+        actions={[
+          {
+            label: t('sync.discard.confirm'),
+            variant: 'danger',
+            onPress: () => wayOut && navigation.dispatch(wayOut),
+          },
+        ]}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,4 @@
+export { FormScreen } from './FormScreen';
+export { ReadFallback } from './ReadFallback';
+export { SyncBanner } from './SyncBanner';
+export { WaitingMark } from './WaitingMark';

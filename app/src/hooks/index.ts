@@ -1,0 +1,12 @@
+export { useAppSelector } from './useAppSelector';
+export { useDraft } from './useDraft';
+export { useFields, type Fields } from './useFields';
+export type { Read, ReadStatus } from './useLoaded';
+export { useMemberName } from './useMemberName';
+export { usePagedRead, type PagedRead } from './usePagedRead';
+export { useQueue } from './useQueue';
+export { useRead } from './useRead';
+export { useRecord } from './useRecord';
+export { useRefusedBody } from './useRefusedBody';
+export { useServerAction } from './useServerAction';
+export { useSubmit } from './useSubmit';

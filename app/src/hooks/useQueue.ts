@@ -1,0 +1,26 @@
+import type { RequestOf, RouteName } from '@deskhand/core';
+import { useCallback } from 'react';
+import { useDesk } from '../context/DeskContext';
+import { useToast } from '../context/ToastContext';
+
+type Queue = <Name extends RouteName>(
+  route: Name,
+  request: RequestOf<Name>,
+) => Promise<string | undefined>;
+
+/** For one-tap changes. Resolves with the command's key once it is on the device; otherwise says why not. */
+export function useQueue(): Queue {
+  const { outbox } = useDesk();
+  const { showToast } = useToast();
+  return useCallback<Queue>(
+    async (route, request) => {
+      const stored = await outbox.queue(route, request);
+      if (stored.status === 'queued') {
+        return stored.key;
+      }
+      showToast({ tone: 'error', message: stored.problem.message });
+      return undefined;
+    },
+    [outbox, showToast],
+  );
+}

@@ -1,0 +1,3 @@
+import type { CommandRules } from './rule';
+
+export const noteCommands: CommandRules = {};

@@ -1,0 +1,86 @@
+import type { Agency, Member, Stage } from '@deskhand/core';
+import { createNextState, createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { madeOf, ruleOf } from './commands';
+import { idsCreatedBy } from './commands/order';
+import type { Records } from './slice/cacheSlice';
+import { isUnsent, type Command } from './slice/outboxSlice';
+import type { RootState } from './store';
+
+const sameRequests = (a: Command[], b: Command[]): boolean =>
+  a.length === b.length &&
+  a.every((command, index) => command.request === b[index]?.request);
+
+/** A refused edit is no longer shown, but a refused create stays listed until it is fixed or discarded. */
+const selectShownCommands = createSelector(
+  [(state: RootState) => state.outbox.commands],
+  commands =>
+    commands.filter(
+      command =>
+        isUnsent(command) ||
+        (command.status === 'refused' && idsCreatedBy(command).length > 0),
+    ),
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: sameRequests },
+  },
+);
+
+/** What screens show: the outbox replayed over what the server said. */
+export const selectRecords: (state: RootState) => Records = createSelector(
+  [
+    (state: RootState): Records => state.cache,
+    selectShownCommands,
+    (state: RootState) => state.account,
+  ],
+  (cache, commands, account) =>
+    createNextState(cache, view => {
+      for (const command of commands) {
+        ruleOf(command)?.replay(view, madeOf(command, account));
+      }
+    }),
+);
+
+/** The records that have changes which the server does not. */
+export const selectWaitingIds: (state: RootState) => ReadonlySet<string> =
+  createSelector(
+    [selectShownCommands],
+    commands =>
+      new Set(
+        commands.flatMap(command =>
+          idsCreatedBy(command).concat(command.request.params?.id ?? []),
+        ),
+      ),
+  );
+
+export const selectOnline = (state: RootState): boolean =>
+  state.connection.online;
+
+export const selectAgency = (state: RootState): Agency => state.account.agency;
+
+export const selectMe = ({ account, cache }: RootState): Member =>
+  cache.member[account.member.id] ?? account.member;
+
+export const selectIsManager = (state: RootState): boolean =>
+  selectMe(state).role === 'manager';
+
+/** Active members, by name. */
+export const selectTeam: (state: RootState) => Member[] = createSelector(
+  [(state: RootState) => state.cache.member],
+  members =>
+    Object.values(members)
+      .filter(({ status }) => status === 'active')
+      .sort((a, b) => a.name.localeCompare(b.name)),
+);
+
+export const selectStages: (state: RootState) => Stage[] = createSelector(
+  [(state: RootState) => state.cache.stage],
+  stages => Object.values(stages).sort((a, b) => a.order - b.order),
+);
+
+export const selectUnsyncedCount = ({ outbox }: RootState): number =>
+  outbox.commands.filter(({ status }) => status !== 'accepted').length;
+
+/** Refusals and conflicts, which wait for the user. */
+export const selectAttentionCount = ({ outbox }: RootState): number =>
+  outbox.conflicts.length +
+  outbox.commands.filter(({ status }) => status === 'refused').length;

@@ -1,0 +1,120 @@
+import type { DeviceStorage } from '../services/deviceStorage';
+
+type State = Record<string, unknown>;
+
+/** How many rows each top-level field of a slice takes. */
+type Manifest = Record<string, number>;
+
+// Android stores a row of over 2 MB and then cannot read it.
+const maxRowLength = 250_000;
+
+function splitIntoRows(text: string): string[] {
+  const rows: string[] = [];
+  for (let start = 0; start < text.length;) {
+    const limit = start + maxRowLength;
+    // Half an emoji would not survive being stored as UTF-8.
+    const end = (text.codePointAt(limit - 1) ?? 0) > 0xffff ? limit + 1 : limit;
+    rows.push(text.slice(start, end));
+    start = end;
+  }
+  return rows;
+}
+
+const rowKeys = (key: string, field: string, count = 0): string[] =>
+  Array.from({ length: count }, (_, index) => `${key}/${field}/${index}`);
+
+/**
+ * The storage engine that redux-persist gets for one slice. Left to itself, redux-persist writes an
+ * empty state over one that it failed to read, and swallows failed writes. Here the slice is read
+ * before a store exists, `save` reports failure, and a write is one transaction of the changed fields.
+ */
+export class SliceStorage {
+  private manifest: Manifest = {};
+  private stored: State = {};
+  private latest: State = {};
+  private writing: Promise<unknown> = Promise.resolve();
+  private closed = false;
+
+  constructor(
+    private readonly device: DeviceStorage,
+    private readonly key: string,
+  ) {}
+
+  async load(): Promise<State> {
+    const manifest: Manifest = JSON.parse(
+      (await this.device.getItem(this.key)) ?? '{}',
+    );
+    const state: State = {};
+    for (const [field, count] of Object.entries(manifest)) {
+      const keys = rowKeys(this.key, field, count);
+      const rows = await this.device.getMany(keys);
+      const text = keys.map(key => rows[key] ?? '').join('');
+      if (text) {
+        state[field] = JSON.parse(text);
+      }
+    }
+    this.manifest = manifest;
+    this.stored = this.latest = state;
+    return state;
+  }
+
+  /** Resolves once the latest state is on the device, and rejects if it could not be put there. */
+  save(): Promise<void> {
+    const saved = this.writing.then(() => this.writeChanges());
+    this.writing = saved.catch(() => undefined);
+    return saved;
+  }
+
+  /** After this resolves nothing more is written, so the keys can safely be removed. */
+  async close(): Promise<void> {
+    this.closed = true;
+    await this.writing;
+  }
+
+  readonly engine = {
+    getItem: async (): Promise<State> => this.stored,
+    setItem: (_key: string, state: State): Promise<void> => {
+      this.latest = { ...state };
+      return this.save();
+    },
+    removeItem: (key: string): Promise<void> => this.engine.setItem(key, {}),
+  };
+
+  private async writeChanges(): Promise<void> {
+    const state = this.latest;
+    if (state === this.stored) {
+      return;
+    }
+    if (this.closed) {
+      throw new Error('This account has been closed on the device.');
+    }
+    const manifest: Manifest = {};
+    const entries: Record<string, string> = {};
+    for (const [field, value] of Object.entries(state)) {
+      const heldRows = this.manifest[field] ?? 0;
+      manifest[field] = heldRows;
+      if (value !== this.stored[field]) {
+        const rows = splitIntoRows(JSON.stringify(value));
+        manifest[field] = rows.length;
+        rowKeys(this.key, field, Math.max(rows.length, heldRows)).forEach(
+          (key, index) => {
+            entries[key] = rows[index] ?? '';
+          },
+        );
+      }
+    }
+    await this.device.setMany({
+      ...entries,
+      [this.key]: JSON.stringify(manifest),
+    });
+    this.manifest = manifest;
+    this.stored = state;
+  }
+}
+
+export async function removeStored(
+  device: DeviceStorage,
+  matches: (key: string) => boolean,
+): Promise<void> {
+  await device.removeMany((await device.getAllKeys()).filter(matches));
+}
