@@ -1,0 +1,19 @@
+import { candidateScreens } from '../screens/candidates/screens';
+import { clientScreens } from '../screens/clients/screens';
+import { deletedScreens } from '../screens/deleted/screens';
+import { inboxScreens } from '../screens/inbox/screens';
+import { jobScreens } from '../screens/jobs/screens';
+import { moreScreens } from '../screens/more/screens';
+import { noteScreens } from '../screens/notes/screens';
+import type { ScreenTable } from './screenTable';
+import type { ScreenParams } from './types';
+
+export const screens: ScreenTable<ScreenParams> = {
+  ...candidateScreens,
+  ...clientScreens,
+  ...deletedScreens,
+  ...inboxScreens,
+  ...jobScreens,
+  ...moreScreens,
+  ...noteScreens,
+};

@@ -1,0 +1,29 @@
+import type { CandidateParams } from '../screens/candidates/screens';
+import type { ClientParams } from '../screens/clients/screens';
+import type { DeletedParams } from '../screens/deleted/screens';
+import type { InboxParams } from '../screens/inbox/screens';
+import type { JobParams } from '../screens/jobs/screens';
+import type { MoreParams } from '../screens/more/screens';
+import type { NoteParams } from '../screens/notes/screens';
+
+/** Every screen that any tab can open. */
+export type ScreenParams = CandidateParams &
+  ClientParams &
+  DeletedParams &
+  InboxParams &
+  JobParams &
+  MoreParams &
+  NoteParams;
+
+export type ScreenName = keyof ScreenParams;
+
+export type ScreenProps<Name extends ScreenName> = {
+  route: { params: ScreenParams[Name] };
+};
+
+export type TabName = 'Search' | 'Jobs' | 'Inbox' | 'Activity' | 'More';
+
+export type AuthParams = {
+  SignIn: undefined;
+  Code: { email: string; delivery: 'email' | 'terminal' };
+};

@@ -1,0 +1,3 @@
+const CandidateFormScreen = (): null => null;
+
+export default CandidateFormScreen;

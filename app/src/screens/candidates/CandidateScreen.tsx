@@ -1,0 +1,3 @@
+const CandidateScreen = (): null => null;
+
+export default CandidateScreen;

@@ -1,0 +1,3 @@
+const ClientFormScreen = (): null => null;
+
+export default ClientFormScreen;

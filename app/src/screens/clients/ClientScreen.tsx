@@ -1,0 +1,3 @@
+const ClientScreen = (): null => null;
+
+export default ClientScreen;

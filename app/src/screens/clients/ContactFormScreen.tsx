@@ -1,0 +1,3 @@
+const ContactFormScreen = (): null => null;
+
+export default ContactFormScreen;

@@ -1,0 +1,3 @@
+const ContactScreen = (): null => null;
+
+export default ContactScreen;

@@ -1,0 +1,3 @@
+const RecentlyDeletedScreen = (): null => null;
+
+export default RecentlyDeletedScreen;

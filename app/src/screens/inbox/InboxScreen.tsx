@@ -1,0 +1,3 @@
+const InboxScreen = (): null => null;
+
+export default InboxScreen;

@@ -1,0 +1,3 @@
+const NewResumesScreen = (): null => null;
+
+export default NewResumesScreen;

@@ -1,0 +1,3 @@
+const ThreadScreen = (): null => null;
+
+export default ThreadScreen;

@@ -1,0 +1,3 @@
+const JobFormScreen = (): null => null;
+
+export default JobFormScreen;

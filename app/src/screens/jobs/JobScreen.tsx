@@ -1,0 +1,3 @@
+const JobScreen = (): null => null;
+
+export default JobScreen;

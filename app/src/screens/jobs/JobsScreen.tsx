@@ -1,0 +1,3 @@
+const JobsScreen = (): null => null;
+
+export default JobsScreen;

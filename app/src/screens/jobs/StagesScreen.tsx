@@ -1,0 +1,3 @@
+const StagesScreen = (): null => null;
+
+export default StagesScreen;

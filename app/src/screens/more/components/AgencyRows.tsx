@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Row, RowGroup, SectionLabel } from '../../../components';
+import { useAppSelector } from '../../../hooks';
+import { useScreens } from '../../../navigation/useScreens';
+import { selectStages, selectTeam } from '../../../redux/selectors';
+
+export const AgencyRows = (): ReactElement => {
+  const { t } = useTranslation();
+  const { open } = useScreens();
+  const team = useAppSelector(selectTeam);
+  const stages = useAppSelector(selectStages);
+
+  return (
+    <View>
+      <SectionLabel label={t('more.agency')} />
+      <RowGroup>
+        <Row
+          chevron
+          icon="account-multiple-outline"
+          hue="brand"
+          title={t('team.title')}
+          value={t('more.people', { count: team.length })}
+          onPress={() => open('Team')}
+        />
+        <Row
+          chevron
+          icon="view-column-outline"
+          hue="violet"
+          title={t('more.stages')}
+          value={String(stages.length)}
+          onPress={() => open('Stages')}
+        />
+      </RowGroup>
+    </View>
+  );
+};

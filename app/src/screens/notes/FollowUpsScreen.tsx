@@ -1,0 +1,3 @@
+const FollowUpsScreen = (): null => null;
+
+export default FollowUpsScreen;

@@ -1,0 +1,3 @@
+const MentionsScreen = (): null => null;
+
+export default MentionsScreen;

@@ -1,0 +1,3 @@
+export function useMentionCount(): number {
+  return 0;
+}

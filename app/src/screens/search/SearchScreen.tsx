@@ -1,0 +1,3 @@
+const SearchScreen = (): null => null;
+
+export default SearchScreen;

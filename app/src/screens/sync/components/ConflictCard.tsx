@@ -1,0 +1,88 @@
+import { entityNames, type RequestOf, type RouteName } from '@deskhand/core';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Button,
+  Card,
+  Columns,
+  Divider,
+  Text,
+} from '../../../components';
+import { useDesk } from '../../../context/DeskContext';
+import { useAppSelector, useQueue } from '../../../hooks';
+import {
+  conflictAnswered,
+  type Conflict,
+} from '../../../redux/slice/outboxSlice';
+import { useFieldText } from '../../timeline/useFieldText';
+import { useCommandTitle } from '../useCommandTitle';
+import { LabelledValue } from './LabelledValue';
+
+type Values = Record<string, unknown>;
+
+export const ConflictCard = ({
+  conflict,
+}: {
+  conflict: Conflict;
+}): ReactElement => {
+  const { t } = useTranslation();
+  const { store } = useDesk();
+  const queue = useQueue();
+  const text = useFieldText();
+  const title = useCommandTitle(conflict);
+  const {
+    route,
+    fields,
+    request: { params, body },
+  } = conflict;
+  const mine = body as Values;
+  const theirs: Values | undefined = useAppSelector(({ cache }) =>
+    entityNames.map(name => cache[name][params?.id ?? '']).find(Boolean),
+  );
+
+  const keepTheirs = (): unknown =>
+    store.dispatch(conflictAnswered(conflict.key));
+  const restoreMine = async (): Promise<void> => {
+    const lost = Object.fromEntries(fields.map(field => [field, mine[field]]));
+    if (await queue(route, { params, body: lost } as RequestOf<RouteName>)) {
+      keepTheirs();
+    }
+  };
+
+  return (
+    <Card>
+      <Banner
+        hue="amber"
+        icon="sync-alert"
+        message={t('sync.conflict.title')}
+        detail={t('sync.conflict.detail')}
+      />
+      <Text variant="strong">{title}</Text>
+      {fields.map(field => (
+        <Fragment key={field}>
+          <Divider />
+          <LabelledValue
+            bold
+            label={t('sync.conflict.now', {
+              field: text.label(field) ?? field,
+            })}
+            value={text.value(field, theirs?.[field])}
+          />
+          <LabelledValue
+            label={t('sync.conflict.mine')}
+            value={text.value(field, mine[field])}
+          />
+        </Fragment>
+      ))}
+      <Columns>
+        <Button
+          variant="outline"
+          label={t('sync.conflict.useMine')}
+          onPress={restoreMine}
+        />
+        <Button label={t('sync.conflict.keepTheirs')} onPress={keepTheirs} />
+      </Columns>
+    </Card>
+  );
+};

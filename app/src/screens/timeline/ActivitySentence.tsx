@@ -1,0 +1,34 @@
+import type { Activity } from '@deskhand/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMemberName } from '../../hooks';
+import { knownKind } from './activityLooks';
+import { Sentence } from './Sentence';
+
+type Props = {
+  activity: Activity;
+  /** A timeline leads with who acted; the manager's feed leads with the record. */
+  place: 'timeline' | 'activity';
+};
+
+export const ActivitySentence = ({ activity, place }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const memberName = useMemberName();
+  const { detail, recordType } = activity;
+  return (
+    <Sentence
+      pattern={t(`${place}.sentences.${knownKind(activity)}`)}
+      values={{
+        member: memberName(activity.memberId, 'first'),
+        record:
+          activity.recordName ??
+          (recordType
+            ? t(`sync.unnamed.${recordType}`)
+            : t('timeline.someone')),
+        job: activity.jobTitle ?? t('sync.unnamed.job'),
+        stage: detail.stageName,
+        status: detail.status && t(`timeline.choices.status.${detail.status}`),
+      }}
+    />
+  );
+};

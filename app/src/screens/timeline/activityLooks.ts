@@ -1,0 +1,32 @@
+import type { Activity } from '@deskhand/core';
+import type { IconName } from '../../components';
+import type { Hue } from '../../theme';
+
+type Look = { icon: IconName; hue: Hue };
+
+const looks: Record<Activity['kind'], Look> = {
+  email_sent: { icon: 'email-fast-outline', hue: 'sky' },
+  email_received: { icon: 'email-outline', hue: 'sky' },
+  record_created: { icon: 'plus', hue: 'teal' },
+  record_updated: { icon: 'pencil-outline', hue: 'slate' },
+  record_deleted: { icon: 'trash-can-outline', hue: 'bad' },
+  record_restored: { icon: 'delete-restore', hue: 'good' },
+  added_to_job: { icon: 'briefcase-plus-outline', hue: 'brand' },
+  removed_from_job: { icon: 'briefcase-remove-outline', hue: 'slate' },
+  stage_moved: { icon: 'swap-horizontal', hue: 'violet' },
+  move_undone: { icon: 'undo', hue: 'slate' },
+  move_overtaken: { icon: 'sync-alert', hue: 'amber' },
+  note_added: { icon: 'comment-text-outline', hue: 'teal' },
+  call_logged: { icon: 'phone-outline', hue: 'good' },
+  resume_added: { icon: 'file-document-outline', hue: 'slate' },
+  job_status_changed: { icon: 'flag-outline', hue: 'pink' },
+};
+
+/** A newer server can log kinds that this app has never heard of; they read as plain edits. */
+export function knownKind({ kind }: Activity): Activity['kind'] {
+  return kind in looks ? kind : 'record_updated';
+}
+
+export function lookOf(activity: Activity): Look {
+  return looks[knownKind(activity)];
+}
