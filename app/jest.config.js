@@ -13,6 +13,7 @@ module.exports = {
   testMatch: ['**/*.test.{ts,tsx}'],
   // The first test of a cold run also pays for compiling React Native.
   testTimeout: 60_000,
+  globalSetup: './jest.standIn.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '../node_modules/@react-native-documents/picker/jest/build/jest/setup.js',
