@@ -70,7 +70,18 @@ function lineAround(text: string, { start, end }: Span): string {
   return (before + text.slice(start, end) + after).replace(/\s+/g, ' ').trim();
 }
 
-/** The first line of long text that has a wanted word the other fields lack. */
+/** The lines in which a wanted word is spelt just as it was typed. */
+function likelyLines(tests: Test[], text: string): string[] {
+  const words = tests.flatMap(test =>
+    test.kind === 'words' ? test.words.slice(0, 1) : [],
+  );
+  return text.split('\n').filter(line => {
+    const lowered = line.toLowerCase();
+    return words.some(word => lowered.includes(word));
+  });
+}
+
+/** A line of long text that has a wanted word the other fields lack. */
 export function findMatchingLine(
   query: SearchQuery,
   document: SearchDocument,
@@ -80,7 +91,13 @@ export function findMatchingLine(
   const missing = listWantedTests(query.tiers.longText).filter(
     test => !meets(test, otherFields),
   );
-  const first = locate(missing, 'longText', text).slice(0, 1);
-  const [match] = toOriginalSpans(text, first);
-  return match ? lineAround(text, match) : null;
+  // Tokenizing a whole resume for every row would take longer than the search.
+  for (const passage of [...likelyLines(missing, text), text]) {
+    const first = locate(missing, 'longText', passage).slice(0, 1);
+    const [match] = toOriginalSpans(passage, first);
+    if (match) {
+      return lineAround(passage, match);
+    }
+  }
+  return null;
 }

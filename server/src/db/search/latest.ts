@@ -2,6 +2,7 @@ import type { RecordType } from '@deskhand/core';
 import type { AgencyDb } from '../agencyDb';
 import { docIdRange } from './docIds';
 import type { RecordKey } from './indexWriter';
+import { includes, type Offsets } from './offsets';
 import { readValue, run } from './statement';
 
 /** A place in the order of latest activity. `offset` settles ties. */
@@ -28,11 +29,10 @@ function windowValues(
 /** Goes down the activity index in doubling strides until a page of the offsets has turned up. */
 async function walkActivity(
   db: AgencyDb,
-  offsets: number[],
+  offsets: Offsets,
   { after, limit }: Window,
 ): Promise<number[]> {
   const { first } = docIdRange(db.agency.number);
-  const wanted = new Set(offsets);
   let found: number[] = [];
   for (
     let walked = 0, stride = FIRST_STRIDE;
@@ -52,7 +52,7 @@ async function walkActivity(
         ],
       ),
     );
-    found = found.concat(passed.filter(offset => wanted.has(offset)));
+    found = found.concat(passed.filter(offset => includes(offsets, offset)));
     if (passed.length < stride) {
       break;
     }
@@ -63,7 +63,7 @@ async function walkActivity(
 /** The most recently active of some documents. */
 export async function listLatestOf(
   db: AgencyDb,
-  offsets: number[],
+  offsets: Offsets,
   window: Window,
 ): Promise<Listed[]> {
   const { first } = docIdRange(db.agency.number);

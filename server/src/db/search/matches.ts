@@ -2,6 +2,7 @@ import type { RecordType } from '@deskhand/core';
 import type { AgencyDb } from '../agencyDb';
 import { docIdRange } from './docIds';
 import { MATCH_EVERYTHING } from './expression';
+import type { Offsets } from './offsets';
 import { readValue } from './statement';
 
 /** The records that a search runs over. */
@@ -43,14 +44,14 @@ export function countMatches(
 }
 
 /**
- * The matching documents, as offsets from the agency's first id. They travel as
+ * The matching documents, which a scan by rowid yields in order. They travel as
  * one JSON array, which is several times faster than a row for each.
  */
 export async function listMatches(
   db: AgencyDb,
   expression: string,
   scope: Scope,
-): Promise<number[]> {
+): Promise<Offsets> {
   const { from, values } = matching(db, expression, scope);
   const { first } = docIdRange(db.agency.number);
   return JSON.parse(

@@ -7,6 +7,7 @@ import type { AgencyDb } from '../agencyDb';
 import { MATCH_EVERYTHING, matchExpression } from './expression';
 import { listLatest, listLatestOf, type Listed, type Position } from './latest';
 import { countMatches, listMatches, type Scope } from './matches';
+import { withoutSubset, type Offsets } from './offsets';
 
 export type Rank = Position & { tier: SearchTier };
 export type Hit = Listed & Rank;
@@ -39,7 +40,7 @@ export async function rankMatches(
 
   const firstTier = after ? SEARCH_TIERS.indexOf(after.tier) : 0;
   let hits: Hit[] = [];
-  let read: { expression: string | null; offsets: number[] } = {
+  let read: { expression: string | null; offsets: Offsets } = {
     expression: null,
     offsets: [],
   };
@@ -53,12 +54,12 @@ export async function rankMatches(
     ) {
       continue;
     }
-    const above = new Set(read.offsets);
+    const above = read.offsets;
     read = { expression, offsets: await listMatches(db, expression, request) };
     if (SEARCH_TIERS.indexOf(tier) >= firstTier) {
       const latest = await listLatestOf(
         db,
-        read.offsets.filter(offset => !above.has(offset)),
+        above.length > 0 ? withoutSubset(read.offsets, above) : read.offsets,
         {
           after: tier === after?.tier ? after : undefined,
           limit: limit - hits.length,
