@@ -18,6 +18,7 @@ type RecordRules = {
   create: CommandRule<`create${Capitalize<RecordType>}`>;
   update: CommandRule<`update${Capitalize<RecordType>}`>;
   delete: CommandRule<`delete${Capitalize<RecordType>}`>;
+  restore: CommandRule<`restore${Capitalize<RecordType>}`>;
 };
 
 function withClientName(view: Records, fields: object): object {
@@ -69,6 +70,14 @@ function rulesFor(
       describe: (view, { params }) =>
         i18n.t('sync.commands.delete', { name: nameIn(view, params.id) }),
     },
+    restore: {
+      // The device no longer holds the record, so it returns with the server's answer.
+      replay() {},
+      describe: (view, { params }) =>
+        i18n.t('records.restore', { name: nameIn(view, params.id) }),
+      whenRefused: (view, { params }) =>
+        i18n.t('records.restoreFailed', { name: nameIn(view, params.id) }),
+    },
   };
 }
 
@@ -90,13 +99,17 @@ export const recordCommands: CommandRules = {
   createCandidate: candidate.create,
   updateCandidate: candidate.update,
   deleteCandidate: candidate.delete,
+  restoreCandidate: candidate.restore,
   createClient: client.create,
   updateClient: client.update,
   deleteClient: client.delete,
+  restoreClient: client.restore,
   createContact: contact.create,
   updateContact: contact.update,
   deleteContact: contact.delete,
+  restoreContact: contact.restore,
   createJob: job.create,
   updateJob: job.update,
   deleteJob: job.delete,
+  restoreJob: job.restore,
 };

@@ -15,6 +15,7 @@ import more from './more.json';
 import notes from './notes.json';
 import pipeline from './pipeline.json';
 import privacy from './privacy.json';
+import records from './records.json';
 import resumes from './resumes.json';
 import search from './search.json';
 import stages from './stages.json';
@@ -42,6 +43,7 @@ export const en = {
   notes,
   pipeline,
   privacy,
+  records,
   resumes,
   search,
   stages,

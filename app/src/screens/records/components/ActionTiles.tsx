@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  Icon,
+  Text,
+  Touchable,
+  useLargeText,
+  type Action,
+  type IconName,
+} from '../../../components';
+import { makeStyles, radius, sizes, spacing } from '../../../theme';
+
+export type ActionTile = Action & { icon: IconName };
+
+type Props = { actions: readonly ActionTile[] };
+
+export const ActionTiles = ({ actions }: Props): ReactElement => {
+  const styles = useStyles();
+  const inPairs = useLargeText();
+  return (
+    <View style={styles.tiles}>
+      {actions.map(({ label, icon, disabled, onPress }) => {
+        const color = disabled ? 'inkSoft' : 'brandInk';
+        return (
+          <Touchable
+            key={label}
+            disabled={disabled}
+            onPress={() => onPress()}
+            style={[
+              styles.tile,
+              inPairs && styles.half,
+              disabled && styles.disabled,
+            ]}
+          >
+            <Icon name={icon} size={22} color={color} />
+            <Text variant="label" color={color} centered>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const useStyles = makeStyles(colors => ({
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    maxWidth: sizes.form,
+  },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 0,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.brandWash,
+  },
+  half: { flexBasis: '40%' },
+  disabled: { backgroundColor: colors.well, opacity: 0.7 },
+}));

@@ -1,0 +1,86 @@
+import { recordName, type Entities, type RecordType } from '@deskhand/core';
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  IconButton,
+  MenuSheet,
+  OptionSheet,
+  type MenuItem,
+} from '../../../components';
+import { useToast } from '../../../context/ToastContext';
+import { useAppSelector, useMemberName, useQueue } from '../../../hooks';
+import { selectTeam } from '../../../redux/selectors';
+import { routeFor } from '../routeFor';
+
+export type MenuItems = ComponentProps<typeof MenuSheet>['items'];
+
+type Props = {
+  record: Entities[RecordType];
+  extraItems?: MenuItems;
+  deleteItem: MenuItem;
+};
+
+/** The button in the top bar, and all that it opens. */
+export const RecordMenu = ({
+  record,
+  extraItems = [],
+  deleteItem,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const [sheet, setSheet] = useState<'menu' | 'owner'>();
+  const team = useAppSelector(selectTeam);
+  const memberName = useMemberName();
+  const queue = useQueue();
+  const close = (): void => setSheet(undefined);
+
+  async function changeOwner(ownerId: string): Promise<void> {
+    const request = { params: { id: record.id }, body: { ownerId } };
+    if (
+      ownerId !== record.ownerId &&
+      (await queue(routeFor('update', record.entity), request))
+    ) {
+      showToast({
+        message: t('records.ownerChanged', { name: memberName(ownerId) }),
+      });
+    }
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="dots-vertical"
+        label={t('common.moreActions')}
+        onPress={() => setSheet('menu')}
+      />
+      <MenuSheet
+        visible={sheet === 'menu'}
+        onClose={close}
+        title={recordName(record)}
+        items={[
+          ...extraItems,
+          {
+            label: t('records.changeOwner'),
+            detail: memberName(record.ownerId),
+            icon: 'account-switch-outline',
+            onPress: () => setSheet('owner'),
+          },
+          deleteItem,
+        ]}
+      />
+      <OptionSheet
+        visible={sheet === 'owner'}
+        onClose={close}
+        title={t('records.changeOwner')}
+        options={team.map(({ id, name }) => ({
+          value: id,
+          label: name,
+          leading: <Avatar name={name} size={32} />,
+        }))}
+        value={record.ownerId}
+        onChange={changeOwner}
+      />
+    </>
+  );
+};

@@ -1,0 +1,4 @@
+export { RecordFallback } from './RecordFallback';
+export { RecordLayout } from './RecordLayout';
+export { useDeleteRecord } from './useDeleteRecord';
+export type { SectionScroll } from './useFoldingHead';
