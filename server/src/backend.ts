@@ -3,6 +3,7 @@ import type { Clock } from './clock';
 import type { Database } from './db/database';
 import type { FileStore } from './files/fileStore';
 import type { Mailer } from './mail/mailer';
+import type { ResumeReader } from './resumes';
 import type { Settings } from './settings';
 
 /** What features may use besides their own agency's data. */
@@ -11,6 +12,7 @@ export type Services = {
   clock: Clock;
   log: FastifyBaseLogger;
   files: FileStore;
+  resumes: ResumeReader;
   /** Undefined without `SMTP_URL`. */
   mailer: Mailer | undefined;
 };

@@ -10,6 +10,7 @@ import { buildServer } from './http/buildServer';
 import { createLog } from './log';
 import { startInboundMail } from './mail/inboundListener';
 import { createMailer } from './mail/mailer';
+import { createResumeReader } from './resumes';
 import { SetupError, type Settings } from './settings';
 import { startTaskRunner, type TaskRunner } from './tasks/runner';
 
@@ -57,6 +58,7 @@ export async function startServer(
     clock: parts.clock ?? systemClock,
     log: parts.log ?? createLog(),
     files: createDiskStore(filesDir),
+    resumes: createResumeReader(),
     mailer: settings.smtpUrl ? createMailer(settings.smtpUrl) : undefined,
   };
 
@@ -81,6 +83,7 @@ export async function startServer(
       await Promise.all([app.close(), inbound.stop(), runner.stop()]);
       clearInterval(sweep);
       backend.mailer?.close();
+      await backend.resumes.close();
       await database.root.destroy();
     },
   };

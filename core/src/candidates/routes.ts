@@ -1,4 +1,6 @@
+import { listOf } from '../api/lists';
 import { defineRoutes } from '../api/route';
+import { fileRefSchema } from '../files/fileRef';
 import { recordRoutes } from '../records/recordRoutes';
 import {
   candidatePatchSchema,
@@ -19,4 +21,11 @@ export const candidateRoutes = defineRoutes({
   updateCandidate: standard.update,
   deleteCandidate: standard.delete,
   restoreCandidate: standard.restore,
+  listResumes: {
+    summary: "A candidate's resumes: the current one, then earlier versions",
+    method: 'GET',
+    path: '/candidates/:id/resumes',
+    access: 'member',
+    response: listOf(fileRefSchema),
+  },
 });

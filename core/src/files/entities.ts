@@ -1,1 +1,3 @@
-export const fileEntities = {};
+import { fileRefSchema } from './fileRef';
+
+export const fileEntities = { file: fileRefSchema };

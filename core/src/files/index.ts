@@ -1,1 +1,2 @@
+export * from './fileRef';
 export * from './routes';

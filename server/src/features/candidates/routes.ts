@@ -2,6 +2,7 @@ import type { candidateRoutes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
 import { getRecord } from '../records/lookup';
 import { candidates } from './keeper';
+import { listResumes } from './resumes';
 import { createCandidate, updateCandidate } from './service';
 
 export const candidateHandlers: Handlers<typeof candidateRoutes> = {
@@ -13,4 +14,8 @@ export const candidateHandlers: Handlers<typeof candidateRoutes> = {
     write(tx => candidates.delete(tx, params.id)),
   restoreCandidate: ({ write, params }) =>
     write(tx => candidates.restore(tx, params.id)),
+  listResumes: async ({ db, params }) => ({
+    items: await listResumes(db, await getRecord(db, 'candidate', params.id)),
+    nextCursor: null,
+  }),
 };

@@ -6,6 +6,7 @@ import { getRecord } from '../records/lookup';
 import type { Edited } from '../records/recordKeeper';
 import { refuseDuplicate } from './duplicates';
 import { candidates } from './keeper';
+import { keepResumeVersion } from './resumes';
 
 export async function createCandidate(
   tx: WriteTx,
@@ -19,6 +20,7 @@ export async function createCandidate(
   if (!allowDuplicate) {
     await refuseDuplicate(tx, candidate, undefined);
   }
+  await keepResumeVersion(tx, candidate);
   return candidate;
 }
 
@@ -36,5 +38,6 @@ export async function updateCandidate(
   if (!allowDuplicate) {
     await refuseDuplicate(tx, candidate, before);
   }
+  await keepResumeVersion(tx, candidate, before);
   return candidate;
 }

@@ -1,7 +1,19 @@
-import { freshEmail } from '../../../../dev/support';
-import { recordSamples, type RouteSamples } from '../samples';
+import { addCandidate, freshEmail } from '../../../../dev/support';
+import { recordSamples, type RouteSamples, type SampleWorld } from '../samples';
 
-export const samples: RouteSamples = recordSamples(
-  'Candidate',
-  async ({ marker }) => ({ lastName: marker, email: freshEmail() }),
-);
+async function fields({ manager, marker }: SampleWorld): Promise<object> {
+  const file = await manager.upload('uploadFile', marker, marker);
+  return {
+    lastName: marker,
+    email: freshEmail(),
+    skills: [marker],
+    resumeFileId: file.id,
+  };
+}
+
+export const samples: RouteSamples = {
+  ...recordSamples('Candidate', fields),
+  listResumes: async world => ({
+    params: { id: (await addCandidate(world.manager, await fields(world))).id },
+  }),
+};
