@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, Sheet } from '../../../components';
+import { useSubmit } from '../../../hooks';
+import { newId } from '../../../services/newId';
+import { useClientForm } from '../useClientForm';
+import { ClientFields } from './ClientFields';
+
+export type ClientChoice = { id: string; name: string };
+
+type FormProps = { name: string; onAdded: (client: ClientChoice) => void };
+type Props = FormProps & { visible: boolean; onClose: () => void };
+
+const NewClientForm = ({ name, onAdded }: FormProps): ReactElement => {
+  const { t } = useTranslation();
+  const form = useClientForm({ name });
+  const submit = useSubmit();
+
+  const save = (): Promise<void> =>
+    form.submit(async values => {
+      const client = { ...values, id: newId() };
+      const outcome = await submit('createClient', { body: client });
+      return outcome.status === 'refused' ? outcome.problem : onAdded(client);
+    });
+
+  return (
+    <>
+      <ClientFields form={form} onSave={save} />
+      {form.message ? <Banner hue="bad" message={form.message} /> : null}
+      <Button label={t('clients.save')} busy={form.busy} onPress={save} />
+    </>
+  );
+};
+
+/** Adds a client without leaving the form that needs one. */
+export const NewClientSheet = ({
+  visible,
+  onClose,
+  ...form
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  return (
+    <Sheet visible={visible} onClose={onClose} title={t('clients.new')}>
+      <NewClientForm {...form} />
+    </Sheet>
+  );
+};
