@@ -18,6 +18,12 @@ export type ParsedQuery =
   | { query: SearchQuery; problem?: undefined }
   | { query?: undefined; problem: string };
 
+export const EMPTY_QUERY: SearchQuery = {
+  tiers: tierConditions(undefined),
+  hasTerms: false,
+  reading: null,
+};
+
 /** Counts characters rather than UTF-16 units. */
 export function queryLength(typed: string): number {
   return [...typed].length;
@@ -33,11 +39,14 @@ export function parseQuery(typed: string): ParsedQuery {
     return { problem: 'Check your brackets.' };
   }
   const syntax = parseSyntax(tokens);
+  if (!syntax) {
+    return { query: EMPTY_QUERY };
+  }
   return {
     query: {
       tiers: tierConditions(syntax),
-      hasTerms: syntax !== undefined,
-      reading: syntax ? describeReading(syntax, typed) : null,
+      hasTerms: true,
+      reading: describeReading(syntax, typed),
     },
   };
 }

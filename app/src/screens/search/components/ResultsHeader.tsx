@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  keepFocusProps,
+  LinkButton,
+  Text,
+  useAnnouncement,
+} from '../../../components';
+import { formatNumber } from '../../../format';
+import { spacing } from '../../../theme';
+import { listActiveFilters } from '../filters';
+import type { Search } from '../searchDevice';
+import type { Results } from '../useResults';
+import type { Selection } from '../useSelection';
+import { PastSearches } from './PastSearches';
+import { SaveSearchSheet } from './SaveSearchSheet';
+
+type Props = {
+  search: Search;
+  results: Results;
+  selection: Selection;
+  onSearch: (criteria: Search['criteria']) => void;
+  onFilter: () => void;
+};
+
+export const ResultsHeader = ({
+  search: { criteria, query },
+  results: { rows, total },
+  selection,
+  onSearch,
+  onFilter,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const [saving, setSaving] = useState(false);
+  const isNarrowed = query.hasTerms || listActiveFilters(criteria).length > 0;
+  const isHome = !isNarrowed && !criteria.type;
+  const count = t(`search.total.${criteria.type ?? 'all'}`, {
+    count: total,
+    total: formatNumber(total),
+  });
+  const summary = isHome ? t('search.recent') : count;
+  useAnnouncement(summary);
+
+  return (
+    <View style={styles.header}>
+      {isHome && <PastSearches onSearch={onSearch} />}
+      {rows.length > 0 && (
+        <View style={styles.summary} {...keepFocusProps}>
+          <Text
+            role={isHome ? 'heading' : undefined}
+            aria-live="polite"
+            variant={isHome ? 'label' : 'meta'}
+            color="inkSoft"
+            style={styles.count}
+          >
+            {summary}
+          </Text>
+          <LinkButton
+            small
+            label={t('search.filters.open')}
+            onPress={onFilter}
+          />
+          {isNarrowed && (
+            <LinkButton
+              small
+              label={t('common.save')}
+              aria-label={t('search.saved.open')}
+              onPress={() => setSaving(true)}
+            />
+          )}
+          {!selection.picked && rows.some(row => row.type === 'candidate') && (
+            <LinkButton
+              small
+              label={t('search.selection.start')}
+              onPress={() => selection.pick([])}
+            />
+          )}
+        </View>
+      )}
+      <SaveSearchSheet
+        key={criteria.q}
+        criteria={criteria}
+        visible={saving}
+        onClose={() => setSaving(false)}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  // The links' touch targets overhang, which keeps the line as slim as a label.
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.xs,
+  },
+  count: { flexGrow: 1 },
+});

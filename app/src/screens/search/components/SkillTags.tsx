@@ -1,0 +1,43 @@
+import { markMatches, type SearchQuery, type SearchRow } from '@deskhand/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Inline, Tag } from '../../../components';
+
+type Props = { row: SearchRow; query: SearchQuery };
+
+const MOST_TAGS = 4;
+/** Roughly the letters that fit on one line of a small phone. */
+const LETTERS_PER_LINE = 26;
+
+/** The skills and tags that matched, then as many other skills as fit beside them. */
+export const SkillTags = ({ row, query }: Props): ReactElement | null => {
+  const matching = (field: 'skills' | 'tags'): string[] =>
+    row[field].filter(label =>
+      markMatches(query, field, label).some(part => part.marked),
+    );
+  const matched = [...matching('skills'), ...matching('tags')];
+  const shown = [...new Set([...matched, ...row.skills])]
+    .slice(0, MOST_TAGS)
+    .filter(
+      (label, index, labels) =>
+        index === 0 ||
+        matched.includes(label) ||
+        labels.slice(0, index + 1).join('').length <= LETTERS_PER_LINE,
+    );
+
+  return shown.length === 0 ? null : (
+    <View style={styles.tags}>
+      <Inline>
+        {shown.map(label => (
+          <Tag
+            key={label}
+            label={label}
+            highlighted={matched.includes(label)}
+          />
+        ))}
+      </Inline>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ tags: { marginTop: 6 } });

@@ -1,0 +1,103 @@
+import {
+  cleanText,
+  matchTier,
+  recordTypes,
+  SEARCH_TIERS,
+  SEARCH_TYPES,
+  tokenizeDocument,
+  toSearchDocument,
+  toSearchRow,
+  type SearchableRecord,
+  type SearchCriteria,
+  type SearchQuery,
+  type SearchRow,
+  type TokenizedDocument,
+} from '@deskhand/core';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { Records } from '../../redux/slice/cacheSlice';
+
+/** Criteria whose words could be read. */
+export type Search = { criteria: SearchCriteria; query: SearchQuery };
+
+const tokenized = weakMapMemoize(
+  (record: SearchableRecord): TokenizedDocument =>
+    tokenizeDocument(toSearchDocument(record)),
+);
+
+export function listHeldRecords(view: Records): SearchableRecord[] {
+  return recordTypes.flatMap<SearchableRecord>(type =>
+    Object.values(view[type]),
+  );
+}
+
+function hasTag(record: SearchableRecord, tag: string): boolean {
+  const { tags, skills } = toSearchDocument(record);
+  return [...tags, ...skills].map(cleanText).includes(cleanText(tag));
+}
+
+function filterBy(
+  view: Records,
+  { type, ownerId, tag, jobId }: SearchCriteria,
+): (record: SearchableRecord) => boolean {
+  const cards = Object.values(view.application).filter(
+    card => card.jobId === jobId,
+  );
+  const idsInJob = new Set(cards.map(card => card.candidateId));
+  return record =>
+    (!type || record.entity === SEARCH_TYPES[type]) &&
+    (!ownerId || record.ownerId === ownerId) &&
+    (!tag || hasTag(record, tag)) &&
+    (!jobId || idsInJob.has(record.id));
+}
+
+/** Searches the records on this device by the server's rules and in its order. */
+export function searchDevice(
+  view: Records,
+  { criteria, query }: Search,
+  among = listHeldRecords(view),
+): SearchRow[] {
+  return among
+    .filter(filterBy(view, criteria))
+    .flatMap(record => {
+      const tier = matchTier(query, tokenized(record));
+      return tier ? { record, tier, lastActivityAt: record.updatedAt } : [];
+    })
+    .sort(
+      (a, b) =>
+        SEARCH_TIERS.indexOf(a.tier) - SEARCH_TIERS.indexOf(b.tier) ||
+        Date.parse(b.lastActivityAt) - Date.parse(a.lastActivityAt),
+    )
+    .map(match => toSearchRow(query, match));
+}
+
+/** The server's rows, with the creates, edits and deletes that it had not heard of. */
+export function withOwnChanges(
+  rows: SearchRow[],
+  view: Records,
+  search: Search,
+  changedIds: ReadonlySet<string>,
+): SearchRow[] {
+  const listedIds = new Set(rows.map(row => row.id));
+  const unlisted = listHeldRecords(view).filter(
+    ({ id }) => changedIds.has(id) && !listedIds.has(id),
+  );
+  const refreshed = rows.flatMap(row => {
+    if (!changedIds.has(row.id)) {
+      return row;
+    }
+    // An edited row stays even if it seems not to match, since its resume is not here to check.
+    const record = view[row.type][row.id];
+    const { lastActivityAt, matchingLine } = row;
+    return record
+      ? {
+          ...toSearchRow(search.query, {
+            record,
+            tier: 'fields',
+            lastActivityAt,
+          }),
+          matchingLine,
+        }
+      : [];
+  });
+  return [...searchDevice(view, search, unlisted), ...refreshed];
+}
