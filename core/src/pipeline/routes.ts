@@ -3,7 +3,34 @@ import { defineRoutes } from '../api/route';
 import { jobSchema } from '../jobs/job';
 import { idField, line, orBlank } from '../records/fields';
 import { overwrittenField } from '../records/record';
-import { applicationSchema } from './application';
+import { applicationSchema, placementSchema } from './application';
+
+export const maxCardsPerMove = 2_000;
+
+const moveIdField = { moveId: idField().optional() };
+
+const destinationFields = {
+  stageId: idField('Choose a stage'),
+  reason: orBlank(line()).optional(),
+  fillJob: z.boolean().optional(),
+};
+
+const movesField = z
+  .array(z.object({ applicationId: idField(), ...moveIdField }))
+  .min(1, 'Choose a candidate')
+  .max(maxCardsPerMove, `Move up to ${maxCardsPerMove} candidates at a time`)
+  .refine(
+    moves =>
+      new Set(moves.map(move => move.applicationId)).size === moves.length,
+    'Choose each candidate once',
+  );
+
+const bulkAnswerFields = {
+  applications: z.array(applicationSchema),
+  job: jobSchema,
+  /** The applications left alone, because they are gone or a teammate moved them later. */
+  skippedIds: z.array(z.string()),
+};
 
 export const pipelineRoutes = defineRoutes({
   getPipeline: {
@@ -26,22 +53,73 @@ export const pipelineRoutes = defineRoutes({
     response: applicationSchema,
     status: 201,
   },
+  listCandidateApplications: {
+    summary: 'Every application of a candidate, with their jobs',
+    method: 'GET',
+    path: '/candidates/:id/applications',
+    access: 'member',
+    response: z.object({
+      items: z.array(applicationSchema),
+      jobs: z.array(jobSchema),
+    }),
+  },
+  removeApplication: {
+    summary: 'Remove a candidate from a job',
+    method: 'DELETE',
+    path: '/applications/:id',
+    access: 'member',
+    response: z.object({
+      application: applicationSchema.extend({ deletedAt: z.string() }),
+      job: jobSchema,
+    }),
+  },
+  updatePlacement: {
+    summary: "Set a placed candidate's start date, pay and fee",
+    method: 'PATCH',
+    path: '/applications/:id/placement',
+    access: 'member',
+    body: placementSchema,
+    response: applicationSchema.extend(overwrittenField),
+  },
   moveApplication: {
     summary: 'Move an application to a stage',
     method: 'POST',
     path: '/applications/:id/move',
     access: 'member',
-    body: z.object({
-      stageId: idField('Choose a stage'),
-      moveId: idField().optional(),
-      reason: orBlank(line()).optional(),
-      fillJob: z.boolean().optional(),
-    }),
+    body: z.object({ ...destinationFields, ...moveIdField }),
     response: z.object({
       application: applicationSchema,
       job: jobSchema,
       fillsJob: z.boolean(),
       ...overwrittenField,
     }),
+  },
+  undoMove: {
+    summary: "Take back the caller's move, if it is the application's latest",
+    method: 'POST',
+    path: '/applications/:id/undo-move',
+    access: 'member',
+    body: z.object(moveIdField),
+    response: z.object({
+      application: applicationSchema,
+      job: jobSchema,
+      mailStopped: z.boolean(),
+    }),
+  },
+  moveApplications: {
+    summary: "Move several of a job's applications to a stage at once",
+    method: 'POST',
+    path: '/jobs/:id/moves',
+    access: 'member',
+    body: z.object({ ...destinationFields, moves: movesField }),
+    response: z.object({ ...bulkAnswerFields, fillsJob: z.boolean() }),
+  },
+  undoMoves: {
+    summary: "Take back several of the caller's moves in a job at once",
+    method: 'POST',
+    path: '/jobs/:id/undo-moves',
+    access: 'member',
+    body: z.object({ moves: movesField }),
+    response: z.object({ ...bulkAnswerFields, mailStopped: z.boolean() }),
   },
 });

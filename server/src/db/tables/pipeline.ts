@@ -14,6 +14,10 @@ export const pipelineTables = {
   }),
   applications: defineTable<ApplicationRow>({
     entity: 'application',
-    encoded: { candidate: 'json', stamps: 'json' },
+    encoded: {
+      candidate: 'json',
+      previous: 'json',
+      stamps: 'json',
+    },
   }),
 };

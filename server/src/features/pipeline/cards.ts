@@ -1,6 +1,54 @@
-import { cardCandidateSchema, sameValue, shiftCount } from '@deskhand/core';
+import {
+  cardCandidateSchema,
+  sameValue,
+  shiftCount,
+  type BodyOf,
+} from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
+import { notFound, recordDeleted } from '../../errors';
+import { getRecord } from '../records/lookup';
+
+export type Card = Rows['applications'];
+
+/** A card that a request names, with the id of the move to make or to undo. */
+export type NamedMove = { card: Card; moveId?: string };
+
+export async function getCardInJob(
+  tx: WriteTx,
+  id: string,
+): Promise<{ card: Card; job: Rows['jobs'] }> {
+  const card = await tx.find('applications', id);
+  if (!card) {
+    throw notFound('This candidate is no longer in this job.');
+  }
+  if (card.deletedAt) {
+    throw recordDeleted('This candidate has been deleted.');
+  }
+  return { card, job: await getRecord(tx, 'job', card.jobId) };
+}
+
+/** One card that a teammate has just removed must not hold up the rest of a bulk move. */
+export async function getNamedMoves(
+  tx: WriteTx,
+  jobId: string,
+  named: BodyOf<'undoMoves'>['moves'],
+): Promise<{ moves: NamedMove[]; goneIds: string[] }> {
+  const moves: NamedMove[] = [];
+  const goneIds: string[] = [];
+  for (const { applicationId, moveId } of named) {
+    const card = await tx.find('applications', applicationId);
+    if (card?.jobId === jobId && !card.deletedAt) {
+      moves.push({ card, moveId });
+    } else {
+      goneIds.push(applicationId);
+    }
+  }
+  if (moves.length === 0) {
+    throw notFound('These candidates are no longer in this job.');
+  }
+  return { moves, goneIds };
+}
 
 export function shiftJobCount(
   tx: WriteTx,

@@ -1,72 +1,137 @@
-import { isFilledBy, settleEdit, type BodyOf } from '@deskhand/core';
+import { randomUUID } from 'node:crypto';
+import {
+  countPlaced,
+  isFilledBy,
+  settleEdit,
+  shiftCount,
+  type BodyOf,
+} from '@deskhand/core';
+import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
-import { notFound, recordDeleted } from '../../errors';
 import type { Result } from '../../http/handlers';
-import { logActivity } from '../activity/log';
 import { changeJobStatus } from '../jobs/status';
 import { getRecord } from '../records/lookup';
-import { getStage } from '../stages/service';
-import { shiftJobCount } from './cards';
+import { getStage, listStages } from '../stages/service';
+import {
+  getCardInJob,
+  getNamedMoves,
+  type Card,
+  type NamedMove,
+} from './cards';
+import { enterStage, logCardActivity, rememberFill } from './history';
+
+type Destination = Omit<BodyOf<'moveApplications'>, 'moves'>;
+
+async function moveCard(
+  tx: WriteTx,
+  { card, moveId = randomUUID() }: NamedMove,
+  stage: Rows['stages'],
+  reason: string | null,
+): Promise<Card> {
+  if (card.stageId === stage.id) {
+    return card;
+  }
+  const { changes, stamps } = settleEdit(card, { stageId: stage.id }, tx.edit);
+  if (!changes.stageId) {
+    await logCardActivity(tx, card, {
+      id: moveId,
+      kind: 'move_overtaken',
+      detail: { stageId: stage.id, stageName: stage.name, reason },
+    });
+    return card;
+  }
+  const moved = await tx.update('applications', card, {
+    stageId: stage.id,
+    movedAt: tx.edit.at,
+    movedBy: tx.memberId,
+    moveId,
+    reason,
+    previous: { stageId: card.stageId, movedAt: card.movedAt },
+    stamps,
+  });
+  await enterStage(tx, moved, stage, card);
+  return moved;
+}
+
+async function fill(
+  tx: WriteTx,
+  job: Rows['jobs'],
+  placed: Card[],
+): Promise<Rows['jobs']> {
+  const filled = await changeJobStatus(tx, job, 'filled');
+  // A fill made offline can lose to a teammate's later change of status.
+  if (filled.status === 'filled') {
+    for (const card of placed) {
+      await rememberFill(tx, card, job.status);
+    }
+  }
+  return filled;
+}
+
+async function moveCards(
+  tx: WriteTx,
+  before: Rows['jobs'],
+  moves: NamedMove[],
+  { stageId, reason = null, fillJob }: Destination,
+): Promise<{ cards: Card[]; job: Rows['jobs']; fillsJob: boolean }> {
+  const stage = await getStage(tx, stageId);
+  const cards: Card[] = [];
+  let { stageCounts } = before;
+  for (const move of moves) {
+    const card = await moveCard(tx, move, stage, reason);
+    cards.push(card);
+    if (card !== move.card) {
+      stageCounts = shiftCount(stageCounts, move.card.stageId, stageId);
+    }
+  }
+  const job =
+    stageCounts === before.stageCounts
+      ? before
+      : await tx.update('jobs', before, { stageCounts });
+
+  const placed =
+    stage.kind === 'placed'
+      ? cards.filter(card => card.stageId === stageId)
+      : [];
+  const fillsJob =
+    placed.length > 0 &&
+    isFilledBy(job, countPlaced(job, await listStages(tx)));
+  return {
+    cards,
+    fillsJob,
+    job: fillsJob && fillJob ? await fill(tx, job, placed) : job,
+  };
+}
 
 export async function moveApplication(
   tx: WriteTx,
   id: string,
-  { stageId, moveId, reason = null, fillJob }: BodyOf<'moveApplication'>,
+  { moveId, ...destination }: BodyOf<'moveApplication'>,
 ): Promise<Result<'moveApplication'>> {
-  const before = await tx.find('applications', id);
-  if (!before) {
-    throw notFound('This candidate is no longer in this job.');
-  }
-  if (before.deletedAt) {
-    throw recordDeleted('This candidate has been deleted.');
-  }
-  let job = await getRecord(tx, 'job', before.jobId);
-  const stage = await getStage(tx, stageId);
-  const { changes, stamps, overwritten } = settleEdit(
-    before,
-    { stageId },
-    tx.edit,
+  const { card, job } = await getCardInJob(tx, id);
+  const { cards, ...outcome } = await moveCards(
+    tx,
+    job,
+    [{ card, moveId }],
+    destination,
   );
-  if (before.stageId === stageId) {
-    return { application: before, job, fillsJob: false, overwritten };
-  }
-  const move = await logActivity(tx, {
-    id: moveId,
-    kind: changes.stageId ? 'stage_moved' : 'move_overtaken',
-    tally: changes.stageId ? 'stageMoves' : null,
-    recordType: 'candidate',
-    recordId: before.candidateId,
-    jobId: job.id,
-    detail: {
-      applicationId: id,
-      stageId,
-      stageName: stage.name,
-      reason,
-      previous: {
-        stageId: before.stageId,
-        movedAt: before.movedAt,
-        movedBy: before.movedBy,
-        moveId: before.moveId,
-        reason: before.reason,
-      },
-    },
-  });
-  if (!changes.stageId) {
-    return { application: before, job, fillsJob: false, overwritten };
-  }
-  const application = await tx.update('applications', before, {
-    stageId,
-    movedAt: move.at,
-    movedBy: tx.memberId,
-    moveId: move.id,
-    reason,
-    stamps,
-  });
-  job = await shiftJobCount(tx, job, before.stageId, stageId);
-  const fillsJob =
-    stage.kind === 'placed' && isFilledBy(job, job.stageCounts[stageId] ?? 0);
-  if (fillsJob && fillJob) {
-    job = await changeJobStatus(tx, job, 'filled');
-  }
-  return { application, job, fillsJob, overwritten };
+  const [application = card] = cards;
+  const overtaken = application.stageId !== destination.stageId;
+  return { ...outcome, application, overwritten: overtaken ? ['stageId'] : [] };
+}
+
+export async function moveApplications(
+  tx: WriteTx,
+  jobId: string,
+  { moves: named, ...destination }: BodyOf<'moveApplications'>,
+): Promise<Result<'moveApplications'>> {
+  const job = await getRecord(tx, 'job', jobId);
+  const { moves, goneIds } = await getNamedMoves(tx, jobId, named);
+  const { cards, ...outcome } = await moveCards(tx, job, moves, destination);
+  const overtaken = cards.filter(card => card.stageId !== destination.stageId);
+  return {
+    ...outcome,
+    applications: cards,
+    skippedIds: [...goneIds, ...overtaken.map(card => card.id)],
+  };
 }

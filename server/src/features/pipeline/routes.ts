@@ -1,13 +1,32 @@
 import type { pipelineRoutes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
-import { moveApplication } from './moves';
-import { addToJob, listApplications } from './service';
+import { moveApplication, moveApplications } from './moves';
+import { updatePlacement } from './placement';
+import {
+  addToJob,
+  listApplications,
+  listCandidateApplications,
+  removeFromJob,
+} from './service';
+import { undoMove, undoMoves } from './undo';
 
 export const pipelineHandlers: Handlers<typeof pipelineRoutes> = {
   getPipeline: async ({ db, params }) => ({
     items: await listApplications(db, params.id),
   }),
+  listCandidateApplications: ({ db, params }) =>
+    listCandidateApplications(db, params.id),
   createApplication: ({ write, body }) => write(tx => addToJob(tx, body)),
+  removeApplication: ({ write, params }) =>
+    write(tx => removeFromJob(tx, params.id)),
+  updatePlacement: ({ write, params, body }) =>
+    write(tx => updatePlacement(tx, params.id, body)),
   moveApplication: ({ write, params, body }) =>
     write(tx => moveApplication(tx, params.id, body)),
+  undoMove: ({ write, params, body }) =>
+    write(tx => undoMove(tx, params.id, body)),
+  moveApplications: ({ write, params, body }) =>
+    write(tx => moveApplications(tx, params.id, body)),
+  undoMoves: ({ write, params, body }) =>
+    write(tx => undoMoves(tx, params.id, body)),
 };

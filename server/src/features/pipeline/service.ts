@@ -1,4 +1,5 @@
 import {
+  blankApplication,
   cardCandidateSchema,
   takesCandidates,
   type BodyOf,
@@ -7,10 +8,11 @@ import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { conflict, notFound } from '../../errors';
-import { logActivity } from '../activity/log';
+import type { Result } from '../../http/handlers';
 import { getRecord } from '../records/lookup';
 import { listStages } from '../stages/service';
-import { shiftJobCount } from './cards';
+import { getCardInJob, shiftJobCount } from './cards';
+import { enterStage, logCardActivity } from './history';
 
 export async function listApplications(
   db: AgencyDb,
@@ -47,29 +49,47 @@ export async function addToJob(
     throw notFound('This agency has no stage to add candidates to.');
   }
   const application = await tx.insert('applications', {
+    ...blankApplication,
     id,
     jobId,
     candidateId,
     stageId: stage.id,
     movedAt: tx.edit.at,
     movedBy: tx.memberId,
-    moveId: null,
-    reason: null,
     candidate: cardCandidateSchema.parse(candidate),
     deletedAt: null,
     stamps: {},
   });
   await shiftJobCount(tx, job, null, stage.id);
-  await logActivity(tx, {
-    kind: 'added_to_job',
-    recordType: 'candidate',
-    recordId: candidateId,
-    jobId,
-    detail: {
-      applicationId: application.id,
-      stageId: stage.id,
-      stageName: stage.name,
-    },
-  });
+  await enterStage(tx, application, stage);
   return application;
+}
+
+export async function listCandidateApplications(
+  db: AgencyDb,
+  candidateId: string,
+): Promise<Result<'listCandidateApplications'>> {
+  await getRecord(db, 'candidate', candidateId);
+  const cards = await db.list('applications', { candidateId });
+  const jobs = (
+    await db.findMany(
+      'jobs',
+      cards.map(card => card.jobId),
+    )
+  ).filter(job => !job.deletedAt);
+  const jobIds = new Set(jobs.map(job => job.id));
+  return { items: cards.filter(card => jobIds.has(card.jobId)), jobs };
+}
+
+export async function removeFromJob(
+  tx: WriteTx,
+  id: string,
+): Promise<Result<'removeApplication'>> {
+  const { card, job } = await getCardInJob(tx, id);
+  await tx.remove('applications', id);
+  await logCardActivity(tx, card, { kind: 'removed_from_job' });
+  return {
+    application: { ...card, version: tx.agency.version, deletedAt: tx.now },
+    job: await shiftJobCount(tx, job, card.stageId, null),
+  };
 }
