@@ -1,1 +1,3 @@
-export const noteEntities = {};
+import { noteSchema } from './note';
+
+export const noteEntities = { note: noteSchema };

@@ -1,3 +1,8 @@
+import { useAppSelector } from '../../hooks';
+import { selectUnreadMentions } from './selectors';
+import { useNotesForMe } from './useNotesForMe';
+
 export function useMentionCount(): number {
-  return 0;
+  useNotesForMe();
+  return useAppSelector(state => selectUnreadMentions(state).length);
 }

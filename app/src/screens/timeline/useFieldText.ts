@@ -1,6 +1,6 @@
 import { displayPhone } from '@deskhand/core';
 import { useTranslation } from 'react-i18next';
-import { formatNumber } from '../../format';
+import { formatDate, formatNumber } from '../../format';
 import { useAppSelector, useMemberName } from '../../hooks';
 import { selectAgency, selectRecords } from '../../redux/selectors';
 
@@ -28,7 +28,12 @@ export function useFieldText(): FieldText {
   function fromText(field: string, text: string): string | undefined {
     switch (field) {
       case 'ownerId':
+      case 'assigneeId':
+      case 'mentions':
         return memberName(text);
+      case 'dueOn':
+      case 'availableFrom':
+        return formatDate(text);
       case 'stageId':
         return stages[text]?.name;
       case 'clientId':

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Row, RowGroup, SectionLabel } from '../../components';
+import { daysSince } from '../../format';
+import { useAppSelector, useMemberName } from '../../hooks';
+import { useScreens } from '../../navigation/useScreens';
+import { selectFollowUps, selectUnreadMentions } from './selectors';
+import { useNotesForMe } from './useNotesForMe';
+
+const firstFew = (names: string[], separator = ', '): string =>
+  [...new Set(names)].slice(0, 5).join(separator);
+
+/** What is waiting for this member: follow-ups due, mentions and new resumes. */
+export const TodayList = (): ReactElement | null => {
+  const { t } = useTranslation();
+  const { open } = useScreens();
+  const memberName = useMemberName();
+  useNotesForMe();
+  const due = useAppSelector(selectFollowUps).filter(
+    ({ dueOn }) => daysSince(dueOn) >= 0,
+  );
+  const mentions = useAppSelector(selectUnreadMentions);
+
+  const rows = (
+    [
+      {
+        kind: 'followUps',
+        screen: 'FollowUps',
+        icon: 'calendar-clock-outline',
+        hue: 'amber',
+        count: due.length,
+        subtitle: firstFew(due.map(note => note.recordName)),
+      },
+      {
+        kind: 'mentions',
+        screen: 'Mentions',
+        icon: 'at',
+        hue: 'violet',
+        count: mentions.length,
+        subtitle: firstFew(
+          mentions.map(note =>
+            t('notes.mentions.where', {
+              author: memberName(note.authorId, 'first'),
+              record: note.recordName,
+            }),
+          ),
+          ' · ',
+        ),
+      },
+    ] as const
+  ).filter(({ count }) => count > 0);
+  if (rows.length === 0) {
+    return null;
+  }
+
+  return (
+    <View>
+      <SectionLabel label={t('notes.today.title')} />
+      <RowGroup>
+        {rows.map(({ kind, screen, count, ...row }) => (
+          <Row
+            key={kind}
+            chevron
+            numberOfLines={1}
+            title={t(`notes.today.${kind}`, { count })}
+            onPress={() => open(screen)}
+            {...row}
+          />
+        ))}
+      </RowGroup>
+    </View>
+  );
+};
