@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { wordFile } from '../../../../dev/support/wordFile';
 import { openDatabase } from '../../db/database';
 import { write } from '../../db/write';
 import {
@@ -164,6 +165,27 @@ describe('the index', () => {
     await addCandidate(maya, named('Next'));
     await maya.call('restoreCandidate', { params });
     expect(await names(maya, { q: 'auditor' })).toEqual(['Amara Osei']);
+  });
+
+  test('looks inside the current resume only, and shows the line that matched', async () => {
+    const maya = await foundAgency(server);
+    const params = { id: (await addCandidate(maya)).id };
+    for (const line of ['Ran payroll in Sage.', 'Moved the books to Xero.']) {
+      const file = await maya.upload(
+        'uploadFile',
+        'resume.docx',
+        await wordFile(['Amara Osei', 'amara@mail.test', 'Experience', line]),
+      );
+      await maya.call('updateCandidate', {
+        params,
+        body: { resumeFileId: file.id },
+      });
+      await server.tasks.settle();
+    }
+    expect(await names(maya, { q: 'sage' })).toEqual([]);
+    expect(
+      (await maya.call('search', { query: { q: 'osei xero' } })).items,
+    ).toMatchObject([{ matchingLine: 'Moved the books to Xero.' }]);
   });
 
   test("finds contacts and jobs by their client's new name", async () => {

@@ -14,8 +14,10 @@ export function resumeFileIdOf(record: SearchableRecord): string | null {
 }
 
 export async function findResumeText(
-  _db: AgencyDb,
-  _record: SearchableRecord,
+  db: AgencyDb,
+  record: SearchableRecord,
 ): Promise<string | null> {
-  return null;
+  const fileId = resumeFileIdOf(record);
+  const read = fileId ? await db.find('fileTexts', fileId) : undefined;
+  return read?.text ?? null;
 }
