@@ -1,9 +1,12 @@
 import type { Job } from './fields/employments';
-import type { Outline } from './fields/outline';
-import { isProse } from './fields/wording';
-import { findHeadingKind } from './layout/headings';
-import type { SectionKind } from './layout/sections';
+import { doubtful } from './fields/found';
+import type { FoundName } from './fields/name';
 import { sumBy } from './lists';
+import type { SectionKind } from './outline/headingLines';
+import type { Outline } from './outline/outline';
+import { findHeadingKind } from './phrases/headings';
+import { findPeriod } from './phrases/periods';
+import { isProse, namesRole } from './phrases/wording';
 import { resumeTitle } from './words/headings';
 import {
   letterClosing,
@@ -12,7 +15,11 @@ import {
   otherDocumentTitle,
 } from './words/otherDocuments';
 
-type Findings = { hasName: boolean; hasContact: boolean; jobs: Job[] };
+type Findings = {
+  name: FoundName | undefined;
+  hasContact: boolean;
+  jobs: Job[];
+};
 
 const sectionWeights: Partial<Record<SectionKind, number>> = {
   experience: 2,
@@ -30,8 +37,12 @@ const leastResumeScore = 4;
 /** A resume is about one person and lays out their history; letters, adverts and invoices give themselves away by their wording. */
 export function isResume(
   { lines }: Outline,
-  { hasName, hasContact, jobs }: Findings,
+  { name, hasContact, jobs }: Findings,
 ): boolean {
+  // An advert's "Ward Clerk" can pass for a name.
+  const hasName =
+    name !== undefined &&
+    (name.confidence > doubtful || !namesRole(name.value.last));
   const opening = lines.slice(0, 6).filter(line => line.text.length < 80);
   const captions = lines.flatMap(
     ({ text }) =>
@@ -42,6 +53,9 @@ export function isResume(
     kind => sectionWeights[kind] ?? 0,
   );
   const datedJobs = jobs.filter(job => job.start);
+  const datedLines = lines
+    .slice(0, 100)
+    .filter(({ text }) => findPeriod(text)?.start && !isProse(text)).length;
   const listsJobs = datedJobs.some(
     ({ title }) =>
       title &&
@@ -62,11 +76,16 @@ export function isResume(
     sections +
     Number(hasName) +
     Number(hasContact) +
-    Math.min(datedJobs.length, 2) * 1.5 +
-    (opening.some(line => resumeTitle.test(line.text)) ? 2 : 0);
+    Math.min(Math.max(datedJobs.length, datedLines - 1), 2) * 1.5 +
+    (opening.some(
+      ({ text }) =>
+        resumeTitle.test(text) && !/\b(?:your|my|attached)\b/i.test(text),
+    )
+      ? 2
+      : 0);
   const evidenceAgainst =
     (opening.some(line => otherDocumentTitle.test(line.text)) ? 4 : 0) +
-    (hasName ? 0 : 1) +
+    (hasName ? 0 : datedLines > 0 ? 1 : 5) +
     Math.min(phrases.size, 6) * (hasHistory ? 0.5 : 1.5) +
     (hasHistory ? 0 : letterMarks * 2);
   return evidenceFor - evidenceAgainst >= leastResumeScore;

@@ -29,6 +29,8 @@ export type ResumeDocument = {
   links: Link[];
   /** The text comes from OCR, ours or a scanner's. */
   scanned: boolean;
+  /** Some pages are pictures, or set in a font that maps to no letters. */
+  hasUnreadPages?: boolean;
 };
 
 /** A hyperlink and the words that it covers. */

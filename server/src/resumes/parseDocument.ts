@@ -8,13 +8,13 @@ import { findLanguages } from './fields/languages';
 import { findLinks } from './fields/links';
 import { findLocation } from './fields/location';
 import { findName } from './fields/name';
-import { outlineOf } from './fields/outline';
 import { findPhones } from './fields/phones';
 import { fillFromSender } from './fields/sender';
 import { findSkills } from './fields/skills';
 import { findTitle } from './fields/title';
 import { toEmployer, toEmployments } from './fields/workHistory';
 import { limits } from './limits';
+import { outlineOf } from './outline/outline';
 import { toResumeDetails } from './resumeDetails';
 import type { ResumeHints, ResumeReading } from './types';
 
@@ -55,7 +55,7 @@ export function parseDocument(
   });
   const jobs = findJobs(outline);
   const looksLikeResume = isResume(outline, {
-    hasName: writtenName !== undefined,
+    name: writtenName,
     hasContact: (writtenEmail ?? phone) !== undefined,
     jobs,
   });

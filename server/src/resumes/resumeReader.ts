@@ -36,11 +36,10 @@ export function createResumeReader(): ResumeReader {
         return unreadable;
       }
       const request = { bytes, format, hints };
-      const reading = await text.run(request);
-      return (
-        (reading?.status === 'scanned' ? await ocr.run(request) : reading) ??
-        unreadable
-      );
+      const { reading = unreadable, needsOcr } =
+        (await text.run(request)) ?? {};
+      const scan = needsOcr ? await ocr.run(request) : null;
+      return scan?.status === 'read' ? scan : reading;
     },
     async close() {
       await Promise.all([text.close(), ocr.close()]);

@@ -10,12 +10,14 @@ const readers = { pdf: readPdf, docx: readDocx, doc: readDoc };
 answerRequests<ReadRequest, TextReading>(async ({ bytes, format, hints }) => {
   try {
     const document = await readers[format](bytes);
-    return document ? parseDocument(document, hints) : { status: 'scanned' };
+    const reading = parseDocument(document, hints);
+    const isResume = reading.status === 'read' && reading.isResume;
+    return { reading, needsOcr: Boolean(document.hasUnreadPages) && !isResume };
   } catch (error) {
     // After a WebAssembly trap PDFium's memory cannot be trusted with the next file.
     if (error instanceof Error && error.name === 'RuntimeError') {
       throw error;
     }
-    return { status: 'unreadable' };
+    return { reading: { status: 'unreadable' }, needsOcr: false };
   }
 });

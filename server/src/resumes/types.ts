@@ -23,5 +23,5 @@ export type ReadRequest = {
   hints: ResumeHints;
 };
 
-/** The text readers hand a PDF without usable text over to OCR. */
-export type TextReading = ResumeReading | { status: 'scanned' };
+/** `needsOcr` when the text held no resume and some pages are pictures. */
+export type TextReading = { reading: ResumeReading; needsOcr: boolean };

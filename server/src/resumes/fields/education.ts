@@ -1,11 +1,12 @@
 import type { ParsedResume } from '@deskhand/core';
+import { findEntries } from '../outline/entries';
+import { splitIntoParts } from '../outline/entryParts';
+import type { Entry } from '../outline/entryRows';
+import type { Outline } from '../outline/outline';
+import { findPeriod } from '../phrases/periods';
 import { wordsOf } from '../text';
 import { qualificationWords, schoolWords } from '../words/organisations';
-import { findEntries, type Entry } from './entries';
-import { splitIntoParts } from './entryParts';
 import { doubtful, foundIn, type Found } from './found';
-import type { Outline } from './outline';
-import { findPeriod } from './periods';
 
 type Education = ParsedResume['education'][number];
 

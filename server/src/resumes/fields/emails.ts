@@ -1,11 +1,11 @@
 import { uniqueBy } from '../lists';
+import { isContactLine, type Outline } from '../outline/outline';
+import type { Piece } from '../outline/pieces';
+import { echoOfName, type PersonName } from '../phrases/personName';
 import { doubtful, foundIn, type Found } from './found';
-import { isContactLine, type Outline } from './outline';
-import { echoOfName, type PersonName } from './personName';
-import type { Piece } from './pieces';
 
 const emailPattern =
-  /(?<![\p{L}\d])[a-z\d][\w.%+'-]{0,63}@(?:[a-z\d-]{1,63}\.){1,6}[a-z]{2,24}(?![a-z\d@])/giu;
+  /(?<![\p{sc=Latin}\d])[\p{sc=Latin}\d][\p{sc=Latin}\w.%+'-]{0,63}@(?:[a-z\d-]{1,63}\.){1,6}[a-z]{2,24}(?![a-z\d@])/giu;
 const sharedMailbox =
   /^(?:info|hr|jobs?|careers?|cvs?|resumes?|recruit\w*|apply|applications?|admin|office|support|sales|accounts|enquiries|team|talent|candidates|no-?reply|do-?not-?reply|notifications?|alerts?)@/;
 
@@ -16,8 +16,9 @@ export function isSharedMailbox(email: string): boolean {
 /** Also reads addresses spelled out against spam, or spaced out by a typist or by OCR. */
 function readEmails(text: string): string[] {
   const closedUp = text
-    .replace(/ ?[[({]at[\])}] ?| ?@ ?(?=[\w-]+ ?[.[(])/gi, '@')
-    .replace(/ ?[[({]dot[\])}] ?/gi, '.')
+    .replace(/ ?[[({]at[\])}] ?| at (?=[\w-]+ dot )/gi, '@')
+    .replace(/(?<!(?:^| )\p{Lu}\p{L}+:? ?) ?@ ?(?=[\w-]+ ?[.[(])/gu, '@')
+    .replace(/ ?[[({]dot[\])}] ?| dot /gi, '.')
     .replace(
       /(@[\w.-]{1,63}?)(?: \. ?|\. |,)(?=(?:com|net|org|co|uk)\b)/gi,
       '$1.',
@@ -38,7 +39,7 @@ export function findEmails(
   const isOwn = (some: Piece[] = []): boolean =>
     some.every(piece => own.has(piece));
   const written = pieces.flat().flatMap(piece =>
-    (/@|at[\])}]/i.test(piece.text) ? readEmails(piece.text) : []).map(
+    (/@|at[\])}]| dot /i.test(piece.text) ? readEmails(piece.text) : []).map(
       email => ({
         email,
         line: piece.line,

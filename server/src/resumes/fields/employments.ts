@@ -1,14 +1,15 @@
-import type { SectionLine } from '../layout/sections';
 import { maxBy, sumBy } from '../lists';
+import { findEntries } from '../outline/entries';
+import { splitIntoParts } from '../outline/entryParts';
+import type { Entry } from '../outline/entryRows';
+import type { Outline } from '../outline/outline';
+import type { Piece } from '../outline/pieces';
+import type { SectionLine } from '../outline/sections';
+import { isPlace } from '../phrases/address';
+import { roleLeaning } from '../phrases/wording';
 import { countWords, startsLowerCase, trimSeparators } from '../text';
-import { isPlace } from './address';
 import { namesQualification } from './education';
-import { findEntries, type Entry } from './entries';
-import { splitIntoParts } from './entryParts';
-import type { Outline } from './outline';
-import type { Piece } from './pieces';
 import { findProseJobs } from './proseJobs';
-import { roleLeaning } from './wording';
 
 export type Job = {
   title?: { text: string; line: SectionLine };
@@ -17,6 +18,8 @@ export type Job = {
   end: string | null;
 };
 
+const bareRank =
+  /^(?:(?:senior|assistant|associate|deputy) )?(?:manager|director|head|lead|officer|s?vp|vice president)$/i;
 const notAJob =
   /\b(?:career break|(?:maternity|parental) leave|gap year|unemployed|sabbatical|travelling)\b/i;
 
@@ -62,8 +65,16 @@ function toJob(parts: Piece[], { period }: Entry, order: number): Job {
         1.2 * others.indexOf(part) +
         (hasAddress(part) ? 1.5 : 0),
     );
+  const department = others.find(
+    part =>
+      part !== employer &&
+      title?.line.text.includes(`${title.text}, ${part.text}`),
+  );
   return {
-    title,
+    title:
+      title && department && bareRank.test(title.text)
+        ? { ...title, text: `${title.text}, ${department.text}` }
+        : title,
     employer,
     start: period?.start ?? period?.end ?? null,
     end: period?.end ?? null,
@@ -114,7 +125,16 @@ export function findJobs(outline: Outline): Job[] {
   const jobs =
     headed.length > 0
       ? headed
-      : (['unknown', 'top', 'summary', 'contact'] as const)
+      : (
+          [
+            'unknown',
+            'top',
+            'summary',
+            'contact',
+            'education',
+            'skills',
+          ] as const
+        )
           .flatMap(section => toJobs(findEntries(outline, section)))
           .filter(isClearJob);
   // 'present' sorts after every date, and a bare year ties with its months.

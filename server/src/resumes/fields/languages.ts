@@ -1,8 +1,8 @@
-import { findHeadingKind } from '../layout/headings';
+import type { Outline } from '../outline/outline';
+import { findHeadingKind } from '../phrases/headings';
 import { countWords, wordsOf } from '../text';
 import { spokenLanguages } from '../words/spokenLanguages';
 import { foundIn, type Found } from './found';
-import type { Outline } from './outline';
 
 const speaks =
   /\b(?:fluent|bilingual|native speaker|mother tongue|speaks?|spoken|conversational)\b[^.]{0,80}/gi;

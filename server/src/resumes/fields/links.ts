@@ -1,6 +1,7 @@
 import { uniqueBy } from '../lists';
+import { isContactLine, type Outline } from '../outline/outline';
+import { isProse } from '../phrases/wording';
 import { foundIn, type Found } from './found';
-import { isContactLine, type Outline } from './outline';
 
 const webAddress =
   /(?<![\w@./-])(?:https?:\/\/[^\s,;|()<>]+|(?:[a-z\d-]{1,63}\.){1,4}(?:com|net|org|io|me|dev|co\.uk)(?:\/[^\s,;|()<>]*)?(?![\w.-]{0,64}@|\w))/gi;
@@ -18,7 +19,9 @@ export function findLinks({
   lines,
   links,
 }: Outline): Found<string[]> | undefined {
-  const contactLines = lines.filter(isContactLine).slice(0, 100);
+  const contactLines = lines
+    .filter(line => isContactLine(line) && !isProse(line.text))
+    .slice(0, 100);
   const linked = links.slice(0, 100).flatMap(({ target, text }) => {
     const line = contactLines.find(
       contactLine => text.length > 2 && contactLine.text.includes(text),

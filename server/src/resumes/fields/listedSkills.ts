@@ -1,13 +1,13 @@
-import type { SectionLine } from '../layout/sections';
-import { findHeadingKind } from '../layout/headings';
+import type { SectionLine } from '../outline/sections';
+import { findHeadingKind } from '../phrases/headings';
+import { findLabelKind } from '../phrases/labels';
+import { findMentions, isKnownSkill, isTool } from '../phrases/skillVocabulary';
 import { countWords, trimSeparators, wordsOf } from '../text';
 import { spokenLanguages } from '../words/spokenLanguages';
-import { findLabelKind } from './labels';
 import { findKnownSkills, findListedInProse } from './proseSkills';
-import { findMentions, isKnownSkill, isTool } from './skillVocabulary';
 
 const levels =
-  'beginner|basic|elementary|intermediate|advanced|expert|proficient|competent|skil+ful|experienced|familiar|fluent|native|(?:very )?good|excellent|(?:sehr )?gut|grundkenntnisse|avanzado|intermedio|básico|avancé|(?:less than )?\\d+\\+? ?(?:years?|yrs?)|\\d+ ?%|\\d+ ?/ ?\\d+';
+  'beginner|basic|elementary|intermediate|advanced|expert|proficient|competent|skil+ful|experienced|familiar|fluent|native(?: speaker)?|\\w+ proficiency|(?:very )?good|excellent|(?:sehr )?gut|grundkenntnisse|avanzado|intermedio|básico|avancé|(?:less than )?\\d+\\+? ?(?:years?|yrs?)|\\d+ ?%|\\d+ ?/ ?\\d+';
 const levelMark = new RegExp(
   `\\((?:${levels})\\)|(?:^|: | [-–] )(?:${levels})$| \\d+ ?%$| \\d/\\d+$`,
   'gi',
@@ -130,8 +130,20 @@ export function readListedSkills(
         isKnownSkill(next?.cells[0]?.text ?? ''))) ||
       (line.cells.length === 2 && isList(second?.text) && !line.bullet) ||
       first.text.endsWith(':') ||
-      ['skills', 'languages'].includes(findHeadingKind(first.text) ?? ''));
+      (['skills', 'languages'].includes(findHeadingKind(first.text) ?? '') &&
+        !/^(?:communication|leadership|management|organi|interpersonal|computer|IT )/i.test(
+          first.text,
+        )));
   return line.cells
     .slice(isCaption ? 1 : 0)
-    .flatMap(cell => readCell(cell.text));
+    .flatMap(({ text, lead, bold }) =>
+      readCell(
+        lead &&
+          bold &&
+          !/[:,]/.test(text.slice(0, lead.length + 2)) &&
+          !isTool(lead)
+          ? text.replace(lead, () => `${trimSeparators(lead)}:`)
+          : text,
+      ),
+    );
 }

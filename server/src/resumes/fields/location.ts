@@ -1,11 +1,11 @@
 import { maxBy } from '../lists';
-import { readAddress, type Address } from './address';
+import { isContactLine, type Outline } from '../outline/outline';
+import type { Piece } from '../outline/pieces';
+import { readAddress, type Address } from '../phrases/address';
+import { findPeriod } from '../phrases/periods';
+import { isProse, roleLeaning } from '../phrases/wording';
 import { doubtful, foundIn, type Found } from './found';
 import type { FoundName } from './name';
-import { isContactLine, type Outline } from './outline';
-import { findPeriod } from './periods';
-import type { Piece } from './pieces';
-import { isProse, roleLeaning } from './wording';
 
 const contactDetail =
   /\S{1,64} ?@ ?\S+|(?:https?:|www\.)\S+|\b[\w-]{1,63}\.(?:com|net|org|io|me)\b\S*|(?:\b(?:tel|phone|mobile|mob|cell|[tmp])\W{0,2})?(?<![\w-])(?!\d{5}-\d{4}\b|\d{4,6} [(+])[+(]{0,2}\d(?:[ .()-]{0,2}\d){8,}|\be-?mail\b:?|\((?:mobile|cell|home|work|[mchw])\)/gi;
@@ -16,6 +16,7 @@ const mostPiecesTried = 120;
 const withoutContacts = (text: string): string =>
   text
     .replace(contactDetail, ',')
+    .replace(/\b(?:(?:open|willing|happy|able|ready) to|relocat).*/i, '')
     .replace(
       /^(?:(?:based|living|lives|located) in|address|location|a(?=:)):? /i,
       '',
@@ -31,7 +32,7 @@ function groupAddressLines(pieces: Piece[]): Piece[][] {
       piece.label === 'location' || piece.label === 'secondAddress';
     const isOtherDetail =
       (piece.label && text === piece.text) ||
-      /:|\b(?:born|geboren|née?|relocat\w+|citizen\w*)\b/i.test(
+      /:|\b(?:born|geboren|née?|citizen\w*)\b/i.test(
         text.replace(/\(.*/, ''),
       ) ||
       findPeriod(text)?.start ||
@@ -128,7 +129,8 @@ export function findLocation(
           .split(',')
           .some(
             part =>
-              roleLeaning(part) < -1 && !/\d|house|lodge|farm/i.test(part),
+              roleLeaning(part.replace(/.* at /, '')) < -1 &&
+              !/\d|house|lodge|farm|^ ?co\b|county/i.test(part),
           ),
       );
     const score =

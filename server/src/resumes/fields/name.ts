@@ -1,116 +1,43 @@
-import { guessHeadingKind } from '../layout/headings';
 import { maxBy } from '../lists';
-import { countWords, keyOf, wordsOf } from '../text';
-import type { ResumeHints } from '../types';
-import { unnamelyWords } from '../words/names';
-import { legalForm, organisationWords } from '../words/organisations';
-import { regions, towns } from '../words/regions';
-import { isPlace } from './address';
-import { doubtful, foundIn, type Found } from './found';
-import { isContactLine, type Outline } from './outline';
+import { isContactLine, type Outline } from '../outline/outline';
+import type { Piece } from '../outline/pieces';
+import { isPlace } from '../phrases/address';
+import { guessHeadingKind } from '../phrases/headings';
 import {
   echoOfName,
   isGivenName,
-  readPersonName,
   type PersonName,
-} from './personName';
-import type { Piece } from './pieces';
-import { isKnownSkill } from './skillVocabulary';
-import { isRoleWord } from './wording';
+} from '../phrases/personName';
+import { isKnownSkill } from '../phrases/skillVocabulary';
+import { isRoleWord } from '../phrases/wording';
+import { keyOf, wordsOf } from '../text';
+import type { ResumeHints } from '../types';
+import { unnamelyWords } from '../words/names';
+import { legalForm, organisationWords } from '../words/organisations';
+import { regions, streetWords, towns } from '../words/regions';
+import { doubtful, foundIn, type Found } from './found';
+import { findNameMentions } from './nameMentions';
 
 /** `pieces` are where the name is written. */
 export type FoundName = Found<PersonName> & { pieces: Piece[] };
-
-type Mention = {
-  name: PersonName;
-  piece: Piece;
-  pieces: Piece[];
-  isLabelled: boolean;
-};
 
 const leastScore = 2.5;
 const sureScore = 4.5;
 const mostPiecesTried = 150;
 
-/** The name may share its piece with a title or an address: "Ann Lee - Welder", "Ann Lee, Welder". */
-function readMentions(piece: Piece): Mention[] {
-  const isLabelled = ['name', 'reversedName', 'firstName', 'lastName'].includes(
-    piece.label ?? '',
-  );
-  if (piece.label && !isLabelled) {
-    return [];
-  }
-  const parts = piece.text.split(/ [-–] |: /).slice(0, 3);
-  const texts = new Set(
-    parts.flatMap(part => [
-      part,
-      part.split(/,| (?=[+(]?\d|\S+@)/, 1)[0] ?? '',
-    ]),
-  );
-  return [...texts].flatMap(text => {
-    const name = readPersonName(text, piece.label === 'reversedName');
-    return name ? [{ name, piece, pieces: [piece], isLabelled }] : [];
-  });
-}
-
-/** A name set over two lines or two cells, or under separate labels. */
-function readSplitMentions(pieces: Piece[], bodySize: number): Mention[] {
-  const given =
-    pieces.find(piece => piece.label === 'firstName') ??
-    pieces.find(piece => piece.label === 'name');
-  const family =
-    pieces.find(piece => piece.label === 'lastName') ??
-    pieces.find(piece => piece.label === 'name');
-  const labelledName =
-    given &&
-    family &&
-    given !== family &&
-    readPersonName(`${family.text}, ${given.text}`);
-  const mentions = labelledName
-    ? [
-        {
-          name: labelledName,
-          piece: given,
-          pieces: [given, family],
-          isLabelled: true,
-        },
-      ]
-    : [];
-
-  const large = pieces.filter(
-    piece => piece.size > 1.35 * bodySize && !piece.label,
-  );
-  large.forEach((piece, index) => {
-    for (const group of [
-      large.slice(index, index + 2),
-      large.slice(index, index + 3),
-    ]) {
-      const isOneName = group.every(
-        (next, offset) =>
-          next.lineIndex - piece.lineIndex <= 3 * offset &&
-          (next.size === piece.size ||
-            (countWords(piece.text) === 1 && countWords(next.text) === 1)),
-      );
-      const name =
-        group.length > 1 &&
-        isOneName &&
-        readPersonName(
-          group
-            .map(next => next.text)
-            .join(' ')
-            .replace('- ', '-'),
-        );
-      if (name) {
-        mentions.push({
-          name,
-          piece: maxBy(group, next => next.size) ?? piece,
-          pieces: group,
-          isLabelled: false,
-        });
-      }
-    }
-  });
-  return mentions;
+/** Two lines are one name unless either is a whole name already, or a monogram. */
+function scoreJoin([first, second]: Piece[]): number {
+  const [given = '', ...others] = first?.text.split(' ') ?? [];
+  const isWhole =
+    others.length > 0 &&
+    !others.every(word => isGivenName(word) || word.length < 3);
+  return /^[A-Z]{1,2}$/.test(given) &&
+    others.length === 0 &&
+    !isGivenName(given)
+    ? -1
+    : isWhole && second?.line.spaceAbove
+      ? -0.5
+      : 0.75;
 }
 
 /** What the words themselves say for or against being a person. */
@@ -138,6 +65,9 @@ function scoreWording({ first, last }: PersonName): number {
     oddWords * (isGiven ? 3.5 : 5) -
     (isSomethingElse ? 4 : 0) -
     (hasLowerCaseEnds ? 3 : 0) -
+    (!oddWords && words.some(word => word.length > 2 && streetWords.has(word))
+      ? 2
+      : 0) -
     (last ? 0 : 3) -
     (first.length < 3 && !isGiven ? 1 : 0)
   );
@@ -172,17 +102,16 @@ export function findName(
           opensColumn(piece)),
     )
     .slice(0, mostPiecesTried);
-  const mentions = [
-    ...readSplitMentions(pieces, bodySize),
-    ...pieces.flatMap(readMentions),
-  ].map(mention => ({ ...mention, wording: scoreWording(mention.name) }));
-  const plausible = mentions.filter(mention => mention.wording >= 0);
-  const largest = Math.max(...plausible.map(({ piece }) => piece.size));
-  const earliest = Math.min(...plausible.map(({ piece }) => piece.lineIndex));
   const addresses = [
     ...contacts.map(piece => piece.text),
     ...links.slice(0, 10).map(link => link.target),
   ].flatMap(text => text.match(/[^\s:@]{1,64} ?(?=@)|(?<=\/in\/)\S+/) ?? []);
+  const mentions = findNameMentions(pieces, addresses, bodySize).map(
+    mention => ({ ...mention, wording: scoreWording(mention.name) }),
+  );
+  const plausible = mentions.filter(mention => mention.wording >= 0);
+  const largest = Math.max(...plausible.map(({ piece }) => piece.size));
+  const earliest = Math.min(...plausible.map(({ piece }) => piece.lineIndex));
   const outside = [
     hints.sender?.name,
     hints.sender?.email.split('@')[0],
@@ -204,7 +133,7 @@ export function findName(
         ? 2
         : 0) +
       (isNearContacts(piece) || opensColumn(piece) ? 1 : 0) +
-      (mention.pieces.length - 1) * 0.75 +
+      (mention.pieces.length > 1 ? scoreJoin(mention.pieces) : 0) +
       1.75 * echo(name, addresses) +
       0.75 * echo(name, outside) -
       (isContactLine(piece.line) || isLargest || opensColumn(piece) ? 0 : 2) -
@@ -220,7 +149,11 @@ export function findName(
       score > best.score - 1.5 &&
       echoOfName(best.name, `${name.first} ${name.last}`) === 0,
   );
-  const isSure = best.score >= sureScore && best.name.isClear && !hasRival;
+  const isSure =
+    best.score >= sureScore &&
+    best.name.isClear &&
+    !hasRival &&
+    (best.wording >= -1 || echo(best.name, [...addresses, ...outside]) > 0);
   const source = {
     text: [...new Set(best.pieces.map(piece => piece.line.text))].join(' '),
   };

@@ -1,15 +1,16 @@
 import { uniqueBy } from '../lists';
-import { wordsOf } from '../text';
-import { labelPhrases, numberLabels } from '../words/labels';
-import { doubtful, foundIn, type Found } from './found';
-import { isContactLine, type Outline } from './outline';
+import { isContactLine, type Outline } from '../outline/outline';
+import type { Piece } from '../outline/pieces';
+import { findLabelKind } from '../phrases/labels';
 import {
   digitsOf,
   parsePhone,
   readNumbers,
   type WrittenNumber,
-} from './phoneNumbers';
-import type { Piece } from './pieces';
+} from '../phrases/phoneNumbers';
+import { wordsOf } from '../text';
+import { labelPhrases, numberLabels } from '../words/labels';
+import { doubtful, foundIn, type Found } from './found';
 
 /** `home` are the countries that the candidate's address could be in. */
 type Countries = { agency: string; home: string[] };
@@ -70,7 +71,7 @@ export function findPhones(
   email: string | undefined,
   countries: Countries,
 ): Found[] {
-  const likelyCountries = [...countries.home, countries.agency];
+  const likelyCountries = [...countries.home.slice(0, 4), countries.agency];
   const emailLines = ownPieces
     .filter(({ text }) => email && text.toLowerCase().includes(email))
     .map(piece => piece.lineIndex);
@@ -94,6 +95,13 @@ export function findPhones(
         isAlone: !/\p{L}/u.test(written.before),
       }));
     })
+    .filter(
+      ({ piece, written }) =>
+        !written.isSuspect ||
+        ['mobile', 'phone'].includes(
+          piece.label ?? findLabelKind(written.before) ?? '',
+        ),
+    )
     .slice(0, mostNumbersTried)
     .map(({ piece, written, isAlone }) => {
       const { number } = written;
@@ -124,7 +132,7 @@ export function findPhones(
         number,
         line: piece.line,
         score: kind === 'other' ? 0 : score,
-        rank: Math.min(score, 4) + (kind === 'mobile' && isPlaced ? 1 : 0),
+        rank: Math.min(score, 3.5) + (kind === 'mobile' && isPlaced ? 1 : 0),
       };
     })
     .filter(({ score }) => score >= 2)

@@ -1,10 +1,11 @@
-import { countWords, trimSeparators } from '../text';
-import { isPlace } from './address';
+import { isPlace } from '../phrases/address';
+import { isGivenName } from '../phrases/personName';
 import {
   findMentions,
   isKnownSkill,
   type SkillMention,
-} from './skillVocabulary';
+} from '../phrases/skillVocabulary';
+import { countWords, startsLowerCase, trimSeparators } from '../text';
 
 const usedAsTool =
   /\b(?:using|use of|used|(?:proficient|skilled|experienced?|fluent|written|built|developed|programming|coding|expertise|reports?|models?|services|applications|apps) (?:in|with)|(?:knowledge|user) of|familiar with|advanced|intermediate) $/i;
@@ -40,6 +41,7 @@ function isMeantAsTool(
     to = 0,
   ): boolean =>
     other !== undefined &&
+    !(isGivenName(other.name) && isGivenName(mention.name)) &&
     other.name.length > 1 &&
     listGlue.test(text.slice(from, to));
   return (
@@ -86,6 +88,7 @@ export function findListedInProse(text: string): string[] {
       ? items.filter(
           item =>
             countWords(item) <= 3 &&
+            (startsLowerCase(item) || isKnownSkill(item) || !isPlace(item)) &&
             !/\b(?:I|my|an?|the|which|who|with|to|for|\w{3,}ed(?= \p{Lu}))\b|[()]/u.test(
               item,
             ) &&

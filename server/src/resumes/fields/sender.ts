@@ -1,8 +1,12 @@
+import {
+  echoOfName,
+  readPersonName,
+  type PersonName,
+} from '../phrases/personName';
+import { roleLeaning } from '../phrases/wording';
 import type { ResumeHints } from '../types';
 import { isSharedMailbox } from './emails';
 import { doubtful, foundIn, type Found } from './found';
-import { echoOfName, readPersonName, type PersonName } from './personName';
-import { roleLeaning } from './wording';
 
 type Identity = { name?: Found<PersonName>; email?: Found };
 
@@ -27,7 +31,11 @@ export function fillFromSender(
     : 0;
   const isCandidate = echo === 2 || email?.value === address;
   const isSomeoneElse = Boolean(
-    name && senderName?.last && echo < 2 && senderName.last !== name.value.last,
+    name &&
+    senderName?.last &&
+    echo < 2 &&
+    (senderName.last !== name.value.last ||
+      senderName.first[0] !== name.value.first[0]),
   );
   if (!isCandidate && (isSomeoneElse || !(sender.relayed || echo === 1))) {
     return { name, email };

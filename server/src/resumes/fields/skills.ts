@@ -1,11 +1,11 @@
-import type { SectionLine } from '../layout/sections';
 import { shareOf, uniqueBy } from '../lists';
+import type { Outline } from '../outline/outline';
+import type { SectionLine } from '../outline/sections';
+import { isKnownSkill, skillKey } from '../phrases/skillVocabulary';
+import { isProse } from '../phrases/wording';
 import { doubtful, foundIn, type Found } from './found';
 import { readListedSkills } from './listedSkills';
-import type { Outline } from './outline';
 import { findKnownSkills, findListedInProse } from './proseSkills';
-import { isKnownSkill, skillKey } from './skillVocabulary';
-import { isProse } from './wording';
 
 type Skill = { name: string; line: SectionLine };
 
@@ -74,9 +74,11 @@ export function findSkills({ lines }: Outline): Found<string[]> | undefined {
     ({ name }) => skillKey(name),
   );
   const names = skills.map(({ name }) =>
-    name.replace(/^\p{Ll}(?=[\p{Ll}-]*(?: |$))/u, letter =>
-      letter.toUpperCase(),
-    ),
+    !/[aeiouy]/.test(name)
+      ? name
+      : name.replace(/^\p{Ll}(?=[\p{Ll}-]*(?: |$))/u, letter =>
+          letter.toUpperCase(),
+        ),
   );
   return (
     skills[0] &&

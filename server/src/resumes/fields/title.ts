@@ -1,6 +1,10 @@
 import type { Line } from '../document';
 import { isSameStyle } from '../layout/buildLine';
 import { maxBy } from '../lists';
+import { isContactLine, type Outline } from '../outline/outline';
+import type { Piece } from '../outline/pieces';
+import { isPlace } from '../phrases/address';
+import { isProse, namesRole, roleLeaning } from '../phrases/wording';
 import {
   capitalise,
   countWords,
@@ -10,16 +14,12 @@ import {
   wordsOf,
 } from '../text';
 import { postNominals } from '../words/names';
-import { isPlace } from './address';
 import type { Job } from './employments';
 import { doubtful, foundIn, type Found } from './found';
 import type { FoundName } from './name';
-import { isContactLine, type Outline } from './outline';
-import type { Piece } from './pieces';
-import { isProse, namesRole, roleLeaning } from './wording';
 
 const endOfRole =
-  / [-–@] |[.,:;](?: |$)| \(| (?:at|with|who|looking|seeking|speciali[sz]ing|based|offering|passionate|having|bei|chez|con|mit|avec) /i;
+  / [-–@] |(?:(?<=\w{5})\.|[,:;])(?: |$)| \(| (?:at|with|who|looking|seeking|speciali[sz]ing|based|offering|passionate|having|bei|chez|con|mit|avec) /i;
 const praise =
   /^(?:(?:i am|i['’]m|an?|and|highly|very|experienced|dedicated|motivated|reliable|hard-?working|passionate|seasoned|skilled|accomplished|enthusiastic|compassionate|dynamic|\w+-(?:driven|oriented|focused))[, ]+)+/i;
 const smallWords = /^(?:of|and|the|in|for|to|de|di|du|en|et|y|und)$/i;
@@ -42,6 +42,10 @@ function tidyTitle(text: string): string {
   });
 }
 
+/** Wishes, memberships, addresses and the like, which only happen to hold a role's name. */
+const notATitle =
+  /@|\d{4}|\.(?!net|js)\p{L}{2,3}\b|^\d+ .* (?:road|street|lane|way|close|drive|avenue|court)$|\b(?:licen[cs]e|aspiring|seeking|looking|application for|applying|(?:member|fellow) of|car (?:owner|driver))\b/iu;
+
 /** The role within a headline or a summary's opening: "Reliable welder with ten years…" gives "welder". */
 function readRole(text: string, partsTried: number): string | undefined {
   return text
@@ -52,12 +56,10 @@ function readRole(text: string, partsTried: number): string | undefined {
     .find(
       part =>
         countWords(part) <= 7 &&
+        namesRole(part) &&
         roleLeaning(part) > 0 &&
         !isProse(part) &&
-        !/[@\d]{2}|@|\.\p{L}{2,3}\b|\blicen[cs]e\b/iu.test(
-          part.replace(/\.(?:net|js)/i, ''),
-        ) &&
-        !isPlace(part) &&
+        !notATitle.test(part) &&
         !wordsOf(part).every(word => postNominals.has(word)),
     );
 }
@@ -107,14 +109,15 @@ function findHeadline(
           offset(piece) === 2 ? lines[piece.lineIndex - 1] : undefined,
         );
     const role = !isProse(text) && readRole(text, 2);
-    if (
-      role &&
-      (namesRole(role) || (offset(piece) <= 1 && countWords(role) <= 3))
-    ) {
+    if (role) {
+      // A role cut out of a slogan is worth less than the latest job's title.
+      const isWhole =
+        text.startsWith(role) &&
+        /^(?:$| at | [-–@] |, \p{Lu})/u.test(text.slice(role.length));
       return foundIn(
         piece.line,
         role,
-        namesRole(role) ? (offset(piece) <= 2 ? 0.9 : 0.7) : 0.55,
+        isWhole && offset(piece) <= 2 ? 0.9 : 0.6,
       );
     }
   }
@@ -148,7 +151,7 @@ function findInSummary({ lines }: Outline): Found | undefined {
       (section === 'summary' || section === 'top') && isProse(text),
   );
   const role = line && readRole(line.text, 1);
-  return role && namesRole(role) ? foundIn(line, role, 0.4) : undefined;
+  return role ? foundIn(line, role, 0.4) : undefined;
 }
 
 /** What the candidate calls themselves, or else their latest job's title. */

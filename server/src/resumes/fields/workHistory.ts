@@ -1,7 +1,7 @@
 import type { Employment } from '@deskhand/core';
+import { roleLeaning } from '../phrases/wording';
 import type { Job } from './employments';
 import { doubtful, foundIn, type Found } from './found';
-import { roleLeaning } from './wording';
 
 /** Dated, with words that tell the title from the employer. */
 function isClear({ title, employer, start }: Job): boolean {

@@ -10,7 +10,7 @@ function toLines(...texts: string[]): Line[] {
     .flatMap(noteBlankAbove);
 }
 
-/** Word 97-2003 files give their text and tabs, but no sizes or weights. */
+/** Word 97-2003 files give their text and tabs, but no sizes, weights or links. */
 export async function readDoc(bytes: Uint8Array): Promise<ResumeDocument> {
   const file = await new WordExtractor().extract(Buffer.from(bytes));
   const lines = withMargins(

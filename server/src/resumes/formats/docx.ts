@@ -44,7 +44,9 @@ function readTargets(
 
 export function readDocx(bytes: Uint8Array): ResumeDocument {
   const parts = unpack(bytes);
-  const styles = readStyles(parts.get('styles.xml'));
+  const styles = readStyles(
+    [...parts.values()].find(root => root?.name === 'styles'),
+  );
   const links: Link[] = [];
   const read = (kind: string): Line[] =>
     [...parts].flatMap(([name, root]) =>

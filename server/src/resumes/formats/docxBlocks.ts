@@ -2,11 +2,17 @@ import type { Line } from '../document';
 import { noteBlankAbove } from '../layout/buildLine';
 import { holdsSection, intoFlow } from '../layout/flows';
 import { layOutTable } from '../layout/tables';
-import { readParagraph, unreadElements, type DocxPart } from './docxParagraph';
+import {
+  readParagraph,
+  unreadElements,
+  type DocxPart,
+  type TextBox,
+} from './docxParagraph';
 import { findChild, type XmlElement } from './xml';
 
 /** Eight points, in Word's twentieths. */
 const noticeableSpacing = 160;
+const narrowestColumn = 100;
 
 /** The nearest descendants with these names, through wrappers such as content controls. */
 function findWithin(element: XmlElement, ...names: string[]): XmlElement[] {
@@ -25,9 +31,18 @@ function readTable(table: XmlElement, part: DocxPart): Line[] {
   );
 }
 
-function readTextBox(box: XmlElement, part: DocxPart): Line[] {
-  const lines = readBlocks(box, part);
-  return holdsSection(lines) ? intoFlow(lines, 'sidebar') : lines;
+/** Boxes are stored in the order in which they were drawn, and read down one column after another. */
+function readTextBoxes(boxes: TextBox[], part: DocxPart): Line[] {
+  return boxes
+    .toSorted((one, other) =>
+      Math.abs(one.x - other.x) > narrowestColumn
+        ? one.x - other.x
+        : one.y - other.y,
+    )
+    .map(box => readBlocks(box.content, part))
+    .flatMap(lines =>
+      holdsSection(lines) ? intoFlow(lines, 'sidebar') : lines,
+    );
 }
 
 /** The lines of a body, header, table cell or text box. */
@@ -42,7 +57,7 @@ export function readBlocks(container: XmlElement, part: DocxPart): Line[] {
         Number(findChild(block, 'pPr', 'spacing')?.attributes.before) >=
         noticeableSpacing;
       return [
-        ...boxes.flatMap(box => readTextBox(box, part)),
+        ...readTextBoxes(boxes, part),
         ...(isSpaced ? [null] : []),
         ...lines,
       ];

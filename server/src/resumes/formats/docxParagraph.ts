@@ -1,7 +1,7 @@
 import type { Line, Link, Run } from '../document';
 import { buildLine, icon } from '../layout/buildLine';
 import type { Formatting, Styles } from './docxStyles';
-import type { XmlElement } from './xml';
+import { findChild, type XmlElement } from './xml';
 
 export type DocxPart = {
   styles: Styles;
@@ -10,6 +10,11 @@ export type DocxPart = {
   /** Collects the links met while reading. */
   links: Link[];
 };
+
+/** Its position is in points. */
+export type TextBox = { content: XmlElement; x: number; y: number };
+
+const emusPerPoint = 12_700;
 
 /** Tracked deletions, properties, and the copy of each text box kept for old versions of Word. */
 export const unreadElements = new Set([
@@ -32,9 +37,10 @@ const characters = new Map([
 export function readParagraph(
   paragraph: XmlElement,
   part: DocxPart,
-): { lines: (Line | null)[]; boxes: XmlElement[] } {
+): { lines: (Line | null)[]; boxes: TextBox[] } {
   const base = part.styles.ofParagraph(paragraph);
-  const boxes: XmlElement[] = [];
+  const boxes: TextBox[] = [];
+  let anchor: XmlElement | undefined;
   let runs: Run[] = [];
   const runsByLine = [runs];
 
@@ -57,8 +63,15 @@ export function readParagraph(
       runs = [];
       runsByLine.push(runs);
     } else if (name === 'txbxContent') {
-      boxes.push(element);
+      const offset = (axis: string): number =>
+        Number(findChild(anchor, axis, 'posOffset')?.text) / emusPerPoint || 0;
+      boxes.push({
+        content: element,
+        x: offset('positionH'),
+        y: offset('positionV'),
+      });
     } else {
+      anchor = name === 'anchor' ? element : anchor;
       const firstRun = runs.length;
       children.forEach(child => visit(child, formatting));
       const fieldCode = name === 'instrText' ? element.text : attributes.instr;

@@ -5,7 +5,7 @@ import type { Line, ResumeDocument } from '../document';
 import { joinPages, layOutPage } from '../layout/pages';
 import type { Fragment } from '../layout/rows';
 import { limits } from '../limits';
-import { median } from '../lists';
+import { maxBy, median, shareOf } from '../lists';
 import { longSidePixels, renderPage, toPgm } from './pageImage';
 import { openPages } from './pdfium';
 
@@ -13,6 +13,7 @@ const pageHeight = 842;
 const pointsPerPixel = pageHeight / longSidePixels;
 /** Below this, out of 100, a line is a photo or a smudge. */
 const leastLineConfidence = 35;
+const uprightConfidence = 55;
 
 export async function startOcr(): Promise<Tesseract.Worker> {
   const languagePackage = createRequire(import.meta.url).resolve(
@@ -29,13 +30,26 @@ export async function startOcr(): Promise<Tesseract.Worker> {
   return ocr;
 }
 
-function toFragments(page: Tesseract.Page): Fragment[] {
-  const lines = (page.blocks ?? [])
+function linesOf(page: Tesseract.Page): Tesseract.Line[] {
+  return (page.blocks ?? [])
     .flatMap(block => block.paragraphs)
-    .flatMap(paragraph => paragraph.lines)
-    .filter(
-      line => line.confidence >= leastLineConfidence || line.text.includes('@'),
-    );
+    .flatMap(paragraph => paragraph.lines);
+}
+
+/** Tesseract also reads text that runs down the page, but the layout rules need it level. */
+function legibility(page: Tesseract.Page): number {
+  return shareOf(
+    linesOf(page),
+    ({ bbox }) => bbox.x1 - bbox.x0 > bbox.y1 - bbox.y0,
+  ) > 0.5
+    ? page.confidence
+    : 0;
+}
+
+function toFragments(page: Tesseract.Page): Fragment[] {
+  const lines = linesOf(page).filter(
+    line => line.confidence >= leastLineConfidence || line.text.includes('@'),
+  );
   const skew = median(
     lines.map(({ baseline: { x0, y0, x1, y1 } }) => (y1 - y0) / (x1 - x0 || 1)),
   );
@@ -68,18 +82,34 @@ function toFragments(page: Tesseract.Page): Fragment[] {
   );
 }
 
+/** Turns a page that reads badly, in case it was scanned on its side or upside down. */
+async function recognisePage(
+  ocr: Tesseract.Worker,
+  page: number,
+): Promise<Fragment[]> {
+  const attempts: Tesseract.Page[] = [];
+  for (const quarterTurns of [0, 2, 1, 3]) {
+    const { data } = await ocr.recognize(
+      toPgm(renderPage(page, quarterTurns)),
+      { rotateAuto: true },
+      { blocks: true },
+    );
+    attempts.push(data);
+    if (legibility(data) >= uprightConfidence || data.text.trim() === '') {
+      break;
+    }
+  }
+  const best = maxBy(attempts, legibility);
+  return best ? toFragments(best) : [];
+}
+
 export async function readScan(
   ocr: Tesseract.Worker,
   bytes: Uint8Array,
 ): Promise<ResumeDocument> {
   const pages: Line[][] = [];
   for (const { page } of openPages(bytes, limits.scannedPages)) {
-    const { data } = await ocr.recognize(
-      toPgm(renderPage(page)),
-      {},
-      { blocks: true },
-    );
-    pages.push(layOutPage(toFragments(data), pageHeight));
+    pages.push(layOutPage(await recognisePage(ocr, page), pageHeight));
   }
   return { lines: joinPages(pages), links: [], scanned: true };
 }

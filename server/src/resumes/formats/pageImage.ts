@@ -8,9 +8,13 @@ export const longSidePixels = 2560;
 const greyFormat = 1;
 const white = 0xffffffff;
 
-export function renderPage(page: number): GreyImage {
-  const pageWidth = pdfium.FPDF_GetPageWidthF(page);
-  const pageHeight = pdfium.FPDF_GetPageHeightF(page);
+export function renderPage(page: number, quarterTurns = 0): GreyImage {
+  const sides = [
+    pdfium.FPDF_GetPageWidthF(page),
+    pdfium.FPDF_GetPageHeightF(page),
+  ];
+  const [pageWidth = 1, pageHeight = 1] =
+    quarterTurns % 2 ? sides.reverse() : sides;
   const scale = longSidePixels / Math.max(pageWidth, pageHeight);
   const width = Math.ceil(pageWidth * scale);
   const height = Math.ceil(pageHeight * scale);
@@ -24,7 +28,16 @@ export function renderPage(page: number): GreyImage {
     width,
   );
   pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, white);
-  pdfium.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, 0);
+  pdfium.FPDF_RenderPageBitmap(
+    bitmap,
+    page,
+    0,
+    0,
+    width,
+    height,
+    quarterTurns,
+    0,
+  );
   const pixels = runtime.HEAPU8.slice(buffer, buffer + width * height);
   pdfium.FPDFBitmap_Destroy(bitmap);
   runtime.wasmExports.free(buffer);

@@ -8,7 +8,7 @@ import { openPages, pdfium } from './pdfium';
 import { readLinks } from './pdfLinks';
 
 /** More than the stamp that a scanning app puts on each page. */
-const fewestGlyphsOnAPage = 45;
+const fewestGlyphsOnAPage = 100;
 
 /** A font without a character map yields symbols in place of letters. */
 function isLegible(glyphs: Glyph[]): boolean {
@@ -38,13 +38,11 @@ function layOutGlyphs(glyphs: Glyph[]): Line[] {
   );
 }
 
-/** Null when the pages are pictures, which need OCR. */
-export function readPdf(bytes: Uint8Array): ResumeDocument | null {
+export function readPdf(bytes: Uint8Array): ResumeDocument {
   const pages: Glyph[][] = [];
   const links: Link[] = [];
   let charactersLeft = limits.characters;
-  let hasText = false;
-  let hasPictures = false;
+  let hasUnreadPages = false;
 
   for (const handles of openPages(bytes, limits.pages)) {
     const textPage = pdfium.FPDFText_LoadPage(handles.page);
@@ -52,21 +50,17 @@ export function readPdf(bytes: Uint8Array): ResumeDocument | null {
     links.push(...readLinks(handles, textPage));
     pdfium.FPDFText_ClosePage(textPage);
     charactersLeft -= glyphs.length;
-    pages.push(glyphs);
-    if (glyphs.length < fewestGlyphsOnAPage) {
-      hasPictures ||= !hasOnlyText(handles.page);
-    } else if (isLegible(glyphs)) {
-      hasText = true;
-    } else {
-      hasPictures = true;
-    }
-  }
-  if (hasPictures && !hasText) {
-    return null;
+    const isBare = glyphs.length < fewestGlyphsOnAPage;
+    const isUnread = isBare
+      ? charactersLeft > 0 && !hasOnlyText(handles.page)
+      : !isLegible(glyphs);
+    pages.push(isUnread && !isBare ? [] : glyphs);
+    hasUnreadPages ||= isUnread && pages.length <= limits.scannedPages;
   }
   return {
     lines: joinPages(pages.map(layOutGlyphs)),
     links,
+    hasUnreadPages,
     scanned: shareOf(pages[0] ?? [], glyph => glyph.pen.invisible) > 0.8,
   };
 }

@@ -34,7 +34,19 @@ type Face = Pick<Pen, 'bold' | 'italic' | 'isIcon'>;
 
 const smallestLegibleSize = 3;
 const renderMode = { fillAndStroke: 2, invisible: 3 };
-const lineEndHyphens = [0x2, 0xfffe];
+
+/** PDFium's marks for a drawn hyphen, and the ligatures that TeX and Calibri leave unmapped. */
+const spellings = new Map([
+  [0x2, '-'],
+  [0xad, '-'],
+  [0xfffe, '-'],
+  [0x1b, 'ff'],
+  [0x1c, 'fi'],
+  [0x1d, 'fl'],
+  [0x1e, 'ffi'],
+  [0x19f, 'ti'],
+  [0x1a9, 'tt'],
+]);
 
 function readFace(font: number): Face {
   const name = scratchText(
@@ -97,6 +109,19 @@ function readExtent(
   return quarterTurns < 2 ? [low, high] : [-high, -low];
 }
 
+/** An icon comes out as a stray letter, unless it carries a label for screen readers, such as "tel:0113…". */
+function markIcons(glyphs: Glyph[]): Glyph[] {
+  const labels = new Map<Pen, string>();
+  for (const { pen, text } of glyphs.filter(glyph => glyph.pen.isIcon)) {
+    labels.set(pen, (labels.get(pen) ?? '') + text);
+  }
+  return glyphs.map(glyph =>
+    glyph.pen.isIcon && !/^[a-z]{3,12}:./i.test(labels.get(glyph.pen) ?? '')
+      ? { ...glyph, text: icon }
+      : glyph,
+  );
+}
+
 /** The visible characters of a page, in drawing order. */
 export function readGlyphs(textPage: number, maxCharacters: number): Glyph[] {
   const count = Math.min(pdfium.FPDFText_CountChars(textPage), maxCharacters);
@@ -109,8 +134,8 @@ export function readGlyphs(textPage: number, maxCharacters: number): Glyph[] {
 
   for (let index = 0; index < count; index++) {
     const code = pdfium.FPDFText_GetUnicode(textPage, index);
-    const isHyphen = lineEndHyphens.includes(code);
-    if ((code <= 0x20 && !isHyphen) || code === 0xa0 || code > 0x10ffff) {
+    const spelling = spellings.get(code);
+    if ((code <= 0x20 && !spelling) || code === 0xa0 || code > 0x10ffff) {
       if ([0x9, 0x20, 0xa0].includes(code)) {
         guessedSpace = pdfium.FPDFText_IsGenerated(textPage, index) === 1;
         spacesBefore += Number(!guessedSpace);
@@ -127,9 +152,9 @@ export function readGlyphs(textPage: number, maxCharacters: number): Glyph[] {
     }
     if (pen) {
       const [left, right] = readExtent(textPage, index, pen.quarterTurns);
-      const character = isHyphen ? '-' : String.fromCodePoint(code);
+      const text = spelling ?? String.fromCodePoint(code);
       glyphs.push({
-        text: pen.isIcon ? icon : character,
+        text,
         left,
         right,
         spacesBefore,
@@ -140,5 +165,5 @@ export function readGlyphs(textPage: number, maxCharacters: number): Glyph[] {
       spacesBefore = 0;
     }
   }
-  return glyphs;
+  return markIcons(glyphs);
 }

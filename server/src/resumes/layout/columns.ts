@@ -1,12 +1,12 @@
 import type { Line } from '../document';
-import { findLabelKind } from '../fields/labels';
-import { isPeriod } from '../fields/periods';
 import { shareOf } from '../lists';
+import { findHeadingKind } from '../phrases/headings';
+import { findLabelKind } from '../phrases/labels';
+import { isPeriod } from '../phrases/periods';
 import { isUpperCase } from '../text';
 import { presentWords } from '../words/calendar';
 import { joinColumns } from './flows';
 import { findGutters } from './gutters';
-import { findHeadingKind } from './headings';
 import { toParagraphs } from './paragraphs';
 import {
   fragmentsOf,
@@ -26,7 +26,8 @@ const isDate = (row: Row): boolean =>
   isPeriod(wordsOfRow(row)) ||
   presentWords.includes(wordsOfRow(row).toLowerCase());
 const isLabel = (row: Row): boolean =>
-  wordsOfRow(row).endsWith(':') || findLabelKind(wordsOfRow(row)) !== undefined;
+  wordsOfRow(row).endsWith(':') ||
+  (findLabelKind(wordsOfRow(row)) ?? 'link') !== 'link';
 const isLevelWith = (row: Row, others: Row[]): boolean =>
   others.some(other => Math.abs(other.baseline - row.baseline) < 2.5);
 
@@ -44,12 +45,14 @@ function isHeading(row: Row): boolean {
   );
 }
 
-/** Whether two rows or more lie within the height of the others. */
-function standBeside(rows: Row[], others: Row[]): boolean {
-  const top = (others[0]?.baseline ?? Infinity) - 30;
-  const bottom = (others.at(-1)?.baseline ?? 0) + 30;
-  return (
-    rows.filter(row => row.baseline > top && row.baseline < bottom).length >= 2
+/** The rows that have one of the others at about their height. */
+function findBeside(rows: Row[], others: Row[]): Row[] {
+  return rows.filter(row =>
+    others.some(
+      other =>
+        Math.abs(other.baseline - row.baseline) <
+        1.5 * Math.max(row.size, other.size),
+    ),
   );
 }
 
@@ -63,12 +66,27 @@ function isHeadedBy(heading: Row, next: Row | undefined): boolean {
   );
 }
 
+/** Labels one under another have their values beside them, not below. */
+function isRunOfLabels(left: Row[], right: Row[]): boolean {
+  const labels = left.map(
+    row =>
+      isLabel(row) && row.fragments.length === 1 && isLevelWith(row, right),
+  );
+  return labels.some(
+    (_, index) => labels[index] && labels[index + 1] && labels[index + 2],
+  );
+}
+
 /**
  * White between two blocks of text does not make them columns: dates, labels and headings in a margin belong
  * to what stands beside them.
  */
 function areColumns(left: Row[], right: Row[]): boolean {
-  if (!standBeside(left, right) || !standBeside(right, left)) {
+  const [leftBeside, rightBeside] = [
+    findBeside(left, right),
+    findBeside(right, left),
+  ];
+  if (leftBeside.length < 2 || rightBeside.length < 2) {
     return false;
   }
   const bareHeadings = left.filter(
@@ -78,22 +96,29 @@ function areColumns(left: Row[], right: Row[]): boolean {
     left,
     row =>
       bareHeadings.includes(row) ||
-      ((isDate(row) || isLabel(row)) && isLevelWith(row, right)),
+      isDate(row) ||
+      (isLabel(row) && isLevelWith(row, right)),
   );
-  if (right.some(row => isHeading(row) && !wordsOfRow(row).endsWith(':'))) {
-    return captions < 0.6;
+  const rightHeadings = right.filter(
+    row => isHeading(row) && !wordsOfRow(row).endsWith(':'),
+  );
+  if (rightHeadings.length > 0) {
+    return captions < 0.6 && !isRunOfLabels(left, right);
   }
   const isMargin =
-    captions >= (left.length > 12 ? 0.25 : 0.45) ||
+    captions >= 0.45 ||
+    isRunOfLabels(left, right) ||
     bareHeadings.length > left.filter(isHeading).length / 2;
   if (
     isMargin ||
-    shareOf(right, row => isDate(row) && isLevelWith(row, left)) >= 0.3
+    shareOf(rightBeside, row => isDate(row) && isLevelWith(row, left)) >= 0.3
   ) {
     return false;
   }
   const [shorter, longer] =
-    left.length < right.length ? [left, right] : [right, left];
+    leftBeside.length < rightBeside.length
+      ? [leftBeside, right]
+      : [rightBeside, left];
   const areLists =
     shareOf(left, isBulleted) > 0.4 && shareOf(right, isBulleted) > 0.4;
   return areLists || shareOf(shorter, row => isLevelWith(row, longer)) < 0.6;

@@ -1,6 +1,6 @@
 import type { Line } from '../document';
 import { maxBy, sumBy, uniqueBy } from '../lists';
-import { findHeadingKind } from './headings';
+import { findHeadingKind } from '../phrases/headings';
 
 export function intoFlow(lines: Line[], flow: Line['flow']): Line[] {
   return lines.map(line => ({ ...line, flow }));

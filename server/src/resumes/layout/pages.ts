@@ -1,8 +1,8 @@
 import type { Line } from '../document';
 import { median } from '../lists';
+import { findHeadingKind } from '../phrases/headings';
 import { readColumns } from './columns';
 import { intoFlow } from './flows';
-import { findHeadingKind } from './headings';
 import { fragmentsOf, groupIntoRows, textOf, type Fragment } from './rows';
 
 const pageNumber =

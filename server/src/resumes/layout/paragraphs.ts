@@ -92,12 +92,18 @@ export function toParagraphs(rows: Row[]): Line[] {
     const above = placed[index - 1];
     const start = paragraphs.at(-1);
     if (above && start) {
+      const isJustified =
+        placed
+          .slice(Math.max(0, index - 10), index + 10)
+          .filter(({ row }) => Math.abs(row.right - above.row.right) < 1)
+          .length > 2;
       const joiner = findJoiner({
         paragraph: start.line,
         above,
         below,
         following: placed[index + 1]?.line,
         columnRight,
+        isJustified,
       });
       const joined =
         appendToCells(start, below) ??

@@ -1,8 +1,8 @@
 import type { Line } from '../document';
-import { findLabelKind } from '../fields/labels';
+import { findHeadingKind } from '../phrases/headings';
+import { findLabelKind } from '../phrases/labels';
 import { withCells } from './buildLine';
 import { joinColumns } from './flows';
-import { findHeadingKind } from './headings';
 
 /** The lines of each cell. */
 type TableRow = Line[][];

@@ -1,10 +1,10 @@
 import type { Line } from '../document';
-import { splitLabel } from '../fields/labels';
-import { findPeriod } from '../fields/periods';
-import { isProse, roleLeaning } from '../fields/wording';
+import { findHeadingKind } from '../phrases/headings';
+import { splitLabel } from '../phrases/labels';
+import { findPeriod, isPeriod } from '../phrases/periods';
+import { isProse, roleLeaning } from '../phrases/wording';
 import { countWords, startsLowerCase } from '../text';
 import { isBrokenAddress } from './brokenAddresses';
-import { findHeadingKind } from './headings';
 import type { Row } from './rows';
 
 export type PlacedLine = { line: Line; row: Row };
@@ -19,6 +19,7 @@ type Break = {
   below: PlacedLine;
   following?: Line;
   columnRight: number;
+  isJustified: boolean;
 };
 
 const longestParagraph = 3000;
@@ -33,7 +34,8 @@ function startsAfresh(above: string, below: string): boolean {
     isHeadingNear ||
     opensWithAddress.test(below) ||
     /^https?:\S+$/.test(above) ||
-    splitLabel(below),
+    splitLabel(below) ||
+    (startsLowerCase(below) && isPeriod(below) && countWords(above) < 5),
   );
 }
 
@@ -63,6 +65,7 @@ export function findJoiner({
   below,
   following,
   columnRight,
+  isJustified,
 }: Break): Joiner | null {
   const last = above.line.cells.at(-1);
   const { text, size, bold, bullet, cells, spaceAbove } = below.line;
@@ -90,7 +93,7 @@ export function findJoiner({
     return null;
   }
   if (endsOpen.test(last.text.slice(-6))) {
-    const isHyphenated = room < size / 3 && startsLowerCase(text);
+    const isHyphenated = isJustified && startsLowerCase(text);
     return last.text.endsWith('-') ? (isHyphenated ? 'syllable' : '') : ' ';
   }
   const firstWordWidth =

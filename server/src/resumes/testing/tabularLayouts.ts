@@ -102,7 +102,7 @@ export const tabularLayouts = {
             p('Helping teams do their best work | Open to offers', {
               size: 12,
             }),
-            p(person.town, { size: 12 }),
+            p(person.address.slice(1).join(', '), { size: 12 }),
             ...summary('Summary'),
             ...history(person, 'Experience', job => [
               p(job.employer, { size: 12, spaceAbove: 10 }),
@@ -246,7 +246,10 @@ export const tabularLayouts = {
   'two sections side by side at the foot': person => ({
     body: [
       banner(person.signed),
-      grid([0.25, 0.25, 0.5], [person.town, person.phone, person.email]),
+      grid(
+        [0.25, 0.25, 0.5],
+        [`${person.town} area`, person.phone, person.email],
+      ),
       ...history(person, 'Experience', job => [
         strong(`${job.title}, ${job.employer}`),
         p(`${dates(job, 'short')} | Full-time`),

@@ -3,7 +3,7 @@ import { phraseSet, wordSet } from '../text';
 /** What stands before a value in forms, biodata sheets and contact blocks. */
 export const labelPhrases = {
   name: phraseSet(
-    `name, full name, names, candidate, candidate name, candidate's name, name of candidate, name of the candidate, applicant, applicant name, name of applicant, legal name, complete name, name and surname, name surname, first name(s) / surname(s), first name / surname, nom complet, prénom et nom, nombre completo, nombre y apellidos, nombres y apellidos, nome completo, nome e cognome, naam, imię i nazwisko, ad soyad, adı soyadı, vor- und nachname`,
+    `name, full name, names, candidate, candidate name, candidate's name, name of candidate, name of the candidate, applicant, applicant name, name of applicant, legal name, complete name, name and surname, name surname, your name, first name(s) / surname(s), first name / surname, nom complet, prénom et nom, nombre completo, nombre y apellidos, nombres y apellidos, nome completo, nome e cognome, naam, imię i nazwisko, ad soyad, adı soyadı, vor- und nachname`,
   ),
   reversedName: phraseSet(
     `surname(s) / first name(s), surname / first name, surname / name, surname and name, last name / first name, nom et prénom, nom prénom, apellidos y nombres, cognome e nome, name vorname, фио`,
@@ -46,7 +46,7 @@ export const labelPhrases = {
     `institution, institute, university, college, board / university, university / board, school / college, name and type of organisation providing education and training`,
   ),
   qualification: phraseSet(
-    `degree, course, examination, title of qualification awarded`,
+    `qualification, degree, course, examination, title of qualification awarded`,
   ),
   relative: phraseSet(
     `father, father's name, fathers name, father name, name of father, mother, mother's name, mothers name, mother name, spouse, spouse's name, spouse name, husband's name, wife's name, guardian, father's occupation, mother's occupation`,

@@ -45,5 +45,5 @@ export const unnamelyWords = wordSet(`
   business technical software data project product quality human resources health safety nursing care warehouse
   administration design development application form letter cover invoice certificate report personal full time clean
   driving team work career job candidate name native fluent motivated reliable hardworking creative digital electrical
-  mechanical civil supply chain retail hospitality talent search executive template
+  mechanical civil supply chain retail hospitality talent search executive template timesheet weekly monthly
 `);

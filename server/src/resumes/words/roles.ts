@@ -11,7 +11,7 @@ export const roleWords = wordSet(`
   concierge concreter conductor consultant contractor controller conveyancer coordinator copywriter corporal correspondent
   counsel counsellor counselor courier craftsman creator crew croupier curator custodian deckhand decorator demonstrator
   dentist deputy designer detailer detective developer dietitian dietician director dishwasher dispatcher dispenser diver
-  doctor doorman drafter draftsman draughtsman draughtsperson driller driver dryliner economist editor educator electrician
+  doctor doorman drafter draftsman draughtsman draughtsperson driller driver drayman dryliner economist editor educator electrician
   engineer entrepreneur erector estimator examiner executive expert expeditor fabricator facilitator farmhand fellow filler
   finisher firefighter fitter fixer florist foreman forester founder freelancer fundraiser ganger generalist glazier
   governess grader greenkeeper greeter groomer groundskeeper groundsman groundworker guard guide hairdresser hairstylist
@@ -56,12 +56,17 @@ export const roleWords = wordSet(`
 
 /** Compounds and learned words that end like a role. */
 export const roleEnding =
-  /.(?:ologist|therapist|trician|tician|worker|keeper|leiter|entwickler|techniker|ingenieur|mechaniker|troniker|elektriker|arbeiter|pfleger|fahrer|halter|berater|fuhrer|lehrer|verkaufer|helfer|monteur|kaufmann|kauffrau|fachmann|fachfrau|fachkraft|schwester|angestellter?|medewerker)(?:in)?$|^(?:leiter|entwickler|techniker|mechaniker|elektriker|fahrer|lehrer|verkaufer|monteur|kaufmann|kauffrau|fachkraft|medewerker)(?:in)?$/;
+  /.(?:ologist|therapist|trician|tician|worker|keeper|monger|person|leiter|entwickler|techniker|ingenieur|mechaniker|troniker|elektriker|arbeiter|pfleger|fahrer|halter|berater|fuhrer|lehrer|verkaufer|helfer|monteur|kaufmann|kauffrau|fachmann|fachfrau|fachkraft|schwester|angestellter?|medewerker)(?:in)?$|^(?:leiter|entwickler|techniker|mechaniker|elektriker|fahrer|lehrer|verkaufer|monteur|kaufmann|kauffrau|fachkraft|medewerker)(?:in)?$/;
 
-/** Roles that are as often a surname or an everyday word. */
-export const weakRoleWords = wordSet(`
-  baker barber butcher butler carpenter cook dean farmer gardener groom hand head judge mason master model painter
-  porter printer turner koch graduate professional staff support sales admin tech internship resident rn pa security
+/** Roles that are as often somebody's surname. */
+export const tradeSurnames = wordSet(`
+  baker barber butcher butler carpenter cook dean farmer gardener groom hand head judge mason master matron painter porter
+  printer sister turner koch
+`);
+
+/** Words that turn up in titles more often than in employers' names. */
+export const titleWords = wordSet(`
+  senior junior chief graduate professional staff support sales admin tech internship resident rn pa security model
 `);
 
 /** What says how a job was held, and nothing about what it was. */

@@ -23,10 +23,10 @@ const date = [
   `(?:${day} )?${monthName}(?: ${day},| de|,)?[ /-]?${year}`,
   `${monthName} ?['’‘ -]\\d\\d`,
   `(?:\\d{1,2} ?[./] ?|\\d\\d-){1,2}${year}`,
-  `${year}[./-](?:0[1-9]|1[0-2])(?:[./-]\\d\\d)?(?![./]?\\d)`,
+  `${year}(?:[.-]| ?/ ?)(?:0[1-9]|1[0-2])(?:[./-]\\d\\d)?(?![./]?\\d)`,
   year,
 ].join('|');
-const shortDate = '(?:0?[1-9]|1[0-2])/\\d\\d';
+const shortDate = '(?:0?[1-9]|1[0-2])[/.]\\d\\d';
 const until = `(?:\\s?[-–—~→]{1,2}\\s?(?:(?:to|till) )?|\\s(?:${untilWords.join('|')})\\s)`;
 const periodPattern = new RegExp(
   `(?<![\\p{L}\\d/])(?:(?<since>${sinceWords.join('|')}):? )?` +

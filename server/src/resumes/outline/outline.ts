@@ -1,13 +1,10 @@
 import type { Line, Link, ResumeDocument } from '../document';
 import { withCells } from '../layout/buildLine';
-import {
-  assignSections,
-  findBodySize,
-  type SectionLine,
-} from '../layout/sections';
 import { limits } from '../limits';
+import { findBodySize } from './houseStyle';
 import { findOthersPieces } from './otherPeople';
 import { splitIntoPieces, type Piece } from './pieces';
+import { assignSections, type SectionLine } from './sections';
 
 /** A document, prepared for the search for fields. */
 export type Outline = {
@@ -45,6 +42,9 @@ export function outlineOf({
 }
 
 /** Whether the line stands where people put their own details. */
-export function isContactLine({ section }: SectionLine): boolean {
-  return section === 'top' || section === 'contact';
+export function isContactLine({ section, flow, page }: SectionLine): boolean {
+  return (
+    section === 'contact' ||
+    (section === 'top' && (page === 1 || flow !== 'sidebar'))
+  );
 }

@@ -35,6 +35,11 @@ const isParticle = (word: string): boolean =>
 const isPostNominal = (word: string): boolean =>
   postNominals.has(bare(word).split(/[-/]/)[0] ?? '');
 
+/** "LEE" and "McKAY" are, but not initials such as "TJ". */
+const isShouted = (word: string): boolean =>
+  isUpperCase(word.replace(/^Ma?c|(?<=\p{Lu})[^\0-~](?=\p{Lu})|ß$/gu, '')) &&
+  /[aeiouy]|[^\0-~]/i.test(word);
+
 export function isGivenName(word: string): boolean {
   return givenNames.has(wordsOf(word)[0] ?? '');
 }
@@ -43,7 +48,7 @@ export function isGivenName(word: string): boolean {
 function tidyCase(words: string[], isAllLowerCase: boolean): string {
   return words
     .map(word =>
-      isAllLowerCase || (isUpperCase(word) && /[aeiouy]|[^\0-~]/i.test(word))
+      isAllLowerCase || isShouted(word)
         ? capitalise(word)
             .replace(
               /\bMc(\p{L})/gu,
@@ -64,7 +69,14 @@ function toWords(text: string): string[] {
   while (words.length > 1 && honorifics.has(wordsOf(words[0] ?? '')[0] ?? '')) {
     words.shift();
   }
-  while (words.length > 2 && isPostNominal(words.at(-1) ?? '')) {
+  const isInMixedCase = words.slice(0, 2).every(word => /\p{Ll}/u.test(word));
+  const isUnlistedLetters = (word: string): boolean =>
+    isInMixedCase &&
+    /^(?:[BM][AS]|[B-DF-HJ-NP-TV-Z]{3}[A-Z]{0,3}(?<!^SCH.*))$/.test(word);
+  while (
+    words.length > 2 &&
+    [isPostNominal, isUnlistedLetters].some(test => test(words.at(-1) ?? ''))
+  ) {
     words.pop();
   }
   return words;
@@ -81,17 +93,11 @@ function divide(words: string[]): [string[], string[], boolean] {
   if (words.length === 1) {
     return at(1, false);
   }
-  const capitals = words.filter(
-    word =>
-      isUpperCase(word) && !isInitial(word) && /[aeiouy]|[^\0-~]/i.test(word),
-  );
+  const capitals = words.filter(word => isShouted(word) && !isInitial(word));
   const rest = words.filter(word => !capitals.includes(word));
   if (
     capitals.join('').length > 2 &&
-    rest.some(
-      word =>
-        !isUpperCase(word) && !/^Ma?c\p{Lu}/u.test(word) && !isParticle(word),
-    )
+    rest.some(word => !isUpperCase(word) && !isParticle(word))
   ) {
     const isGivenNameStressed =
       capitals[0] === opening &&
@@ -137,7 +143,8 @@ function divide(words: string[]): [string[], string[], boolean] {
   }
   return at(
     -1,
-    middles.every(word => isInitial(word) || isGivenName(word)),
+    leadingSurnames.has(fold(words.at(-1) ?? '')) ||
+      middles.every(word => isInitial(word) || isGivenName(word)),
   );
 }
 
@@ -150,7 +157,10 @@ export function readPersonName(
     text
       .replace(/['’]s (?=cv|resum)/i, ' ')
       .replace(titleBeforeName, '')
-      .replace(/\([^()]*\)|["“][^"“”]*["”]/g, ' '),
+      .replace(
+        /\([^()]*\)|["“][^"“”]*["”]|\b(?:s?he|they)\/\w+|\b20\d\d$/gi,
+        ' ',
+      ),
   );
   const [beforeComma = '', ...afterCommas] = stripped
     .split(',')

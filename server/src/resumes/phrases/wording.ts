@@ -1,13 +1,23 @@
 import { countWords, wordsOf } from '../text';
 import { legalForm, organisationWords } from '../words/organisations';
-import { roleEnding, roleWords, weakRoleWords } from '../words/roles';
+import {
+  roleEnding,
+  roleWords,
+  titleWords,
+  tradeSurnames,
+} from '../words/roles';
 
 export function isRoleWord(word: string): boolean {
   return roleWords.has(word) || (word.length > 5 && roleEnding.test(word));
 }
 
 export function namesRole(text: string): boolean {
-  return wordsOf(text).some(isRoleWord);
+  const words = wordsOf(text);
+  return (
+    words.some(isRoleWord) ||
+    tradeSurnames.has(words.at(-1) ?? '') ||
+    words[0] === 'head'
+  );
 }
 
 /** Above 0 for what reads like a job title, below 0 for an employer. The last word counts most: "Bank Nurse", "Driver Hire Group". */
@@ -22,7 +32,9 @@ export function roleLeaning(text: string): number {
       ? 2.5
       : words.some(isRoleWord)
         ? 2.2
-        : Number(words.some(word => weakRoleWords.has(word)));
+        : Number(
+            words.some(word => tradeSurnames.has(word) || titleWords.has(word)),
+          );
   const organisation = organisationWords.has(last)
     ? 2
     : words.some(word => organisationWords.has(word))
@@ -32,7 +44,7 @@ export function roleLeaning(text: string): number {
 }
 
 const opensWithVerb =
-  /^(?:\p{Lu}\p{Ll}{2,}ed|Led|Ran|Built|Wrote|Took|Kept|Made|Gave|Drove|Won|Cut|Set|Grew|Taught|Sold|Met|Did|Put|Dealt|Oversaw|Responsible|Duties|I|My|We) [\p{Ll}\d]/u;
+  /^(?:\p{Lu}\p{Ll}{2,}ed|Led|Ran|Built|Wrote|Took|Kept|Made|Gave|Drove|Won|Cut|Set|Grew|Taught|Sold|Met|Did|Put|Dealt|Oversaw|Responsible|Duties|Working|Currently|I|My|We) [\p{Ll}\d]/u;
 
 /** Whether the text is a sentence, as opposed to a name, a title or a list of them. */
 export function isProse(text: string): boolean {
@@ -40,6 +52,7 @@ export function isProse(text: string): boolean {
   const words = countWords(text);
   return (
     words > 22 ||
+    /^(?:currently )?work(?:ed|ing) (?:as|with|at|in|for) /i.test(text) ||
     lowerCaseWords > 5 ||
     (lowerCaseWords >= 2 &&
       (opensWithVerb.test(text) || /\p{Ll}{4}\.$/u.test(text.slice(-5)))) ||

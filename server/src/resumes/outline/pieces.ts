@@ -1,7 +1,7 @@
-import type { SectionLine } from '../layout/sections';
+import { findLabelKind, splitLabel } from '../phrases/labels';
 import { trimSeparators } from '../text';
 import type { LabelKind } from '../words/labels';
-import { findLabelKind, splitLabel } from './labels';
+import type { SectionLine } from './sections';
 
 /** One item of a line such as "Leeds | Tel: 0113 496 0000", with its label taken off. */
 export type Piece = {
@@ -39,7 +39,9 @@ function readBareLabel({ text, label, line }: Piece): LabelKind | undefined {
   if (label) {
     return text ? undefined : label;
   }
-  const kind = findLabelKind(text);
+  const kind = line.cells.some(cell => trimSeparators(cell.text) === text)
+    ? findLabelKind(text)
+    : undefined;
   return (kind === 'otherPerson' && !text.includes(' ')) ||
     (kind === 'otherPerson' && /manager/i.test(text)) ||
     (text.length === 1 && line.cells.length === 1)
@@ -79,12 +81,9 @@ export function splitIntoPieces(lines: SectionLine[]): Piece[][] {
         (pieces.length === columnLabels.length
           ? columnLabels[index]
           : undefined);
-      // "Email | LinkedIn | Leeds" lists links, and labels nothing.
-      const isWholeCell =
-        piece.label !== undefined ||
-        line.cells.some(cell => cell.text === piece.text);
+
       const announces = pending && index > 0 ? undefined : labels[index];
-      pending = isWholeCell ? announces : undefined;
+      pending = announces;
       return announces || !piece.text ? [] : [{ ...piece, label }];
     });
     if (pieces.length > 1 || (pending === 'link' && !pieces[0]?.label)) {

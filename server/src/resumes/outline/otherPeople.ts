@@ -1,6 +1,6 @@
-import type { SectionLine } from '../layout/sections';
+import { isProse, namesRole } from '../phrases/wording';
 import type { Piece } from './pieces';
-import { isProse, namesRole } from './wording';
+import type { SectionLine } from './sections';
 
 const introducesSomeone =
   /\b(?:(?:presented|submitted|prepared|represented|introduced|supplied) by|your (?:consultant|recruiter)|(?:arrange|book) an interview|all (?:enquiries|inquiries)|(?:contact|approach) the candidate|terms of business|next of kin|emergency contact)\b|^refer(?:ee|ence)s?(?: \d)? ?[:–-](?!.*request)/i;

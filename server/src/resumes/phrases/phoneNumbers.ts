@@ -5,14 +5,22 @@ import {
 } from 'libphonenumber-js';
 
 /** A number as written, with the words before and after it. */
-export type WrittenNumber = { number: string; before: string; after: string };
+export type WrittenNumber = {
+  number: string;
+  before: string;
+  after: string;
+  /** Shaped like a date, a postcode or a sum of money. */
+  isSuspect: boolean;
+};
 
 const numberPattern =
-  /(?<![\p{L}\d/#=_]|\w[-.](?=\d{1,3}\b)|(?:[-/]\w{1,30}|\b(?!tel|mob|phone|cell)[a-z]{1,30})-)(?:\(?\+ ?)?\(?\d(?:[ .()/–-]{0,3}\d){6,40}(?![\d@%]|\p{L}{2})/gu;
+  /(?<![\d/#=_]|\p{L}(?<![Tt]el|[Mm]ob|[Pp]hone)|\w[-.](?=\d{1,3}\b)|(?:[-/]\w{1,30}|\b(?!tel|mob|phone|cell)[a-z]{1,30})-)(?:\(?\+ ?)?\(?\d(?:[ .()/–-]{0,3}\d){6,40}(?![\d@%]|\p{L}{2})/gu;
 const dates =
   /^\(?(?:(?:\d{1,2} ?[./-] ?){0,2}(?:19|20)\d\d(?:[./-]\d\d){0,2}(?:[ ()/–-]+|$))+$|^\d\d[./]\d\d[./]\d\d\b(?![.]\d)|^\d\d?\/\d\d ?[–-]/;
 const otherNumbers =
-  /^\d{5}-\d{3,4}$|^\d{3}-\d\d-\d{4}$|^[1-9]\d{0,2}(?:\.\d{3})+(?:-\d\d)?$|[ .]000$/;
+  /^\d{5}-\d{3,4}$|^\d{3}-\d\d-\d{4}$|^[1-9]\d{0,2}(?:\.\d{3})+(?:-\d\d)?$|^[1-9].*[ .]000$/;
+
+const northAmerican = /^\(?\d{3}\D{1,2}\d{3}\D\d{4}$/;
 
 export const digitsOf = (text: string): string => text.replace(/\D/g, '');
 
@@ -26,21 +34,32 @@ export function parsePhone(
   );
 }
 
-/** Parts a run of digits that is too long for one number: a postcode and a phone, or two phones. */
-function splitRun(run: string, countries: string[]): string[] {
+/** Parts digits that run on from a phone: a postcode before it, a second phone or a house number after it. */
+function splitRun(run: string, after: string, countries: string[]): string[] {
   const isPossible = (text: string): boolean =>
     countries.some(country => parsePhone(text, country)?.isPossible());
-  const length = digitsOf(run).length;
-  if (length <= (/^\(?(?:\+|00)/.test(run) ? 15 : 13)) {
+  const isTooLong =
+    digitsOf(run).length > (/^\(?(?:\+|00)/.test(run) ? 15 : 13);
+  const [, beforeHouse = ''] = /^(.*\d)[ –-]+\d{1,4}$/.exec(run) ?? [];
+  if (
+    /^ \p{Lu}/u.test(after) &&
+    digitsOf(beforeHouse).length >= 10 &&
+    isPossible(beforeHouse) &&
+    !isPossible(run)
+  ) {
+    return [beforeHouse];
+  }
+  if (!isTooLong) {
     return [run];
   }
   for (const { index, 0: gap } of run.matchAll(/ [–-] | ?\/ ?| /g)) {
     const [head, tail] = [run.slice(0, index), run.slice(index + gap.length)];
     const isWhole = (text: string): boolean =>
-      digitsOf(text).length >= 9 && (gap !== ' ' || isPossible(text));
+      digitsOf(text).length >= 9 &&
+      (gap !== ' ' || northAmerican.test(text) || isPossible(text));
     if (
-      (/^\d{4,6}$/.test(head) || isWhole(head)) &&
-      (isWhole(tail) || /^\(?\d{3}\D{1,2}\d{3}\D\d{4}$/.test(tail))
+      (/^\d{4,6}(?:-\d{4})?$/.test(head) || isWhole(head)) &&
+      (isWhole(tail) || (gap !== ' ' && isWhole(head)))
     ) {
       return [head, tail];
     }
@@ -60,13 +79,10 @@ export function readNumbers(
       const before = text.slice(Math.max(end, index - 40), index);
       end = index + run.length;
       const after = text.slice(end, end + 12);
-      return (
-        dates.test(run)
-          ? []
-          : splitRun(run.replace(/(?<=\d) ?\(0\) ?/, ' '), countries)
-      )
+      return splitRun(run.replace(/(?<=\d) ?\(0\) ?/, ' '), after, countries)
         .filter(
-          number => digitsOf(number).length >= 7 && !otherNumbers.test(number),
+          number =>
+            digitsOf(number).length >= 7 && digitsOf(number).length <= 15,
         )
         .map(number => ({
           number: (number.includes(')')
@@ -75,6 +91,7 @@ export function readNumbers(
           ).replace(/^\((\+\d+)\)/, '$1'),
           before,
           after,
+          isSuspect: dates.test(run) || otherNumbers.test(number),
         }));
     });
 }

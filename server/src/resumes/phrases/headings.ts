@@ -35,9 +35,16 @@ export function findHeadingKind(text: string): HeadingKind | undefined {
   }
   const words = wordsOf(text).filter(word => word !== 'and');
   const joined = words.join('');
-  const isMadeOfHeadingWords = words.every(
-    word => kindOfNoun.has(word) || headingModifiers.has(word),
+  // "Skills and interests" is a heading, and "Toolbox talks" is not.
+  const subjects = new Set(
+    words
+      .filter(word => !headingModifiers.has(word))
+      .map(word => kindOfNoun.get(word)),
   );
+  const isMadeOfHeadingWords =
+    !subjects.has(undefined) &&
+    (subjects.size < 2 ||
+      /[&,/+]| (?:and|und|et|y|e|en|of) |summary|profile|overview/i.test(text));
   return (
     kindOfPhrase.get(joined) ??
     kindOfNoun.get(joined) ??

@@ -1,0 +1,79 @@
+import { expect, test } from 'vitest';
+import { parseTop } from '../testing/parseTyped';
+
+test.each([
+  ['# Dr. Amara N. Okonjo, PhD, MPH', 'Amara', 'Okonjo'],
+  ['# KOWALCZYK Agnieszka', 'Agnieszka', 'Kowalczyk'],
+  ['# Hartley, Gemma Louise', 'Gemma Louise', 'Hartley'],
+  ["# ROSS McKAY-O'NEILL", 'Ross', "McKay-O'Neill"],
+  ['# Robert "Bobby" Tranter III', 'Robert', 'Tranter'],
+  ['# Alex Moreau (they/them)', 'Alex', 'Moreau'],
+  ['# Alex Moreau she/her', 'Alex', 'Moreau'],
+  ['# Gemma Hartley BA (Hons) MCSP', 'Gemma', 'Hartley'],
+  ['# Gemma Hartley, Assoc CIPD', 'Gemma', 'Hartley'],
+  ['# Gemma Hartley RN, BSN, CEN', 'Gemma', 'Hartley'],
+  ['# Gemma Hartley MRCVS', 'Gemma', 'Hartley'],
+  ['# Carlos Alberto Gómez Iturbe', 'Carlos Alberto', 'Gómez Iturbe'],
+  ['# Ana Paula dos Santos', 'Ana Paula', 'dos Santos'],
+  ['# Tran Thi Hoa', 'Thi Hoa', 'Tran'],
+  ['# Kim Bailey', 'Kim', 'Bailey'],
+  ['# Lee Mason', 'Lee', 'Mason'],
+  ['# Farah binti Ismail', 'Farah', 'binti Ismail'],
+  ['# Олена Ковальчук', 'Олена', 'Ковальчук'],
+  ['# İPEK ÇELİK', 'İpek', 'Çelik'],
+  ['# G E M M A   H A R T L E Y', 'Gemma', 'Hartley'],
+  ['# G E M M A H A R T L E Y\ngemma.hartley@example.com', 'Gemma', 'Hartley'],
+  ['# Minnie Driver\nBus Driver', 'Minnie', 'Driver'],
+  ['# Florence Kent\nYork', 'Florence', 'Kent'],
+  ['# Thandeka House\nthandeka@example.com', 'Thandeka', 'House'],
+  ['# Staff Nurse\nGemma Hartley\n07700 900118', 'Gemma', 'Hartley'],
+  ['# GH\n## Gemma Hartley', 'Gemma', 'Hartley'],
+  ['# GH\n# Gemma\n# Hartley', 'Gemma', 'Hartley'],
+  ['# Gemma Hartley\n# Florist', 'Gemma', 'Hartley'],
+  ['# Gemma Hartley\n# Cheesemonger', 'Gemma', 'Hartley'],
+  ['Gemma\nHartley', 'Gemma', 'Hartley'],
+  ["Private & Confidential\nGemma Hartley's CV", 'Gemma', 'Hartley'],
+  ['Gemma Hartley CV 2026', 'Gemma', 'Hartley'],
+  ['CURRICULUM VITAE\nOF\nSIPHO DLAMINI', 'Sipho', 'Dlamini'],
+  [
+    'Gemma Hartley, 4 Mill Lane, York YO1 9ZZ, 07700 900118',
+    'Gemma',
+    'Hartley',
+  ],
+  ['Gemma Hartley gh77@example.com 07700 900118', 'Gemma', 'Hartley'],
+  [
+    'Rose Cottage\nVictoria Road\nYork\nGemma Hartley\nghartley@example.com',
+    'Gemma',
+    'Hartley',
+  ],
+  ['Name - Gemma Hartley', 'Gemma', 'Hartley'],
+  ['1. Name :- Ravindra Patil', 'Ravindra', 'Patil'],
+  ['Name: Vogt\nVorname: Henrike', 'Henrike', 'Vogt'],
+  ['Nom : Claire Vasseur', 'Claire', 'Vasseur'],
+  ["Father's Name: Imtiaz Baig\nName: Sana Baig", 'Sana', 'Baig'],
+  [
+    'My name is Gemma Hartley and I have been working in hospitals for about ten years now.',
+    'Gemma',
+    'Hartley',
+  ],
+])('finds the name in %j', (top, firstName, lastName) => {
+  expect(parseTop(top)).toMatchObject({ firstName, lastName });
+});
+
+test.each([
+  '# Curriculum Vitae\nLeeds',
+  '# Candidate 4471\nSenior Quantity Surveyor',
+  'Milton Keynes\nFull clean licence',
+])('leaves the name empty in %j', top => {
+  expect(parseTop(top)).toMatchObject({ firstName: null, lastName: null });
+});
+
+test('asks for review where a name could be divided another way', () => {
+  expect(
+    parseTop('# Helena Bonhurst Carver').fields.lastName.confidence,
+  ).toBeLessThan(0.5);
+  expect(parseTop('# Helena Carver').fields.lastName).toEqual({
+    confidence: expect.toSatisfy(value => value >= 0.5),
+    source: 'Helena Carver',
+  });
+});

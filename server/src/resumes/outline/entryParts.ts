@@ -1,0 +1,103 @@
+import { isPlace } from '../phrases/address';
+import { isRoleWord, roleLeaning } from '../phrases/wording';
+import { keyOf, trimSeparators } from '../text';
+import { legalForm } from '../words/organisations';
+import { regionCodes } from '../words/regions';
+import { contractTerms } from '../words/roles';
+import type { Piece } from './pieces';
+
+const dividers = / [-–—@] | ?: |—| (?:at|bei|chez|presso) (?=\p{Lu})/u;
+const commaOutsideBrackets = /, (?![^()]{0,80}\))/;
+
+const duration = /^(?:\d+ (?:years?|yrs?|months?|mos?) ?)+$/i;
+
+const isAside = (text: string): boolean =>
+  contractTerms.has(keyOf(text)) || isPlace(text);
+
+/** "Acme, Inc." stays whole, and a town before its state goes with the state. */
+function splitAtCommas(text: string): string[] {
+  const parts: string[] = [];
+  for (const part of text.split(commaOutsideBrackets)) {
+    if (regionCodes.has(part) && (parts.length > 1 || isPlace(text))) {
+      parts.pop();
+    } else {
+      const isSuffix =
+        parts.length > 0 &&
+        part.length < 9 &&
+        legalForm.exec(part)?.index === 0 &&
+        !regionCodes.has(part);
+      const endsPartnership =
+        /^\S+ (?:&|and) \p{Lu}/u.test(part) &&
+        /^\S+$/.test(parts.at(-1) ?? '') &&
+        roleLeaning(parts.at(-1) ?? '') === 0;
+      parts.push(
+        isSuffix || endsPartnership ? `${parts.pop()}, ${part}` : part,
+      );
+    }
+  }
+  return parts;
+}
+
+/** A change of weight divides "Welder Acme Ltd" where no punctuation does. */
+function splitAtLead({ text, line }: Piece): string[] {
+  const lead = line.cells.find(
+    cell => cell.lead && text.startsWith(`${cell.lead} `),
+  )?.lead;
+  return lead
+    ? [lead, text.slice(lead.length).replace(/^ (?:at|with|for) /, '')]
+    : [text];
+}
+
+/** Brackets hold a place, terms of contract, or the role after an employer's name. */
+function openBrackets(text: string): string {
+  return text.replace(/ ?\(([^()]*)\)/g, (whole, inside: string) =>
+    isAside(inside)
+      ? ''
+      : roleLeaning(inside) > 2 && roleLeaning(text) <= 0
+        ? ` - ${inside} - `
+        : whole,
+  );
+}
+
+/** Where nothing parts them, "Site Manager Acme Ltd" divides after its last word for a role. */
+function splitAfterRole(text: string): string[] {
+  const words = text.split(' ');
+  const end = words.findLastIndex(word => isRoleWord(keyOf(word))) + 1;
+  return end > 0 && words.length - end > 1 && legalForm.test(text)
+    ? [words.slice(0, end).join(' '), words.slice(end).join(' ')]
+    : [text];
+}
+
+const tidy = (text: string): string =>
+  trimSeparators(text)
+    .replace(/^\d{1,2}[.)] |(?<=\p{Ll}{4})\.$|^\((?=[^)]*$)| ?\([^)]*$/gu, '')
+    .replace(/^\(([^()]*)\)$/, '$1');
+
+/** Cuts an entry's header into the names that it holds, leaving out places and terms of contract. */
+export function splitIntoParts(pieces: Piece[]): Piece[] {
+  const parts = pieces.flatMap(piece =>
+    splitAtLead(piece)
+      .flatMap(text => openBrackets(text).split(dividers))
+      .flatMap(text => splitAtCommas(trimSeparators(text)))
+      .map(text => ({ ...piece, text: tidy(text) }))
+      .filter(
+        ({ text }) =>
+          /\p{L}.|.\p{L}/u.test(text) &&
+          !contractTerms.has(keyOf(text)) &&
+          !duration.test(text),
+      ),
+  );
+  const names = parts.filter(
+    ({ text }) => roleLeaning(text) > 0 || !isPlace(text),
+  );
+  const [only, second] = names;
+  if (!only || second) {
+    return names;
+  }
+  const halves = splitAfterRole(only.text).map(text => ({ ...only, text }));
+  // Many firms are named after a place, so one that opens the entry stays when nothing else could be the employer.
+  const [opening] = parts;
+  return halves.length === 1 && opening && opening !== only
+    ? [opening, only]
+    : halves;
+}

@@ -1,0 +1,145 @@
+import { findPeriod, isPeriod, type Period } from '../phrases/periods';
+import { isProse, namesRole } from '../phrases/wording';
+import type { LabelKind } from '../words/labels';
+import type { SectionKind } from './headingLines';
+import type { Outline } from './outline';
+import type { Piece } from './pieces';
+import type { SectionLine } from './sections';
+
+/** The lines that head one job or one course, without their dates and without what describes them. */
+export type Entry = { pieces: Piece[]; period?: Period };
+
+export type Row = Entry & { line: SectionLine; isHeader: boolean };
+
+export const headerLabels: (LabelKind | undefined)[] = [
+  'title',
+  'employer',
+  'period',
+  'institution',
+  'qualification',
+];
+
+/** Dates in a table come in "From" and "To" cells. */
+function joinDateCells(pieces: Piece[]): Piece[] {
+  const index = pieces.findIndex(
+    (piece, at) =>
+      at > 0 && isPeriod(`${pieces[at - 1]?.text} - ${piece.text}`),
+  );
+  const from = pieces[index - 1];
+  return from
+    ? pieces.toSpliced(index - 1, 2, {
+        ...from,
+        text: `${from.text} - ${pieces[index]?.text}`,
+      })
+    : pieces;
+}
+
+function readRow(
+  line: SectionLine,
+  linePieces: Piece[],
+  isBulletedList: boolean,
+): Row {
+  const isDuty = line.bullet && !line.bold;
+  let period: Period | undefined;
+  const pieces = joinDateCells(linePieces.slice(0, 12)).flatMap(piece => {
+    const found = findPeriod(piece.text);
+    const texts = (found?.rest ?? piece.text).split('\t').filter(Boolean);
+    const kept = texts
+      .flatMap(text =>
+        found?.start ? text.split(/(?<=\p{Ll}{3})\. (?=\p{Lu})/u, 2) : text,
+      )
+      .filter(
+        text =>
+          headerLabels.includes(piece.label) ||
+          (!piece.label &&
+            !isProse(text) &&
+            !/^(?:https?:|www\.)|^\p{Ll}\S* \p{Ll}+ \p{Ll}+ /u.test(text)),
+      );
+    const opensOrCloses =
+      found?.start &&
+      !found.rest.includes('\t') &&
+      !piece.text.startsWith(found.rest);
+    const isDated =
+      found &&
+      (texts.length === 0 ||
+        (isDuty
+          ? (found.start ?? isBulletedList) && kept.length > 0
+          : kept.length === texts.length ||
+            opensOrCloses ||
+            (found.start && kept.some(namesRole))));
+    if (isDated && !period?.start) {
+      period = found;
+    }
+    return isDuty && !isDated && !isBulletedList
+      ? []
+      : kept.map(text => ({ ...piece, text }));
+  });
+  return {
+    line,
+    pieces,
+    period,
+    isHeader: pieces.length > 0 && !line.text.endsWith(':'),
+  };
+}
+
+/** A narrow margin breaks "May 2019 – June 2021" over two lines. */
+function joinWrappedDates(pieces: Piece[][]): Piece[][] {
+  const joined = pieces.map(onLine => [...onLine]);
+  joined.forEach((onLine, index) => {
+    const [first] = onLine;
+    const below = joined[index + 1];
+    const opening = first?.line.cells[0]?.text ?? '';
+    if (
+      first &&
+      below?.[0] &&
+      /\d{4} ?(?:[-–—]|to)(?: \p{L}{3,9})?$/u.test(opening) &&
+      isPeriod(`${opening} ${below[0].text}`)
+    ) {
+      onLine[0] = { ...first, text: `${opening} ${below.shift()?.text}` };
+    }
+  });
+  return joined;
+}
+
+/** Among jobs with spans of time, an award's year or a bulleted project's dates open no entry. */
+function dropStrayDates(rows: Row[]): void {
+  if (
+    rows.some(
+      ({ period, line }) =>
+        period?.start && !line.bullet && line.section === 'experience',
+    )
+  ) {
+    for (const row of rows) {
+      const { line, period, pieces } = row;
+      if (
+        period &&
+        (line.bullet || !period.start) &&
+        line.cells.length === 1 &&
+        !line.bold &&
+        pieces.length > 0 &&
+        !namesRole(line.text)
+      ) {
+        Object.assign(row, { period: undefined, isHeader: false });
+      }
+    }
+  }
+}
+
+/** The lines of one kind of section, each with its dates and whatever in it could head an entry. */
+export function readRows(outline: Outline, section: SectionKind): Row[] {
+  const indexes = outline.lines.flatMap((line, index) =>
+    line.section === section && !line.isHeading && outline.pieces[index]?.length
+      ? [index]
+      : [],
+  );
+  const lines = indexes.flatMap(index => outline.lines[index] ?? []);
+  const pieces = joinWrappedDates(
+    indexes.map(index => outline.pieces[index] ?? []),
+  );
+  const isBulletedList = lines.every(line => line.bullet);
+  const rows = lines.map((line, index) =>
+    readRow(line, pieces[index] ?? [], isBulletedList && !lines[0]?.bold),
+  );
+  dropStrayDates(rows);
+  return rows;
+}

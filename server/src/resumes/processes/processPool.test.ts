@@ -1,0 +1,44 @@
+import { strToU8, zipSync } from 'fflate';
+import { expect, onTestFinished, test } from 'vitest';
+import { workerPath } from '../../builtFiles';
+import { limits } from '../limits';
+import { createProcessPool } from './processPool';
+
+function startPool(caps, worker = 'resumeText') {
+  const pool = createProcessPool(workerPath(worker), {
+    ...limits.text,
+    processes: 1,
+    ...caps,
+  });
+  onTestFinished(() => pool.close());
+  return pool;
+}
+
+function request(paragraphs) {
+  const xml = `<document>${'<p><r><t>Ann Lee</t></r></p>'.repeat(paragraphs)}</document>`;
+  return {
+    bytes: zipSync({ 'word/document.xml': strToU8(xml) }, { level: 1 }),
+    format: 'docx',
+    hints: { country: 'GB' },
+  };
+}
+
+test('a file that takes too much memory fails alone', async () => {
+  const pool = startPool({ memoryBytes: 300e6, timeoutMs: 600_000 });
+  const [greedy, next] = await Promise.all([
+    pool.run(request(500_000)),
+    pool.run(request(1)),
+  ]);
+  expect(greedy).toBeNull();
+  expect(next.reading.text).toBe('Ann Lee');
+});
+
+test('a file that takes too long is given up', async () => {
+  expect(await startPool({ timeoutMs: 1 }).run(request(20_000))).toBeNull();
+});
+
+test('a worker that cannot start is an error, and not the fault of the file', async () => {
+  await expect(startPool({}, 'missing').run(request(1))).rejects.toThrow(
+    'is not running',
+  );
+});
