@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { listOf, pageQueryFields } from '../api/lists';
 import { defineRoutes } from '../api/route';
+import { noteSchema } from '../notes/note';
 import { dayField, idField } from '../records/fields';
 import { recordTypeSchema } from '../records/record';
 import { activitySchema, talliesSchema } from './activity';
@@ -41,6 +42,9 @@ export const activityRoutes = defineRoutes({
       /** Narrows a candidate's timeline to their history in one job. */
       jobId: idField().optional(),
     }),
-    response: listOf(activitySchema),
+    response: listOf(activitySchema).extend({
+      /** The notes and calls that the entries name, unless they have been deleted. */
+      notes: z.array(noteSchema),
+    }),
   },
 });

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, List } from '../../components';
 import { ReadFallback } from '../../components/connected';
-import { useAppSelector, usePagedRead } from '../../hooks';
+import { usePagedRead } from '../../hooks';
 import { spacing } from '../../theme';
 import { NoteByline } from './components/NoteByline';
 import { NoteCard } from './components/NoteCard';
 import { OutcomePill } from './components/OutcomePill';
 import { NoteComposer } from './NoteComposer';
-import { selectNotesOf } from './selectors';
 import { useNoteMenu } from './useNoteMenu';
+import { useNotesInOrder } from './useNotesInOrder';
 
 type Props = ComponentProps<typeof NoteComposer> &
   Pick<ComponentProps<typeof List>, 'onScroll' | 'ListHeaderComponent'>;
@@ -24,7 +24,7 @@ export const NotesSection = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const read = usePagedRead('listNotes', { query: { recordType, recordId } });
-  const notes = useAppSelector(state => selectNotesOf(state, recordId));
+  const notes = useNotesInOrder(recordId);
   const menu = useNoteMenu();
   const [ownFocusKey, setOwnFocusKey] = useState(0);
 

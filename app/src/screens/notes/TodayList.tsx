@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row, RowGroup, SectionLabel } from '../../components';
-import { daysSince } from '../../format';
 import { useAppSelector, useMemberName } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { selectFollowUps, selectUnreadMentions } from './selectors';
 import { useNotesForMe } from './useNotesForMe';
+import { useToday } from './useToday';
 
 const firstFew = (names: string[], separator = ', '): string =>
   [...new Set(names)].slice(0, 5).join(separator);
@@ -16,9 +16,10 @@ export const TodayList = (): ReactElement | null => {
   const { t } = useTranslation();
   const { open } = useScreens();
   const memberName = useMemberName();
+  const today = useToday();
   useNotesForMe();
   const due = useAppSelector(selectFollowUps).filter(
-    ({ dueOn }) => daysSince(dueOn) >= 0,
+    ({ dueOn }) => dueOn <= today,
   );
   const mentions = useAppSelector(selectUnreadMentions);
 

@@ -18,13 +18,7 @@ const selectNewestFirst = createSelector(
 export const selectNotesOf: (state: RootState, recordId: string) => Note[] =
   createSelector(
     [selectNewestFirst, (_: RootState, recordId: string) => recordId],
-    (all, recordId) => {
-      const notes = all.filter(note => note.recordId === recordId);
-      return [
-        ...notes.filter(note => note.pinned),
-        ...notes.filter(note => !note.pinned),
-      ];
-    },
+    (notes, recordId) => notes.filter(note => note.recordId === recordId),
   );
 
 export const selectUnreadMentions: (state: RootState) => Note[] =

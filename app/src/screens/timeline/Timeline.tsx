@@ -5,12 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState, List, SectionLabel, TimelineItem } from '../../components';
 import { ReadFallback } from '../../components/connected';
 import { formatTime, joinDetails } from '../../format';
-import { usePagedRead } from '../../hooks';
+import { useAppSelector, usePagedRead } from '../../hooks';
+import { selectRecords } from '../../redux/selectors';
 import { spacing } from '../../theme';
+import { NoteCard } from '../notes/components/NoteCard';
+import { selectNotesOf } from '../notes/selectors';
 import { lookOf } from './activityLooks';
 import { ActivitySentence } from './ActivitySentence';
 import { byDay, type DayEntry } from './byDay';
 import { FieldChanges } from './FieldChanges';
+import { useFieldText } from './useFieldText';
+import { withNewNotes } from './withNewNotes';
 
 type Props = Pick<
   ComponentProps<typeof List>,
@@ -28,9 +33,15 @@ const Entry = ({
   lastOfDay,
   showJob,
 }: DayEntry & { showJob: boolean }): ReactElement => {
+  const { t } = useTranslation();
+  const text = useFieldText();
   const { detail } = activity;
   const job =
     showJob && activity.kind !== 'added_to_job' ? activity.jobTitle : null;
+  const note = useAppSelector(
+    state => selectRecords(state).note[detail.noteId ?? ''],
+  );
+  const noteCard = note?.body || note?.dueOn ? <NoteCard note={note} /> : null;
   return (
     <>
       {heading ? <SectionLabel label={heading} style={styles.heading} /> : null}
@@ -40,13 +51,15 @@ const Entry = ({
         subtitle={joinDetails(
           job,
           detail.reason,
+          detail.outcome && text.value('outcome', detail.outcome),
+          detail.noteId && !note && t('timeline.noteDeleted'),
           detail.subject,
           detail.fileName,
           formatTime(activity.at),
         )}
         last={lastOfDay}
       >
-        {detail.changes && <FieldChanges changes={detail.changes} />}
+        {detail.changes ? <FieldChanges changes={detail.changes} /> : noteCard}
       </TimelineItem>
     </>
   );
@@ -65,7 +78,13 @@ export const Timeline = ({
     { query: { recordType, recordId, jobId } },
     { live: true },
   );
-  const entries = useMemo(() => byDay(read.items), [read.items]);
+  const notes = useAppSelector(state => selectNotesOf(state, recordId));
+  const showNotes =
+    !jobId && (read.data !== undefined || read.status === 'offline');
+  const entries = useMemo(
+    () => byDay(showNotes ? withNewNotes(read.items, notes) : read.items),
+    [read.items, notes, showNotes],
+  );
   const showJob = recordType !== 'job' && !jobId;
 
   return (

@@ -55,7 +55,7 @@ export async function listActivity(
 export async function getTimeline(
   db: AgencyDb,
   query: QueryOf<'getTimeline'>,
-): Promise<Page<Activity>> {
+): Promise<Page<Activity> & { notes: Rows['notes'][] }> {
   const { recordType, recordId, jobId } = query;
   await getRecord(db, recordType, recordId);
   // A job's timeline also holds what happened to the cards on its board.
@@ -67,5 +67,10 @@ export async function getTimeline(
     .selectFrom('activities')
     .selectAll()
     .where(eb => eb.and(about));
-  return withNames(db, await readPage(entries, 'position', 'desc', query));
+  const page = await readPage(entries, 'position', 'desc', query);
+  const noteIds = page.items.flatMap(({ detail }) => detail.noteId ?? []);
+  return {
+    ...(await withNames(db, page)),
+    notes: await db.findMany('notes', noteIds),
+  };
 }
