@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './apiClient';
+export * from './inboundMail';
 export * from './mailbox';
 export * from './movableClock';
 export * from './records';

@@ -1,1 +1,4 @@
+export * from './email';
+export * from './newResume';
 export * from './routes';
+export * from './thread';

@@ -1,9 +1,97 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { SMTPServer, type SMTPServerEnvelope } from 'smtp-server';
 import type { Backend } from '../backend';
+import { receiveMail } from '../features/inbox/receiving';
+import { createIntake, Refusal, tryLater } from './intake';
+import { limits } from './reading/limits';
+import { createMailReader } from './reading/mailReader';
+import { findRecipient, keepForPostmaster, type Recipient } from './recipients';
 
 export type InboundListener = { port: number; stop(): Promise<void> };
 
+const emptyReturnPath = Buffer.from('Return-Path: <>\r\n');
+
 export async function startInboundMail(
-  _backend: Backend,
+  backend: Backend,
 ): Promise<InboundListener> {
-  return { port: 0, stop: async () => {} };
+  const { settings, log } = backend;
+  const mailReader = createMailReader();
+  const intake = createIntake();
+
+  async function getRecipient(address: string): Promise<Recipient> {
+    const recipient = await findRecipient(backend, address);
+    if (!recipient) {
+      throw new Refusal(550, 'No such recipient here');
+    }
+    return recipient;
+  }
+
+  /** If one recipient fails, the sender repeats the message for all, and the others drop their second copy. */
+  async function deliver(
+    { mailFrom, rcptTo }: SMTPServerEnvelope,
+    chunks: Buffer[],
+  ): Promise<void> {
+    // An empty envelope sender marks automatic mail. Written as mailboxes write it, it stays with the bytes.
+    const hasSender = mailFrom && mailFrom.address;
+    const raw = Buffer.concat(
+      hasSender ? chunks : [emptyReturnPath, ...chunks],
+    );
+    for (const { address } of rcptTo) {
+      const recipient = await getRecipient(address);
+      await (recipient === 'postmaster'
+        ? keepForPostmaster(backend, raw)
+        : receiveMail({ ...backend, mailReader }, recipient, raw));
+    }
+  }
+
+  /** A fault of ours must never read as a final refusal. */
+  function asReply(err: unknown): Refusal {
+    if (err instanceof Refusal) {
+      return err;
+    }
+    log.error({ err }, 'Inbound mail could not be stored');
+    return tryLater();
+  }
+
+  const smtp = new SMTPServer({
+    name: settings.inboundDomain,
+    // The library's built-in certificate is public, so its STARTTLS would only pretend.
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    lenientAddressParsing: true,
+    size: limits.messageBytes,
+    maxClients: 1_000,
+    maxRecipients: 100,
+    closeTimeout: 1_000,
+    onRcptTo({ address }, _session, done) {
+      getRecipient(address).then(
+        () => done(),
+        error => done(asReply(error)),
+      );
+    },
+    onData(stream, { id, envelope }, done) {
+      intake
+        .take(id, stream, chunks => deliver(envelope, chunks))
+        .then(
+          () => done(null, 'Stored'),
+          error => done(asReply(error)),
+        );
+    },
+    onClose: ({ id }) => intake.abandon(id),
+  });
+  smtp.on('error', err => log.debug({ err }, 'An SMTP connection failed'));
+  await once(
+    smtp.listen(settings.inboundPort, settings.inboundBindAddress),
+    'listening',
+  );
+
+  return {
+    port: (smtp.server.address() as AddressInfo).port,
+    async stop() {
+      await new Promise<void>(resolve => smtp.close(resolve));
+      await mailReader.close();
+      await intake.settle();
+    },
+  };
 }

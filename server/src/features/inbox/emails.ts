@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import type { Rows } from '../../db/tables';
+import type { NewRow, WriteTx } from '../../db/writeTx';
+import { addLink } from './links';
+import { listSoleHolders } from './people';
+import { findThreadId, saveThreadKeys } from './threading';
+import { alerted, refreshThread } from './threads';
+
+type NewEmail = Omit<
+  NewRow<'emails'>,
+  | 'threadId'
+  | 'position'
+  | 'createdAt'
+  | 'hasResume'
+  | 'automatic'
+  | 'linkedRecordType'
+  | 'linkedRecordId'
+> & { threadId?: string };
+
+/** Files a message of either direction in its thread, and links it to the people at the other end. */
+export async function addEmail(
+  tx: WriteTx,
+  fields: NewEmail,
+): Promise<Rows['emails']> {
+  const threadId =
+    fields.threadId ?? (await findThreadId(tx, fields)) ?? randomUUID();
+  await saveThreadKeys(tx, threadId, fields);
+  let email = await tx.insert('emails', {
+    ...fields,
+    threadId,
+    position: tx.agency.version,
+    createdAt: tx.now,
+    hasResume: false,
+    automatic: fields.automaticKind !== null,
+    linkedRecordType: null,
+    linkedRecordId: null,
+  });
+  const received = email.direction === 'in';
+  for (const address of received ? [email.from] : email.to) {
+    for (const person of await listSoleHolders(tx, address)) {
+      email = await addLink(tx, email, person, 'matched');
+    }
+  }
+  const isNews = received && !email.automatic;
+  await refreshThread(tx, threadId, isNews ? await alerted(tx) : {});
+  return email;
+}

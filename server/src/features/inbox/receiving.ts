@@ -1,0 +1,109 @@
+import type { Backend } from '../../backend';
+import { AgencyDb } from '../../db/agencyDb';
+import type { AgencyRow } from '../../db/tables/accounts';
+import { write } from '../../db/write';
+import type { WriteTx } from '../../db/writeTx';
+import type { MailReader } from '../../mail/reading/mailReader';
+import type { Author, ReadMail } from '../../mail/reading/types';
+import { scheduleTask } from '../../tasks/task';
+import { logActivity } from '../activity/log';
+import { addFile, storeBytes, type StoredFile } from '../files/service';
+import { addEmail } from './emails';
+import { listPeopleAt } from './people';
+import { readAttachmentTask } from './tasks';
+
+/** A colleague or a client who passes a resume on is not the applicant. */
+async function findApplicant(
+  db: AgencyDb,
+  authors: Author[],
+): Promise<Author | null> {
+  for (const author of authors) {
+    const { email } = author;
+    const colleagues = await db.list('members', { email });
+    const people = await listPeopleAt(db, email);
+    if (
+      colleagues.length === 0 &&
+      people.every(person => person.recordType === 'candidate')
+    ) {
+      return author;
+    }
+  }
+  return null;
+}
+
+async function failBouncedEmail(
+  tx: WriteTx,
+  { originalId, reason }: NonNullable<ReadMail['bounce']>,
+): Promise<void> {
+  for (const email of await tx.list('emails', {
+    providerId: originalId,
+    direction: 'out',
+  })) {
+    await tx.update('emails', email, { status: 'failed', failure: reason });
+  }
+}
+
+/** Answers false for a repeat. */
+async function storeMail(
+  tx: WriteTx,
+  { fingerprint, message, bounce }: ReadMail,
+  files: StoredFile[],
+): Promise<boolean> {
+  if (await tx.find('emailFingerprints', fingerprint)) {
+    return false;
+  }
+  await tx.insert('emailFingerprints', { id: fingerprint });
+  const attachmentIds: string[] = [];
+  for (const file of files) {
+    attachmentIds.push((await addFile(tx, file)).id);
+  }
+  const email = await addEmail(tx, {
+    ...message,
+    attachmentIds,
+    direction: 'in',
+    status: 'received',
+    failure: null,
+    authorId: null,
+  });
+  await logActivity(tx, {
+    id: email.id,
+    kind: 'email_received',
+    recordType: email.linkedRecordType,
+    recordId: email.linkedRecordId,
+    detail: { threadId: email.threadId, subject: email.subject },
+  });
+  for (const fileId of attachmentIds) {
+    await scheduleTask(tx, readAttachmentTask, { emailId: email.id, fileId });
+  }
+  if (bounce) {
+    await failBouncedEmail(tx, bounce);
+  }
+  return true;
+}
+
+/** The one way in for mail. Resolves once the message would survive a power cut, or is known to be stored already. */
+export async function receiveMail(
+  backend: Backend & { mailReader: MailReader },
+  agency: AgencyRow,
+  raw: Buffer,
+): Promise<void> {
+  const db = new AgencyDb(backend.database, agency);
+  const mail = await backend.mailReader.read(raw);
+  const files: StoredFile[] = [];
+  let stored = false;
+  try {
+    for (const { authors, ...file } of mail.attachments) {
+      const sender = await findApplicant(db, authors);
+      files.push(await storeBytes(backend, agency.id, { ...file, sender }));
+    }
+    stored = await write(backend, { agencyId: agency.id, memberId: null }, tx =>
+      storeMail(tx, mail, files),
+    );
+  } finally {
+    if (!stored) {
+      await Promise.all(
+        files.map(file => backend.files.remove(file.storageKey)),
+      );
+    }
+  }
+}

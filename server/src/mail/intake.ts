@@ -1,0 +1,84 @@
+import type { SMTPServerDataStream } from 'smtp-server';
+import { limits } from './reading/limits';
+
+export class Refusal extends Error {
+  readonly responseCode: number;
+
+  constructor(responseCode: number, message: string) {
+    super(message);
+    this.responseCode = responseCode;
+  }
+}
+
+export function tryLater(): Refusal {
+  return new Refusal(451, "The message can't be stored now. Try again later");
+}
+
+type Store = (chunks: Buffer[]) => Promise<void>;
+
+type Intake = {
+  take(
+    sessionId: string,
+    stream: SMTPServerDataStream,
+    store: Store,
+  ): Promise<void>;
+  /** For a connection that has closed, whose stream would otherwise never end. */
+  abandon(sessionId: string): void;
+  settle(): Promise<unknown>;
+};
+
+const maxHeldBytes = 4 * limits.messageBytes;
+const tooLarge = `A message can be at most ${limits.messageBytes / 2 ** 20} MB`;
+
+/** Holds arriving messages in memory, within one budget for all connections. */
+export function createIntake(): Intake {
+  const underWay = new Map<
+    string,
+    { stream: SMTPServerDataStream; work: Promise<void> }
+  >();
+  let heldBytes = 0;
+
+  async function collect(
+    stream: SMTPServerDataStream,
+    store: Store,
+  ): Promise<void> {
+    const chunks: Buffer[] = [];
+    const release = (): void =>
+      chunks.splice(0).forEach(chunk => (heldBytes -= chunk.length));
+    let fits = true;
+    try {
+      // The sender hears nothing until it has finished, so even a refused message is read to its end.
+      for await (const chunk of stream as AsyncIterable<Buffer>) {
+        fits &&= !stream.sizeExceeded && heldBytes < maxHeldBytes;
+        if (fits) {
+          chunks.push(chunk);
+          heldBytes += chunk.length;
+        } else {
+          release();
+        }
+      }
+      if (stream.sizeExceeded) {
+        throw new Refusal(552, tooLarge);
+      }
+      if (!fits) {
+        throw tryLater();
+      }
+      await store(chunks);
+    } finally {
+      release();
+    }
+  }
+
+  return {
+    take(sessionId, stream, store) {
+      const work = collect(stream, store).finally(() =>
+        underWay.delete(sessionId),
+      );
+      underWay.set(sessionId, { stream, work });
+      return work;
+    },
+    abandon: sessionId => underWay.get(sessionId)?.stream.destroy(tryLater()),
+    settle: () =>
+      Promise.allSettled(Array.from(underWay.values(), ({ work }) => work)),
+  };
+}

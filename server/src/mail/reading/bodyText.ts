@@ -1,0 +1,70 @@
+import { compile } from 'html-to-text';
+import type { ParsedMail } from 'mailparser';
+import { headerOf } from './headers';
+
+const ownLine = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
+const unseen = [
+  'img',
+  'title',
+  '[hidden]',
+  '[style*="display:none" i]',
+  '[style*="display: none" i]',
+];
+
+const htmlToText = compile({
+  wordwrap: false,
+  limits: { maxDepth: 500 },
+  formatters: {
+    cell(element, walk, builder) {
+      walk(element.children, builder);
+      builder.addInline(' ');
+    },
+    link(element, walk, builder) {
+      walk(element.children, builder);
+      const target: string = element.attribs?.href ?? '';
+      const label = element.children[0]?.data?.trim() ?? '';
+      const isSpelledOut = label.includes('.') && target.includes(label);
+      const isPicture = element.children.some(child => child.name === 'img');
+      if (/^https?:/i.test(target) && !isSpelledOut && !isPicture) {
+        builder.addInline(` <${target}>`);
+      }
+    },
+  },
+  selectors: [
+    ...unseen.map(selector => ({ selector, format: 'skip' })),
+    ...[1, 2, 3, 4, 5, 6].map(level => ({
+      selector: `h${level}`,
+      options: { uppercase: false },
+    })),
+    { selector: 'a', format: 'link' },
+    // Mail is laid out in tables, whose cells would otherwise run together.
+    { selector: 'tr', format: 'block', options: ownLine },
+    { selector: 'td', format: 'cell' },
+    { selector: 'th', format: 'cell' },
+    // Outlook makes a paragraph of every line.
+    { selector: 'p.MsoNormal', format: 'block', options: ownLine },
+  ],
+});
+
+/** Empty, or no more than "Your mail program cannot show HTML". */
+function isStandIn(text: string): boolean {
+  return text === '' || (text.length < 300 && /\bhtml\b/i.test(text));
+}
+
+function tidy(text: string): string {
+  return text
+    .split(/\r\n?|\n/)
+    .map(line => line.replace(/[^\P{Cc}\t]|[\u200b\ufeff]/gu, '').trimEnd())
+    .join('\n')
+    .replaceAll('\u00a0', ' ')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+}
+
+export function bodyTextOf(mail: ParsedMail): string {
+  const isHtml = /^text\/html/i.test(headerOf(mail, 'content-type') ?? '');
+  const text = tidy(mail.text ?? '');
+  return mail.html && (isHtml || isStandIn(text))
+    ? tidy(htmlToText(mail.html))
+    : text;
+}

@@ -1,0 +1,88 @@
+import type { Attachment, ParsedMail } from 'mailparser';
+import { detectResumeFormat } from '../../resumes/formats/detectResumeFormat';
+import { authorsOf } from './authors';
+import { bodyTextOf } from './bodyText';
+import { oneLine, senderOf } from './headers';
+import { limits } from './limits';
+import { parseMime } from './parseMime';
+import type { MailedFile } from './types';
+
+export type Contents = {
+  text: string;
+  files: MailedFile[];
+  /** False if an attached message was left unopened. */
+  complete: boolean;
+};
+
+function isMessage({ contentType, filename = '' }: Attachment): boolean {
+  return (
+    /^message\/(rfc822|global)$/.test(contentType) || /\.eml$/i.test(filename)
+  );
+}
+
+/** Neither `inline` nor a Content-ID marks a logo: Apple Mail sends resumes inline, and Gmail gives every file an id. */
+function isShownInHtml(mail: ParsedMail, part: Attachment): boolean {
+  const { cid, contentType } = part;
+  const html = mail.html || '';
+  return (
+    !!cid &&
+    /^image\//.test(contentType) &&
+    [cid, cid.replace('@', '%40')].some(id => html.includes(`cid:${id}`))
+  );
+}
+
+/** Parts without a name are mail programs' own business, unless they could be a resume. */
+async function nameOf(part: Attachment): Promise<string | undefined> {
+  const name = oneLine(part.filename?.split(/[\\/]/).at(-1) ?? '');
+  if (name) {
+    return name.normalize();
+  }
+  const format = !isMessage(part) && (await detectResumeFormat(part.content));
+  return format ? `attachment.${format}` : undefined;
+}
+
+function asForwarded(mail: ParsedMail, text: string): string {
+  const { name, email } = senderOf(mail);
+  return [
+    '---------- Attached message ----------',
+    oneLine(`From: ${name} <${email}>`),
+    oneLine(`Subject: ${mail.subject ?? ''}`),
+    '',
+    text,
+  ].join('\n');
+}
+
+/** The text and the files that a reader should see, with those of attached messages following each in place. */
+export async function contentsOf(
+  mail: ParsedMail,
+  bodyText: string,
+  depth = 0,
+): Promise<Contents> {
+  const parts = mail.attachments.filter(part => !isShownInHtml(mail, part));
+  const authors = parts.length > 0 ? authorsOf(mail, bodyText) : [];
+  const texts = [bodyText];
+  const files: MailedFile[] = [];
+  let complete = true;
+
+  for (const part of parts) {
+    const name = await nameOf(part);
+    if (name) {
+      files.push({ name, bytes: part.content, authors });
+    }
+    if (!isMessage(part)) {
+      continue;
+    }
+    const attached =
+      depth < limits.nesting &&
+      (await parseMime(part.content).catch(() => undefined));
+    if (!attached) {
+      complete = false;
+      continue;
+    }
+    const inner = await contentsOf(attached, bodyTextOf(attached), depth + 1);
+    texts.push(inner.text && asForwarded(attached, inner.text));
+    files.push(...inner.files);
+    complete &&= inner.complete;
+  }
+  return { text: texts.filter(Boolean).join('\n\n'), files, complete };
+}

@@ -1,0 +1,77 @@
+import type { ParsedMail } from 'mailparser';
+import { headerOf, messageIdsIn, oneLine } from './headers';
+
+export type DeliveryReport = {
+  kind: 'bounce' | 'delay' | 'notice';
+  /** The Message-ID of the message that it is about. */
+  originalId: string | undefined;
+  reason: string;
+};
+
+const searchedLength = 50_000;
+const statusType = /^message\/(global-)?delivery-status$/;
+const returnedType = /^(message|text)\/(rfc822|global)(-headers)?$/;
+const failureWords = /undeliver|not delivered|fail|returned|rejected/i;
+const delayWords = /delay|warning|still being retried/i;
+
+/** The unfolded values of one field in a block of headers. */
+function fieldValues(block: string, name: string): string[] {
+  const field = new RegExp(`^${name}:(.*(?:\\r?\\n[ \\t].*)*)`, 'gim');
+  return Array.from(block.matchAll(field), match => oneLine(match[1] ?? ''));
+}
+
+function partText(mail: ParsedMail, type: RegExp): string | undefined {
+  const part = mail.attachments.find(({ contentType }) =>
+    type.test(contentType),
+  );
+  return part?.content.toString('utf8', 0, searchedLength);
+}
+
+function isReport(mail: ParsedMail): boolean {
+  const from = headerOf(mail, 'from') ?? '';
+  const type = headerOf(mail, 'content-type') ?? '';
+  return (
+    (/^multipart\/report/i.test(type) && /delivery-status/i.test(type)) ||
+    headerOf(mail, 'x-failed-recipients') !== undefined ||
+    /\bmailer-daemon\b/i.test(from) ||
+    (/\bpostmaster@/i.test(from) &&
+      (failureWords.test(mail.subject ?? '') ||
+        partText(mail, statusType) !== undefined))
+  );
+}
+
+function kindOf(status: string, subject: string): DeliveryReport['kind'] {
+  const actions = fieldValues(status, 'action').join().toLowerCase();
+  if (!actions) {
+    // What follows the colon may be our own subject.
+    return delayWords.test(subject.split(':')[0] ?? '') ? 'delay' : 'bounce';
+  }
+  if (actions.includes('failed')) {
+    return 'bounce';
+  }
+  return actions.includes('delayed') ? 'delay' : 'notice';
+}
+
+/** Reads an RFC 3464 report, or the plain text that Exim and qmail send instead. */
+export function readDeliveryReport(
+  mail: ParsedMail,
+  bodyText: string,
+): DeliveryReport | undefined {
+  if (!isReport(mail)) {
+    return undefined;
+  }
+  const text = bodyText.slice(0, searchedLength);
+  const status = partText(mail, statusType) ?? text;
+  const returned = partText(mail, returnedType) ?? text;
+  const [diagnosis] = fieldValues(status, 'diagnostic-code');
+  const [returnedId] = fieldValues(returned, 'message-id');
+  return {
+    kind: kindOf(status, mail.subject ?? ''),
+    originalId: messageIdsIn(returnedId ?? mail.inReplyTo)[0],
+    reason: oneLine(
+      diagnosis?.replace(/^[\w-]+;/, '') ??
+        /\b5[0-7]\d[ -].*/.exec(text)?.[0] ??
+        "The recipient's mail server returned it.",
+    ),
+  };
+}

@@ -1,0 +1,4 @@
+import { answerRequests } from '../../resumes/processes/answerRequests';
+import { readMail } from './readMail';
+
+answerRequests((raw: Buffer) => readMail(raw).catch(() => null));

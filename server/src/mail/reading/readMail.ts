@@ -1,0 +1,74 @@
+import { hash } from 'node:crypto';
+import type { ParsedMail } from 'mailparser';
+import { automaticKindOf } from './automatic';
+import { bodyTextOf } from './bodyText';
+import { contentsOf, type Contents } from './contents';
+import { readDeliveryReport } from './deliveryReport';
+import {
+  headerOf,
+  mailboxesIn,
+  messageIdsIn,
+  oneLine,
+  referencesOf,
+  senderOf,
+} from './headers';
+import { limits } from './limits';
+import { parseMime } from './parseMime';
+import type { ReadMail } from './types';
+
+/** Relays add headers to each delivery, so the bytes cannot tell a repeat. Nor can the id: some mailers reuse theirs. */
+function fingerprintOf(mail: ParsedMail, bodyText: string): string {
+  const identity = [
+    mail.messageId ?? headerOf(mail, 'date'),
+    senderOf(mail).email,
+    mail.subject,
+    bodyText,
+    mail.attachments.map(part => part.checksum),
+  ];
+  return hash('sha256', JSON.stringify(identity), 'base64url');
+}
+
+/** Null for bytes in which no message can be made out. */
+export async function readMail(raw: Buffer): Promise<ReadMail | null> {
+  const mail = await parseMime(raw);
+  const sender = senderOf(mail);
+  const bodyText = bodyTextOf(mail);
+  if (!sender.email && !mail.subject && mail.attachments.length === 0) {
+    return null;
+  }
+  const report = readDeliveryReport(mail, bodyText);
+  // What a bounce returns is our own mail, and a resume in it is no new applicant.
+  const { text, files, complete }: Contents = report
+    ? { text: bodyText, files: [], complete: true }
+    : await contentsOf(mail, bodyText);
+  const fits =
+    text.length <= limits.characters && files.length <= limits.attachments;
+  // A multipart whose boundary never comes parses without complaint, as nothing.
+  const lostItsParts =
+    /^multipart\//i.test(headerOf(mail, 'content-type') ?? '') &&
+    mail.text === undefined &&
+    !mail.html &&
+    mail.attachments.length === 0;
+
+  return {
+    fingerprint: fingerprintOf(mail, bodyText),
+    message: {
+      from: sender.email,
+      fromName: sender.name,
+      replyTo: mailboxesIn(mail.replyTo)[0]?.email ?? null,
+      to: mailboxesIn(mail.to).map(({ email }) => email),
+      cc: mailboxesIn(mail.cc).map(({ email }) => email),
+      subject: oneLine(mail.subject ?? ''),
+      bodyText: text.slice(0, limits.characters),
+      providerId: messageIdsIn(mail.messageId)[0] ?? null,
+      references: referencesOf(mail).concat(report?.originalId ?? []),
+      automaticKind: report?.kind ?? automaticKindOf(mail),
+      decoded: complete && fits && !lostItsParts ? 'fully' : 'partly',
+    },
+    attachments: files.slice(0, limits.attachments),
+    bounce:
+      report?.kind === 'bounce' && report.originalId
+        ? { originalId: report.originalId, reason: report.reason }
+        : undefined,
+  };
+}
