@@ -28,6 +28,10 @@ export const candidateLimits = {
   education: 30,
 } as const;
 
+/** The lists that complete from what the agency's other candidates have. */
+export const termFields = ['skills', 'tags'] as const;
+export type TermField = (typeof termFields)[number];
+
 const periodMessage = 'Enter a year, or a month as YYYY-MM';
 const periodFields = {
   start: orBlank(
@@ -86,6 +90,9 @@ export type Candidate = z.infer<typeof candidateSchema>;
 const word = line(candidateLimits.skillLength);
 export const skillsField = textList(word, candidateLimits.skills);
 
+const withoutBlanks = <Entry extends object>(entries: Entry[]): Entry[] =>
+  entries.filter(entry => Object.values(entry).some(Boolean));
+
 const candidateFieldsSchema = z.object({
   firstName: line(),
   lastName: line(),
@@ -99,8 +106,14 @@ const candidateFieldsSchema = z.object({
   otherPhones: textList(phoneField, candidateLimits.otherPhones),
   links: textList(line(candidateLimits.linkLength), candidateLimits.links),
   employer: orBlank(line()),
-  employments: z.array(employmentSchema).max(candidateLimits.employments),
-  education: z.array(educationSchema).max(candidateLimits.education),
+  employments: z
+    .array(employmentSchema)
+    .max(candidateLimits.employments)
+    .transform(withoutBlanks),
+  education: z
+    .array(educationSchema)
+    .max(candidateLimits.education)
+    .transform(withoutBlanks),
   languages: textList(word, candidateLimits.languages),
   payNow: orBlank(line()),
   payWanted: orBlank(line()),

@@ -1,2 +1,3 @@
 export * from './candidate';
+export * from './proposals';
 export * from './routes';

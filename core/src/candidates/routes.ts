@@ -1,11 +1,14 @@
-import { listOf } from '../api/lists';
+import { z } from 'zod';
+import { listOf, pageQueryFields } from '../api/lists';
 import { defineRoutes } from '../api/route';
 import { fileRefSchema } from '../files/fileRef';
+import { line } from '../records/fields';
 import { recordRoutes } from '../records/recordRoutes';
 import {
   candidatePatchSchema,
   candidateSchema,
   newCandidateSchema,
+  termFields,
 } from './candidate';
 
 const standard = recordRoutes(
@@ -21,6 +24,25 @@ export const candidateRoutes = defineRoutes({
   updateCandidate: standard.update,
   deleteCandidate: standard.delete,
   restoreCandidate: standard.restore,
+  getCandidateOverview: {
+    summary: 'The candidate that a duplicate warning names, even if deleted',
+    method: 'GET',
+    path: '/candidates/:id/overview',
+    access: 'member',
+    response: z.object({ candidate: candidateSchema, jobCount: z.number() }),
+  },
+  listTerms: {
+    summary: "The agency's skills or tags that start with `q`, most used first",
+    method: 'GET',
+    path: '/terms',
+    access: 'member',
+    query: z.object({
+      field: z.enum(termFields),
+      q: line().optional(),
+      limit: pageQueryFields.limit,
+    }),
+    response: listOf(z.object({ label: z.string(), uses: z.number() })),
+  },
   listResumes: {
     summary: "A candidate's resumes: the current one, then earlier versions",
     method: 'GET',

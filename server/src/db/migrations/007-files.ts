@@ -23,6 +23,10 @@ export async function up(db: MigrationDb): Promise<void> {
     columns: { text: 'text', resume: 'text' },
   });
 
+  await createAgencyTable(db, 'terms', {
+    columns: { label: 'text', uses: 'integer' },
+  });
+
   await db.schema
     .createIndex('candidates_by_resumeFileId')
     .on('candidates')

@@ -7,6 +7,7 @@ import { pipelineTables } from './pipeline';
 import { recordTables } from './records';
 import { searchTables } from './search';
 import type { Table } from './table';
+import { termTables } from './terms';
 
 /** Every table whose rows belong to one agency and have the key (agencyId, id). */
 export const tables = {
@@ -16,6 +17,7 @@ export const tables = {
   ...journalTables,
   ...noteTables,
   ...fileTables,
+  ...termTables,
   ...inboxTables,
   ...searchTables,
 };

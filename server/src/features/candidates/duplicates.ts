@@ -1,23 +1,79 @@
+import { ApiError, daysToRestore, displayPhone } from '@deskhand/core';
+import { dayMs, timeAfter } from '../../clock';
 import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
-import { conflict } from '../../errors';
-import { addressesOf, listHolders } from '../records/addresses';
+import type { WriteTx } from '../../db/writeTx';
+import { notFound } from '../../errors';
+import { addressesOf, listHolders, type Reachable } from '../records/addresses';
+
+type Match = { id: string; address: string };
+
+/** A live candidate if there is one, otherwise one who can still be restored. */
+async function findMatch(
+  tx: WriteTx,
+  addresses: string[],
+  ownId: string | undefined,
+): Promise<Match | undefined> {
+  const restorableSince = timeAfter(tx.now, -daysToRestore * dayMs);
+  let deleted: Match | undefined;
+  for (const holder of await listHolders(tx, addresses)) {
+    const { recordType, recordId: id, address } = holder;
+    const other =
+      recordType === 'candidate' && id !== ownId
+        ? await tx.find('candidates', id)
+        : undefined;
+    if (other?.deletedAt === null) {
+      return { id, address };
+    }
+    if (other && other.deletedAt >= restorableSince) {
+      deleted ??= { id, address };
+    }
+  }
+  return deleted;
+}
+
+function describeClash(
+  db: AgencyDb,
+  person: Reachable,
+  address: string,
+): Record<string, string> {
+  const typed = [person.phone, ...(person.otherPhones ?? [])].find(phone =>
+    addressesOf(db, { phone }).includes(address),
+  );
+  return typed
+    ? { phone: `${displayPhone(typed, db.agency.country)} is already in use.` }
+    : { email: `${address} is already in use.` };
+}
 
 /** Only an address that the candidate did not have before can raise the warning. */
 export async function refuseDuplicate(
-  db: AgencyDb,
-  candidate: Rows['candidates'],
-  before: Rows['candidates'] | undefined,
+  tx: WriteTx,
+  fields: Reachable & { id?: string },
+  before?: Rows['candidates'],
 ): Promise<void> {
-  const known = before ? addressesOf(db, before) : [];
-  const added = addressesOf(db, candidate).filter(
+  const known = before ? addressesOf(tx, before) : [];
+  const added = addressesOf(tx, fields).filter(
     address => !known.includes(address),
   );
-  const other = (await listHolders(db, added)).find(
-    holder =>
-      holder.recordType === 'candidate' && holder.recordId !== candidate.id,
-  );
-  if (other) {
-    throw conflict('duplicate_candidate', 'Possible duplicate', other.recordId);
+  const match = await findMatch(tx, added, before?.id ?? fields.id);
+  if (match) {
+    throw new ApiError(409, {
+      code: 'duplicate_candidate',
+      message: 'Possible duplicate',
+      existingId: match.id,
+      fields: describeClash(tx, fields, match.address),
+    });
   }
+}
+
+export async function getOverview(
+  db: AgencyDb,
+  candidateId: string,
+): Promise<{ candidate: Rows['candidates']; jobCount: number }> {
+  const candidate = await db.find('candidates', candidateId);
+  if (!candidate) {
+    throw notFound();
+  }
+  const cards = await db.list('applications', { candidateId });
+  return { candidate, jobCount: cards.filter(card => !card.deletedAt).length };
 }

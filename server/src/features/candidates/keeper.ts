@@ -2,11 +2,13 @@ import { checkPerson } from '@deskhand/core';
 import { refreshCards } from '../pipeline/cards';
 import { saveAddresses } from '../records/addresses';
 import { RecordKeeper } from '../records/recordKeeper';
+import { recountTerms } from './terms';
 
 export const candidates = new RecordKeeper('candidate', {
   check: checkPerson,
   async afterSave(tx, candidate, before) {
     await saveAddresses(tx, 'candidate', candidate);
+    await recountTerms(tx, candidate, before);
     if (before) {
       await refreshCards(tx, candidate);
     }

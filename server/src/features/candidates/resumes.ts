@@ -7,20 +7,17 @@ import { getResumeFile, type FileRow } from '../files/service';
 /** Files a newly chosen resume among the candidate's versions. */
 export async function keepResumeVersion(
   tx: WriteTx,
-  { id, resumeFileId }: Rows['candidates'],
-  before?: Rows['candidates'],
+  candidateId: string,
+  fileId: string,
 ): Promise<void> {
-  if (!resumeFileId || resumeFileId === before?.resumeFileId) {
-    return;
-  }
-  const file = await getResumeFile(tx, resumeFileId);
+  const file = await getResumeFile(tx, fileId);
   if (!file.candidateId) {
-    await tx.update('files', file, { candidateId: id });
+    await tx.update('files', file, { candidateId });
   }
   await logActivity(tx, {
     kind: 'resume_added',
     recordType: 'candidate',
-    recordId: id,
+    recordId: candidateId,
     detail: { fileName: file.name },
   });
 }

@@ -1,9 +1,11 @@
 import type { candidateRoutes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
 import { getRecord } from '../records/lookup';
+import { getOverview } from './duplicates';
 import { candidates } from './keeper';
 import { listResumes } from './resumes';
 import { createCandidate, updateCandidate } from './service';
+import { listTerms } from './terms';
 
 export const candidateHandlers: Handlers<typeof candidateRoutes> = {
   createCandidate: ({ write, body }) => write(tx => createCandidate(tx, body)),
@@ -14,6 +16,11 @@ export const candidateHandlers: Handlers<typeof candidateRoutes> = {
     write(tx => candidates.delete(tx, params.id)),
   restoreCandidate: ({ write, params }) =>
     write(tx => candidates.restore(tx, params.id)),
+  getCandidateOverview: ({ db, params }) => getOverview(db, params.id),
+  listTerms: async ({ db, query }) => ({
+    items: await listTerms(db, query),
+    nextCursor: null,
+  }),
   listResumes: async ({ db, params }) => ({
     items: await listResumes(db, await getRecord(db, 'candidate', params.id)),
     nextCursor: null,

@@ -10,34 +10,37 @@ import { keepResumeVersion } from './resumes';
 
 export async function createCandidate(
   tx: WriteTx,
-  { allowDuplicate, sourceEmailId, ...fields }: BodyOf<'createCandidate'>,
+  { allowDuplicate, sourceEmailId, ...typed }: BodyOf<'createCandidate'>,
 ): Promise<Rows['candidates']> {
+  const fields = withStoredPhones(tx, typed);
+  if (!allowDuplicate) {
+    await refuseDuplicate(tx, fields);
+  }
   const candidate = await candidates.create(
     tx,
-    { ...blankCandidate, ...withStoredPhones(tx, fields), noteCount: 0 },
+    { ...blankCandidate, ...fields, noteCount: 0 },
     { tally: 'candidatesAdded' },
   );
-  if (!allowDuplicate) {
-    await refuseDuplicate(tx, candidate, undefined);
+  if (fields.resumeFileId) {
+    await keepResumeVersion(tx, candidate.id, fields.resumeFileId);
   }
-  await keepResumeVersion(tx, candidate);
   return candidate;
 }
 
 export async function updateCandidate(
   tx: WriteTx,
   id: string,
-  { allowDuplicate, sourceEmailId, ...patch }: BodyOf<'updateCandidate'>,
+  { allowDuplicate, sourceEmailId, ...typed }: BodyOf<'updateCandidate'>,
 ): Promise<Edited<'candidate'>> {
   const before = await getRecord(tx, 'candidate', id);
-  const candidate = await candidates.edit(
-    tx,
-    before,
-    withStoredPhones(tx, patch),
-  );
+  const patch = withStoredPhones(tx, typed);
   if (!allowDuplicate) {
-    await refuseDuplicate(tx, candidate, before);
+    await refuseDuplicate(tx, patch, before);
   }
-  await keepResumeVersion(tx, candidate, before);
+  const candidate = await candidates.edit(tx, before, patch);
+  // Also when a teammate's later resume stays current, so that this one is not lost.
+  if (patch.resumeFileId && patch.resumeFileId !== before.resumeFileId) {
+    await keepResumeVersion(tx, id, patch.resumeFileId);
+  }
   return candidate;
 }

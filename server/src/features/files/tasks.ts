@@ -7,4 +7,10 @@ export const readUploadTask: Task<{ fileId: string }> = {
   run: (context, { fileId }) => readInBackground(context, fileId),
 };
 
-export const fileTasks: Task<object>[] = [readUploadTask];
+export const removeBytesTask: Task<{ storageKey: string }> = {
+  kind: 'removeBytes',
+  slots: 1,
+  run: ({ services }, { storageKey }) => services.files.remove(storageKey),
+};
+
+export const fileTasks: Task<object>[] = [readUploadTask, removeBytesTask];

@@ -11,9 +11,19 @@ async function fields({ manager, marker }: SampleWorld): Promise<object> {
   };
 }
 
+async function existing(
+  world: SampleWorld,
+): Promise<{ params: { id: string } }> {
+  const { id } = await addCandidate(world.manager, await fields(world));
+  return { params: { id } };
+}
+
 export const samples: RouteSamples = {
   ...recordSamples('Candidate', fields),
-  listResumes: async world => ({
-    params: { id: (await addCandidate(world.manager, await fields(world))).id },
-  }),
+  getCandidateOverview: existing,
+  listResumes: existing,
+  listTerms: async world => {
+    await existing(world);
+    return { query: { field: 'skills' } };
+  },
 };
