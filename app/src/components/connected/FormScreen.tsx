@@ -24,6 +24,8 @@ type Props = {
   onSave: () => void;
   /** Icon buttons for the top bar. */
   actions?: ReactNode;
+  /** Pinned between the top bar and the fields. */
+  header?: ReactNode;
   children: ReactNode;
 };
 
@@ -34,6 +36,7 @@ export const FormScreen = ({
   saveLabel,
   onSave,
   actions,
+  header,
   children,
 }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -49,6 +52,7 @@ export const FormScreen = ({
       <TopBar title={title} onClose={navigation.goBack}>
         {actions}
       </TopBar>
+      {header}
       <ScrollBody>{children}</ScrollBody>
       <FooterBar>
         {form.message ? <Banner hue="bad" message={form.message} /> : null}

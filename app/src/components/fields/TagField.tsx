@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sizes } from '../../theme';
@@ -20,6 +20,8 @@ type Props = FieldFrameProps &
     /** Those that match the typed text are offered under the box. */
     suggestions?: readonly string[];
     tone?: FieldTone;
+    /** A control inside the box, after the text. */
+    action?: ReactNode;
   };
 
 const MAX_OFFERED = 6;
@@ -31,6 +33,7 @@ export const TagField = ({
   error,
   hint,
   tone,
+  action,
   value,
   onChange,
   suggestions = [],
@@ -88,6 +91,7 @@ export const TagField = ({
           {...input}
           {...focusHandlers}
         />
+        {action}
       </FieldBox>
       {offered.length > 0 && (
         <ChipRow wrap>

@@ -1,10 +1,27 @@
 import type { ScreenTable } from '../../navigation/screenTable';
+import ResumeScreen from '../files/ResumeScreen';
 import CandidateScreen from './CandidateScreen';
 import CandidateFormScreen from './CandidateFormScreen';
 
+type FormParams = {
+  id?: string;
+  /** With an id, edits one section of the profile. */
+  section?: string;
+  jobId?: string;
+  fix?: string;
+  /** Opens the file picker at once. */
+  upload?: '1';
+  /** The mail to link, and what is known of its sender. */
+  sourceEmailId?: string;
+  firstName?: string;
+  lastName?: string;
+  email?: string;
+};
+
 export type CandidateParams = {
   Candidate: { id: string; section?: string };
-  CandidateForm: { id?: string; jobId?: string; fix?: string } | undefined;
+  CandidateForm: FormParams | undefined;
+  Resume: { fileId: string };
 };
 
 export const candidateScreens: ScreenTable<CandidateParams> = {
@@ -14,4 +31,5 @@ export const candidateScreens: ScreenTable<CandidateParams> = {
     path: 'candidate-form',
     form: true,
   },
+  Resume: { component: ResumeScreen, path: 'resume/:fileId' },
 };

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import type { CandidateForm } from '../form';
+import { TermsField } from '../form/TermsField';
+import { AnswerField } from './AnswerField';
+
+type Props = { form: CandidateForm };
+
+export const SourceEditor = ({ form }: Props): ReactElement => (
+  <>
+    <AnswerField form={form} name="source" next="tags" />
+    <TermsField field="tags" {...form.control('tags')} />
+  </>
+);

@@ -1,0 +1,39 @@
+import { awaitsReading } from '@deskhand/core';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, EmptyState, Text } from '../../../components';
+import { ReadFallback } from '../../../components/connected';
+import { useRead } from '../../../hooks';
+import { useFile } from '../useFile';
+
+type Props = { fileId: string };
+
+/** A resume's text, for reading without leaving the app. */
+export const FileText = ({ fileId }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const read = useRead('getFileText', { params: { id: fileId } });
+  const { data, reload } = read;
+  const waiting = data && awaitsReading(data.file);
+  const file = useFile(fileId);
+  const readSince = waiting && file && !awaitsReading(file);
+  useEffect(() => {
+    if (readSince) {
+      reload();
+    }
+  }, [readSince, reload]);
+
+  return data?.text ? (
+    <Card>
+      <Text selectable>{data.text}</Text>
+    </Card>
+  ) : (
+    <ReadFallback read={read} errorTitle={t('files.loadFailed')}>
+      <EmptyState
+        icon="file-search-outline"
+        hue="slate"
+        title={t(waiting ? 'files.reading' : 'files.noText')}
+        detail={t('files.noTextDetail')}
+      />
+    </ReadFallback>
+  );
+};
