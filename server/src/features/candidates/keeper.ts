@@ -1,4 +1,5 @@
 import { checkPerson } from '@deskhand/core';
+import { linkMailOf } from '../inbox/linking';
 import { refreshCards } from '../pipeline/cards';
 import { saveAddresses } from '../records/addresses';
 import { RecordKeeper } from '../records/recordKeeper';
@@ -8,6 +9,7 @@ export const candidates = new RecordKeeper('candidate', {
   check: checkPerson,
   async afterSave(tx, candidate, before) {
     await saveAddresses(tx, 'candidate', candidate);
+    await linkMailOf(tx, 'candidate', candidate, before);
     await recountTerms(tx, candidate, before);
     if (before) {
       await refreshCards(tx, candidate);

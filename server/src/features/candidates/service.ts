@@ -1,6 +1,8 @@
-import { blankCandidate, type BodyOf } from '@deskhand/core';
+import { blankCandidate, checkPerson, type BodyOf } from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
+import { refuseIfAny } from '../../errors';
+import { linkSourceEmail } from '../inbox/linking';
 import { withStoredPhones } from '../records/addresses';
 import { getRecord } from '../records/lookup';
 import type { Edited } from '../records/recordKeeper';
@@ -12,18 +14,20 @@ export async function createCandidate(
   tx: WriteTx,
   { allowDuplicate, sourceEmailId, ...typed }: BodyOf<'createCandidate'>,
 ): Promise<Rows['candidates']> {
-  const fields = withStoredPhones(tx, typed);
+  const fields = { ...blankCandidate, ...withStoredPhones(tx, typed) };
+  refuseIfAny(checkPerson(fields));
   if (!allowDuplicate) {
     await refuseDuplicate(tx, fields);
   }
   const candidate = await candidates.create(
     tx,
-    { ...blankCandidate, ...fields, noteCount: 0 },
+    { ...fields, noteCount: 0 },
     { tally: 'candidatesAdded' },
   );
   if (fields.resumeFileId) {
     await keepResumeVersion(tx, candidate.id, fields.resumeFileId);
   }
+  await linkSourceEmail(tx, sourceEmailId, 'candidate', candidate.id);
   return candidate;
 }
 
@@ -42,5 +46,6 @@ export async function updateCandidate(
   if (patch.resumeFileId && patch.resumeFileId !== before.resumeFileId) {
     await keepResumeVersion(tx, id, patch.resumeFileId);
   }
+  await linkSourceEmail(tx, sourceEmailId, 'candidate', id);
   return candidate;
 }

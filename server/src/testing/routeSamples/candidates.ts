@@ -1,13 +1,19 @@
-import { addCandidate, freshEmail } from '../../../../dev/support';
+import { addCandidate, addMail, freshEmail } from '../../../../dev/support';
 import { recordSamples, type RouteSamples, type SampleWorld } from '../samples';
 
-async function fields({ manager, marker }: SampleWorld): Promise<object> {
+async function fields({
+  server,
+  manager,
+  marker,
+}: SampleWorld): Promise<object> {
+  const mail = await addMail(server, manager, { subject: marker });
   const file = await manager.upload('uploadFile', marker, marker);
   return {
     lastName: marker,
     email: freshEmail(),
     skills: [marker],
     resumeFileId: file.id,
+    sourceEmailId: mail.id,
   };
 }
 
