@@ -1,3 +1,4 @@
 export * from './job';
+export * from './progress';
 export * from './routes';
 export * from './status';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { FieldErrors } from '../api/errors';
 import { skillsField } from '../candidates/candidate';
 import { clientField } from '../clients/client';
-import { line, paragraphs, requiredLine } from '../records/fields';
+import { idField, line, paragraphs, requiredLine } from '../records/fields';
 import {
   newRecordFields,
   ownerField,
@@ -18,6 +18,7 @@ export const employmentTypes = [
   'temp',
 ] as const;
 export const salaryPeriods = ['year', 'month', 'day', 'hour'] as const;
+export const maxOpenings = 10_000;
 
 export const jobSchema = z.object({
   ...syncedFields('job'),
@@ -60,7 +61,7 @@ const jobTermsSchema = z.object({
     .regex(/^[A-Z]{3}$/, 'Use a three-letter currency, such as GBP'),
   description: paragraphs(20_000),
   skills: skillsField,
-  openings: z.number().int().min(1).max(10_000),
+  openings: z.number().int().min(1).max(maxOpenings),
   publishToWebsite: z.boolean(),
   postToBoards: z.boolean(),
 });
@@ -93,6 +94,8 @@ export const jobPatchSchema = z
 export const newJobSchema = jobPatchSchema.extend({
   ...newRecordFields,
   ...essentials,
+  /** A job whose unplaced cards are copied into this one. */
+  candidatesFrom: idField().optional(),
 });
 
 /** The rules across a job's fields. */

@@ -1,12 +1,43 @@
 import { z } from 'zod';
+import { listOf, pageQueryFields } from '../api/lists';
 import { defineRoutes } from '../api/route';
+import { candidateSchema } from '../candidates/candidate';
+import { applicationSchema } from '../pipeline/application';
+import { idField } from '../records/fields';
 import { recordRoutes } from '../records/recordRoutes';
 import { jobPatchSchema, jobSchema, newJobSchema } from './job';
 import { jobStatusSchema } from './status';
 
+/** Few enough ids to fit in an address that any proxy will pass. */
+export const maxBackgrounds = 100;
+
 const standard = recordRoutes('job', jobSchema, newJobSchema, jobPatchSchema);
+const commaSeparated = z.string().transform(text => text.split(','));
+const jobScopeSchema = z.object({
+  clientId: idField().optional(),
+  ownerId: idField().optional(),
+});
 
 export const jobRoutes = defineRoutes({
+  listJobs: {
+    summary: 'Jobs, newest first. `status` may name several, with commas',
+    method: 'GET',
+    path: '/jobs',
+    access: 'member',
+    query: jobScopeSchema.extend({
+      status: commaSeparated.pipe(z.array(jobStatusSchema).max(5)).optional(),
+      ...pageQueryFields,
+    }),
+    response: listOf(jobSchema),
+  },
+  countJobs: {
+    summary: 'How many jobs have each status',
+    method: 'GET',
+    path: '/job-counts',
+    access: 'member',
+    query: jobScopeSchema,
+    response: z.partialRecord(jobStatusSchema, z.number()),
+  },
   createJob: standard.create,
   getJob: standard.get,
   updateJob: standard.update,
@@ -19,5 +50,19 @@ export const jobRoutes = defineRoutes({
     access: 'member',
     body: z.object({ status: jobStatusSchema }),
     response: standard.update.response,
+  },
+  getBackgrounds: {
+    summary: 'Candidates with every job they are in, to check before adding',
+    method: 'GET',
+    path: '/candidate-backgrounds',
+    access: 'member',
+    query: z.object({
+      candidateIds: commaSeparated.pipe(z.array(idField()).max(maxBackgrounds)),
+    }),
+    response: z.object({
+      candidates: z.array(candidateSchema),
+      applications: z.array(applicationSchema),
+      jobs: z.array(jobSchema),
+    }),
   },
 });

@@ -9,7 +9,10 @@ export const jobStatusSchema = z.enum([
 ]);
 export type JobStatus = z.infer<typeof jobStatusSchema>;
 
-export const nextStatuses: Record<JobStatus, readonly JobStatus[]> = {
+/** No move leads back to a draft. */
+export type NextStatus = Exclude<JobStatus, 'draft'>;
+
+export const nextStatuses: Record<JobStatus, readonly NextStatus[]> = {
   draft: ['open'],
   open: ['on_hold', 'filled', 'closed'],
   on_hold: ['open', 'filled', 'closed'],

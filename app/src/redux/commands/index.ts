@@ -6,6 +6,7 @@ import {
 } from '@deskhand/core';
 import type { Command } from '../slice/outboxSlice';
 import { inboxCommands } from './inbox';
+import { jobCommands } from './jobs';
 import { noteCommands } from './notes';
 import { pipelineCommands } from './pipeline';
 import { recordCommands } from './records';
@@ -14,6 +15,7 @@ import { searchCommands } from './search';
 
 const rules: CommandRules = {
   ...recordCommands,
+  ...jobCommands,
   ...pipelineCommands,
   ...noteCommands,
   ...inboxCommands,

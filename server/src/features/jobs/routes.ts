@@ -1,12 +1,16 @@
-import { blankJob, type jobRoutes } from '@deskhand/core';
+import type { jobRoutes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
 import { getRecord } from '../records/lookup';
+import { getBackgrounds } from './backgrounds';
+import { createJob } from './create';
 import { jobs } from './keeper';
+import { countJobs, listJobs } from './queries';
 import { changeJobStatus } from './status';
 
 export const jobHandlers: Handlers<typeof jobRoutes> = {
-  createJob: ({ write, body }) =>
-    write(tx => jobs.create(tx, { ...blankJob(tx.agency.currency), ...body })),
+  listJobs: ({ db, query }) => listJobs(db, query),
+  countJobs: ({ db, query }) => countJobs(db, query),
+  createJob: ({ write, body }) => write(tx => createJob(tx, body)),
   getJob: ({ db, params }) => getRecord(db, 'job', params.id),
   updateJob: ({ write, params, body }) =>
     write(async tx =>
@@ -18,4 +22,5 @@ export const jobHandlers: Handlers<typeof jobRoutes> = {
     write(async tx =>
       changeJobStatus(tx, await getRecord(tx, 'job', params.id), body.status),
     ),
+  getBackgrounds: ({ db, query }) => getBackgrounds(db, query.candidateIds),
 };

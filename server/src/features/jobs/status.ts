@@ -19,7 +19,7 @@ export async function changeJobStatus(
   status: JobStatus,
 ): Promise<Edited<'job'>> {
   const takesEffect = settleEdit(job, { status }, tx.edit).changes.status;
-  if (takesEffect && !nextStatuses[job.status].includes(status)) {
+  if (takesEffect && !nextStatuses[job.status].some(next => next === status)) {
     throw conflict(
       'status_not_allowed',
       `This job is ${described[job.status]}, so it can't be marked ${described[status]}.`,

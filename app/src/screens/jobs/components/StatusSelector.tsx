@@ -1,0 +1,61 @@
+import { nextStatuses, type Job, type NextStatus } from '@deskhand/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuSheet, type IconName, type MenuItem } from '../../../components';
+import { useChangeStatus } from '../useChangeStatus';
+import { useCopyItem } from '../useCopyItem';
+import { FillJobDialog } from './FillJobDialog';
+import { JobStatusPill, statusHues } from './JobStatusPill';
+
+type Props = { job: Job };
+
+const icons: Record<NextStatus, IconName> = {
+  open: 'play',
+  on_hold: 'pause',
+  filled: 'flag-checkered',
+  closed: 'archive-outline',
+};
+
+export const StatusSelector = ({ job }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const changeStatus = useChangeStatus();
+  const copyItem = useCopyItem();
+  const [asking, setAsking] = useState<'status' | 'fill'>();
+  const close = (): void => setAsking(undefined);
+  const unlisted = !job.publishToWebsite && !job.postToBoards;
+
+  async function moveTo(status: NextStatus): Promise<void> {
+    close();
+    await changeStatus(job.id, status);
+  }
+
+  const moves = nextStatuses[job.status].map((status): MenuItem => ({
+    label: t(`timeline.choices.status.${status}`),
+    detail:
+      status === 'open' && unlisted
+        ? t('jobs.status.openUnlisted')
+        : t(`jobs.status.effect.${status}`),
+    icon: icons[status],
+    hue: statusHues[status],
+    // Filling is the one move with no way back.
+    onPress: () => (status === 'filled' ? setAsking('fill') : moveTo(status)),
+  }));
+
+  return (
+    <>
+      <JobStatusPill status={job.status} onPress={() => setAsking('status')} />
+      <MenuSheet
+        visible={asking === 'status'}
+        onClose={close}
+        title={t('jobs.status.change')}
+        trailing={<JobStatusPill status={job.status} />}
+        items={job.status === 'filled' ? [copyItem(job)] : moves}
+      />
+      <FillJobDialog
+        visible={asking === 'fill'}
+        onClose={close}
+        onFill={() => moveTo('filled')}
+      />
+    </>
+  );
+};
