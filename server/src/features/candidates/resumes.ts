@@ -1,25 +1,25 @@
 import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
-import { logActivity } from '../activity/log';
+import type { NewActivity } from '../activity/log';
 import { getResumeFile, type FileRow } from '../files/service';
 
-/** Files a newly chosen resume among the candidate's versions. */
+/** Files a newly chosen resume among the candidate's versions, and gives its timeline entry. */
 export async function keepResumeVersion(
   tx: WriteTx,
   candidateId: string,
   fileId: string,
-): Promise<void> {
+): Promise<NewActivity> {
   const file = await getResumeFile(tx, fileId);
   if (!file.candidateId) {
     await tx.update('files', file, { candidateId });
   }
-  await logActivity(tx, {
+  return {
     kind: 'resume_added',
     recordType: 'candidate',
     recordId: candidateId,
     detail: { fileName: file.name },
-  });
+  };
 }
 
 /** The current resume, then the others, newest first. */

@@ -2,6 +2,7 @@ import { blankCandidate, checkPerson, type BodyOf } from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { refuseIfAny } from '../../errors';
+import { logActivity } from '../activity/log';
 import { linkSourceEmail } from '../inbox/linking';
 import { withStoredPhones } from '../records/addresses';
 import { getRecord } from '../records/lookup';
@@ -25,7 +26,12 @@ export async function createCandidate(
     { tally: 'candidatesAdded' },
   );
   if (fields.resumeFileId) {
-    await keepResumeVersion(tx, candidate.id, fields.resumeFileId);
+    const added = await keepResumeVersion(
+      tx,
+      candidate.id,
+      fields.resumeFileId,
+    );
+    await logActivity(tx, added);
   }
   await linkSourceEmail(tx, sourceEmailId, 'candidate', candidate.id);
   return candidate;
@@ -41,10 +47,20 @@ export async function updateCandidate(
   if (!allowDuplicate) {
     await refuseDuplicate(tx, patch, before);
   }
-  const candidate = await candidates.edit(tx, before, patch);
-  // Also when a teammate's later resume stays current, so that this one is not lost.
-  if (patch.resumeFileId && patch.resumeFileId !== before.resumeFileId) {
-    await keepResumeVersion(tx, id, patch.resumeFileId);
+  // Kept even if a teammate's later resume stays current, so that this one is not lost.
+  const resumeAdded =
+    patch.resumeFileId && patch.resumeFileId !== before.resumeFileId
+      ? await keepResumeVersion(tx, id, patch.resumeFileId)
+      : undefined;
+  const nothingElse = Object.keys(patch).length === 1;
+  const candidate = await candidates.edit(
+    tx,
+    before,
+    patch,
+    nothingElse ? resumeAdded : undefined,
+  );
+  if (resumeAdded && !nothingElse) {
+    await logActivity(tx, resumeAdded);
   }
   await linkSourceEmail(tx, sourceEmailId, 'candidate', id);
   return candidate;
