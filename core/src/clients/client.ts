@@ -19,6 +19,8 @@ export type Client = z.infer<typeof clientSchema>;
 
 export const clientField = idField('Choose a client');
 
+export const clientHasJobs = "Close or move this client's jobs first.";
+
 export const blankClient: Pick<Client, 'website' | 'industry'> = {
   website: null,
   industry: null,

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+import { listOf, pageQueryFields } from '../api/lists';
 import { defineRoutes } from '../api/route';
 import { recordRoutes } from '../records/recordRoutes';
 import { contactPatchSchema, contactSchema, newContactSchema } from './contact';
@@ -10,6 +12,14 @@ const standard = recordRoutes(
 );
 
 export const contactRoutes = defineRoutes({
+  listClientContacts: {
+    summary: "A client's contacts, by first name",
+    method: 'GET',
+    path: '/clients/:id/contacts',
+    access: 'member',
+    query: z.object(pageQueryFields),
+    response: listOf(contactSchema),
+  },
   createContact: standard.create,
   getContact: standard.get,
   updateContact: standard.update,

@@ -92,4 +92,17 @@ export async function up(db: MigrationDb): Promise<void> {
     columns: { recordType: 'text', recordId: 'text', address: 'text' },
     indexes: [['address'], ['recordId']],
   });
+
+  await createAgencyTable(db, 'deletions', {
+    columns: {
+      recordType: 'text',
+      recordId: 'text',
+      deletedAt: 'text',
+      deletedBy: 'text?',
+      withClientId: 'text?',
+    },
+    indexes: [['deletedAt', 'id'], ['recordId'], ['withClientId']],
+  });
+
+  await createAgencyTable(db, 'forgottenIds', { columns: {} });
 }

@@ -1,4 +1,11 @@
-import type { Candidate, Client, Contact, Job, Stamps } from '@deskhand/core';
+import type {
+  Candidate,
+  Client,
+  Contact,
+  Job,
+  RecordType,
+  Stamps,
+} from '@deskhand/core';
 import { defineTable, type Keyed, type Stored } from './table';
 
 type Editable<Entity> = Stored<Entity> & { stamps: Stamps };
@@ -8,6 +15,16 @@ type AddressRow = Keyed & {
   recordType: 'candidate' | 'contact';
   recordId: string;
   address: string;
+};
+
+/** Exists while a record is deleted. */
+type DeletionRow = Keyed & {
+  recordType: RecordType;
+  recordId: string;
+  deletedAt: string;
+  deletedBy: string | null;
+  /** The client whose deletion took this contact or job along. */
+  withClientId: string | null;
 };
 
 export const recordTables = {
@@ -45,4 +62,7 @@ export const recordTables = {
     },
   }),
   addresses: defineTable<AddressRow>({ encoded: {} }),
+  deletions: defineTable<DeletionRow>({ encoded: {} }),
+  /** The ids of rows removed for good, until their last traces have been scrubbed. */
+  forgottenIds: defineTable<Keyed>({ encoded: {} }),
 };

@@ -2,6 +2,7 @@ import { blankClient, type clientRoutes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
 import { getRecord } from '../records/lookup';
 import { clients } from './keeper';
+import { deleteClient, restoreClient } from './service';
 
 export const clientHandlers: Handlers<typeof clientRoutes> = {
   createClient: ({ write, body }) =>
@@ -11,8 +12,7 @@ export const clientHandlers: Handlers<typeof clientRoutes> = {
     write(async tx =>
       clients.edit(tx, await getRecord(tx, 'client', params.id), body),
     ),
-  deleteClient: ({ write, params }) =>
-    write(tx => clients.delete(tx, params.id)),
+  deleteClient: ({ write, params }) => write(tx => deleteClient(tx, params.id)),
   restoreClient: ({ write, params }) =>
-    write(tx => clients.restore(tx, params.id)),
+    write(tx => restoreClient(tx, params.id)),
 };

@@ -1,4 +1,5 @@
 import { checkPerson } from '@deskhand/core';
+import { linkMailOf } from '../inbox/linking';
 import { saveAddresses } from '../records/addresses';
 import { deriveClientName } from '../records/clientName';
 import { RecordKeeper } from '../records/recordKeeper';
@@ -6,5 +7,8 @@ import { RecordKeeper } from '../records/recordKeeper';
 export const contacts = new RecordKeeper('contact', {
   check: checkPerson,
   derive: deriveClientName,
-  afterSave: (tx, contact) => saveAddresses(tx, 'contact', contact),
+  async afterSave(tx, contact, before) {
+    await saveAddresses(tx, 'contact', contact);
+    await linkMailOf(tx, 'contact', contact, before);
+  },
 });

@@ -1,3 +1,18 @@
+import type { deletedRoutes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
+import { erasePerson } from './erase';
+import { exportPerson } from './export';
+import { listDeleted } from './list';
 
-export const deletedHandlers: Handlers<object> = {};
+export const deletedHandlers: Handlers<typeof deletedRoutes> = {
+  listDeleted: ({ db, services, query }) =>
+    listDeleted(db, services.clock.now(), query),
+  exportCandidate: ({ db, services, params }) =>
+    exportPerson(db, services.files, 'candidate', params.id),
+  exportContact: ({ db, services, params }) =>
+    exportPerson(db, services.files, 'contact', params.id),
+  eraseCandidate: ({ write, params }) =>
+    write(tx => erasePerson(tx, 'candidate', params.id)),
+  eraseContact: ({ write, params }) =>
+    write(tx => erasePerson(tx, 'contact', params.id)),
+};

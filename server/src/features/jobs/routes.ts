@@ -1,5 +1,6 @@
 import type { jobRoutes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
+import { withClientRestored } from '../clients/service';
 import { getRecord } from '../records/lookup';
 import { getBackgrounds } from './backgrounds';
 import { createJob } from './create';
@@ -17,7 +18,10 @@ export const jobHandlers: Handlers<typeof jobRoutes> = {
       jobs.edit(tx, await getRecord(tx, 'job', params.id), body),
     ),
   deleteJob: ({ write, params }) => write(tx => jobs.delete(tx, params.id)),
-  restoreJob: ({ write, params }) => write(tx => jobs.restore(tx, params.id)),
+  restoreJob: ({ write, params }) =>
+    write(async tx =>
+      withClientRestored(tx, await jobs.restore(tx, params.id)),
+    ),
   changeJobStatus: ({ write, params, body }) =>
     write(async tx =>
       changeJobStatus(tx, await getRecord(tx, 'job', params.id), body.status),

@@ -4,12 +4,13 @@ import {
   type FieldErrors,
   type RecordType,
 } from '@deskhand/core';
-import { dayMs, timeAfter } from '../../clock';
 import type { NewRow, WriteTx } from '../../db/writeTx';
 import { notFound, refuseIfAny } from '../../errors';
 import { logActivity, type NewActivity } from '../activity/log';
 import { getActiveMember } from '../members/service';
+import { refreshNotes } from '../notes/recordNotes';
 import { indexRecord } from '../search/indexing';
+import { addDeletion, removeDeletion, restoreCutoff } from './deletions';
 import { findRecord, getRecord, tableOf, type RecordRow } from './lookup';
 
 type Bookkeeping =
@@ -126,8 +127,18 @@ export class RecordKeeper<Type extends RecordType> {
     return record;
   }
 
-  async delete(tx: WriteTx, id: string): Promise<RecordRow<Type>> {
-    return this.#setDeletedAt(tx, await getRecord(tx, this.#type, id), tx.now);
+  async delete(
+    tx: WriteTx,
+    id: string,
+    withClientId: string | null = null,
+  ): Promise<RecordRow<Type>> {
+    const before = await getRecord(tx, this.#type, id);
+    await addDeletion(tx, {
+      recordType: this.#type,
+      recordId: id,
+      withClientId,
+    });
+    return this.#setDeletedAt(tx, before, tx.now);
   }
 
   async restore(tx: WriteTx, id: string): Promise<RecordRow<Type>> {
@@ -135,13 +146,14 @@ export class RecordKeeper<Type extends RecordType> {
     if (!before) {
       throw notFound();
     }
-    if (
-      before.deletedAt &&
-      before.deletedAt < timeAfter(tx.now, -daysToRestore * dayMs)
-    ) {
+    if (!before.deletedAt) {
+      return before;
+    }
+    if (before.deletedAt <= restoreCutoff(tx.now)) {
       throw notFound(`Records can only be restored for ${daysToRestore} days.`);
     }
-    return before.deletedAt ? this.#setDeletedAt(tx, before, null) : before;
+    await removeDeletion(tx, this.#type, id);
+    return this.#setDeletedAt(tx, before, null);
   }
 
   async #setDeletedAt(
@@ -164,6 +176,7 @@ export class RecordKeeper<Type extends RecordType> {
     before: RecordRow<Type> | undefined,
   ): Promise<void> {
     await this.#rules.afterSave?.(tx, record, before);
+    await refreshNotes(tx, record, before);
     await indexRecord(tx, this.#type, record, before);
   }
 
