@@ -26,6 +26,26 @@ function withClientName(view: Records, fields: object): object {
   return client ? { ...fields, clientName: client.name } : fields;
 }
 
+function heldForClient(
+  view: Records,
+  clientId: string,
+): Entities['contact' | 'job'][] {
+  return [...Object.values(view.contact), ...Object.values(view.job)].filter(
+    held => held.clientId === clientId,
+  );
+}
+
+/** A client's contacts and jobs go with it, and a candidate's cards with them. */
+function hideDependants(view: Records, type: RecordType, id: string): void {
+  const dependants = [
+    ...(type === 'client' ? heldForClient(view, id) : []),
+    ...(type === 'candidate'
+      ? Object.values(view.application).filter(card => card.candidateId === id)
+      : []),
+  ];
+  dependants.forEach(held => delete view[held.entity][held.id]);
+}
+
 function rulesFor(
   type: RecordType,
   blank: (agency: Agency) => object,
@@ -59,6 +79,11 @@ function rulesFor(
         Object.assign(view[type][params.id] ?? {}, withClientName(view, body), {
           updatedAt: at,
         });
+        if ('name' in body && body.name) {
+          for (const held of heldForClient(view, params.id)) {
+            held.clientName = body.name;
+          }
+        }
       },
       describe: (view, { params }) =>
         i18n.t('sync.commands.edit', { name: nameIn(view, params.id) }),
@@ -66,6 +91,7 @@ function rulesFor(
     delete: {
       replay(view, { params }) {
         delete view[type][params.id];
+        hideDependants(view, type, params.id);
       },
       describe: (view, { params }) =>
         i18n.t('sync.commands.delete', { name: nameIn(view, params.id) }),

@@ -1,10 +1,9 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import { Avatar, Button, PickerBox, SearchBox, Sheet } from '../../components';
+import { Avatar, PickerBox } from '../../components';
 import { useRecord } from '../../hooks';
-import { ClientOptions } from './components/ClientOptions';
-import { NewClientSheet, type ClientChoice } from './components/NewClientSheet';
+import { ClientSheet } from './components/ClientSheet';
 
 type Props = {
   /** The client's id; empty until one is chosen. */
@@ -13,11 +12,9 @@ type Props = {
   /** The name of the client that the form opened with, in case the device does not hold it. */
   initialName?: string;
   error?: string;
-  hint?: string;
   ref?: Ref<View>;
 };
 
-/** Chooses a client by searching, or adds one on the spot. */
 export const ClientField = ({
   value,
   onChange,
@@ -25,22 +22,9 @@ export const ClientField = ({
   ...box
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const [sheet, setSheet] = useState<'choose' | 'new'>();
-  const [typed, setTyped] = useState('');
+  const [choosing, setChoosing] = useState(false);
   const [chosenName, setChosenName] = useState(initialName);
   const name = useRecord('client', value).data?.name ?? chosenName;
-  const close = (): void => setSheet(undefined);
-
-  function open(): void {
-    setTyped('');
-    setSheet('choose');
-  }
-
-  function choose(client: ClientChoice): void {
-    close();
-    setChosenName(client.name);
-    onChange(client.id);
-  }
 
   return (
     <>
@@ -49,37 +33,18 @@ export const ClientField = ({
         placeholder={t('common.select')}
         text={name}
         leading={name ? <Avatar firm name={name} size={28} /> : null}
-        onPress={open}
+        onPress={() => setChoosing(true)}
         {...box}
       />
-      <Sheet
-        tall
-        visible={sheet === 'choose'}
-        onClose={close}
+      <ClientSheet
+        visible={choosing}
+        onClose={() => setChoosing(false)}
         title={t('clients.client')}
-        header={
-          <SearchBox
-            label={t('clients.search')}
-            value={typed}
-            onChangeText={setTyped}
-          />
-        }
-        footer={
-          <Button
-            variant="tint"
-            icon="plus"
-            label={t('clients.new')}
-            onPress={() => setSheet('new')}
-          />
-        }
-      >
-        <ClientOptions typed={typed} chosenId={value} onChoose={choose} />
-      </Sheet>
-      <NewClientSheet
-        visible={sheet === 'new'}
-        onClose={close}
-        name={typed.trim()}
-        onAdded={choose}
+        chosenId={value}
+        onChoose={client => {
+          setChosenName(client.name);
+          onChange(client.id);
+        }}
       />
     </>
   );

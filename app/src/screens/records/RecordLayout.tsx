@@ -17,7 +17,7 @@ import { RecordHead, type RecordHeadProps } from './components/RecordHead';
 import { RecordMenu, type MenuItems } from './components/RecordMenu';
 import { useFoldingHead, type SectionScroll } from './useFoldingHead';
 
-type Section = {
+export type Section = {
   key: string;
   label: string;
   /** Fills the space under the tabs. Its list or scroll view takes `scroll` as props. */

@@ -1,7 +1,9 @@
+import { maxLineLength } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
+  Banner,
   Button,
   EmptyState,
   Icon,
@@ -9,7 +11,7 @@ import {
   RowGroup,
 } from '../../../components';
 import { ReadFallback } from '../../../components/connected';
-import { usePagedRead } from '../../../hooks';
+import { useSearch } from '../../search/useSearch';
 import type { ClientChoice } from './NewClientSheet';
 
 type Props = {
@@ -18,33 +20,51 @@ type Props = {
   onChoose: (client: ClientChoice) => void;
 };
 
+/** A name such as "Not Just Travel (UK)" is words to look for, not a boolean query. */
+const asWords = (typed: string): string =>
+  typed
+    .slice(0, maxLineLength)
+    .split(/[\s()"“”]+/)
+    .filter(word => !/^(and|or|not)$/i.test(word))
+    .join(' ');
+
 export const ClientOptions = ({
   typed,
   chosenId,
   onChoose,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const search = usePagedRead(
-    'search',
-    { query: { q: typed, type: 'clients' } },
-    { keepPrevious: true },
-  );
+  const { rows, read, offline } = useSearch({
+    q: asWords(typed),
+    type: 'clients',
+  });
 
-  if (search.items.length === 0) {
+  if (rows.length === 0) {
     return (
-      <ReadFallback compact read={search} errorTitle={t('clients.loadFailed')}>
+      <ReadFallback
+        compact
+        read={offline ? { ...read, status: 'ready' } : read}
+        errorTitle={t('clients.loadFailed')}
+      >
         <EmptyState
           compact
           icon="domain"
-          title={t(typed ? 'common.noMatches' : 'clients.empty')}
+          title={t(typed || offline ? 'common.noMatches' : 'clients.empty')}
+          detail={offline ? t('clients.offlineResults') : undefined}
         />
       </ReadFallback>
     );
   }
   return (
     <>
+      {offline && (
+        <Banner
+          icon="cloud-off-outline"
+          message={t('clients.offlineResults')}
+        />
+      )}
       <RowGroup role="radiogroup">
-        {search.items.map(client => (
+        {rows.map(client => (
           <Row
             key={client.id}
             role="radio"
@@ -60,11 +80,11 @@ export const ClientOptions = ({
           />
         ))}
       </RowGroup>
-      {search.hasMore && (
+      {read.hasMore && (
         <Button
           variant="quiet"
           label={t('common.showMore')}
-          onPress={search.loadMore}
+          onPress={read.loadMore}
         />
       )}
     </>

@@ -10,7 +10,9 @@ import {
 } from '../../../components';
 import { useToast } from '../../../context/ToastContext';
 import { useAppSelector, useMemberName, useQueue } from '../../../hooks';
+import { useScreens } from '../../../navigation/useScreens';
 import { selectTeam } from '../../../redux/selectors';
+import { usePersonRights } from '../../deleted/usePersonRights';
 import { routeFor } from '../routeFor';
 
 export type MenuItems = ComponentProps<typeof MenuSheet>['items'];
@@ -33,6 +35,15 @@ export const RecordMenu = ({
   const team = useAppSelector(selectTeam);
   const memberName = useMemberName();
   const queue = useQueue();
+  const { back } = useScreens();
+  const rights = usePersonRights(
+    {
+      recordType: record.entity,
+      recordId: record.id,
+      name: recordName(record),
+    },
+    back,
+  );
   const close = (): void => setSheet(undefined);
 
   async function changeOwner(ownerId: string): Promise<void> {
@@ -66,7 +77,9 @@ export const RecordMenu = ({
             icon: 'account-switch-outline',
             onPress: () => setSheet('owner'),
           },
+          rights.exportItem,
           deleteItem,
+          rights.eraseItem,
         ]}
       />
       <OptionSheet
@@ -81,6 +94,7 @@ export const RecordMenu = ({
         value={record.ownerId}
         onChange={changeOwner}
       />
+      {rights.dialog}
     </>
   );
 };

@@ -1,0 +1,90 @@
+import { displayPhone, type Contact } from '@deskhand/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Avatar,
+  Row,
+  RowGroup,
+  ScrollBody,
+  SectionLabel,
+} from '../../../components';
+import { useAppSelector } from '../../../hooks';
+import { useScreens } from '../../../navigation/useScreens';
+import { selectAgency } from '../../../redux/selectors';
+import { spacing } from '../../../theme';
+import type { SectionScroll } from '../../records';
+import { useClientJobs } from '../useClientJobs';
+import { JobRow } from './JobRow';
+import { ListPreview } from './ListPreview';
+
+type Props = SectionScroll & {
+  contact: Contact;
+  onEmail: () => void;
+  onCall: () => void;
+};
+
+export const ContactProfile = ({
+  contact,
+  onEmail,
+  onCall,
+  ...scroll
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { open } = useScreens();
+  const { country } = useAppSelector(selectAgency);
+  const { email, phone, clientId, clientName } = contact;
+  const { jobs, read } = useClientJobs(clientId);
+
+  return (
+    <ScrollBody
+      contentContainerStyle={styles.content}
+      onRefresh={read.reload}
+      {...scroll}
+    >
+      <View>
+        <SectionLabel label={t('contacts.reach')} />
+        <RowGroup>
+          {email ? (
+            <Row
+              icon="email-outline"
+              title={email}
+              titleVariant="body"
+              onPress={() => onEmail()}
+            />
+          ) : null}
+          {phone ? (
+            <Row
+              icon="phone-outline"
+              title={displayPhone(phone, country)}
+              titleVariant="body"
+              onPress={() => onCall()}
+            />
+          ) : null}
+        </RowGroup>
+      </View>
+      <View>
+        <SectionLabel label={t('clients.client')} />
+        <RowGroup>
+          <Row
+            chevron
+            title={clientName}
+            subtitle={contact.position}
+            leading={<Avatar firm name={clientName} />}
+            onPress={() => open('Client', { id: clientId })}
+          />
+        </RowGroup>
+      </View>
+      <ListPreview
+        list="jobs"
+        items={jobs}
+        read={read}
+        renderRow={job => <JobRow key={job.id} job={job} />}
+        onAdd={() => open('JobForm', { clientId })}
+        onShowAll={() => open('ClientJobs', { id: clientId })}
+      />
+    </ScrollBody>
+  );
+};
+
+const styles = StyleSheet.create({ content: { paddingTop: spacing.lg } });

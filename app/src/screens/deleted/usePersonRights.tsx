@@ -1,0 +1,100 @@
+import type { Deletion } from '@deskhand/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog, type MenuItem } from '../../components';
+import { useDesk } from '../../context/DeskContext';
+import { useToast } from '../../context/ToastContext';
+import { useAppSelector, useServerAction } from '../../hooks';
+import { selectIsManager, selectOnline } from '../../redux/selectors';
+import { DownloadRefusedError, shareFile } from '../../services/fileTransfer';
+import { routeFor } from '../records/routeFor';
+
+type Subject = Pick<Deletion, 'recordType' | 'recordId' | 'name'>;
+
+type PersonRights = {
+  exportItem?: MenuItem;
+  eraseItem?: MenuItem;
+  dialog?: ReactElement;
+};
+
+/** Export and Erase for a menu. Empty unless a manager is looking at a candidate or contact. */
+export function usePersonRights(
+  { recordType, recordId, name }: Subject,
+  onErased: () => void,
+): PersonRights {
+  const { t } = useTranslation();
+  const { api, call } = useDesk();
+  const { showToast, hideToast } = useToast();
+  const exporting = useServerAction();
+  const erasing = useServerAction();
+  const isManager = useAppSelector(selectIsManager);
+  const online = useAppSelector(selectOnline);
+  const [asking, setAsking] = useState(false);
+
+  if (!isManager || (recordType !== 'candidate' && recordType !== 'contact')) {
+    return {};
+  }
+  const request = { params: { id: recordId } };
+
+  const download = async (): Promise<void> => {
+    showToast({ tone: 'info', message: t('privacy.exporting') });
+    await shareFile({
+      ...api.target(routeFor('export', recordType), request),
+      name: `${name}.zip`,
+      mime: 'application/zip',
+    }).catch((error: unknown) => {
+      if (error instanceof DownloadRefusedError) {
+        api.accept(error);
+      }
+      throw error;
+    });
+    hideToast();
+  };
+
+  const erase = async (): Promise<void> => {
+    await call(routeFor('erase', recordType), request);
+    setAsking(false);
+    onErased();
+    showToast({ message: t('privacy.erased') });
+  };
+
+  const whenOffline = !online && {
+    disabled: true,
+    detail: t('common.needsConnection'),
+  };
+  return {
+    exportItem: {
+      label: t('privacy.export'),
+      detail: t('privacy.exportDetail'),
+      icon: 'folder-zip-outline',
+      onPress: () => exporting.run(download),
+      ...whenOffline,
+    },
+    eraseItem: {
+      label: t('privacy.erase'),
+      detail: t('privacy.eraseDetail'),
+      icon: 'delete-forever-outline',
+      danger: true,
+      onPress: () => setAsking(true),
+      ...whenOffline,
+    },
+    dialog: (
+      <Dialog
+        visible={asking}
+        onClose={() => !erasing.busy && setAsking(false)}
+        icon="delete-forever-outline"
+        hue="bad"
+        title={t('privacy.eraseQuestion', { name })}
+        message={t('privacy.eraseConsequence')}
+        actions={[
+          {
+            label: t('privacy.erase'),
+            variant: 'danger',
+            busy: erasing.busy,
+            onPress: () => erasing.run(erase),
+          },
+        ]}
+      />
+    ),
+  };
+}
