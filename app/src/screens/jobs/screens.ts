@@ -1,10 +1,11 @@
 import type { ScreenTable } from '../../navigation/screenTable';
+import { pipelineScreens, type PipelineParams } from '../pipeline/screens';
 import AddCandidatesScreen from './AddCandidatesScreen';
 import JobScreen from './JobScreen';
 import JobFormScreen from './JobFormScreen';
 import StagesScreen from './StagesScreen';
 
-export type JobParams = {
+export type JobParams = PipelineParams & {
   Job: { id: string; section?: string };
   JobForm:
     | { id?: string; clientId?: string; copyOf?: string; fix?: string }
@@ -14,6 +15,7 @@ export type JobParams = {
 };
 
 export const jobScreens: ScreenTable<JobParams> = {
+  ...pipelineScreens,
   Job: { component: JobScreen, path: 'job/:id' },
   JobForm: { component: JobFormScreen, path: 'job-form', form: true },
   AddCandidates: {
