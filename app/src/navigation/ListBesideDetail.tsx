@@ -5,9 +5,16 @@ import {
   type NavigationState,
   type ParamListBase,
 } from '@react-navigation/native';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import {
+  useCallback,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { makeStyles, sizes } from '../theme';
+import { ListPane } from './useRoomBesideList';
 import { IdBesideList, OpenBesideList } from './useScreens';
 
 type Props = {
@@ -26,6 +33,10 @@ export const ListBesideDetail = ({
 }: Props): ReactElement => {
   const styles = useStyles();
   const params: { id?: string } | undefined = state.routes[1]?.params;
+  const [neededWidth, setNeededWidth] = useState(0);
+  const folded =
+    useWindowDimensions().width - sizes.rail - sizes.listPane < neededWidth;
+  const pane = useMemo(() => ({ folded, setNeededWidth }), [folded]);
 
   const open = useCallback(
     (name: string, openParams?: object) =>
@@ -43,13 +54,15 @@ export const ListBesideDetail = ({
   return (
     <View style={styles.panes}>
       {list ? (
-        <View style={styles.list}>
+        <View style={[styles.list, folded && styles.folded]}>
           <OpenBesideList value={open}>
             <IdBesideList value={params?.id}>{list}</IdBesideList>
           </OpenBesideList>
         </View>
       ) : null}
-      <View style={styles.detail}>{children}</View>
+      <View style={styles.detail}>
+        <ListPane value={list ? pane : null}>{children}</ListPane>
+      </View>
     </View>
   );
 };
@@ -61,5 +74,6 @@ const useStyles = makeStyles(colors => ({
     borderRightWidth: 1,
     borderColor: colors.line,
   },
+  folded: { display: 'none' },
   detail: { flex: 1 },
 }));

@@ -1,7 +1,7 @@
 import {
   blankApplication,
   cardCandidateSchema,
-  countPlaced,
+  countCards,
   isFilledBy,
   shiftCount,
   type Application,
@@ -98,7 +98,7 @@ export function replayMoves(
     if (
       fillJob &&
       job &&
-      isFilledBy(job, countPlaced(job, Object.values(view.stage)))
+      isFilledBy(job, countCards(job, Object.values(view.stage), 'placed'))
     ) {
       job.status = 'filled';
     }

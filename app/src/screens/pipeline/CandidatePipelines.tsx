@@ -1,0 +1,102 @@
+import type { Application } from '@deskhand/core';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  LinkButton,
+  Pill,
+  Row,
+  RowGroup,
+  SectionLabel,
+  SkeletonRows,
+} from '../../components';
+import { ReadFallback } from '../../components/connected';
+import { daysSince, joinDetails } from '../../format';
+import { useAppSelector } from '../../hooks';
+import { useScreens } from '../../navigation/useScreens';
+import { selectStages } from '../../redux/selectors';
+import { MoveFlow, type MoveFlowHandle } from './MoveFlow';
+import { stageHue } from './stageHue';
+import { useCandidatePipelines } from './useCandidatePipelines';
+
+type Props = { candidateId: string; onAddToJob?: () => void };
+
+/** The jobs that a candidate is in. A row opens its job, and its stage opens the Move sheet. */
+export const CandidatePipelines = ({
+  candidateId,
+  onAddToJob,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { openRecord } = useScreens();
+  const stages = useAppSelector(selectStages);
+  const { read, pipelines } = useCandidatePipelines(candidateId);
+  const flow = useRef<MoveFlowHandle>(null);
+
+  const ageOf = ({ movedAt, moveId }: Application): string => {
+    const count = daysSince(movedAt);
+    if (count > 0) {
+      return t('pipeline.days', { count });
+    }
+    return t(
+      moveId
+        ? 'pipeline.candidate.movedToday'
+        : 'pipeline.candidate.addedToday',
+    );
+  };
+
+  return (
+    <View>
+      <SectionLabel label={t('pipeline.candidate.title')} />
+      {pipelines.length === 0 && (
+        <ReadFallback
+          compact
+          read={read}
+          errorTitle={t('pipeline.candidate.loadFailed')}
+          skeleton={<SkeletonRows count={1} />}
+        >
+          <RowGroup>
+            <Row
+              title={t('pipeline.candidate.empty')}
+              titleVariant="body"
+              titleColor="inkSoft"
+              action={
+                onAddToJob && (
+                  <LinkButton
+                    label={t('pipeline.candidate.add')}
+                    onPress={onAddToJob}
+                  />
+                )
+              }
+            />
+          </RowGroup>
+        </ReadFallback>
+      )}
+      <RowGroup>
+        {pipelines.map(({ card, job, stage }) => (
+          <Row
+            key={card.id}
+            title={job.title}
+            subtitle={joinDetails(job.clientName, ageOf(card), card.reason)}
+            onPress={() => openRecord('job', job.id)}
+            action={
+              <View style={styles.stage}>
+                <Pill
+                  label={stage.name}
+                  hue={stageHue(stage, stages)}
+                  aria-label={t('pipeline.candidate.stageIn', {
+                    stage: stage.name,
+                    job: job.title,
+                  })}
+                  onPress={() => flow.current?.open([card.id])}
+                />
+              </View>
+            }
+          />
+        ))}
+      </RowGroup>
+      <MoveFlow ref={flow} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ stage: { maxWidth: 140 } });

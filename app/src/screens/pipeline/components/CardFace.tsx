@@ -1,0 +1,153 @@
+import { fullName, type Application, type Stage } from '@deskhand/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Icon, MetaItem, Pill, Text } from '../../../components';
+import { WaitingMark } from '../../../components/connected';
+import { daysSince } from '../../../format';
+import { makeStyles, radius, spacing } from '../../../theme';
+import { avatarSize, nameLines, outcomeOf, type CardShape } from '../cardSize';
+import { formatAge, formatStart } from '../cardWords';
+import { isStale } from '../lanes';
+
+type Props = {
+  card: Application;
+  stage: Stage;
+  shape: CardShape;
+  /** Absent outside selection mode. */
+  selected?: boolean;
+};
+
+export const CardFace = ({
+  card,
+  stage,
+  shape,
+  selected,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { candidate } = card;
+  const name = fullName(candidate);
+  const size = avatarSize(shape);
+  const days = daysSince(card.movedAt);
+  const placed = stage.kind === 'placed';
+  const outcome = outcomeOf(card, stage);
+  const outcomeLabel = outcome && placed ? formatStart(outcome) : outcome;
+
+  const avatar = selected ? (
+    <View style={[styles.tick, { width: size, height: size }]}>
+      <Icon name="check" color="onBrand" />
+    </View>
+  ) : (
+    <Avatar name={name} size={size} />
+  );
+  const age = (
+    <WaitingMark id={card.id}>
+      {isStale(days, stage) ? (
+        <MetaItem
+          bold
+          icon="clock-alert-outline"
+          color="amberInk"
+          label={formatAge(days)}
+          numberOfLines={1}
+        />
+      ) : (
+        <MetaItem
+          icon="clock-outline"
+          label={formatAge(days)}
+          numberOfLines={1}
+        />
+      )}
+    </WaitingMark>
+  );
+  const notes = candidate.noteCount > 0 && (
+    <MetaItem icon="comment-text-outline" label={candidate.noteCount} />
+  );
+  const words = (
+    <View style={!shape.narrow && styles.grow}>
+      <Text variant="strong" numberOfLines={nameLines(shape)}>
+        {name}
+      </Text>
+      <View style={styles.line}>
+        <Text
+          variant="meta"
+          color="inkSoft"
+          numberOfLines={1}
+          style={styles.grow}
+        >
+          {candidate.title ??
+            candidate.location ??
+            candidate.email ??
+            candidate.phone}
+        </Text>
+        {shape.narrow && notes}
+      </View>
+    </View>
+  );
+
+  return shape.narrow ? (
+    <>
+      <View style={styles.apart}>
+        {avatar}
+        {age}
+      </View>
+      {words}
+      {outcomeLabel ? (
+        <View style={styles.outcome}>
+          <Pill hue={placed ? 'good' : 'bad'} label={outcomeLabel} />
+        </View>
+      ) : null}
+    </>
+  ) : (
+    <>
+      <View style={styles.line}>
+        {avatar}
+        {words}
+      </View>
+      <View style={styles.line}>
+        {age}
+        {notes}
+        <View style={styles.end}>
+          {outcomeLabel ? (
+            <Text
+              variant="label"
+              color={placed ? 'goodInk' : 'badInk'}
+              numberOfLines={1}
+            >
+              {outcomeLabel}
+            </Text>
+          ) : (
+            selected === undefined && (
+              <MetaItem
+                bold
+                icon="swap-horizontal"
+                color="brandInk"
+                label={t('pipeline.move')}
+                numberOfLines={1}
+              />
+            )
+          )}
+        </View>
+      </View>
+    </>
+  );
+};
+
+const useStyles = makeStyles(colors => ({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  apart: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  grow: { flex: 1 },
+  end: { flex: 1, alignItems: 'flex-end' },
+  outcome: { alignSelf: 'flex-start', maxWidth: '100%' },
+  tick: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.brand,
+  },
+}));

@@ -1,0 +1,45 @@
+import { useDeferredValue, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme';
+import type { BoardState } from '../useBoard';
+import { useLaneScroll } from '../useLaneScroll';
+import { Lane, type LaneProps } from './Lane';
+import { StageStrip } from './StageStrip';
+
+type Props = { board: BoardState; lanes: LaneProps[] };
+
+/** The board on a phone: one lane at a time, with the next one peeking. */
+export const SnappingLanes = ({ board, lanes }: Props): ReactElement => {
+  const { laneWidth, scrollProps } = useLaneScroll(board);
+  const { laneIndex } = board;
+  // The lanes out of sight wait until the two in view have been drawn.
+  const opened = useDeferredValue(true, false);
+
+  return (
+    <>
+      <StageStrip
+        lanes={lanes}
+        current={laneIndex}
+        onChoose={board.setLaneIndex}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        {...scrollProps}
+      >
+        {lanes.map((lane, index) => (
+          <View key={lane.stage.id} style={[styles.slot, { width: laneWidth }]}>
+            {(opened || index === laneIndex || index === laneIndex + 1) && (
+              <Lane {...lane} />
+            )}
+          </View>
+        ))}
+      </ScrollView>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  slot: { height: '100%', marginLeft: spacing.gutter },
+});

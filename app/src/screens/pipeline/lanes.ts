@@ -1,0 +1,86 @@
+import { fullName, type Application, type Stage } from '@deskhand/core';
+import { matchesTyped } from '../../components';
+import { daysSince } from '../../format';
+import type { Hue } from '../../theme';
+import { stageHue } from './stageHue';
+
+export const sorts = ['latest', 'longest', 'name'] as const;
+
+export type BoardFilter = {
+  text: string;
+  stale: boolean;
+  noted: boolean;
+  sort: (typeof sorts)[number];
+};
+
+export type LaneOfCards = { stage: Stage; hue: Hue; cards: Application[] };
+
+export const noFilter: BoardFilter = {
+  text: '',
+  stale: false,
+  noted: false,
+  sort: 'latest',
+};
+
+const staleAfterDays = 7;
+
+export const isStale = (daysInStage: number, stage: Stage): boolean =>
+  !stage.isTerminal && daysInStage >= staleAfterDays;
+
+export const hidesCards = ({ text, stale, noted }: BoardFilter): boolean =>
+  text.trim() !== '' || stale || noted;
+
+type Order = (a: Application, b: Application) => number;
+
+const ascending = (a: string, b: string): number =>
+  a < b ? -1 : Number(a > b);
+const { compare: alphabetical } = new Intl.Collator();
+
+// The id settles ties, so cards that were moved together never swap places.
+const orders: Record<BoardFilter['sort'], Order> = {
+  latest: (a, b) => ascending(b.movedAt, a.movedAt) || ascending(a.id, b.id),
+  longest: (a, b) => ascending(a.movedAt, b.movedAt) || ascending(a.id, b.id),
+  name: (a, b) =>
+    alphabetical(fullName(a.candidate), fullName(b.candidate)) ||
+    ascending(a.id, b.id),
+};
+
+function passes(
+  { candidate, movedAt, reason }: Application,
+  stage: Stage,
+  { text, stale, noted }: BoardFilter,
+): boolean {
+  return (
+    (!noted || candidate.noteCount > 0) &&
+    (!stale || isStale(daysSince(movedAt), stage)) &&
+    (!text ||
+      matchesTyped(
+        [fullName(candidate), candidate.title, candidate.location, reason].join(
+          ' ',
+        ),
+        text,
+      ))
+  );
+}
+
+export function arrangeLanes(
+  cards: Application[],
+  stages: Stage[],
+  filter: BoardFilter,
+): LaneOfCards[] {
+  return stages.map(stage => ({
+    stage,
+    hue: stageHue(stage, stages),
+    cards: cards
+      .filter(card => card.stageId === stage.id && passes(card, stage, filter))
+      .sort(orders[filter.sort]),
+  }));
+}
+
+/** Where a candidate goes when all is well: the next stage that is not a way out. */
+export function nextStage(from: Stage, stages: Stage[]): Stage | undefined {
+  return from.isTerminal
+    ? undefined
+    : (stages.find(stage => stage.order > from.order && !stage.isTerminal) ??
+        stages.find(({ kind }) => kind === 'placed'));
+}
