@@ -4,7 +4,7 @@ import type { Job } from './job';
 /** How many cards a job has in stages of one kind, or in all. */
 export function countCards(
   { stageCounts }: Pick<Job, 'stageCounts'>,
-  stages: readonly Stage[],
+  stages: readonly Pick<Stage, 'id' | 'kind'>[],
   kind?: Stage['kind'],
 ): number {
   return stages
