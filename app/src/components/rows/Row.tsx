@@ -139,7 +139,7 @@ const useStyles = makeStyles(colors => ({
   selected: { backgroundColor: colors.brandWash },
   disabled: { opacity: 0.6 },
   titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
   extra: { marginTop: 6, gap: 6 },
   value: { maxWidth: '45%', textAlign: 'right' },
   chevron: { marginLeft: -spacing.sm },

@@ -1,11 +1,12 @@
 import {
   checkPerson,
   displayPhone,
+  emailField,
   errorsIn,
   newContactSchema,
   type Contact,
 } from '@deskhand/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Columns, Field } from '../../components';
 import { FormScreen } from '../../components/connected';
@@ -19,7 +20,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useScreens } from '../../navigation/useScreens';
 import { selectAgency } from '../../redux/selectors';
 import { newId } from '../../services/newId';
-import { RecordFallback, useEditedRecord } from '../records';
+import { RecordFallback, SameEmail, useEditedRecord } from '../records';
 import { ClientField } from './ClientField';
 import type { ClientParams } from './screens';
 
@@ -37,6 +38,7 @@ const ContactForm = ({
   const { country } = useAppSelector(selectAgency);
   const submit = useSubmit();
   const refused = useRefusedBody<Partial<Contact>>(fix);
+  const [id] = useState(() => contact?.id ?? refused?.id ?? newId());
   const start = { ...prefilled, ...contact, ...refused };
   const form = useFields(
     {
@@ -55,7 +57,6 @@ const ContactForm = ({
 
   const save = (): Promise<void> =>
     form.submit(async values => {
-      const id = contact?.id ?? refused?.id ?? newId();
       const outcome = await (contact
         ? submit(
             'updateContact',
@@ -77,6 +78,7 @@ const ContactForm = ({
 
   const email = form.text('email', 'phone');
   const phone = form.text('phone', 'position');
+  const validEmail = emailField.safeParse(email.value).data;
   const needsEither = Boolean(email.error) && !email.value.trim();
 
   return (
@@ -125,6 +127,9 @@ const ContactForm = ({
         {...form.control('clientId')}
         initialName={contact?.clientName}
       />
+      {validEmail ? (
+        <SameEmail recordType="contact" recordId={id} email={validEmail} />
+      ) : null}
     </FormScreen>
   );
 };

@@ -2,18 +2,12 @@ import { displayPhone, type Contact } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Avatar,
-  Row,
-  RowGroup,
-  ScrollBody,
-  SectionLabel,
-} from '../../../components';
+import { Row, RowGroup, ScrollBody, SectionLabel } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { selectAgency } from '../../../redux/selectors';
 import { spacing } from '../../../theme';
-import type { SectionScroll } from '../../records';
+import { SameEmail, type SectionScroll } from '../../records';
 import { useClientJobs } from '../useClientJobs';
 import { JobRow } from './JobRow';
 import { ListPreview } from './ListPreview';
@@ -63,22 +57,14 @@ export const ContactProfile = ({
           ) : null}
         </RowGroup>
       </View>
-      <View>
-        <SectionLabel label={t('clients.client')} />
-        <RowGroup>
-          <Row
-            chevron
-            title={clientName}
-            subtitle={contact.position}
-            leading={<Avatar firm name={clientName} />}
-            onPress={() => open('Client', { id: clientId })}
-          />
-        </RowGroup>
-      </View>
+      {email ? (
+        <SameEmail recordType="contact" recordId={contact.id} email={email} />
+      ) : null}
       <ListPreview
         list="jobs"
+        label={t('clients.jobs.of', { name: clientName })}
         items={jobs}
-        read={read}
+        read={contact.version > 0 ? read : undefined}
         renderRow={job => <JobRow key={job.id} job={job} />}
         onAdd={() => open('JobForm', { clientId })}
         onShowAll={() => open('ClientJobs', { id: clientId })}

@@ -7,8 +7,9 @@ import type { Read } from '../../../hooks';
 
 type Props<Item> = {
   list: 'contacts' | 'jobs';
+  label?: string;
   items: Item[];
-  /** Left out while the client is only on this device, when the server has nothing to add. */
+  /** Left out while the record is only on this device, when the server has nothing to add. */
   read: Read<unknown> | undefined;
   renderRow: (item: Item) => ReactElement;
   onAdd: () => void;
@@ -20,6 +21,7 @@ const rowsShown = 4;
 /** The first few of a client's contacts or jobs. */
 export function ListPreview<Item>({
   list,
+  label,
   items,
   read,
   renderRow,
@@ -52,7 +54,7 @@ export function ListPreview<Item>({
   return (
     <View>
       <SectionLabel
-        label={t(`clients.${list}.title`)}
+        label={label ?? t(`clients.${list}.title`)}
         action={{
           label: t('common.add'),
           'aria-label': t(`clients.${list}.addTo`),

@@ -49,7 +49,6 @@ export const DeletedCard = ({ deletion, onGone }: Props): ReactElement => {
             {joinDetails(
               t(`deleted.types.${recordType}`),
               deletion.deletedClientName,
-              t('deleted.by', { name: deleter }),
             )}
           </Text>
         </View>
@@ -64,6 +63,9 @@ export const DeletedCard = ({ deletion, onGone }: Props): ReactElement => {
       </View>
       <View style={styles.line}>
         <View style={styles.words}>
+          <Text variant="meta" color="inkSoft">
+            {t('deleted.by', { name: deleter })}
+          </Text>
           <MetaItem
             icon={isUrgent ? 'clock-alert-outline' : 'clock-outline'}
             color={isUrgent ? 'amberInk' : 'inkSoft'}

@@ -52,15 +52,17 @@ const useStyles = makeStyles(colors => ({
   },
   tile: {
     flexGrow: 1,
-    flexBasis: 0,
+    // Equal widths, except that a long label takes the room it needs.
+    minWidth: '21%',
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
+    paddingHorizontal: 6,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
     backgroundColor: colors.brandWash,
   },
-  half: { flexBasis: '40%' },
+  half: { minWidth: '40%' },
   disabled: { backgroundColor: colors.well, opacity: 0.7 },
 }));

@@ -18,6 +18,8 @@ export type RecordHeadProps = {
 
 type Props = RecordHeadProps & { record: Entities[RecordType] };
 
+const longName = 30;
+
 export const RecordHead = ({
   record,
   secondLine,
@@ -33,7 +35,10 @@ export const RecordHead = ({
       <View style={styles.identity}>
         <Avatar name={name} size={68} firm={record.entity === 'client'} />
         <View style={styles.words}>
-          <Text role="heading" variant="title">
+          <Text
+            role="heading"
+            variant={name.length > longName ? 'heading' : 'title'}
+          >
             {name}
           </Text>
           {secondLine && typeof secondLine === 'string' ? (
