@@ -3,6 +3,7 @@ import type { AnswerOf } from '@deskhand/core';
 import { createTransport, type SendMailOptions } from 'nodemailer';
 import type { User } from './accounts';
 import type { TestServer } from './testServer';
+import { wordFile } from './wordFile';
 
 type Mail = SendMailOptions & { envelopeFrom?: string };
 
@@ -37,4 +38,23 @@ export async function addMail(
     params: { id: items[0]?.id ?? '' },
   });
   return messages.at(-1) as AnswerOf<'getEmail'>;
+}
+
+/** A short resume, ready to attach. */
+export async function resumeAttachment(
+  name: string,
+  details: string[],
+  title = 'Staff Nurse',
+): Promise<{ filename: string; content: Buffer }> {
+  const content = await wordFile([
+    name,
+    ...details,
+    'Work experience',
+    `${title}, Fernhill Group, 2019 - present`,
+    'Education',
+    'BSc, University of York, 2014 - 2017',
+    'Skills',
+    'Triage, Wound care, Phlebotomy',
+  ]);
+  return { filename: `${name}.docx`, content };
 }

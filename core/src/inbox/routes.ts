@@ -24,13 +24,6 @@ export const inboxRoutes = defineRoutes({
     }),
     response: listOf(threadSchema),
   },
-  getInboxCounts: {
-    summary: "The caller's unread threads, up to 100, and the new resumes",
-    method: 'GET',
-    path: '/inbox/counts',
-    access: 'member',
-    response: z.object({ unread: z.number(), newResumes: z.number() }),
-  },
   getThread: {
     summary: 'A thread with its messages, oldest first',
     method: 'GET',
@@ -99,9 +92,8 @@ export const inboxRoutes = defineRoutes({
     query: z.object({ emailId: idField().optional() }),
     response: z.object({
       file: fileRefSchema,
-      /** These two are null until the file has been read, and if it cannot be. */
+      /** Null until the file has been read, and if it cannot be. */
       resume: parsedResumeSchema.nullable(),
-      text: z.string().nullable(),
       email: fullEmailSchema.nullable(),
       suggestedJob: jobSchema.nullable(),
       knownCandidate: candidateSchema.nullable(),

@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import type { Candidate } from '../candidates/candidate';
+import type { Contact } from '../contacts/contact';
+import { fullName } from '../records/person';
 import { syncedFields } from '../records/record';
 import { personTypeSchema } from './email';
 
@@ -13,6 +16,20 @@ export const linkedPersonSchema = z.object({
 });
 
 export type LinkedPerson = z.infer<typeof linkedPersonSchema>;
+
+export function describePerson(
+  person: Omit<Candidate, 'entity'> | Omit<Contact, 'entity'>,
+): LinkedPerson {
+  const isContact = 'clientId' in person;
+  return {
+    recordType: isContact ? 'contact' : 'candidate',
+    recordId: person.id,
+    name: fullName(person),
+    detail: isContact ? person.clientName : person.title,
+    clientId: isContact ? person.clientId : null,
+    ownerId: person.ownerId,
+  };
+}
 
 export const threadSchema = z.object({
   ...syncedFields('thread'),
@@ -43,9 +60,6 @@ export const threadFilters = [
   'archived',
 ] as const;
 export type ThreadFilter = (typeof threadFilters)[number];
-
-/** Badges stop at "99+", so counting does too. */
-export const maxUnreadCount = 100;
 
 /** Whose "Mine" holds a thread: the owners of its people, and whoever wrote in it. */
 export function membersConcerned({

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   Banner,
   Button,
@@ -26,6 +27,10 @@ type Props = {
   actions?: ReactNode;
   /** Pinned between the top bar and the fields. */
   header?: ReactNode;
+  /** Further buttons, under Save. */
+  footer?: ReactNode;
+  /** A pane beside the fields, for windows that have room. */
+  aside?: ReactNode;
   children: ReactNode;
 };
 
@@ -37,6 +42,8 @@ export const FormScreen = ({
   onSave,
   actions,
   header,
+  footer,
+  aside,
   children,
 }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -48,16 +55,26 @@ export const FormScreen = ({
   );
 
   return (
-    <Screen maxWidth={sizes.form}>
+    <Screen maxWidth={aside ? 2 * sizes.form : sizes.form}>
       <TopBar title={title} onClose={navigation.goBack}>
         {actions}
       </TopBar>
-      {header}
-      <ScrollBody>{children}</ScrollBody>
-      <FooterBar>
-        {form.message ? <Banner hue="bad" message={form.message} /> : null}
-        <Button label={saveLabel} busy={form.busy} onPress={onSave} />
-      </FooterBar>
+      <View style={styles.panes}>
+        {aside ? (
+          <View style={styles.pane}>
+            <ScrollBody>{aside}</ScrollBody>
+          </View>
+        ) : null}
+        <View style={styles.pane}>
+          {header}
+          <ScrollBody>{children}</ScrollBody>
+          <FooterBar>
+            {form.message ? <Banner hue="bad" message={form.message} /> : null}
+            <Button label={saveLabel} busy={form.busy} onPress={onSave} />
+            {footer}
+          </FooterBar>
+        </View>
+      </View>
       <Dialog
         visible={wayOut !== undefined}
         onClose={() => setWayOut(undefined)}
@@ -77,3 +94,8 @@ export const FormScreen = ({
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
+});

@@ -1,3 +1,102 @@
-const ThreadScreen = (): null => null;
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton, Screen, ScrollBody, Text, TopBar } from '../../components';
+import { ReadFallback, SyncBanner } from '../../components/connected';
+import { useQueue } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { useScreens } from '../../navigation/useScreens';
+import { sizes, spacing } from '../../theme';
+import { JobOffer } from './components/JobOffer';
+import { LinkedPeople } from './components/LinkedPeople';
+import { LinkPrompt } from './components/LinkPrompt';
+import { LinkSheet } from './components/LinkSheet';
+import { MessageCard } from './components/MessageCard';
+import { ThreadMenu } from './components/ThreadMenu';
+import { useThread } from './useThread';
+
+const ThreadScreen = ({
+  route: { params },
+}: ScreenProps<'Thread'>): ReactElement => {
+  const { t } = useTranslation();
+  const { back } = useScreens();
+  const queue = useQueue();
+  const focused = useIsFocused();
+  const { id, savedId } = params;
+  const { thread, emails, read } = useThread(id);
+  const [sheet, setSheet] = useState<'menu' | 'link'>();
+  const close = (): void => setSheet(undefined);
+  const chooseLink = (): void => setSheet('link');
+
+  const markRead = useEffectEvent(() => {
+    if (thread?.unread) {
+      queue('updateThread', { params: { id }, body: { unread: false } });
+    }
+  });
+  // Once for each message seen, so that "Mark as unread" holds.
+  useEffect(() => {
+    if (focused && emails.length > 0) {
+      markRead();
+    }
+  }, [focused, emails.length, thread?.lastAt]);
+
+  return (
+    <Screen maxWidth={sizes.form}>
+      <TopBar onBack={back}>
+        {thread && (
+          <IconButton
+            icon="dots-vertical"
+            label={t('common.moreActions')}
+            onPress={() => setSheet('menu')}
+          />
+        )}
+      </TopBar>
+      <SyncBanner />
+      <ScrollBody onRefresh={read.reload} contentContainerStyle={styles.body}>
+        {thread && (
+          <>
+            <Text selectable role="heading" variant="title">
+              {thread.subject || t('inbox.noSubject')}
+            </Text>
+            <LinkedPeople people={thread.links} />
+            <LinkPrompt
+              thread={thread}
+              emails={emails}
+              matches={read.data?.senderMatches ?? []}
+              onChooseLink={chooseLink}
+            />
+            {emails.map(email => (
+              <MessageCard
+                key={email.id}
+                email={email}
+                startsFolded={emails.some(
+                  other => other.position > email.position && !other.automatic,
+                )}
+              />
+            ))}
+          </>
+        )}
+        {(!thread || emails.length === 0) && (
+          <ReadFallback read={read} errorTitle={t('inbox.loadFailed')} />
+        )}
+      </ScrollBody>
+      {thread && (
+        <ThreadMenu
+          visible={sheet === 'menu'}
+          onClose={close}
+          thread={thread}
+          onChooseLink={chooseLink}
+        />
+      )}
+      <LinkSheet visible={sheet === 'link'} onClose={close} threadId={id} />
+      <JobOffer savedId={savedId} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.md, paddingTop: 0 },
+});
 
 export default ThreadScreen;

@@ -1,15 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { PersonType } from '@deskhand/core';
+import { describePerson, type PersonType } from '@deskhand/core';
 import type { WriteTx } from '../../db/writeTx';
 import { addressesOf } from '../records/addresses';
 import { getRecord } from '../records/lookup';
 import { addLink, removeLink } from './links';
-import {
-  describePerson,
-  listSoleHolders,
-  type PersonKey,
-  type PersonRow,
-} from './people';
+import { listSoleHolders, type PersonKey, type PersonRow } from './people';
 import {
   getEmail,
   getThread,

@@ -36,7 +36,7 @@ export async function dismissNewResume(
   return {};
 }
 
-export async function countNewResumes(db: AgencyDb): Promise<number> {
+async function countNewResumes(db: AgencyDb): Promise<number> {
   const { total } = await db
     .selectFrom('newResumes')
     .select(eb => eb.fn.countAll().as('total'))

@@ -1,22 +1,14 @@
-import { fullName, type LinkedPerson, type PersonType } from '@deskhand/core';
+import {
+  describePerson,
+  type LinkedPerson,
+  type PersonType,
+} from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
 import { listHolders } from '../records/addresses';
 import { findRecord, type RecordRow } from '../records/lookup';
 
 export type PersonRow = RecordRow<PersonType>;
 export type PersonKey = Pick<LinkedPerson, 'recordType' | 'recordId'>;
-
-export function describePerson(person: PersonRow): LinkedPerson {
-  const isContact = 'clientId' in person;
-  return {
-    recordType: isContact ? 'contact' : 'candidate',
-    recordId: person.id,
-    name: fullName(person),
-    detail: isContact ? person.clientName : person.title,
-    clientId: isContact ? person.clientId : null,
-    ownerId: person.ownerId,
-  };
-}
 
 /** Each person once, leaving out the deleted. */
 export async function listPeople(

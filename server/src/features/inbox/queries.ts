@@ -1,4 +1,4 @@
-import { maxUnreadCount, type QueryOf } from '@deskhand/core';
+import type { QueryOf } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
 import { readPage } from '../../db/paging';
 import type { Rows } from '../../db/tables';
@@ -32,19 +32,6 @@ export async function listThreads(
     items: threads.map(thread => threadShownTo(thread, viewer)),
     nextCursor,
   };
-}
-
-export async function countUnread(
-  db: AgencyDb,
-  viewer: MemberRow,
-): Promise<number> {
-  const listings = await db
-    .selectFrom('threadListings')
-    .select('id')
-    .where('list', '=', filterList('unread', viewer.id))
-    .limit(maxUnreadCount)
-    .execute();
-  return listings.length;
 }
 
 export async function withAttachments(

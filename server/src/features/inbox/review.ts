@@ -38,7 +38,6 @@ export async function showReview(
   const email = emailId ? await getEmail(db, emailId) : null;
   return {
     file,
-    text: reading?.text ?? null,
     resume: reading ? { ...reading.resume, fileId } : null,
     email: email && (await withAttachments(db, email)),
     suggestedJob: email && (await findSuggestedJob(db, email)),

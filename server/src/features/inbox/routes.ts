@@ -2,26 +2,13 @@ import type { inboxRoutes } from '@deskhand/core';
 import { threadShownTo } from '../../db/tables/inbox';
 import type { Handlers } from '../../http/handlers';
 import { linkThread, unlinkThread } from './linking';
-import {
-  countNewResumes,
-  dismissNewResume,
-  listNewResumes,
-} from './newResumes';
-import {
-  countUnread,
-  listThreads,
-  showThread,
-  withAttachments,
-} from './queries';
+import { dismissNewResume, listNewResumes } from './newResumes';
+import { listThreads, showThread, withAttachments } from './queries';
 import { showReview } from './review';
 import { getEmail, markThread } from './threads';
 
 export const inboxHandlers: Handlers<typeof inboxRoutes> = {
   listThreads: ({ db, member, query }) => listThreads(db, member, query),
-  getInboxCounts: async ({ db, member }) => ({
-    unread: await countUnread(db, member),
-    newResumes: await countNewResumes(db),
-  }),
   getThread: ({ db, member, params }) => showThread(db, member, params.id),
   updateThread: ({ write, member, params, body }) =>
     write(async tx =>

@@ -1,3 +1,0 @@
-const NewResumesScreen = (): null => null;
-
-export default NewResumesScreen;

@@ -1,0 +1,48 @@
+import type { EmailMessage } from '@deskhand/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Text, Touchable } from '../../../components';
+import { daysSince, formatShortTime, formatTime } from '../../../format';
+import { spacing } from '../../../theme';
+import { senderName } from '../senderName';
+
+type Props = { email: EmailMessage; folded: boolean; onPress: () => void };
+
+export const MessageHead = ({
+  email,
+  folded,
+  onPress,
+}: Props): ReactElement => {
+  const { from, fromName, bodyText, createdAt } = email;
+  const name = senderName(email);
+  const secondLine = folded
+    ? bodyText.slice(0, 150).replace(/\s+/g, ' ')
+    : fromName && from;
+  const lines = folded ? 1 : undefined;
+
+  return (
+    <Touchable aria-expanded={!folded} style={styles.head} onPress={onPress}>
+      <Avatar name={name} />
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={lines}>
+          {name}
+        </Text>
+        {secondLine ? (
+          <Text variant="meta" color="inkSoft" numberOfLines={lines}>
+            {secondLine}
+          </Text>
+        ) : null}
+      </View>
+      <Text variant="meta" color="inkSoft" style={styles.time}>
+        {formatShortTime(createdAt)}
+        {!folded && daysSince(createdAt) > 0 && `\n${formatTime(createdAt)}`}
+      </Text>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  words: { flex: 1, minHeight: 40, justifyContent: 'center' },
+  time: { marginTop: 3, textAlign: 'right' },
+});

@@ -1,0 +1,47 @@
+import {
+  membersConcerned,
+  recordsConcerned,
+  type Thread,
+  type ThreadFilter,
+} from '@deskhand/core';
+import { shallowEqual } from 'react-redux';
+import { useAppSelector, usePagedRead, type PagedRead } from '../../hooks';
+import { selectMe } from '../../redux/selectors';
+import { selectThreads } from './selectors';
+
+type Scope = { filter: ThreadFilter } | { recordId: string };
+
+export type Threads = { threads: Thread[]; read: PagedRead<'listThreads'> };
+
+function isIn(scope: Scope, thread: Thread, memberId: string): boolean {
+  if ('recordId' in scope) {
+    return recordsConcerned(thread).includes(scope.recordId);
+  }
+  if (thread.archived) {
+    return scope.filter === 'archived';
+  }
+  return {
+    all: true,
+    mine: membersConcerned(thread).includes(memberId),
+    unread: thread.unread,
+    resumes: thread.hasResume,
+    archived: false,
+  }[scope.filter];
+}
+
+/** Threads, latest first: read page by page, and drawn from the device, so they are live and there offline. */
+export function useThreads(scope: Scope): Threads {
+  const read = usePagedRead('listThreads', { query: scope });
+  // An older thread that happens to be on the device waits for its page.
+  const readBackTo = (read.hasMore && read.items.at(-1)?.lastAt) || '';
+  const threads = useAppSelector(
+    state =>
+      selectThreads(state).filter(
+        thread =>
+          thread.lastAt >= readBackTo &&
+          isIn(scope, thread, selectMe(state).id),
+      ),
+    shallowEqual,
+  );
+  return { threads, read };
+}

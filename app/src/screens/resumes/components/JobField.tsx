@@ -1,0 +1,45 @@
+import { jobStatusSchema, takesCandidates, type Job } from '@deskhand/core';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SelectField } from '../../../components';
+import { joinDetails } from '../../../format';
+import { useJobList } from '../../jobs/useJobList';
+
+type Props = {
+  job: Job | null;
+  isSuggested: boolean;
+  onChange: (job: Job | null) => void;
+};
+
+const statuses = jobStatusSchema.options.filter(takesCandidates);
+
+export const JobField = ({
+  job,
+  isSuggested,
+  onChange,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { jobs, read } = useJobList({ statuses });
+  const loadNextPage = useEffectEvent(read.loadMore);
+  useEffect(() => loadNextPage(), [read.hasMore, read.items]);
+  const choices = job ? [job, ...jobs.filter(({ id }) => id !== job.id)] : jobs;
+
+  return (
+    <SelectField
+      label={t('resumes.job')}
+      hint={joinDetails(job?.clientName, isSuggested && t('resumes.suggested'))}
+      value={job?.id ?? 'none'}
+      options={[
+        { value: 'none', label: t('resumes.noJob') },
+        ...choices.map(({ id, title, clientName, location }) => ({
+          value: id,
+          label: title,
+          detail: joinDetails(clientName, location),
+        })),
+      ]}
+      onChange={id =>
+        onChange(choices.find(choice => choice.id === id) ?? null)
+      }
+    />
+  );
+};

@@ -1,0 +1,124 @@
+import { fullName, maxResumeBytes, type Job } from '@deskhand/core';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Button, Columns, IconButton } from '../../../components';
+import { FormScreen } from '../../../components/connected';
+import { useQueue } from '../../../hooks';
+import { useScreens } from '../../../navigation/useScreens';
+import { newId } from '../../../services/newId';
+import { spacing } from '../../../theme';
+import {
+  DuplicateSheet,
+  QuickFields,
+  ReviewBanner,
+  useCandidateForm,
+} from '../../candidates/form';
+import { FileText } from '../../files/components/FileText';
+import type { Review } from '../useReview';
+import { JobField } from './JobField';
+import { ReviewNotices } from './ReviewNotices';
+
+export type Saved = {
+  candidateId: string;
+  name: string;
+  job: Job | null;
+  threadId: string | undefined;
+};
+
+type Props = {
+  title: string;
+  review: Review;
+  onSaved: (saved: Saved) => void;
+  /** Set while stepping through the waiting list. */
+  triage?: { onDismiss: () => void; onSkip?: () => void };
+};
+
+/** Room for the rail, the list, the resume and the form. */
+const sideBySideWidth = 1_100;
+
+export const ReviewForm = ({
+  title,
+  review,
+  onSaved,
+  triage,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { open } = useScreens();
+  const queue = useQueue();
+  const sideBySide = useWindowDimensions().width >= sideBySideWidth;
+  const { file, resume, email, suggestedJob } = review;
+  const [job, setJob] = useState(suggestedJob);
+  // The duplicate sheet can come between the button and the saving.
+  const jobToJoin = useRef(job);
+
+  const form = useCandidateForm({
+    parsed: resume ?? undefined,
+    initial: { resumeFileId: file.size > maxResumeBytes ? null : file.id },
+    sourceEmailId: email?.id,
+    onSaved(candidateId) {
+      const joined = jobToJoin.current;
+      if (joined) {
+        const body = { id: newId(), jobId: joined.id, candidateId };
+        queue('createApplication', { body });
+      }
+      const name = fullName(form.values);
+      onSaved({ candidateId, name, job: joined, threadId: email?.threadId });
+    },
+  });
+  const saveInto = (chosen: Job | null): void => {
+    jobToJoin.current = chosen;
+    form.save();
+  };
+
+  const triageLabel = t(job ? 'resumes.new.saveToJob' : 'common.save');
+  const others = triage && [
+    job && { label: t('common.save'), onPress: () => saveInto(null) },
+    triage.onSkip && { label: t('resumes.new.skip'), onPress: triage.onSkip },
+    { label: t('resumes.new.dismiss'), onPress: triage.onDismiss },
+  ];
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      saveLabel={triage ? triageLabel : t('candidates.form.save')}
+      onSave={() => saveInto(job)}
+      actions={
+        <IconButton
+          icon="file-eye-outline"
+          label={t('resumes.view')}
+          onPress={() => open('Resume', { fileId: file.id })}
+        />
+      }
+      header={<ReviewBanner form={form} />}
+      aside={sideBySide && resume && <FileText fileId={file.id} />}
+      footer={
+        others && (
+          <Columns gap={spacing.sm}>
+            {others.map(
+              action =>
+                action && (
+                  <Button
+                    key={action.label}
+                    variant="tint"
+                    disabled={form.busy}
+                    {...action}
+                  />
+                ),
+            )}
+          </Columns>
+        )
+      }
+    >
+      <ReviewNotices review={review} showSource={Boolean(triage)} />
+      <JobField
+        job={job}
+        isSuggested={job !== null && job.id === suggestedJob?.id}
+        onChange={setJob}
+      />
+      <QuickFields form={form} />
+      <DuplicateSheet form={form} />
+    </FormScreen>
+  );
+};
