@@ -3,11 +3,11 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/connected';
 import { useToast } from '../../context/ToastContext';
-import { useRecord, useRefusedBody } from '../../hooks';
+import { useRefusedBody } from '../../hooks';
 import type { ScreenParams, ScreenProps } from '../../navigation/types';
 import { useScreens } from '../../navigation/useScreens';
 import { useResumeUpload } from '../files/useResumeUpload';
-import { RecordFallback } from '../records';
+import { RecordFallback, useEditedRecord } from '../records';
 import { SectionEditor } from './editors/SectionEditor';
 import {
   DuplicateSheet,
@@ -89,14 +89,11 @@ const Form = ({ params, candidate }: Props): ReactElement => {
 const CandidateFormScreen = ({
   route: { params = {} },
 }: ScreenProps<'CandidateForm'>): ReactElement => {
-  const read = useRecord('candidate', params.id);
-  // The record as it was opened: a teammate deleting it must not take the typing away.
-  const opened = useRef(read.data);
-  opened.current ??= read.data;
-  return params.id && !opened.current ? (
+  const read = useEditedRecord('candidate', params.id);
+  return params.id && !read.data ? (
     <RecordFallback type="candidate" read={read} />
   ) : (
-    <Form params={params} candidate={opened.current} />
+    <Form params={params} candidate={read.data} />
   );
 };
 

@@ -1,4 +1,4 @@
-import type { Education, Employment } from '@deskhand/core';
+import type { CandidateFields, Education, Employment } from '@deskhand/core';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { i18n } from '../../i18n';
@@ -41,4 +41,21 @@ export function showMonth(stored: string | null): string {
 
 export function showPeriod({ start, end }: HistoryEntry): string {
   return [...new Set([start, end])].filter(Boolean).map(showMonth).join(' – ');
+}
+
+/** The work history, led by the current job where the history leaves that out. */
+export function rolesOf({
+  title,
+  employer,
+  employments,
+}: CandidateFields): Employment[] {
+  const listed = employments.some(
+    role => role.employer.toLowerCase() === employer?.toLowerCase(),
+  );
+  return employer && !listed
+    ? [
+        { title: title ?? '', employer, start: null, end: 'present' },
+        ...employments,
+      ]
+    : employments;
 }

@@ -32,6 +32,16 @@ type State = {
 const foundIn = (parsed?: ParsedResume): ParsedFieldName[] =>
   Object.keys(parsed?.fields ?? {}) as ParsedFieldName[];
 
+export function doubtIn(
+  parsed: ParsedResume,
+  field: ParsedFieldName,
+): { source: string } | undefined {
+  const evidence = parsed.fields[field];
+  return evidence && evidence.confidence < reviewThreshold
+    ? evidence
+    : undefined;
+}
+
 /** Tracks which of a form's values came from a resume, starting with the one it was opened with. */
 export function useResumeReview(
   form: Fields<CandidateFields>,
@@ -54,11 +64,8 @@ export function useResumeReview(
   return {
     filled: Object.fromEntries(used.map(field => [field, read[field]])),
     doubtAbout(field) {
-      const evidence = parsed?.fields[field];
       const open = untouched.includes(field) && !confirmed.includes(field);
-      return open && evidence && evidence.confidence < reviewThreshold
-        ? evidence
-        : undefined;
+      return parsed && open ? doubtIn(parsed, field) : undefined;
     },
     confirm: field =>
       setState({ parsed, used, confirmed: [...confirmed, field] }),
