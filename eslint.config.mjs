@@ -23,6 +23,15 @@ export default [
     languageOptions: { parserOptions: { requireConfigFile: false } },
   },
   {
+    files: ['app/**/*.tsx'],
+    rules: {
+      'react/no-unstable-nested-components': [
+        'error',
+        { propNamePattern: '{render*,layout}' },
+      ],
+    },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     rules: {
       curly: 'error',

@@ -6,6 +6,7 @@ import {
   foundAgency,
   serverForFile,
 } from '../testing';
+import { samples } from '../testing/allSamples';
 
 const registered = [];
 const server = await serverForFile(
@@ -14,16 +15,6 @@ const server = await serverForFile(
     extend: async app =>
       void app.addHook('onRoute', route => void registered.push(route)),
   },
-);
-
-const samples = Object.assign(
-  {},
-  ...Object.values(
-    import.meta.glob('../testing/routeSamples/*.ts', {
-      eager: true,
-      import: 'samples',
-    }),
-  ),
 );
 
 const world = async marker => ({

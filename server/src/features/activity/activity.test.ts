@@ -1,0 +1,99 @@
+import { expect, test } from 'vitest';
+import {
+  addCandidate,
+  addRecruiter,
+  foundAgency,
+  freshEmail,
+  serverForFile,
+} from '../../testing';
+
+const server = await serverForFile();
+
+const setTime = time =>
+  server.clock.advance(Date.parse(time) - server.clock.now().getTime());
+
+test("counts go to whoever acted, on the agency's day when the work was done", async () => {
+  setTime('2030-03-10T01:00:00Z');
+  const maya = await foundAgency(server, { timeZone: 'America/New_York' });
+  const tom = await addRecruiter(server, maya);
+  setTime('2030-03-11T15:00:00Z');
+  await addCandidate(maya);
+  const offlineFor = {
+    'edit-age-ms': String(
+      Date.parse('2030-03-11T15:00Z') - Date.parse('2030-03-10T02:00Z'),
+    ),
+  };
+  await tom.call(
+    'createCandidate',
+    {
+      body: { firstName: 'Noor', email: freshEmail(), ownerId: maya.member.id },
+    },
+    offlineFor,
+  );
+
+  const week = await maya.call('listActivity', {
+    query: { from: '2030-03-09', to: '2030-03-11' },
+  });
+  expect(week.days.map(day => day.candidatesAdded)).toEqual([1, 0, 1]);
+  expect(week.counts.map(row => row.candidatesAdded)).toEqual([1, 1]);
+
+  const toms = await maya.call('listActivity', {
+    query: { recruiter: tom.member.id, to: '2030-03-09' },
+  });
+  expect(toms.items).toMatchObject([
+    { kind: 'record_created', recordName: 'Noor' },
+  ]);
+  expect(toms.counts).toMatchObject([
+    { memberId: tom.member.id, candidatesAdded: 1 },
+  ]);
+});
+
+test('the feed pages newest first, without gaps or repeats', async () => {
+  const maya = await foundAgency(server);
+  for (const firstName of 'ABCDE') {
+    await addCandidate(maya, { firstName, lastName: '' });
+  }
+  const names = [];
+  for (let cursor; cursor !== null;) {
+    const page = await maya.call('listActivity', {
+      query: { limit: 2, cursor },
+    });
+    names.push(page.items.map(item => item.recordName).join(''));
+    cursor = page.nextCursor;
+  }
+  expect(names).toEqual(['ED', 'CB', 'A']);
+});
+
+test("a recruiter sees a record's timeline, with old and new values", async () => {
+  const maya = await foundAgency(server);
+  const tom = await addRecruiter(server, maya);
+  const { id } = await addCandidate(maya, { title: 'Nurse' });
+  await maya.call('updateCandidate', {
+    params: { id },
+    body: { title: 'Ward Sister', firstName: 'Amara' },
+  });
+
+  const { items } = await tom.call('getTimeline', {
+    query: { recordType: 'candidate', recordId: id },
+  });
+  expect(items).toMatchObject([
+    {
+      memberId: maya.member.id,
+      detail: {
+        changes: [{ field: 'title', from: 'Nurse', to: 'Ward Sister' }],
+      },
+    },
+    { kind: 'record_created' },
+  ]);
+});
+
+test('a range that ends before it starts is refused', async () => {
+  const maya = await foundAgency(server);
+  expect(
+    (
+      await maya.attempt('listActivity', {
+        query: { from: '2030-03-11', to: '2030-03-09' },
+      })
+    ).status,
+  ).toBe(422);
+});
