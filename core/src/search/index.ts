@@ -9,9 +9,11 @@ export * from './query';
 export * from './routes';
 export * from './savedSearch';
 export * from './searchRow';
+export { wordsCondition } from './terms';
 export { SEARCH_TIERS, type SearchTier } from './tiers';
 export {
   tokenizeDocument,
   type TokenizedDocument,
   type TokenizedValue,
 } from './tokenize';
+export { splitWords } from './words';

@@ -10,7 +10,7 @@ const STAR_AFTER_LAST_WORD = /[\p{L}\p{N}\p{M}+#]\*[^\p{L}\p{N}]*$/u;
 /** What mail programs and sentences put round an address. */
 const ADDRESS_WRAPPING = /^[<[';]+|[>\]';.!?]+$/g;
 
-function wordsCondition(text: string, fields: WordField[]): Condition {
+export function wordsCondition(text: string, fields: WordField[]): Condition {
   const words = splitWords(text.replaceAll('*', '')).map(word => word.text);
   const last = words.at(-1);
   if (!last || fields.length === 0) {
