@@ -13,6 +13,7 @@ import type { TabName } from './types';
 export const HomeDock = ({
   state,
   navigation,
+  descriptors,
 }: BottomTabBarProps): ReactElement | null => {
   const { t } = useTranslation();
   const wide = useWideWindow();
@@ -24,10 +25,12 @@ export const HomeDock = ({
   };
 
   const current = state.routes[state.index];
-  if (
+  const covered =
     !current ||
-    (!wide && (getFocusedRouteNameFromRoute(current) ?? 'First') !== 'First')
-  ) {
+    (getFocusedRouteNameFromRoute(current) ?? 'First') !== 'First' ||
+    // A first screen sets this while its own footer takes the dock's place.
+    descriptors[current.key]?.options.tabBarStyle;
+  if (!current || (covered && !wide)) {
     return null;
   }
 

@@ -11,6 +11,7 @@ type Held = {
   jobId?: unknown;
   candidateId?: unknown;
   recordId?: unknown;
+  threadId?: unknown;
 };
 
 /** Of the cards, notes and the like that belong to no viewed record, this many of each kind stay. */
@@ -32,9 +33,12 @@ export function trimCache(
     ...[...outbox.commands, ...outbox.conflicts].flatMap(idsNamedBy),
   ]);
   const isSpare = (held: Held): boolean =>
-    ![held.id, held.jobId, held.candidateId, held.recordId].some(id =>
-      needed.has(id),
+    ![held.id, held.jobId, held.candidateId, held.recordId, held.threadId].some(
+      id => needed.has(id),
     );
+  Object.values(cache.email)
+    .filter(email => !isSpare(email))
+    .forEach(email => email.attachmentIds.forEach(id => needed.add(id)));
   const heldAs = (name: EntityName): Held[] => Object.values(cache[name]);
 
   const records = recordTypes.flatMap(heldAs);

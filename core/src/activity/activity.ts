@@ -9,6 +9,7 @@ const activityKinds = [
   'record_updated',
   'record_deleted',
   'record_restored',
+  'record_exported',
   'added_to_job',
   'removed_from_job',
   'stage_moved',

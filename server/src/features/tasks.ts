@@ -2,9 +2,11 @@ import type { Task } from '../tasks/task';
 import { fileTasks } from './files/tasks';
 import { housekeeping } from './housekeeping';
 import { inboxTasks } from './inbox/tasks';
+import { noteTasks } from './notes/tasks';
 
 export const tasks: Task<object>[] = [
   housekeeping,
   ...fileTasks,
   ...inboxTasks,
+  ...noteTasks,
 ];

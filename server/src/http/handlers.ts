@@ -27,6 +27,9 @@ export type Result<Name extends RouteName> =
     ? z.input<Routes[Name]['response']>
     : Download;
 
+/** An answer that has already been through its schema and is kept as bytes. */
+type ReadyJson = Buffer;
+
 type Input<Name extends RouteName> = {
   params: ParamsOf<Name>;
   query: QueryOf<Name>;
@@ -52,7 +55,7 @@ type Contexts<Answer> = {
 
 export type Handler<Name extends RouteName> = (
   context: Input<Name> & Contexts<Result<Name>>[Routes[Name]['access']],
-) => Promise<Result<Name>>;
+) => Promise<Result<Name> | ReadyJson>;
 
 /** A handler for every route of one part of the route table. */
 export type Handlers<Table> = {

@@ -117,7 +117,10 @@ export function registerRoutes(app: FastifyInstance, backend: Backend): void {
         });
         return route.response === 'file'
           ? sendDownload(reply, answer as Download)
-          : reply.status(route.status ?? 200).send(answer);
+          : reply
+              .status(route.status ?? 200)
+              .type('application/json; charset=utf-8')
+              .send(answer);
       },
     });
   }
