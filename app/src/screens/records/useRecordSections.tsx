@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RecordEmails } from '../inbox/RecordEmails';
 import { NoteComposer } from '../notes/NoteComposer';
 import { NotesSection } from '../notes/NotesSection';
 import { Timeline } from '../timeline/Timeline';
@@ -40,6 +41,11 @@ export function useRecordSections(
         render: scroll => (
           <NotesSection {...record} {...scroll} focusKey={focusKey} />
         ),
+      },
+      {
+        key: 'emails',
+        label: t('records.sections.emails'),
+        render: scroll => <RecordEmails {...record} {...scroll} />,
       },
       {
         key: 'timeline',

@@ -2,6 +2,7 @@ import type { RecordType } from '@deskhand/core';
 import type { WriteTx } from '../../db/writeTx';
 import { forgetActivities } from '../activity/forgetting';
 import { forgetFilesOf } from '../files/forget';
+import { forgetMailOf } from '../inbox/forgetting';
 import { forgetNotes } from '../notes/recordNotes';
 import { forgetCards } from '../pipeline/forgetting';
 import { saveAddresses } from '../records/addresses';
@@ -15,6 +16,7 @@ async function forgetRecord(
   id: string,
 ): Promise<void> {
   if (type === 'candidate' || type === 'contact') {
+    await forgetMailOf(tx, id);
     await saveAddresses(tx, type, { id, email: null, phone: null });
   }
   if (type === 'candidate') {
