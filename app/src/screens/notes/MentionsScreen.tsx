@@ -9,7 +9,7 @@ import {
   TopBar,
 } from '../../components';
 import { ReadFallback, SyncBanner } from '../../components/connected';
-import { formatRelativeTime } from '../../format';
+import { formatRelativeTime, joinDetails } from '../../format';
 import { useAppSelector, useMemberName } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { sizes } from '../../theme';
@@ -37,11 +37,11 @@ const MentionsScreen = (): ReactElement => {
         renderItem={({ item: note }) => (
           <Row
             leading={<Avatar name={memberName(note.authorId)} />}
-            title={t('notes.mentions.where', {
-              author: memberName(note.authorId, 'first'),
-              record: note.recordName,
-            })}
-            value={formatRelativeTime(note.createdAt)}
+            title={note.recordName}
+            subtitle={joinDetails(
+              memberName(note.authorId),
+              formatRelativeTime(note.createdAt),
+            )}
             onPress={() => openNotes(note)}
           >
             <NoteText

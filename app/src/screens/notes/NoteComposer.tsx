@@ -8,10 +8,15 @@ import { useNewNote, type NoteTarget } from './useNewNote';
 type Props = NoteTarget & {
   /** Any new number above zero puts the cursor in the box. */
   focusKey?: number;
+  onSaved?: () => void;
 };
 
 /** The note box, pinned at the foot of a record's screen. */
-export const NoteComposer = ({ focusKey, ...target }: Props): ReactElement => {
+export const NoteComposer = ({
+  focusKey,
+  onSaved,
+  ...target
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const { draft, blank, save } = useNewNote(target);
   const input = useRef<TextInput>(null);
@@ -21,15 +26,21 @@ export const NoteComposer = ({ focusKey, ...target }: Props): ReactElement => {
     }
   }, [focusKey]);
 
+  const send = async (): Promise<void> => {
+    if (await save()) {
+      onSaved?.();
+    }
+  };
+
   return (
     <FooterBar>
-      <NoteEntry ref={input} draft={draft} minLines={1} onShortcutSubmit={save}>
+      <NoteEntry ref={input} draft={draft} minLines={1} onShortcutSubmit={send}>
         <RoundAction
           icon="send"
           label={t('notes.save')}
           disabled={blank}
           style={styles.send}
-          onPress={save}
+          onPress={send}
           {...keepFocusProps}
         />
       </NoteEntry>

@@ -1,6 +1,12 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import type { Note } from '@deskhand/core';
+import {
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import { EmptyState, List } from '../../components';
 import { ReadFallback } from '../../components/connected';
 import { usePagedRead } from '../../hooks';
@@ -12,7 +18,7 @@ import { NoteComposer } from './NoteComposer';
 import { useNoteMenu } from './useNoteMenu';
 import { useNotesInOrder } from './useNotesInOrder';
 
-type Props = ComponentProps<typeof NoteComposer> &
+type Props = Omit<ComponentProps<typeof NoteComposer>, 'onSaved'> &
   Pick<ComponentProps<typeof List>, 'onScroll' | 'ListHeaderComponent'>;
 
 /** A record's notes and calls, pinned ones first, above the note box. */
@@ -25,12 +31,14 @@ export const NotesSection = ({
   const { t } = useTranslation();
   const read = usePagedRead('listNotes', { query: { recordType, recordId } });
   const notes = useNotesInOrder(recordId);
+  const list = useRef<FlatList<Note>>(null);
   const menu = useNoteMenu();
   const [ownFocusKey, setOwnFocusKey] = useState(0);
 
   return (
     <>
       <List
+        ref={list}
         layout="cards"
         underDock={false}
         data={notes}
@@ -71,6 +79,7 @@ export const NotesSection = ({
         recordType={recordType}
         recordId={recordId}
         focusKey={focusKey + ownFocusKey}
+        onSaved={() => list.current?.scrollToOffset({ offset: 0 })}
       />
       {menu.overlays}
     </>

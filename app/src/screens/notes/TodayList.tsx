@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Row, RowGroup, SectionLabel } from '../../components';
 import { useAppSelector, useMemberName } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
+import { useNewResumes } from '../inbox/useNewResumes';
 import { selectFollowUps, selectUnreadMentions } from './selectors';
 import { useNotesForMe } from './useNotesForMe';
 import { useToday } from './useToday';
@@ -22,6 +23,7 @@ export const TodayList = (): ReactElement | null => {
     ({ dueOn }) => dueOn <= today,
   );
   const mentions = useAppSelector(selectUnreadMentions);
+  const newResumes = useNewResumes();
 
   const rows = (
     [
@@ -48,6 +50,14 @@ export const TodayList = (): ReactElement | null => {
           ),
           ' · ',
         ),
+      },
+      {
+        kind: 'resumes',
+        screen: 'NewResumes',
+        icon: 'file-account-outline',
+        hue: 'brand',
+        count: newResumes.count,
+        subtitle: firstFew(newResumes.resumes.map(({ name }) => name)),
       },
     ] as const
   ).filter(({ count }) => count > 0);

@@ -105,6 +105,7 @@ export function completeMention(
   body: string,
   { start, end }: TypedMention,
   name: string,
-): string {
-  return `${body.slice(0, start)}@${name} ${body.slice(end).replace(/^ /, '')}`;
+): { body: string; caret: number } {
+  const head = `${body.slice(0, start)}@${name} `;
+  return { body: head + body.slice(end).replace(/^ /, ''), caret: head.length };
 }

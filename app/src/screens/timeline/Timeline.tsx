@@ -8,6 +8,7 @@ import { formatTime, joinDetails } from '../../format';
 import { useAppSelector, usePagedRead } from '../../hooks';
 import { selectRecords } from '../../redux/selectors';
 import { spacing } from '../../theme';
+import { FollowUpCheck } from '../notes/components/FollowUpCheck';
 import { NoteCard } from '../notes/components/NoteCard';
 import { selectNotesOf } from '../notes/selectors';
 import { lookOf } from './activityLooks';
@@ -41,7 +42,8 @@ const Entry = ({
   const note = useAppSelector(
     state => selectRecords(state).note[detail.noteId ?? ''],
   );
-  const noteCard = note?.body || note?.dueOn ? <NoteCard note={note} /> : null;
+  const followUp = note?.dueOn ? <FollowUpCheck note={note} /> : null;
+  const noteCard = note?.body ? <NoteCard note={note} /> : followUp;
   return (
     <>
       {heading ? <SectionLabel label={heading} style={styles.heading} /> : null}

@@ -52,7 +52,9 @@ export const FollowUpSheet = ({
   };
   const choose = (dueOn: string | null): void => {
     close();
-    onChange({ dueOn, assigneeId: dueOn ? assigneeId : null });
+    if (dueOn !== value.dueOn || assigneeId !== value.assigneeId) {
+      onChange({ dueOn, assigneeId: dueOn ? assigneeId : null });
+    }
   };
 
   return (

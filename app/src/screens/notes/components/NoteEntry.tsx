@@ -1,74 +1,53 @@
-import { noteLimits, type Member } from '@deskhand/core';
-import {
-  useState,
-  type ComponentProps,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { noteLimits } from '@deskhand/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  Field,
+  FieldBox,
   FieldError,
   IconButton,
   Inline,
   RemovableTag,
+  type TextEntryProps,
 } from '../../../components';
 import { formatDay, formatNumber, joinDetails } from '../../../format';
 import { useMemberName } from '../../../hooks';
-import { spacing } from '../../../theme';
-import {
-  completeMention,
-  mentionBeingTyped,
-  type TypedMention,
-} from '../mentionText';
+import { sizes, spacing, typography } from '../../../theme';
+import { useMentionTyping } from '../useMentionTyping';
 import type { NoteDraft } from '../useNoteDraft';
 import { FollowUpSheet } from './FollowUpSheet';
 import { MentionChoices } from './MentionChoices';
+import { NoteInput } from './NoteInput';
 
-type Props = Pick<
-  ComponentProps<typeof Field>,
-  'ref' | 'autoFocus' | 'minLines' | 'onShortcutSubmit'
-> & {
+type Props = Pick<TextEntryProps, 'ref' | 'autoFocus' | 'onShortcutSubmit'> & {
   draft: NoteDraft;
+  minLines?: number;
   /** A button beside the box. */
   children?: ReactNode;
 };
 
+const heightOfLines = (lines: number): number =>
+  sizes.control + (lines - 1) * typography.entry.lineHeight;
+
 /** The note box: @ lists teammates, and the calendar sets a follow-up. */
 export const NoteEntry = ({
-  draft: { values, change },
+  draft,
   minLines = 3,
   children,
-  ...field
+  ...input
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const memberName = useMemberName();
-  const [mention, setMention] = useState<TypedMention>();
+  const mentions = useMentionTyping(draft);
+  const [focused, setFocused] = useState(false);
   const [planning, setPlanning] = useState(false);
-  const { body, mentions, dueOn, assigneeId } = values;
+  const { values, change } = draft;
+  const { body, dueOn, assigneeId } = values;
   const tooLong = body.trim().length > noteLimits.body;
-
-  const type = (text: string): void => {
-    setMention(mentionBeingTyped(body, text));
-    change({ body: text });
-  };
-  const pick = (typed: TypedMention, { id, name }: Member): void => {
-    setMention(undefined);
-    change({
-      body: completeMention(body, typed, name),
-      mentions: [...mentions, id],
-    });
-  };
 
   return (
     <View style={styles.entry}>
-      {mention && body[mention.start] === '@' && (
-        <MentionChoices
-          typed={mention.typed}
-          onPick={member => pick(mention, member)}
-        />
-      )}
+      {mentions.choices && <MentionChoices {...mentions.choices} />}
       {dueOn ? (
         <Inline>
           <RemovableTag
@@ -82,32 +61,30 @@ export const NoteEntry = ({
         </Inline>
       ) : null}
       <View style={styles.line}>
-        <View style={styles.box}>
-          <Field
-            hideLabel
-            multiline
-            label={t('notes.label')}
+        <FieldBox focused={focused} invalid={tooLong} style={styles.box}>
+          <NoteInput
+            aria-label={t('notes.label')}
+            aria-invalid={tooLong}
             placeholder={t('notes.placeholder')}
-            minLines={minLines}
-            maxLines={6}
             value={body}
-            onChangeText={type}
-            error={tooLong || undefined}
-            action={
-              <IconButton
-                icon="calendar-clock-outline"
-                size={22}
-                color={dueOn ? 'brandInk' : 'inkSoft'}
-                label={t(
-                  dueOn ? 'notes.followUp.change' : 'notes.followUp.set',
-                )}
-                style={styles.calendar}
-                onPress={() => setPlanning(true)}
-              />
-            }
-            {...field}
+            {...mentions.input}
+            style={{
+              minHeight: heightOfLines(minLines),
+              maxHeight: heightOfLines(6),
+            }}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            {...input}
           />
-        </View>
+          <IconButton
+            icon="calendar-clock-outline"
+            size={22}
+            color={dueOn ? 'brandInk' : 'inkSoft'}
+            label={t(dueOn ? 'notes.followUp.change' : 'notes.followUp.set')}
+            style={styles.calendar}
+            onPress={() => setPlanning(true)}
+          />
+        </FieldBox>
         {children}
       </View>
       {tooLong && (
