@@ -2,3 +2,4 @@ export * from './job';
 export * from './progress';
 export * from './routes';
 export * from './status';
+export * from './suggestion';

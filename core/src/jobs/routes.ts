@@ -7,6 +7,7 @@ import { idField } from '../records/fields';
 import { recordRoutes } from '../records/recordRoutes';
 import { jobPatchSchema, jobSchema, newJobSchema } from './job';
 import { jobStatusSchema } from './status';
+import { suggestionSchema } from './suggestion';
 
 /** Few enough ids to fit in an address that any proxy will pass. */
 export const maxBackgrounds = 100;
@@ -50,6 +51,16 @@ export const jobRoutes = defineRoutes({
     access: 'member',
     body: z.object({ status: jobStatusSchema }),
     response: standard.update.response,
+  },
+  suggestCandidates: {
+    summary: "The candidates who best suit a job's title, skills and location",
+    method: 'GET',
+    path: '/jobs/:id/suggestions',
+    access: 'member',
+    response: z.object({
+      items: z.array(suggestionSchema),
+      wantedSkills: z.array(z.string()),
+    }),
   },
   getBackgrounds: {
     summary: 'Candidates with every job they are in, to check before adding',

@@ -3,7 +3,7 @@ import { pipelineScreens, type PipelineParams } from '../pipeline/screens';
 import AddCandidatesScreen from './AddCandidatesScreen';
 import JobScreen from './JobScreen';
 import JobFormScreen from './JobFormScreen';
-import StagesScreen from './StagesScreen';
+import StagesScreen from './stages/StagesScreen';
 
 export type JobParams = PipelineParams & {
   Job: { id: string; section?: string };

@@ -7,6 +7,7 @@ import { createJob } from './create';
 import { jobs } from './keeper';
 import { countJobs, listJobs } from './queries';
 import { changeJobStatus } from './status';
+import { suggestCandidates } from './suggestions/service';
 
 export const jobHandlers: Handlers<typeof jobRoutes> = {
   listJobs: ({ db, query }) => listJobs(db, query),
@@ -26,5 +27,6 @@ export const jobHandlers: Handlers<typeof jobRoutes> = {
     write(async tx =>
       changeJobStatus(tx, await getRecord(tx, 'job', params.id), body.status),
     ),
+  suggestCandidates: ({ db, params }) => suggestCandidates(db, params.id),
   getBackgrounds: ({ db, query }) => getBackgrounds(db, query.candidateIds),
 };

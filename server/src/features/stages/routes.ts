@@ -1,5 +1,6 @@
 import type { stageRoutes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
+import { createStage, deleteStage, updateStage } from './editing';
 import { listStages } from './service';
 
 export const stageHandlers: Handlers<typeof stageRoutes> = {
@@ -7,4 +8,8 @@ export const stageHandlers: Handlers<typeof stageRoutes> = {
     items: await listStages(db),
     nextCursor: null,
   }),
+  createStage: ({ write, body }) => write(tx => createStage(tx, body)),
+  updateStage: ({ write, params, body }) =>
+    write(tx => updateStage(tx, params.id, body)),
+  deleteStage: ({ write, params }) => write(tx => deleteStage(tx, params.id)),
 };

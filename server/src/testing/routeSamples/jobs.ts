@@ -30,5 +30,9 @@ export const samples: RouteSamples = {
       candidateIds: (await addCandidate(manager, { lastName: marker })).id,
     },
   }),
-  listStages: async () => ({}),
+  async suggestCandidates({ manager, marker }) {
+    await addCandidate(manager, { lastName: marker, title: 'Welder' });
+    const { id } = await addOpenJob(manager, { title: 'Welder' });
+    return { params: { id } };
+  },
 };

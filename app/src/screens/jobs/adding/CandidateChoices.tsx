@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, List, SearchBox, SectionLabel } from '../../../components';
 import { ReadFallback, SyncBanner } from '../../../components/connected';
+import { useRead } from '../../../hooks';
 import { spacing } from '../../../theme';
 import { useSearch } from '../../search/useSearch';
 import { CandidateChoice } from './CandidateChoice';
+import { Suggested } from './Suggested';
 import { useAddToJob } from './useAddToJob';
 
 type Props = { job: Job };
@@ -15,7 +17,15 @@ export const CandidateChoices = ({ job }: Props): ReactElement => {
   const { t } = useTranslation();
   const [q, setQ] = useState('');
   const { rows, read, parsed, offline } = useSearch({ q, type: 'candidates' });
-  const { add, dialog } = useAddToJob(rows.map(row => row.id));
+  const suggestions = useRead(
+    'suggestCandidates',
+    job.version > 0 ? { params: { id: job.id } } : undefined,
+  );
+  const suggested = suggestions.data?.items.map(item => item.candidate) ?? [];
+  const { add, dialog } = useAddToJob(
+    [...suggested, ...rows].map(({ id }) => id),
+  );
+  const addOne = (id: string): Promise<void> => add(job, [id]);
   const searching = q.trim() !== '';
 
   const empty = (
@@ -43,15 +53,12 @@ export const CandidateChoices = ({ job }: Props): ReactElement => {
         data={rows}
         onEndReached={read.loadMore}
         renderItem={({ item }) => (
-          <CandidateChoice
-            job={job}
-            person={item}
-            onAdd={id => add(job, [id])}
-          />
+          <CandidateChoice job={job} person={item} onAdd={addOne} />
         )}
         ListHeaderComponent={
           rows.length > 0 && !searching ? (
             <>
+              <Suggested job={job} read={suggestions} onAdd={addOne} />
               <SectionLabel label={t('jobs.adding.recent')} />
             </>
           ) : null

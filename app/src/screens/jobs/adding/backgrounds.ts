@@ -54,7 +54,12 @@ export const selectBackgroundOf: (state: RootState) => BackgroundOf =
             };
             background.warnings.push(
               joinDetails(
-                i18n.t(`jobs.warnings.${stage.kind}`, words),
+                i18n.t(
+                  stage.isTerminal
+                    ? 'jobs.warnings.ended'
+                    : 'jobs.warnings.active',
+                  words,
+                ),
                 card.reason,
               ),
             );

@@ -1,5 +1,5 @@
-import { countCards, type Job } from '@deskhand/core';
-import type { ReactElement, ReactNode } from 'react';
+import { countCards, takesCandidates, type Job } from '@deskhand/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -17,6 +17,7 @@ import { useScreens } from '../../../navigation/useScreens';
 import { selectStages } from '../../../redux/selectors';
 import { radius, spacing } from '../../../theme';
 import { JobFlags } from './JobFlags';
+import { RejectTheRest } from './RejectTheRest';
 import { StatusSelector } from './StatusSelector';
 
 type Props = {
@@ -50,19 +51,22 @@ const ClientLine = ({ job }: Pick<Props, 'job'>): ReactElement => {
 };
 
 export const JobHead = ({ job, children }: Props): ReactElement => {
+  const wide = useWideWindow();
+  const [offering, setOffering] = useState(false);
+  const status = <StatusSelector job={job} onEnded={() => setOffering(true)} />;
   const title = (
     <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
       {job.title}
     </Text>
   );
 
-  return useWideWindow() ? (
-    <View style={[styles.head, styles.row, styles.wide]}>
+  const heading = wide ? (
+    <View style={[styles.row, styles.wide]}>
       <Avatar firm name={job.clientName} size={48} />
       <View style={styles.words}>
         <View style={styles.row}>
           {title}
-          <StatusSelector job={job} />
+          {status}
           <WaitingMark id={job.id} />
         </View>
         <ClientLine job={job} />
@@ -70,15 +74,28 @@ export const JobHead = ({ job, children }: Props): ReactElement => {
       {children}
     </View>
   ) : (
-    <View style={styles.head}>
+    <View>
       {title}
       <ClientLine job={job} />
       <Inline gap={spacing.md}>
-        <StatusSelector job={job} />
+        {status}
         <WaitingMark id={job.id}>
           <JobFlags job={job} />
         </WaitingMark>
       </Inline>
+    </View>
+  );
+
+  return (
+    <View style={styles.head}>
+      {heading}
+      {!takesCandidates(job.status) && (
+        <RejectTheRest
+          job={job}
+          asking={offering}
+          onAskingChange={setOffering}
+        />
+      )}
     </View>
   );
 };

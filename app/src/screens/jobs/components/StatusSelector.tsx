@@ -1,4 +1,9 @@
-import { nextStatuses, type Job, type NextStatus } from '@deskhand/core';
+import {
+  nextStatuses,
+  takesCandidates,
+  type Job,
+  type NextStatus,
+} from '@deskhand/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet, type IconName, type MenuItem } from '../../../components';
@@ -7,7 +12,11 @@ import { useCopyItem } from '../useCopyItem';
 import { FillJobDialog } from './FillJobDialog';
 import { JobStatusPill, statusHues } from './JobStatusPill';
 
-type Props = { job: Job };
+type Props = {
+  job: Job;
+  /** Called once the user has filled or closed the job. */
+  onEnded: () => void;
+};
 
 const icons: Record<NextStatus, IconName> = {
   open: 'play',
@@ -16,7 +25,7 @@ const icons: Record<NextStatus, IconName> = {
   closed: 'archive-outline',
 };
 
-export const StatusSelector = ({ job }: Props): ReactElement => {
+export const StatusSelector = ({ job, onEnded }: Props): ReactElement => {
   const { t } = useTranslation();
   const changeStatus = useChangeStatus();
   const copyItem = useCopyItem();
@@ -26,7 +35,9 @@ export const StatusSelector = ({ job }: Props): ReactElement => {
 
   async function moveTo(status: NextStatus): Promise<void> {
     close();
-    await changeStatus(job.id, status);
+    if ((await changeStatus(job.id, status)) && !takesCandidates(status)) {
+      onEnded();
+    }
   }
 
   const moves = nextStatuses[job.status].map((status): MenuItem => ({

@@ -1,3 +1,0 @@
-const StagesScreen = (): null => null;
-
-export default StagesScreen;

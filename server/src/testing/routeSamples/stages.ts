@@ -1,0 +1,21 @@
+import { randomUUID } from 'node:crypto';
+import type { RouteSamples, SampleWorld } from '../samples';
+
+const unusedName = (): { name: string } => ({ name: randomUUID() });
+
+async function existing({
+  manager,
+}: SampleWorld): Promise<{ params: { id: string } }> {
+  const { id } = await manager.call('createStage', { body: unusedName() });
+  return { params: { id } };
+}
+
+export const samples: RouteSamples = {
+  listStages: async () => ({}),
+  createStage: async () => ({ body: unusedName() }),
+  updateStage: async world => ({
+    ...(await existing(world)),
+    body: unusedName(),
+  }),
+  deleteStage: existing,
+};
