@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import type { RouteSamples, SampleWorld } from '../samples';
 
-const unusedName = (): { name: string } => ({ name: randomUUID() });
+let rounds = 0;
+const unusedName = (): { name: string } => ({ name: `Round ${++rounds}` });
 
 async function existing({
   manager,

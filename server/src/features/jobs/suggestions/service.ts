@@ -46,7 +46,7 @@ export async function suggestCandidates(
     limit: inJob.size + 4 * maxSuggestions,
   });
 
-  const items = [];
+  const items: Result<'suggestCandidates'>['items'] = [];
   for (const { id, met } of ranked.filter(match => !inJob.has(match.id))) {
     const candidate =
       items.length < maxSuggestions && (await db.find('candidates', id));
