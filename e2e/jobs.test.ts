@@ -1,8 +1,22 @@
 import { expect, test } from 'vitest';
-import { addCandidate, addCard, addClient, addOpenJob, expectNoText, expectText, fill, foundAgency, productForFile, stageId, tap, type User } from './support';
+import {
+  addCandidate,
+  addCard,
+  addClient,
+  addOpenJob,
+  expectNoText,
+  expectText,
+  fill,
+  foundAgency,
+  productForFile,
+  stageId,
+  tap,
+  type User,
+} from './support';
 
 const { server, openPhone } = await productForFile();
-const eventually = <Value>(read: () => Promise<Value>) => expect.poll(read, { timeout: 15_000 });
+const eventually = <Value>(read: () => Promise<Value>) =>
+  expect.poll(read, { timeout: 15_000 });
 
 async function namesIn(user: User, job: { id: string }) {
   const { items } = await user.call('getPipeline', { params: job });
@@ -21,14 +35,24 @@ test('a job is created as a draft, opened from the toast and published', async (
   await tap(phone, 'Contract');
   await fill(phone, 'Salary from', '55,000');
   await tap(phone, 'Save job');
-  await phone.getByRole('button', { name: 'Status, Draft', exact: true }).waitFor();
+  await phone
+    .getByRole('button', { name: 'Status, Draft', exact: true })
+    .waitFor();
   await tap(phone, 'Open job');
   await tap(phone, 'Details', 'tab');
   await expectText(phone, 'From £55,000');
   await tap(phone, /Publish to website/, 'switch');
 
-  await eventually(async () => (await maya.call('listJobs')).items).toMatchObject([
-    { title: 'Finance Manager', clientName: 'Oakmere Foods', employmentType: 'contract', status: 'open', publishToWebsite: true },
+  await eventually(
+    async () => (await maya.call('listJobs')).items,
+  ).toMatchObject([
+    {
+      title: 'Finance Manager',
+      clientName: 'Oakmere Foods',
+      employmentType: 'contract',
+      status: 'open',
+      publishToWebsite: true,
+    },
   ]);
   await tap(phone, 'Back');
   await expectText(phone, '1 job · 1 open');
@@ -37,12 +61,22 @@ test('a job is created as a draft, opened from the toast and published', async (
 test('a pipeline is filled from suggestions, past a warning, and by search while offline', async () => {
   const maya = await foundAgency(server);
   const job = await addOpenJob(maya, { skills: ['Java', 'Kafka'] });
-  const earlier = await addOpenJob(maya, { title: 'Platform Lead', clientId: job.clientId });
+  const earlier = await addOpenJob(maya, {
+    title: 'Platform Lead',
+    clientId: job.clientId,
+  });
   await maya.call('moveApplication', {
-    params: await addCard(maya, earlier.id, { firstName: 'Ravi', title: 'Java Architect' }),
+    params: await addCard(maya, earlier.id, {
+      firstName: 'Ravi',
+      title: 'Java Architect',
+    }),
     body: { stageId: await stageId(maya, 'Rejected'), reason: 'Salary' },
   });
-  await addCandidate(maya, { title: 'Java Engineer', location: 'Leeds', skills: ['Kafka'] });
+  await addCandidate(maya, {
+    title: 'Java Engineer',
+    location: 'Leeds',
+    skills: ['Kafka'],
+  });
   await addCandidate(maya, { firstName: 'Tess', title: 'Tester' });
   const phone = await openPhone(maya, `jobs/job/${job.id}`);
 
@@ -58,10 +92,27 @@ test('a pipeline is filled from suggestions, past a warning, and by search while
   await expectText(phone, "You're offline");
   await tap(phone, 'Add Tess Osei');
   await tap(phone, 'Done');
-  await phone.getByRole('button', { name: /^Tess Osei, Tester, Applied/ }).waitFor();
+  await phone
+    .getByRole('button', { name: /^Tess Osei, Tester, Applied/ })
+    .waitFor();
   await phone.context().setOffline(false);
 
   await eventually(() => namesIn(maya, job)).toEqual(['Amara', 'Ravi', 'Tess']);
+});
+
+test('a candidate is added from their profile, and Undo takes them out again', async () => {
+  const maya = await foundAgency(server);
+  const { candidateId } = await addCard(maya, (await addOpenJob(maya)).id);
+  const job = await addOpenJob(maya, { title: 'Platform Lead' });
+  const phone = await openPhone(maya, `search/candidate/${candidateId}`);
+
+  await tap(phone, 'Add to job');
+  await expectText(phone, 'Already added');
+  await tap(phone, /Platform Lead/);
+  await eventually(() => namesIn(maya, job)).toEqual(['Amara']);
+
+  await tap(phone, 'Undo');
+  await eventually(() => namesIn(maya, job)).toEqual([]);
 });
 
 test('a candidate created on the spot lands in the job', async () => {
@@ -99,7 +150,9 @@ test('filling a job offers to reject the rest, and it reopens as a copy with the
   await expectText(phone, 'Ravi Osei');
   const withBoth = [{ title: job.title, stageCounts: { [rejected]: 2 } }];
   for (const status of ['filled', 'draft']) {
-    expect((await maya.call('listJobs', { query: { status } })).items).toMatchObject(withBoth);
+    expect(
+      (await maya.call('listJobs', { query: { status } })).items,
+    ).toMatchObject(withBoth);
   }
 });
 

@@ -1,13 +1,29 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
-import { addCard, addOpenJob, expectText, fill, foundAgency, freshEmail, productForFile, signInOnScreen, tap } from './support';
+import {
+  addCard,
+  addOpenJob,
+  expectText,
+  fill,
+  foundAgency,
+  freshEmail,
+  productForFile,
+  signInOnScreen,
+  tap,
+} from './support';
 
 const { server, openPhone } = await productForFile();
 
 function expectStages(page: Page, names: string) {
   const upButtons = page.getByRole('button', { name: /^Move .+ up$/ });
   return expect
-    .poll(() => upButtons.evaluateAll(all => all.map(button => button.getAttribute('aria-label'))), { timeout: 15_000 })
+    .poll(
+      () =>
+        upButtons.evaluateAll(all =>
+          all.map(button => button.getAttribute('aria-label')),
+        ),
+      { timeout: 15_000 },
+    )
     .toEqual(names.split(' ').map(name => `Move ${name} up`));
 }
 
@@ -26,7 +42,10 @@ test('acceptance check 1: new agency', async () => {
   await tap(phone, 'More', 'tab');
   await expectText(phone, 'Manager · North Staffing');
   await tap(phone, /^Pipeline stages/);
-  await expectStages(phone, 'Applied Screening Interview Offer Placed Rejected');
+  await expectStages(
+    phone,
+    'Applied Screening Interview Offer Placed Rejected',
+  );
 });
 
 test('a manager adds, reorders, renames and deletes stages', async () => {

@@ -11,6 +11,7 @@ import { suggestionSchema } from './suggestion';
 
 /** Few enough ids to fit in an address that any proxy will pass. */
 export const maxBackgrounds = 100;
+const maxCardsPerAdd = 500;
 
 const standard = recordRoutes('job', jobSchema, newJobSchema, jobPatchSchema);
 const commaSeparated = z.string().transform(text => text.split(','));
@@ -51,6 +52,25 @@ export const jobRoutes = defineRoutes({
     access: 'member',
     body: z.object({ status: jobStatusSchema }),
     response: standard.update.response,
+  },
+  addCandidates: {
+    summary: 'Add several candidates to a job, except those already in it',
+    method: 'POST',
+    path: '/jobs/:id/candidates',
+    access: 'member',
+    body: z.object({
+      cards: z
+        .array(z.object({ id: idField().optional(), candidateId: idField() }))
+        .min(1, 'Choose a candidate')
+        .max(
+          maxCardsPerAdd,
+          `Add up to ${maxCardsPerAdd} candidates at a time`,
+        ),
+    }),
+    response: z.object({
+      applications: z.array(applicationSchema),
+      job: jobSchema,
+    }),
   },
   suggestCandidates: {
     summary: "The candidates who best suit a job's title, skills and location",

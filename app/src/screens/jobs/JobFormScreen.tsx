@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
-import { useRecord } from '../../hooks';
+import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/types';
 import { RecordFallback } from '../records';
+import { useEditedRecord } from '../records/useEditedRecord';
 import { EditJobForm } from './form/EditJobForm';
 import { NewJobForm } from './form/NewJobForm';
 
@@ -9,12 +9,8 @@ const JobFormScreen = ({
   route: { params = {} },
 }: ScreenProps<'JobForm'>): ReactElement => {
   const { id, copyOf, clientId, fix } = params;
-  const read = useRecord('job', id ?? copyOf);
-  // If a teammate deletes the job meanwhile, what has been typed stays.
-  const [job, setJob] = useState(read.data);
-  if (read.data && read.data !== job) {
-    setJob(read.data);
-  }
+  const read = useEditedRecord('job', id ?? copyOf);
+  const job = read.data;
 
   if ((id || copyOf) && !job) {
     return <RecordFallback type="job" read={read} />;

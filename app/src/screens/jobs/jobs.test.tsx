@@ -1,7 +1,20 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addCandidate, addCard, addOpenJob, addRecruiter, fill, foundAgency, press, renderApp, setFaults, stageId, standIn } from '../../testing';
+import {
+  addCandidate,
+  addCard,
+  addOpenJob,
+  addRecruiter,
+  fill,
+  foundAgency,
+  press,
+  renderApp,
+  setFaults,
+  stageId,
+  standIn,
+} from '../../testing';
 
-const expectGone = text => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+const expectGone = text =>
+  waitFor(() => expect(screen.queryByText(text)).toBeNull());
 
 test("the list filters by status and owner, and follows a teammate's changes", async () => {
   const maya = await foundAgency(standIn);
@@ -11,7 +24,10 @@ test("the list filters by status and owner, and follows a teammate's changes", a
   await renderApp(maya, 'jobs');
   await screen.findByText('In 3 board feeds');
 
-  await tom.call('changeJobStatus', { params: chef, body: { status: 'on_hold' } });
+  await tom.call('changeJobStatus', {
+    params: chef,
+    body: { status: 'on_hold' },
+  });
   await screen.findByText('Not public while on hold');
   await press('On hold 1');
   await expectGone('Welder');
@@ -31,7 +47,9 @@ test('a list that fails to load says so and can be tried again', async () => {
   await setFaults(maya);
   await press('Try again');
 
-  expect(await screen.findByText('No jobs yet — add your first job.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('No jobs yet — add your first job.'),
+  ).toBeOnTheScreen();
 });
 
 test('the form names each mistake beside its field', async () => {
@@ -40,7 +58,11 @@ test('the form names each mistake beside its field', async () => {
   await fill('Salary to', '40000');
   await press('Save job');
 
-  for (const error of ['Title required', 'Choose a client', "Maximum can't be below minimum"]) {
+  for (const error of [
+    'Title required',
+    'Choose a client',
+    "Maximum can't be below minimum",
+  ]) {
     expect(await screen.findByText(error)).toBeOnTheScreen();
   }
 });
@@ -48,7 +70,10 @@ test('the form names each mistake beside its field', async () => {
 test("lowering the openings to the number placed offers the fill, and spares a teammate's edit", async () => {
   const maya = await foundAgency(standIn);
   const job = await addOpenJob(maya, { openings: 2 });
-  await maya.call('moveApplication', { params: await addCard(maya, job.id), body: { stageId: await stageId(maya, 'Placed') } });
+  await maya.call('moveApplication', {
+    params: await addCard(maya, job.id),
+    body: { stageId: await stageId(maya, 'Placed') },
+  });
   await renderApp(maya, `jobs/job-form?id=${job.id}`);
   await fill('Openings', '1');
   await maya.call('updateJob', { params: job, body: { location: 'York' } });
@@ -57,7 +82,11 @@ test("lowering the openings to the number placed offers the fill, and spares a t
   await press('Fill job');
 
   await waitFor(async () =>
-    expect(await maya.call('getJob', { params: job })).toMatchObject({ openings: 1, status: 'filled', location: 'York' }),
+    expect(await maya.call('getJob', { params: job })).toMatchObject({
+      openings: 1,
+      status: 'filled',
+      location: 'York',
+    }),
   );
 });
 
@@ -65,7 +94,8 @@ test('adding someone who is not to be contacted asks first', async () => {
   const maya = await foundAgency(standIn);
   const job = await addOpenJob(maya);
   await addCandidate(maya, { doNotContact: true });
-  const cards = async () => (await maya.call('getPipeline', { params: job })).items;
+  const cards = async () =>
+    (await maya.call('getPipeline', { params: job })).items;
   await setFaults(maya, { route: 'getBackgrounds', delayMs: 500 });
   await renderApp(maya, `jobs/add-candidates/${job.id}`);
 

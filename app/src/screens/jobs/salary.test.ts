@@ -20,6 +20,11 @@ test.each([
   [null, 3000, 'month', 'Up to £3,000 a month'],
   [14, 14, 'hour', '£14 an hour'],
   [null, null, 'year', undefined],
-] as const)('shows %s to %s a %s as %s', (salaryMin, salaryMax, salaryPeriod, text) => {
-  expect(formatSalary({ salaryMin, salaryMax, salaryPeriod, currency: 'GBP' })).toBe(text);
-});
+] as const)(
+  'shows %s to %s a %s as %s',
+  (salaryMin, salaryMax, salaryPeriod, text) => {
+    expect(
+      formatSalary({ salaryMin, salaryMax, salaryPeriod, currency: 'GBP' }),
+    ).toBe(text);
+  },
+);

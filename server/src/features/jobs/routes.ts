@@ -2,6 +2,7 @@ import type { jobRoutes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
 import { withClientRestored } from '../clients/service';
 import { getRecord } from '../records/lookup';
+import { addCandidates } from './addCandidates';
 import { getBackgrounds } from './backgrounds';
 import { createJob } from './create';
 import { jobs } from './keeper';
@@ -27,6 +28,8 @@ export const jobHandlers: Handlers<typeof jobRoutes> = {
     write(async tx =>
       changeJobStatus(tx, await getRecord(tx, 'job', params.id), body.status),
     ),
+  addCandidates: ({ write, params, body }) =>
+    write(tx => addCandidates(tx, params.id, body)),
   suggestCandidates: ({ db, params }) => suggestCandidates(db, params.id),
   getBackgrounds: ({ db, query }) => getBackgrounds(db, query.candidateIds),
 };

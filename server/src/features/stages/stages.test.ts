@@ -1,6 +1,12 @@
 import { maxStages } from '@deskhand/core';
 import { expect, test } from 'vitest';
-import { addCard, addOpenJob, foundAgency, serverForFile, stageId } from '../../testing';
+import {
+  addCard,
+  addOpenJob,
+  foundAgency,
+  serverForFile,
+  stageId,
+} from '../../testing';
 
 const server = await serverForFile();
 
@@ -9,9 +15,12 @@ async function newPipeline() {
   const named = async (name: string) => ({ id: await stageId(maya, name) });
   return {
     maya,
-    add: (name: string, isTerminal?: boolean) => maya.call('createStage', { body: { name, isTerminal } }),
-    update: async (name: string, body: object) => maya.call('updateStage', { params: await named(name), body }),
-    remove: async (name: string) => maya.call('deleteStage', { params: await named(name) }),
+    add: (name: string, isTerminal?: boolean) =>
+      maya.call('createStage', { body: { name, isTerminal } }),
+    update: async (name: string, body: object) =>
+      maya.call('updateStage', { params: await named(name), body }),
+    remove: async (name: string) =>
+      maya.call('deleteStage', { params: await named(name) }),
     async names() {
       const { items } = await maya.call('listStages');
       expect(items.map(stage => stage.order)).toEqual([...items.keys()]);
@@ -25,7 +34,9 @@ test('a new stage goes after the last active one, and a terminal one at the end'
 
   expect(await add('Withdrew', true)).toMatchObject({ kind: 'rejected' });
   expect(await add('References')).toMatchObject({ kind: 'active', order: 4 });
-  expect(await names()).toBe('Applied Screening Interview Offer References Placed Rejected Withdrew');
+  expect(await names()).toBe(
+    'Applied Screening Interview Offer References Placed Rejected Withdrew',
+  );
 });
 
 test('new candidates land in whichever active stage is first', async () => {
@@ -35,7 +46,9 @@ test('new candidates land in whichever active stage is first', async () => {
 
   const card = await addCard(maya, (await addOpenJob(maya)).id);
 
-  expect(await names()).toBe('Screening Interview Offer Placed Rejected Applied');
+  expect(await names()).toBe(
+    'Screening Interview Offer Placed Rejected Applied',
+  );
   expect(card.stageId).toBe(await stageId(maya, 'Interview'));
 });
 
@@ -44,7 +57,10 @@ test('a renamed Placed still fills the job', async () => {
   const hired = await update('Placed', { name: 'Hired', isTerminal: true });
   const card = await addCard(maya, (await addOpenJob(maya)).id);
 
-  const { job } = await maya.call('moveApplication', { params: card, body: { stageId: hired.id, fillJob: true } });
+  const { job } = await maya.call('moveApplication', {
+    params: card,
+    body: { stageId: hired.id, fillJob: true },
+  });
 
   expect(job.status).toBe('filled');
 });
@@ -54,7 +70,10 @@ test('a stage in use, even by a deleted candidate, can be renamed but not delete
   const card = await addCard(maya, (await addOpenJob(maya)).id);
   await maya.call('deleteCandidate', { params: { id: card.candidateId } });
 
-  await expect(remove('Applied')).rejects.toMatchObject({ status: 409, message: 'This stage is in use. You can rename it.' });
+  await expect(remove('Applied')).rejects.toMatchObject({
+    status: 409,
+    message: 'This stage is in use. You can rename it.',
+  });
   await update('Applied', { name: 'Sourced' });
   await remove('Screening');
   expect(await names()).toBe('Sourced Interview Offer Placed Rejected');
@@ -70,7 +89,9 @@ test('one stage of each kind always remains', async () => {
   const needed = { problem: { code: 'stage_needed' } };
   for (const name of ['Offer', 'Placed', 'Withdrew']) {
     await expect(remove(name)).rejects.toMatchObject(needed);
-    await expect(update(name, { isTerminal: name === 'Offer' })).rejects.toMatchObject(needed);
+    await expect(
+      update(name, { isTerminal: name === 'Offer' }),
+    ).rejects.toMatchObject(needed);
   }
   expect(await names()).toBe('Offer Placed Withdrew');
 });
@@ -80,7 +101,9 @@ test('names are required and distinct, and the number of stages is limited', asy
 
   await expect(add('  ')).rejects.toThrow('Name required');
   await expect(add(' offer')).rejects.toThrow('Another stage has this name');
-  await expect(update('Applied', { name: 'OFFER' })).rejects.toThrow('Another stage has this name');
+  await expect(update('Applied', { name: 'OFFER' })).rejects.toThrow(
+    'Another stage has this name',
+  );
   for (let count = 6; count < maxStages; count++) {
     await add(`Round ${count}`);
   }

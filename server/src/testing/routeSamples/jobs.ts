@@ -30,6 +30,11 @@ export const samples: RouteSamples = {
       candidateIds: (await addCandidate(manager, { lastName: marker })).id,
     },
   }),
+  async addCandidates({ manager, marker }) {
+    const candidate = await addCandidate(manager, { lastName: marker });
+    const { id } = await addOpenJob(manager, { title: marker });
+    return { params: { id }, body: { cards: [{ candidateId: candidate.id }] } };
+  },
   async suggestCandidates({ manager, marker }) {
     await addCandidate(manager, { lastName: marker, title: 'Welder' });
     const { id } = await addOpenJob(manager, { title: 'Welder' });

@@ -21,20 +21,25 @@ export const CandidateChoices = ({ job }: Props): ReactElement => {
     'suggestCandidates',
     job.version > 0 ? { params: { id: job.id } } : undefined,
   );
-  const suggested = suggestions.data?.items.map(item => item.candidate) ?? [];
-  const { add, dialog } = useAddToJob(
-    [...suggested, ...rows].map(({ id }) => id),
-  );
-  const addOne = (id: string): Promise<void> => add(job, [id]);
   const searching = q.trim() !== '';
+  const suggestedIds =
+    (!searching && suggestions.data?.items.map(item => item.candidate.id)) ||
+    [];
+  const others = rows.filter(({ id }) => !suggestedIds.includes(id));
+  const { add, dialog } = useAddToJob([
+    ...suggestedIds,
+    ...others.map(({ id }) => id),
+  ]);
+  const addOne = (id: string): Promise<void> => add(job, [id]);
 
-  const empty = (
-    <EmptyState
-      compact
-      icon={searching ? 'magnify' : 'account-outline'}
-      title={t(searching ? 'common.noMatches' : 'jobs.adding.noCandidates')}
-    />
-  );
+  const empty =
+    rows.length > 0 ? null : (
+      <EmptyState
+        compact
+        icon={searching ? 'magnify' : 'account-outline'}
+        title={t(searching ? 'common.noMatches' : 'jobs.adding.noCandidates')}
+      />
+    );
 
   return (
     <>
@@ -50,7 +55,7 @@ export const CandidateChoices = ({ job }: Props): ReactElement => {
       <List
         layout="grouped"
         underDock={false}
-        data={rows}
+        data={others}
         onEndReached={read.loadMore}
         renderItem={({ item }) => (
           <CandidateChoice job={job} person={item} onAdd={addOne} />
@@ -59,7 +64,9 @@ export const CandidateChoices = ({ job }: Props): ReactElement => {
           rows.length > 0 && !searching ? (
             <>
               <Suggested job={job} read={suggestions} onAdd={addOne} />
-              <SectionLabel label={t('jobs.adding.recent')} />
+              {others.length > 0 && (
+                <SectionLabel label={t('jobs.adding.recent')} />
+              )}
             </>
           ) : null
         }

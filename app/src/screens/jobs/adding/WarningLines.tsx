@@ -4,6 +4,6 @@ import { MetaItem } from '../../../components';
 type Props = { warnings: readonly string[] };
 
 export const WarningLines = ({ warnings }: Props): ReactNode =>
-  [...new Set(warnings)].map(warning => (
+  warnings.map(warning => (
     <MetaItem key={warning} icon="alert" color="amberInk" label={warning} />
   ));

@@ -1,8 +1,14 @@
-import type { Application, Candidate, Job, Stage } from '@deskhand/core';
+import {
+  distinct,
+  type Application,
+  type Candidate,
+  type Job,
+  type Stage,
+} from '@deskhand/core';
 import { createSelector } from '@reduxjs/toolkit';
-import { joinDetails } from '../../../format';
 import { i18n } from '../../../i18n';
 import { selectRecords } from '../../../redux/selectors';
+import type { Records } from '../../../redux/slice/cacheSlice';
 import type { RootState } from '../../../redux/store';
 
 /** What a recruiter should know before putting a person forward for a job. */
@@ -27,44 +33,50 @@ const selectCardsByCandidate = createSelector(
   },
 );
 
-export const selectBackgroundOf: (state: RootState) => BackgroundOf =
-  createSelector(
-    [selectRecords, selectCardsByCandidate],
-    (records, cardsByCandidate): BackgroundOf =>
-      (candidateId, job) => {
-        const candidate = records.candidate[candidateId];
-        const background: Background = {
-          candidateId,
-          candidate,
-          stage: undefined,
-          warnings: candidate?.doNotContact
-            ? [i18n.t('jobs.warnings.doNotContact')]
-            : [],
-        };
-        for (const card of cardsByCandidate[candidateId] ?? []) {
-          const other = records.job[card.jobId];
-          const stage = records.stage[card.stageId];
-          if (card.jobId === job.id) {
-            background.stage = stage;
-          } else if (stage && other?.clientId === job.clientId) {
-            const words = {
-              client: job.clientName,
-              job: other.title,
-              stage: stage.name,
-            };
-            background.warnings.push(
-              joinDetails(
-                i18n.t(
-                  stage.isTerminal
-                    ? 'jobs.warnings.ended'
-                    : 'jobs.warnings.active',
-                  words,
-                ),
-                card.reason,
-              ),
-            );
-          }
-        }
-        return background;
-      },
+function describeEarlierCard(
+  { reason }: Application,
+  job: Job,
+  stage: Stage,
+): string {
+  const warning = i18n.t(
+    stage.isTerminal ? 'jobs.warnings.ended' : 'jobs.warnings.active',
+    {
+      client: job.clientName,
+      job: job.title,
+      stage: stage.name,
+    },
   );
+  return reason
+    ? i18n.t('jobs.warnings.withReason', { warning, reason })
+    : warning;
+}
+
+function lookUpIn(
+  records: Records,
+  cardsByCandidate: Record<string, Application[]>,
+): BackgroundOf {
+  return (candidateId, job) => {
+    const candidate = records.candidate[candidateId];
+    const cards = cardsByCandidate[candidateId] ?? [];
+    const inJob = cards.find(card => card.jobId === job.id);
+    const warnings = cards.flatMap(card => {
+      const other = records.job[card.jobId];
+      const stage = records.stage[card.stageId];
+      return card !== inJob && stage && other?.clientId === job.clientId
+        ? describeEarlierCard(card, other, stage)
+        : [];
+    });
+    if (candidate?.doNotContact) {
+      warnings.unshift(i18n.t('jobs.warnings.doNotContact'));
+    }
+    return {
+      candidateId,
+      candidate,
+      stage: inJob && records.stage[inJob.stageId],
+      warnings: distinct(warnings),
+    };
+  };
+}
+
+export const selectBackgroundOf: (state: RootState) => BackgroundOf =
+  createSelector([selectRecords, selectCardsByCandidate], lookUpIn);

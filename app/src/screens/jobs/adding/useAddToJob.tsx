@@ -1,13 +1,11 @@
 import { maxBackgrounds, type Job } from '@deskhand/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDesk } from '../../../context/DeskContext';
-import { useToast } from '../../../context/ToastContext';
-import { useQueue, type Read } from '../../../hooks';
+import type { Read } from '../../../hooks';
 import { useLoaded } from '../../../hooks/useLoaded';
 import { selectOnline } from '../../../redux/selectors';
-import { newId } from '../../../services/newId';
 import { selectBackgroundOf, type Background } from './backgrounds';
+import { useQueueCards } from './useQueueCards';
 import { WarningsDialog } from './WarningsDialog';
 
 type Adding = {
@@ -35,10 +33,8 @@ export function useAddToJob(
   onOffer: readonly string[],
   onAdded?: (job: Job) => void,
 ): Adding {
-  const { t } = useTranslation();
   const { store } = useDesk();
-  const { showToast } = useToast();
-  const queue = useQueue();
+  const queueCards = useQueueCards();
   const backgrounds = useBackgrounds(onOffer);
   const [question, setQuestion] = useState<{
     job: Job;
@@ -48,20 +44,12 @@ export function useAddToJob(
 
   async function addAll(job: Job, people: Background[]): Promise<void> {
     setAsking(false);
-    const keys = await Promise.all(
-      people.map(({ candidateId }) =>
-        queue('createApplication', {
-          body: { id: newId(), jobId: job.id, candidateId },
-        }),
-      ),
-    );
-    if (keys.every(Boolean)) {
-      showToast({
-        message: t('jobs.adding.done', {
-          count: keys.length,
-          title: job.title,
-        }),
-      });
+    if (
+      await queueCards(
+        job,
+        people.map(person => person.candidateId),
+      )
+    ) {
       onAdded?.(job);
     }
   }

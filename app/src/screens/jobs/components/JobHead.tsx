@@ -38,7 +38,7 @@ const ClientLine = ({ job }: Pick<Props, 'job'>): ReactElement => {
     >
       <Text color="inkSoft" numberOfLines={3}>
         <Span bold color="brandInk">
-          {job.clientName}
+          {job.clientName || t('timeline.fields.clientId')}
         </Span>
         {' · '}
         {joinDetails(

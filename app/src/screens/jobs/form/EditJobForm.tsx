@@ -9,7 +9,7 @@ import {
   useSubmit,
 } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
-import { selectStages } from '../../../redux/selectors';
+import { selectRecords, selectStages } from '../../../redux/selectors';
 import { FillJobDialog } from '../components/FillJobDialog';
 import { useChangeStatus } from '../useChangeStatus';
 import { JobFormFields } from './JobFormFields';
@@ -22,7 +22,13 @@ export const EditJobForm = ({ job, fix }: Props): ReactElement => {
   const { back } = useScreens();
   const submit = useSubmit();
   const changeStatus = useChangeStatus();
-  const placedCount = countCards(job, useAppSelector(selectStages), 'placed');
+  const latest =
+    useAppSelector(state => selectRecords(state).job[job.id]) ?? job;
+  const placedCount = countCards(
+    latest,
+    useAppSelector(selectStages),
+    'placed',
+  );
   const refused = useRefusedBody<BodyOf<'updateJob'>>(fix);
   const form = useFields(toValues({ ...job, ...refused }), checkValues);
   const [question, setQuestion] = useState<{ answer(fill: boolean): void }>();
@@ -49,10 +55,10 @@ export const EditJobForm = ({ job, fix }: Props): ReactElement => {
           return outcome.problem;
         }
       }
-      const { openings = job.openings } = body;
+      const { openings = latest.openings } = body;
       if (
-        openings < job.openings &&
-        isFilledBy({ ...job, openings }, placedCount)
+        openings < latest.openings &&
+        isFilledBy({ ...latest, openings }, placedCount)
       ) {
         await offerToFill();
       }

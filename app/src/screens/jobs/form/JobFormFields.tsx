@@ -1,15 +1,10 @@
 import { employmentTypes, maxOpenings, salaryPeriods } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Columns,
-  Field,
-  SelectField,
-  Stepper,
-  TagField,
-} from '../../../components';
+import { Columns, Field, SelectField, Stepper } from '../../../components';
 import { useAppSelector, type Fields } from '../../../hooks';
 import { selectTeam } from '../../../redux/selectors';
+import { TermsField } from '../../candidates/form/TermsField';
 import { ClientField } from '../../clients/ClientField';
 import { ChoiceField } from './ChoiceField';
 import type { JobValues } from './jobValues';
@@ -90,8 +85,8 @@ export const JobFormFields = ({
           {...form.control('ownerId')}
         />
       </Columns>
-      <TagField
-        label={label('skills')}
+      <TermsField
+        field="skills"
         hint={t('jobs.form.skillsHint')}
         {...form.control('skills')}
       />
