@@ -11,13 +11,17 @@ import { QueryBox } from './components/QueryBox';
 import { ResultList } from './components/ResultList';
 import { ResultsHeader } from './components/ResultsHeader';
 import { SearchTopBar } from './components/SearchTopBar';
+import { SelectionFooter } from './components/SelectionFooter';
+import { lastingState } from './lastingState';
 import { useRecentSearches } from './usePastSearches';
 import { useSearch } from './useSearch';
 import { useSelection } from './useSelection';
 
+const useCriteria = lastingState<SearchCriteria>({ q: '' });
+
 const SearchScreen = (): ReactElement => {
   const { openRecord } = useScreens();
-  const [criteria, setCriteria] = useState<SearchCriteria>({ q: '' });
+  const [criteria, setCriteria] = useCriteria();
   const [filterMenuOpen, setFilterMenuOpen] = useState(false);
   const { parsed, search, ...results } = useSearch(criteria);
   const selection = useSelection();
@@ -77,6 +81,7 @@ const SearchScreen = (): ReactElement => {
           />
         }
       />
+      <SelectionFooter selection={selection} results={results} />
     </Screen>
   );
 };

@@ -1,29 +1,44 @@
+import { distinct, maxPageSize } from '@deskhand/core';
+import { useEffect, useMemo } from 'react';
 import type { Option } from '../../components';
-import { useAppSelector, useRead } from '../../hooks';
+import { useAppSelector, usePagedRead, useRead } from '../../hooks';
 import { selectRecords, selectTeam } from '../../redux/selectors';
 import type { FilterName } from './filters';
 
-/** What each filter can be set to. The server is asked only for the one being chosen. */
+/** What each filter can be set to. The server is asked only while one is being chosen. */
 export function useFilterOptions(
-  choosing: FilterName | undefined,
+  isChoosing: boolean,
 ): Record<FilterName, Option[]> {
   const team = useAppSelector(selectTeam);
   const view = useAppSelector(selectRecords);
-  const latestJobs = useRead(
-    'search',
-    choosing === 'jobId' ? { query: { type: 'jobs', limit: 200 } } : undefined,
+  const limit = maxPageSize;
+  const terms = useRead(
+    'listTerms',
+    isChoosing ? { query: { field: 'tags', limit } } : undefined,
   );
-  const heldTags = Object.values(view.candidate).flatMap(
-    candidate => candidate.tags,
+  const jobs = usePagedRead(
+    'listJobs',
+    isChoosing ? { query: { limit } } : undefined,
   );
+  // The sheet's own search box can only find jobs that have been read.
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- once for each page, not each render
+  useEffect(() => jobs.loadMore(), [jobs.items]);
 
-  return {
-    ownerId: team.map(({ id, name }) => ({ value: id, label: name })),
-    tag: [...new Set(heldTags)].sort().map(tag => ({ value: tag, label: tag })),
-    jobId: (latestJobs.data?.items ?? []).map(job => ({
-      value: job.id,
-      label: job.name,
-      detail: job.company ?? undefined,
-    })),
-  };
+  return useMemo(() => {
+    const tags = distinct([
+      ...(terms.data?.items ?? []).map(term => term.label),
+      ...Object.values(view.candidate).flatMap(candidate => candidate.tags),
+    ]);
+    return {
+      ownerId: team.map(({ id, name }) => ({ value: id, label: name })),
+      tag: tags.map(tag => ({ value: tag, label: tag })),
+      jobId: Object.values(view.job)
+        .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
+        .map(job => ({
+          value: job.id,
+          label: job.title,
+          detail: job.clientName,
+        })),
+    };
+  }, [team, terms.data, view.candidate, view.job]);
 }

@@ -1,38 +1,55 @@
 import type { SearchRow } from '@deskhand/core';
-import { useCallback, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { lastingState } from './lastingState';
 
 export type Selection = {
-  /** By id. Undefined unless candidates are being selected. */
-  picked: ReadonlyMap<string, SearchRow> | undefined;
+  /** The ids. Undefined unless candidates are being selected. */
+  picked: ReadonlySet<string> | undefined;
   /** Starts selecting, if need be, and adds the candidates among the rows. */
   pick(rows: SearchRow[]): void;
   toggle(row: SearchRow): void;
   stop(): void;
 };
 
+const usePicked = lastingState<Selection['picked']>(undefined);
+
 /** It outlasts a change of query, so a shortlist can be gathered from several searches. */
 export function useSelection(): Selection {
-  const [picked, setPicked] = useState<Selection['picked']>();
+  const [picked, setPicked] = usePicked();
   const toggle = useCallback(
-    (row: SearchRow) =>
+    ({ id }: SearchRow) =>
       setPicked(before => {
-        const after = new Map(before);
-        return after.delete(row.id) ? after : after.set(row.id, row);
+        const after = new Set(before);
+        return after.delete(id) ? after : after.add(id);
       }),
-    [],
+    [setPicked],
   );
+  const isSelecting = picked !== undefined;
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting || Platform.OS !== 'android') {
+        return undefined;
+      }
+      const backButton = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          setPicked(undefined);
+          return true;
+        },
+      );
+      return () => backButton.remove();
+    }, [isSelecting, setPicked]),
+  );
+
   return {
     picked,
     toggle,
     pick(rows) {
-      const candidates = rows.filter(row => row.type === 'candidate');
-      setPicked(
-        new Map([
-          ...(picked ?? []),
-          ...candidates.map(row => [row.id, row] as const),
-        ]),
-      );
+      const ids = rows.flatMap(row => (row.type === 'candidate' ? row.id : []));
+      setPicked(new Set([...(picked ?? []), ...ids]));
     },
-    stop: useCallback(() => setPicked(undefined), []),
+    stop: () => setPicked(undefined),
   };
 }

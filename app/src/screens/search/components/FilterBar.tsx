@@ -40,7 +40,7 @@ export const FilterBar = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState<FilterName>();
-  const options = useFilterOptions(choosing);
+  const options = useFilterOptions(menuOpen || choosing !== undefined);
   const memberName = useMemberName();
   const job = useAppSelector(
     state => selectRecords(state).job[criteria.jobId ?? ''],

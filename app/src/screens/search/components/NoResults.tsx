@@ -70,7 +70,7 @@ export const NoResults = ({
         type === 'candidate'
           ? {
               label: t('search.uploadResume'),
-              onPress: () => open('CandidateForm'),
+              onPress: () => open('CandidateForm', { upload: '1' }),
             }
           : undefined
       }

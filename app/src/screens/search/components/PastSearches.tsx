@@ -2,12 +2,7 @@ import type { SearchCriteria } from '@deskhand/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Chip,
-  ChipRow,
-  keepFocusProps,
-  SectionLabel,
-} from '../../../components';
+import { Chip, ChipRow, SectionLabel } from '../../../components';
 import { spacing } from '../../../theme';
 import { useRecentSearches, useSavedSearches } from '../usePastSearches';
 import { PastSearchesSheet } from './PastSearchesSheet';
@@ -28,7 +23,7 @@ export const PastSearches = ({ onSearch }: Props): ReactElement | null => {
   }
   return (
     <>
-      <View style={styles.section} {...keepFocusProps}>
+      <View style={styles.section}>
         <SectionLabel
           label={t('search.saved.heading')}
           action={{
@@ -68,6 +63,6 @@ export const PastSearches = ({ onSearch }: Props): ReactElement | null => {
 
 const styles = StyleSheet.create({
   // The chips scroll from edge to edge, past the list's gutter.
-  section: { marginHorizontal: -spacing.gutter, paddingTop: spacing.sm },
+  section: { marginHorizontal: -spacing.gutter },
   label: { marginHorizontal: spacing.gutter, marginBottom: spacing.xs },
 });

@@ -83,7 +83,11 @@ export const QueryBox = ({
         </Text>
       )}
       {reading && reading !== typed.trim() ? (
-        <Text variant="meta" color="inkSoft" numberOfLines={focused ? 2 : 6}>
+        <Text
+          variant="meta"
+          color="inkSoft"
+          numberOfLines={focused ? 2 : undefined}
+        >
           {t('search.reading')} <QueryText typed={reading} />
         </Text>
       ) : null}

@@ -1,7 +1,12 @@
 import type { SearchRow } from '@deskhand/core';
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, type FlatList, type ListRenderItem } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type FlatList,
+  type ListRenderItem,
+} from 'react-native';
 import { List, SkeletonRows } from '../../../components';
 import { useIdBesideList } from '../../../navigation/useScreens';
 import { spacing } from '../../../theme';
@@ -59,25 +64,27 @@ export const ResultList = ({
   );
 
   return (
-    <List
-      ref={list}
-      layout="grouped"
-      data={rows}
-      keyExtractor={keyOf}
-      renderItem={renderRow}
-      underDock={!picked}
-      style={outdated && styles.outdated}
-      onRefresh={read.reload}
-      onEndReached={hasMore ? read.loadMore : undefined}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      ListFooterComponent={hasMore ? <SkeletonRows count={1} /> : null}
-      ListFooterComponentStyle={styles.footer}
-    />
+    <View style={[styles.results, outdated && styles.outdated]}>
+      <List
+        ref={list}
+        layout="grouped"
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        underDock={!picked}
+        onRefresh={read.reload}
+        onEndReached={hasMore ? read.loadMore : undefined}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        ListFooterComponent={hasMore ? <SkeletonRows count={1} /> : null}
+        ListFooterComponentStyle={styles.footer}
+      />
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  results: { flex: 1 },
   outdated: { opacity: 0.5 },
   footer: { marginTop: spacing.betweenCards },
 });

@@ -117,9 +117,10 @@ const useStyles = makeStyles(colors => ({
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     columnGap: spacing.sm,
   },
-  name: { flexGrow: 1, flexShrink: 1 },
+  // Under large text the time drops below, rather than squeeze the name further.
+  name: { flexGrow: 1, flexBasis: '50%' },
   line: { marginTop: 6 },
 }));

@@ -9,6 +9,7 @@ import {
 } from '../../../components';
 import { formatNumber } from '../../../format';
 import { spacing } from '../../../theme';
+import { TodayList } from '../../notes/TodayList';
 import { listActiveFilters } from '../filters';
 import type { Search } from '../searchDevice';
 import type { Results } from '../useResults';
@@ -43,53 +44,57 @@ export const ResultsHeader = ({
   useAnnouncement(summary);
 
   return (
-    <View style={styles.header}>
-      {isHome && <PastSearches onSearch={onSearch} />}
-      {rows.length > 0 && (
-        <View style={styles.summary} {...keepFocusProps}>
-          <Text
-            role={isHome ? 'heading' : undefined}
-            aria-live="polite"
-            variant={isHome ? 'label' : 'meta'}
-            color="inkSoft"
-            style={styles.count}
-          >
-            {summary}
-          </Text>
-          <LinkButton
-            small
-            label={t('search.filters.open')}
-            onPress={onFilter}
-          />
-          {isNarrowed && (
+    <>
+      <View style={styles.header} {...keepFocusProps}>
+        {isHome && <PastSearches onSearch={onSearch} />}
+        {isHome && <TodayList />}
+        {rows.length > 0 && (
+          <View style={styles.summary}>
+            <Text
+              role={isHome ? 'heading' : undefined}
+              aria-live="polite"
+              variant={isHome ? 'label' : 'meta'}
+              color="inkSoft"
+              style={styles.count}
+            >
+              {summary}
+            </Text>
             <LinkButton
               small
-              label={t('common.save')}
-              aria-label={t('search.saved.open')}
-              onPress={() => setSaving(true)}
+              label={t('search.filters.open')}
+              onPress={onFilter}
             />
-          )}
-          {!selection.picked && rows.some(row => row.type === 'candidate') && (
-            <LinkButton
-              small
-              label={t('search.selection.start')}
-              onPress={() => selection.pick([])}
-            />
-          )}
-        </View>
-      )}
+            {isNarrowed && (
+              <LinkButton
+                small
+                label={t('common.save')}
+                aria-label={t('search.saved.open')}
+                onPress={() => setSaving(true)}
+              />
+            )}
+            {!selection.picked &&
+              rows.some(row => row.type === 'candidate') && (
+                <LinkButton
+                  small
+                  label={t('search.selection.start')}
+                  onPress={() => selection.pick([])}
+                />
+              )}
+          </View>
+        )}
+      </View>
       <SaveSearchSheet
         key={criteria.q}
         criteria={criteria}
         visible={saving}
         onClose={() => setSaving(false)}
       />
-    </View>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.xs },
   // The links' touch targets overhang, which keeps the line as slim as a label.
   summary: {
     flexDirection: 'row',
