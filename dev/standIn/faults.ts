@@ -46,14 +46,12 @@ export function addFaultSwitches(app: FastifyInstance): void {
     } else if (fault.fail === 'answer') {
       losingAnswer.add(request);
     } else if (fault.fail) {
-      await reply
-        .status(fault.fail)
-        .send({
-          error: {
-            code: 'server_error',
-            message: 'The stand-in was told to fail.',
-          },
-        });
+      await reply.status(fault.fail).send({
+        error: {
+          code: 'server_error',
+          message: 'The stand-in was told to fail.',
+        },
+      });
     }
   });
 

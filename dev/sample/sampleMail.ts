@@ -1,0 +1,44 @@
+import { deliverMail, type User } from '../support';
+import { pick, resumeOf, sampleCandidate } from './sampleCandidate';
+import { vacancies } from './vacancies';
+
+const letters = [
+  {
+    from: 'Callum Reid <callum.reid@example.com>',
+    subject: 'Thanks for the call',
+    text: 'Hi Maya,\n\nGood to talk today. I can do any afternoon next week.\n\nCallum',
+  },
+  {
+    from: 'Ben Adeyemi <ben@oakmere.example.com>',
+    subject: 'Two more roles for spring',
+    text: 'Hi,\n\nThe board has signed off a buyer and a payroll clerk. Can we talk on Friday?\n\nBen',
+  },
+  {
+    from: 'Grace Whitlock <grace@larkfield.example.com>',
+    subject: 'Interview slots for Thursday',
+    text: 'Hi Maya,\n\nWe can see Hana at 10:00 and Callum at 14:00. Does that work for them?\n\nGrace',
+  },
+];
+
+const applicants = ['Idris Calloway', 'Yuki Sorensen'];
+
+export async function deliverSampleMail(
+  server: { inboundPort: number },
+  { agency }: User,
+): Promise<void> {
+  for (const letter of letters) {
+    await deliverMail(server, agency.inboundAddress, letter);
+  }
+  for (const [index, name] of applicants.entries()) {
+    const vacancy = pick(vacancies, index);
+    const person = sampleCandidate(name, vacancy, 100 + index);
+    await deliverMail(server, agency.inboundAddress, {
+      from: { name, address: person.email },
+      subject: `Applying for the ${vacancy.job.title} role`,
+      text: `Hello,\n\nI saw the ${vacancy.job.title} role on your website and can start next month. My resume is attached.\n\nBest wishes,\n${person.firstName}`,
+      attachments: [
+        { filename: `${name}.docx`, content: await resumeOf(person) },
+      ],
+    });
+  }
+}
