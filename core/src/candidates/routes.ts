@@ -50,4 +50,12 @@ export const candidateRoutes = defineRoutes({
     access: 'member',
     response: listOf(fileRefSchema),
   },
+  removeResume: {
+    summary:
+      'Take a resume off a candidate; the newest one left becomes current',
+    method: 'DELETE',
+    path: '/candidates/:id/resumes/:fileId',
+    access: 'member',
+    response: candidateSchema,
+  },
 });

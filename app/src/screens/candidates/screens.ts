@@ -1,7 +1,7 @@
 import type { ScreenTable } from '../../navigation/screenTable';
-import ResumeScreen from '../files/ResumeScreen';
 import CandidateScreen from './CandidateScreen';
 import CandidateFormScreen from './CandidateFormScreen';
+import ResumeScreen from './ResumeScreen';
 
 type FormParams = {
   id?: string;
@@ -21,7 +21,7 @@ type FormParams = {
 export type CandidateParams = {
   Candidate: { id: string; section?: string };
   CandidateForm: FormParams | undefined;
-  Resume: { fileId: string };
+  Resume: { fileId: string; candidateId?: string };
 };
 
 export const candidateScreens: ScreenTable<CandidateParams> = {

@@ -14,6 +14,7 @@ export async function up(db: MigrationDb): Promise<void> {
       isResume: 'integer',
       candidateId: 'text?',
       sender: 'text?',
+      uploadedBy: 'text?',
       createdAt: 'text',
     },
     indexes: [['candidateId']],

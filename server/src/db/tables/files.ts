@@ -5,6 +5,8 @@ import { defineTable, type Keyed, type Stored } from './table';
 type FileRow = Stored<FileRef> & {
   /** Who mailed it, as evidence for the parser. */
   sender: NonNullable<ResumeHints['sender']> | null;
+  /** Null for a file that came by mail. */
+  uploadedBy: string | null;
 };
 
 /** What reading a file gave, under the file's id. */

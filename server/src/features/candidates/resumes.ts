@@ -1,7 +1,9 @@
 import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
-import type { NewActivity } from '../activity/log';
+import { notFound } from '../../errors';
+import { logActivity, type NewActivity } from '../activity/log';
+import { releaseResume } from '../files/forget';
 import { getResumeFile, type FileRow } from '../files/service';
 
 /** Files a newly chosen resume among the candidate's versions, and gives its timeline entry. */
@@ -35,4 +37,27 @@ export async function listResumes(
     .filter(file => file.id !== resumeFileId)
     .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
   return [...current, ...earlier];
+}
+
+/** Takes one version away, and gives those that are left. */
+export async function dropResumeVersion(
+  tx: WriteTx,
+  candidate: Rows['candidates'],
+  fileId: string,
+): Promise<FileRow[]> {
+  const versions = await listResumes(tx, candidate);
+  const file = versions.find(({ id }) => id === fileId);
+  if (!file) {
+    throw notFound();
+  }
+  if (file.candidateId === candidate.id) {
+    await releaseResume(tx, file, { keepMailed: true });
+  }
+  await logActivity(tx, {
+    kind: 'record_updated',
+    recordType: 'candidate',
+    recordId: candidate.id,
+    detail: { changes: [{ field: 'resume', from: file.name, to: null }] },
+  });
+  return versions.filter(version => version !== file);
 }

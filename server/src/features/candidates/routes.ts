@@ -4,7 +4,7 @@ import { getRecord } from '../records/lookup';
 import { getOverview } from './duplicates';
 import { candidates } from './keeper';
 import { listResumes } from './resumes';
-import { createCandidate, updateCandidate } from './service';
+import { createCandidate, removeResume, updateCandidate } from './service';
 import { listTerms } from './terms';
 
 export const candidateHandlers: Handlers<typeof candidateRoutes> = {
@@ -25,4 +25,5 @@ export const candidateHandlers: Handlers<typeof candidateRoutes> = {
     items: await listResumes(db, await getRecord(db, 'candidate', params.id)),
     nextCursor: null,
   }),
+  removeResume: ({ write, params }) => write(tx => removeResume(tx, params)),
 };

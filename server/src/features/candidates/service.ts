@@ -1,4 +1,9 @@
-import { blankCandidate, checkPerson, type BodyOf } from '@deskhand/core';
+import {
+  blankCandidate,
+  checkPerson,
+  type BodyOf,
+  type ParamsOf,
+} from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { refuseIfAny } from '../../errors';
@@ -9,7 +14,7 @@ import { getRecord } from '../records/lookup';
 import type { Edited } from '../records/recordKeeper';
 import { refuseDuplicate } from './duplicates';
 import { candidates } from './keeper';
-import { keepResumeVersion } from './resumes';
+import { dropResumeVersion, keepResumeVersion } from './resumes';
 
 export async function createCandidate(
   tx: WriteTx,
@@ -64,4 +69,13 @@ export async function updateCandidate(
   }
   await linkSourceEmail(tx, sourceEmailId, 'candidate', id);
   return candidate;
+}
+
+export async function removeResume(
+  tx: WriteTx,
+  { id, fileId }: ParamsOf<'removeResume'>,
+): Promise<Rows['candidates']> {
+  const before = await getRecord(tx, 'candidate', id);
+  const [current] = await dropResumeVersion(tx, before, fileId);
+  return candidates.change(tx, before, { resumeFileId: current?.id ?? null });
 }

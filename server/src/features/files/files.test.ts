@@ -3,7 +3,12 @@ import { expect, test } from 'vitest';
 import { sampleResume, wordFile } from '../../../../dev/support/wordFile';
 import { write } from '../../db/write';
 import { scheduleTask } from '../../tasks/task';
-import { addCandidate, foundAgency, serverForFile } from '../../testing';
+import {
+  addCandidate,
+  addMail,
+  foundAgency,
+  serverForFile,
+} from '../../testing';
 import { addFile, storeBytes } from './service';
 import { readUploadTask } from './tasks';
 
@@ -40,7 +45,7 @@ test('knows a resume by its content, and gives back its bytes, text and details'
 
 test.each([
   ['empty', Buffer.alloc(0)],
-  ['cut-off', resume.subarray(0, resume.length / 2)],
+  ['cut-off', resume.subarray(0, 600)],
   ['misnamed', Buffer.from('<script>alert(1)</script>')],
 ])(
   'a file that is %s cannot be read, and can still be attached',
@@ -119,4 +124,37 @@ test('a resume that is read after it was attached becomes searchable then', asyn
   );
   await server.tasks.settle();
   expect(await idsFound('lighthouse')).toEqual([candidate.id]);
+});
+
+test('removing a resume makes the one before it current, and leaves a mailed file in its thread', async () => {
+  const mail = await addMail(server, maya, {
+    attachments: [{ filename: 'mailed.docx', content: resume }],
+  });
+  const [mailed] = mail.attachments;
+  const wrong = await upload('wrong.docx', await wordFile(['Zeppelin pilot']));
+  const { id } = await addCandidate(maya, { resumeFileId: mailed.id });
+  await maya.call('updateCandidate', {
+    params: { id },
+    body: { resumeFileId: wrong.id },
+  });
+  const remove = file =>
+    maya.call('removeResume', { params: { id, fileId: file.id } });
+  const statusOf = async params =>
+    (await maya.attempt('downloadFile', { params })).status;
+
+  expect(await remove(wrong)).toMatchObject({ resumeFileId: mailed.id });
+  expect(await idsFound('zeppelin')).toEqual([]);
+  expect(await statusOf(wrong)).toBe(404);
+  expect(await remove(mailed)).toMatchObject({ resumeFileId: null });
+  expect(await statusOf(mailed)).toBe(200);
+});
+
+test('a resume that two candidates share outlives its removal from one', async () => {
+  const { id: fileId } = await upload('shared.docx', resume);
+  const first = await addCandidate(maya, { resumeFileId: fileId });
+  const second = await addCandidate(maya, { resumeFileId: fileId });
+  await maya.call('removeResume', { params: { id: first.id, fileId } });
+
+  const { items } = await maya.call('listResumes', { params: second });
+  expect(items).toMatchObject([{ id: fileId, candidateId: second.id }]);
 });

@@ -10,16 +10,24 @@ export async function forgetFile(tx: WriteTx, file: FileRow): Promise<void> {
   await scheduleTask(tx, removeBytesTask, { storageKey: file.storageKey });
 }
 
-/** Removes every version of a candidate's resume, except one that another candidate also uses. */
+/** Takes a resume from its candidate. It passes to another who also uses it, or else is removed. */
+export async function releaseResume(
+  tx: WriteTx,
+  file: FileRow,
+  { keepMailed = false } = {},
+): Promise<void> {
+  const holders = await tx.list('candidates', { resumeFileId: file.id });
+  const heir = holders.find(({ id }) => id !== file.candidateId);
+  await (heir || (keepMailed && !file.uploadedBy)
+    ? tx.update('files', file, { candidateId: heir?.id ?? null })
+    : forgetFile(tx, file));
+}
+
 export async function forgetFilesOf(
   tx: WriteTx,
   candidateId: string,
 ): Promise<void> {
   for (const file of await tx.list('files', { candidateId })) {
-    const holders = await tx.list('candidates', { resumeFileId: file.id });
-    const heir = holders.find(({ id }) => id !== candidateId);
-    await (heir
-      ? tx.update('files', file, { candidateId: heir.id })
-      : forgetFile(tx, file));
+    await releaseResume(tx, file);
   }
 }

@@ -40,6 +40,7 @@ export function addFile(tx: WriteTx, stored: StoredFile): Promise<FileRow> {
     parsed: false,
     isResume: false,
     candidateId: null,
+    uploadedBy: tx.memberId,
     createdAt: tx.now,
   });
 }

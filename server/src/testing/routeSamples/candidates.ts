@@ -28,6 +28,13 @@ export const samples: RouteSamples = {
   ...recordSamples('Candidate', fields),
   getCandidateOverview: existing,
   listResumes: existing,
+  removeResume: async world => {
+    const { id, resumeFileId } = await addCandidate(
+      world.manager,
+      await fields(world),
+    );
+    return { params: { id, fileId: resumeFileId ?? '' } };
+  },
   listTerms: async world => {
     await existing(world);
     return { query: { field: 'skills' } };

@@ -39,6 +39,7 @@ export const CandidateField = ({
     <Field
       label={t(`candidates.fields.${name}`)}
       placeholder={placeholders[name]}
+      onShortcutSubmit={form.save}
       {...form.text(name, next)}
       {...field}
     />

@@ -1,4 +1,5 @@
 import type { ParsedFieldName } from '@deskhand/core';
+import type { ReactNode } from 'react';
 import {
   LinkButton,
   MetaItem,
@@ -13,6 +14,22 @@ type DoubtProps = Pick<
   'tone' | 'labelSide' | 'action' | 'hint' | 'accessibilityHint'
 >;
 
+function withValueBold(line: string, value: string): ReactNode {
+  const start = line.toLowerCase().indexOf(value.toLowerCase());
+  const end = start + value.length;
+  return start < 0 ? (
+    line
+  ) : (
+    <>
+      {line.slice(0, start)}
+      <Span bold color="ink">
+        {line.slice(start, end)}
+      </Span>
+      {line.slice(end)}
+    </>
+  );
+}
+
 /** Turns a field amber, with the resume's line under it, for as long as its value is in doubt. */
 export function doubtProps(
   { review, values }: CandidateForm,
@@ -23,19 +40,7 @@ export function doubtProps(
     return {};
   }
   const { source } = doubt;
-  const value = String(values[field]);
-  const [before, ...after] = source.split(value);
-  const quote = (
-    <>
-      {before}
-      {after.length > 0 && (
-        <Span bold color="ink">
-          {value}
-        </Span>
-      )}
-      {after.join(value)}
-    </>
-  );
+  const quote = withValueBold(source, String(values[field]));
   return {
     tone: 'amber',
     accessibilityHint: i18n.t('candidates.review.spoken', { source }),

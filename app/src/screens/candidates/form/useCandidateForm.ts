@@ -101,6 +101,9 @@ export function useCandidateForm({
 
   const save = (allowDuplicate?: true): Promise<void> =>
     form.submit(async values => {
+      if (candidate && !fix && Object.keys(form.changes).length === 0) {
+        return onSaved(id, 'updated');
+      }
       const body = {
         sourceEmailId,
         allowDuplicate,

@@ -31,6 +31,8 @@ export const ResumeVersions = ({ candidate }: Props): ReactElement => {
     .filter(file => file.candidateId === id && file !== current)
     .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
 
+  const show = (fileId: string): void =>
+    open('Resume', { fileId, candidateId: id });
   const rowOf = (file: FileRef): ComponentProps<typeof FileRow> => ({
     name: file.name,
     sizeBytes: file.size,
@@ -38,7 +40,7 @@ export const ResumeVersions = ({ candidate }: Props): ReactElement => {
       file.id === fileActions.downloadingId
         ? t('files.downloading')
         : formatRelativeTime(file.createdAt),
-    onPress: () => open('Resume', { fileId: file.id }),
+    onPress: () => show(file.id),
   });
 
   return (
@@ -57,10 +59,7 @@ export const ResumeVersions = ({ candidate }: Props): ReactElement => {
         />
       )}
       {resumeFileId && !current ? (
-        <FileRow
-          name={t('files.resume')}
-          onPress={() => open('Resume', { fileId: resumeFileId })}
-        />
+        <FileRow name={t('files.resume')} onPress={() => show(resumeFileId)} />
       ) : null}
       {earlier.length > 0 && (
         <Row

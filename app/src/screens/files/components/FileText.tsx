@@ -8,6 +8,15 @@ import { useFile } from '../useFile';
 
 type Props = { fileId: string };
 
+const maxParagraphs = 400;
+
+/** Each paragraph is a view, so the tail of a very long file stays in one piece. */
+function paragraphsOf(text: string): string[] {
+  const lines = text.split(/\n+/);
+  const tail = lines.splice(maxParagraphs).join('\n');
+  return tail ? [...lines, tail] : lines;
+}
+
 /** A resume's text, for reading without leaving the app. */
 export const FileText = ({ fileId }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -24,7 +33,11 @@ export const FileText = ({ fileId }: Props): ReactElement => {
 
   return data?.text ? (
     <Card>
-      <Text selectable>{data.text}</Text>
+      {paragraphsOf(data.text).map((paragraph, index) => (
+        <Text key={index} selectable>
+          {paragraph}
+        </Text>
+      ))}
     </Card>
   ) : (
     <ReadFallback read={read} errorTitle={t('files.loadFailed')}>

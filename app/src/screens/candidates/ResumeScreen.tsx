@@ -14,9 +14,10 @@ import { formatRelativeTime } from '../../format';
 import type { ScreenProps } from '../../navigation/types';
 import { useScreens } from '../../navigation/useScreens';
 import { sizes } from '../../theme';
-import { FileText } from './components/FileText';
-import { useFile } from './useFile';
-import { useFileActions } from './useFileActions';
+import { FileText } from '../files/components/FileText';
+import { useFile } from '../files/useFile';
+import { useFileActions } from '../files/useFileActions';
+import { RemoveResume } from './components/RemoveResume';
 
 const ResumeScreen = ({
   route: { params },
@@ -36,6 +37,9 @@ const ResumeScreen = ({
             onPress={() => share(file)}
           />
         )}
+        {file && params.candidateId ? (
+          <RemoveResume candidateId={params.candidateId} file={file} />
+        ) : null}
       </TopBar>
       <ScrollBody>
         {file && (
