@@ -10,6 +10,7 @@ const activityKinds = [
   'record_deleted',
   'record_restored',
   'record_exported',
+  'record_erased',
   'added_to_job',
   'removed_from_job',
   'stage_moved',

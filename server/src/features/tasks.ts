@@ -1,4 +1,5 @@
 import type { Task } from '../tasks/task';
+import { scrub } from './deleted/scrub';
 import { fileTasks } from './files/tasks';
 import { housekeeping } from './housekeeping';
 import { inboxTasks } from './inbox/tasks';
@@ -6,6 +7,7 @@ import { noteTasks } from './notes/tasks';
 
 export const tasks: Task<object>[] = [
   housekeeping,
+  scrub,
   ...fileTasks,
   ...inboxTasks,
   ...noteTasks,

@@ -24,7 +24,8 @@ export function useRestore(
 
   async function restore(): Promise<void> {
     setAsking(false);
-    await call(routeFor('restore', recordType), { params: { id: recordId } });
+    const request = { params: { id: recordId }, body: {} };
+    await call(routeFor('restore', recordType), request);
     showToast({
       message: t('deleted.restored', { name }),
       action: {

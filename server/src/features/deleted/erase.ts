@@ -4,17 +4,9 @@ import { scheduleTask } from '../../tasks/task';
 import { logActivity } from '../activity/log';
 import { candidates } from '../candidates/keeper';
 import { contacts } from '../contacts/keeper';
-import { housekeeping } from '../housekeeping';
 import { forgetRecords } from './forget';
 import { getHeldPerson } from './person';
-
-/** A new task rather than a new time, which a run that is under way would overwrite as it ends. */
-async function bringHousekeepingForward(tx: WriteTx): Promise<void> {
-  for (const { id } of await tx.list('tasks', { kind: housekeeping.kind })) {
-    await tx.remove('tasks', id);
-  }
-  await scheduleTask(tx, housekeeping, {});
-}
+import { scrub } from './scrub';
 
 /** Deletes and purges in one step. Activity keeps who did it and when, but not to whom. */
 export async function erasePerson(
@@ -27,9 +19,9 @@ export async function erasePerson(
     await (type === 'candidate' ? candidates : contacts).delete(tx, id);
   }
   await forgetRecords(tx, type, [id]);
-  await bringHousekeepingForward(tx);
+  await scheduleTask(tx, scrub, {});
   await logActivity(tx, {
-    kind: 'record_deleted',
+    kind: 'record_erased',
     recordType: type,
     recordId: null,
   });

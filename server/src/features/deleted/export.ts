@@ -1,20 +1,33 @@
 import { Readable } from 'node:stream';
 import { fullName, type PersonType } from '@deskhand/core';
-import type { AgencyDb } from '../../db/agencyDb';
-import type { FileStore } from '../../files/fileStore';
 import { asFileName, zipStream } from '../../files/zipStream';
-import type { Download } from '../../http/handlers';
+import type { Download, MemberContext } from '../../http/handlers';
+import { logActivity } from '../activity/log';
 import { pathOf, readDossier } from './dossier';
 import { getHeldPerson } from './person';
 
+// A write's result is kept for repeats of the request, which an export must not be.
+const nothingToKeep: Download = {
+  name: '',
+  mime: '',
+  content: Buffer.alloc(0),
+};
+
 export async function exportPerson(
-  db: AgencyDb,
-  store: FileStore,
+  { db, write, services }: MemberContext<Download>,
   type: PersonType,
   id: string,
 ): Promise<Download> {
   const person = await getHeldPerson(db, type, id);
   const { documents, files } = await readDossier(db, type, person);
+  await write(async tx => {
+    await logActivity(tx, {
+      kind: 'record_exported',
+      recordType: type,
+      recordId: id,
+    });
+    return nothingToKeep;
+  });
   return {
     name: `${asFileName(fullName(person))}.zip`,
     mime: 'application/zip',
@@ -26,7 +39,7 @@ export async function exportPerson(
       })),
       ...files.map(file => ({
         path: pathOf(file),
-        open: () => store.stream(file.storageKey),
+        open: () => services.files.stream(file.storageKey),
       })),
     ]),
   };

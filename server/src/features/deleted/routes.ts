@@ -7,10 +7,9 @@ import { listDeleted } from './list';
 export const deletedHandlers: Handlers<typeof deletedRoutes> = {
   listDeleted: ({ db, services, query }) =>
     listDeleted(db, services.clock.now(), query),
-  exportCandidate: ({ db, services, params }) =>
-    exportPerson(db, services.files, 'candidate', params.id),
-  exportContact: ({ db, services, params }) =>
-    exportPerson(db, services.files, 'contact', params.id),
+  exportCandidate: context =>
+    exportPerson(context, 'candidate', context.params.id),
+  exportContact: context => exportPerson(context, 'contact', context.params.id),
   eraseCandidate: ({ write, params }) =>
     write(tx => erasePerson(tx, 'candidate', params.id)),
   eraseContact: ({ write, params }) =>

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { emptyWriteAheadLog } from '../../db/checkpoint';
 import { eraseRemovedWords } from '../../db/search/compaction';
 import type { WriteTx } from '../../db/writeTx';
-import type { TaskContext } from '../../tasks/task';
+import type { Task, TaskContext } from '../../tasks/task';
 
 const batchSize = 500;
 const anyId = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
@@ -11,7 +11,8 @@ const anyId = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 export async function leaveForScrub(tx: WriteTx): Promise<void> {
   const removed = new Set<string>();
   for (const [table, ids] of tx.touched) {
-    for (const id of ids) {
+    // Some rows are keyed by their text, such as a skill, which must not be kept here.
+    for (const id of [...ids].join().match(anyId) ?? []) {
       if (!(await tx.find(table, id)) && !(await tx.find('forgottenIds', id))) {
         removed.add(id);
       }
@@ -70,3 +71,9 @@ export async function scrubTraces(context: TaskContext): Promise<void> {
     await setImmediate();
   }
 }
+
+export const scrub: Task<object> = {
+  kind: 'scrub',
+  slots: 1,
+  run: scrubTraces,
+};
