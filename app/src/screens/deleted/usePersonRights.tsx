@@ -34,7 +34,7 @@ export function usePersonRights(
   if (!isManager || (recordType !== 'candidate' && recordType !== 'contact')) {
     return {};
   }
-  const request = { params: { id: recordId }, body: {} };
+  const request = { params: { id: recordId } };
 
   const download = async (): Promise<void> => {
     showToast({ tone: 'info', message: t('privacy.exporting') });

@@ -24,8 +24,7 @@ export function useRestore(
 
   async function restore(): Promise<void> {
     setAsking(false);
-    const request = { params: { id: recordId }, body: {} };
-    await call(routeFor('restore', recordType), request);
+    await call(routeFor('restore', recordType), { params: { id: recordId } });
     showToast({
       message: t('deleted.restored', { name }),
       action: {
