@@ -97,11 +97,15 @@ test('a newer resume proposes changes, and makes only the ticked ones', async ()
   const rosa = await addCandidate(maya, { firstName: 'Rosie', resumeFileId });
   const page = await openPhone(maya, `search/candidate/${rosa.id}`);
   await upload(page, 'Upload new', 'New.docx', await sampleResume(rosa.email));
-  await tap(page, /^First name/, 'checkbox');
+  await tap(page, /^Location/, 'checkbox');
   await tap(page, 'Update profile');
 
   await expectText(page, '1 earlier version');
   await expect
     .poll(() => maya.call('getCandidate', { params: rosa }))
-    .toMatchObject({ firstName: 'Rosie', title: 'Senior Staff Nurse' });
+    .toMatchObject({
+      firstName: 'Rosie',
+      location: null,
+      title: 'Senior Staff Nurse',
+    });
 });

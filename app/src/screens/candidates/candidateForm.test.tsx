@@ -1,4 +1,3 @@
-import { pick } from '@react-native-documents/picker';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import BlobUtil from 'react-native-blob-util';
 import { wordFile } from '../../../../dev/support/wordFile';
@@ -18,7 +17,7 @@ async function saveRosa(email) {
   await press('Save candidate');
 }
 
-/** Stands in for the system's picker and uploader, around a file that the server really reads. */
+/** Stands in for the native uploader, around a file that the server really reads. */
 async function uploadVagueResume(user, email) {
   const name = 'Amara-Osei.docx';
   const bytes = await wordFile([
@@ -33,7 +32,6 @@ async function uploadVagueResume(user, email) {
   });
   request.uploadProgress = () => request;
   jest.mocked(BlobUtil.fetch).mockReturnValueOnce(request);
-  jest.mocked(pick).mockResolvedValueOnce([{ name, uri: `file:///${name}` }]);
   await press(/^Upload a resume/);
   await screen.findByText('Terraform');
 }

@@ -28,8 +28,12 @@ export function useProposals(
 ): Proposals {
   const { country } = useAppSelector(selectAgency);
   const [chosen, setChosen] = useState<Partial<Record<Field, boolean>>>({});
+  // Another name may well mean another person.
+  const renames = (field: Field): boolean =>
+    (field === 'firstName' || field === 'lastName') &&
+    Boolean(existing?.[field]);
   const isTicked = (field: Field): boolean =>
-    chosen[field] ?? !doubtAbout(field);
+    chosen[field] ?? !(doubtAbout(field) || renames(field));
   const all = existing ? proposeChanges(existing, incoming, country) : [];
   const ticked = all.filter(({ field }) => isTicked(field));
   return {

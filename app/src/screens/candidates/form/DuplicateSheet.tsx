@@ -93,14 +93,14 @@ export const DuplicateSheet = ({ form }: Props): ReactElement => {
 
   return (
     <Sheet
-      visible={duplicate.visible && read.status !== 'loading'}
+      visible={duplicate.visible}
       onClose={duplicate.dismiss}
       title={t('candidates.duplicate.title')}
       subtitle={Object.values(duplicate.warning?.fields ?? {})[0]}
       leading={
         <IconTile round icon="account-multiple-outline" hue="amber" size={48} />
       }
-      footer={footer}
+      footer={read.status !== 'loading' && footer}
     >
       {read.data ? (
         <ExistingCandidate {...read.data} />

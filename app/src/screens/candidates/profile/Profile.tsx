@@ -6,7 +6,7 @@ import { formatDate, joinDetails } from '../../../format';
 import { spacing } from '../../../theme';
 import type { ResumeUpload } from '../../files/useResumeUpload';
 import { CandidatePipelines } from '../../pipeline/CandidatePipelines';
-import type { SectionScroll } from '../../records';
+import { SameEmail, type SectionScroll } from '../../records';
 import { rolesOf } from '../history';
 import { ContactRows, type ContactProps } from './ContactRows';
 import { Facts } from './Facts';
@@ -43,6 +43,13 @@ export const Profile = ({
       <ProfileSection candidate={candidate} section="contact">
         <ContactRows candidate={candidate} contact={contact} />
       </ProfileSection>
+      {candidate.email ? (
+        <SameEmail
+          recordType="candidate"
+          recordId={candidate.id}
+          email={candidate.email}
+        />
+      ) : null}
       <ProfileSection candidate={candidate} section="skills">
         <Facts
           tags={candidate.skills}
