@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useWideWindow } from '../components';
 import { useAppSelector } from '../hooks';
 import { selectIsManager } from '../redux/selectors';
+import { MoveNotices } from '../screens/pipeline/MoveNotices';
 import { useRefusalToasts } from '../screens/sync/useRefusalToasts';
 import { HomeDock } from './HomeDock';
 import { tabNames, tabs } from './tabs';
@@ -24,19 +25,22 @@ export const HomeTabs = (): ReactElement => {
   useRefusalToasts();
 
   return (
-    <Tabs.Navigator
-      tabBar={renderDock}
-      backBehavior="history"
-      screenOptions={{
-        headerShown: false,
-        tabBarPosition: wide ? 'left' : 'bottom',
-      }}
-    >
-      {tabNames
-        .filter(name => isManager || !tabs[name].managersOnly)
-        .map(name => (
-          <Tabs.Screen key={name} name={name} component={TabStack} />
-        ))}
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        tabBar={renderDock}
+        backBehavior="history"
+        screenOptions={{
+          headerShown: false,
+          tabBarPosition: wide ? 'left' : 'bottom',
+        }}
+      >
+        {tabNames
+          .filter(name => isManager || !tabs[name].managersOnly)
+          .map(name => (
+            <Tabs.Screen key={name} name={name} component={TabStack} />
+          ))}
+      </Tabs.Navigator>
+      <MoveNotices />
+    </>
   );
 };

@@ -1,6 +1,5 @@
 import type { Job } from '../jobs/job';
 import { isLive } from '../jobs/status';
-import type { Stage } from '../stages/stage';
 
 /** A job's counts after one card leaves a stage, enters one, or both. */
 export function shiftCount(
@@ -16,15 +15,6 @@ export function shiftCount(
     shifted[to] = (shifted[to] ?? 0) + 1;
   }
   return shifted;
-}
-
-export function countPlaced(
-  job: Pick<Job, 'stageCounts'>,
-  stages: readonly Pick<Stage, 'id' | 'kind'>[],
-): number {
-  return stages
-    .filter(({ kind }) => kind === 'placed')
-    .reduce((sum, { id }) => sum + (job.stageCounts[id] ?? 0), 0);
 }
 
 /** Whether a live job has no opening left once this many are placed. */

@@ -27,7 +27,7 @@ import type { LaneProps } from './components/Lane';
 import type { CardEvents } from './components/PipelineCard';
 import { SelectionBar } from './components/SelectionBar';
 import { SnappingLanes } from './components/SnappingLanes';
-import { hidesCards, noFilter } from './lanes';
+import { noFilter } from './lanes';
 import { MoveFlow, type MoveFlowHandle } from './MoveFlow';
 import { toReviewParams } from './review/reviewParams';
 import type { BoardState } from './useBoard';
@@ -83,14 +83,12 @@ export const Board = ({ job, board }: Props): ReactElement => {
 
   const takesMore = takesCandidates(job.status);
   const placedStage = stages.find(({ kind }) => kind === 'placed');
-  const filtered = hidesCards(filter ?? noFilter);
   const lanes = board.lanes.map<LaneProps>(lane => ({
     ...lane,
     shape,
     events,
     selectedIds,
     litId,
-    filtered,
     openingsLeft:
       takesMore && lane.stage === placedStage
         ? job.openings - countCards(job, stages, 'placed')
@@ -128,7 +126,7 @@ export const Board = ({ job, board }: Props): ReactElement => {
         </ReadFallback>
       );
     }
-    if (filter && filtered && lanes.every(({ cards }) => cards.length === 0)) {
+    if (filter && lanes.every(({ cards }) => cards.length === 0)) {
       const clear = {
         label: t('common.clearFilters'),
         onPress: () => board.setFilter({ ...noFilter, sort: filter.sort }),

@@ -16,7 +16,6 @@ import type { RootState } from '../../redux/store';
 import { useContactActions } from '../notes/useContactActions';
 import { CardMenu } from './components/CardMenu';
 import { MoveSheet } from './components/MoveSheet';
-import { MoveNotices } from './MoveNotices';
 import { useFillPrompt } from './useFillPrompt';
 import { useMoves } from './useMoves';
 
@@ -126,7 +125,6 @@ export const MoveFlow = memo(
         )}
         {contact.overlays}
         {prompt}
-        <MoveNotices />
       </>
     );
   },

@@ -1,5 +1,4 @@
 import { countCards, isFilledBy, type Job } from '@deskhand/core';
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components';
@@ -17,7 +16,8 @@ function selectFullJob(state: RootState, id = ''): Job | undefined {
     : undefined;
 }
 
-const Notices = (): ReactElement => {
+/** What only the server's answer to a move can show: it was overtaken, or it took an opening not known to be the last. */
+export const MoveNotices = (): ReactElement => {
   const { t } = useTranslation();
   const { store } = useDesk();
   const queue = useQueue();
@@ -71,7 +71,3 @@ const Notices = (): ReactElement => {
     />
   );
 };
-
-/** What only the server's answer to a move can show: it was overtaken, or it took an opening not known to be the last. */
-export const MoveNotices = (): ReactElement | null =>
-  useIsFocused() ? <Notices /> : null;

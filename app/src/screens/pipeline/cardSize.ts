@@ -33,3 +33,25 @@ export function cardHeight(
     : Math.max(avatarSize(shape), words) + metaLine;
   return Math.ceil(content + spacing.sm + 2 * (cardPadding + 1));
 }
+
+export type PlaceOf = (index: number) => {
+  index: number;
+  offset: number;
+  length: number;
+};
+
+/** Where each of a lane's cards lies, with the gap below it. */
+export function placeCards(
+  cards: Application[],
+  stage: Stage,
+  shape: CardShape,
+): PlaceOf {
+  let end = 0;
+  const ends = cards.map(
+    card => (end += cardHeight(card, stage, shape) + cardGap),
+  );
+  return index => {
+    const offset = ends[index - 1] ?? 0;
+    return { index, offset, length: (ends[index] ?? offset) - offset };
+  };
+}

@@ -13,7 +13,14 @@ export type BoardFilter = {
   sort: (typeof sorts)[number];
 };
 
-export type LaneOfCards = { stage: Stage; hue: Hue; cards: Application[] };
+export type LaneOfCards = {
+  stage: Stage;
+  hue: Hue;
+  cards: Application[];
+  /** Keys the lane, so that a new order starts from the top. */
+  sort: BoardFilter['sort'];
+  filtered: boolean;
+};
 
 export const noFilter: BoardFilter = {
   text: '',
@@ -27,7 +34,7 @@ const staleAfterDays = 7;
 export const isStale = (daysInStage: number, stage: Stage): boolean =>
   !stage.isTerminal && daysInStage >= staleAfterDays;
 
-export const hidesCards = ({ text, stale, noted }: BoardFilter): boolean =>
+const hidesCards = ({ text, stale, noted }: BoardFilter): boolean =>
   text.trim() !== '' || stale || noted;
 
 type Order = (a: Application, b: Application) => number;
@@ -71,6 +78,8 @@ export function arrangeLanes(
   return stages.map(stage => ({
     stage,
     hue: stageHue(stage, stages),
+    sort: filter.sort,
+    filtered: hidesCards(filter),
     cards: cards
       .filter(card => card.stageId === stage.id && passes(card, stage, filter))
       .sort(orders[filter.sort]),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
-  countPlaced,
+  countCards,
   isFilledBy,
   settleEdit,
   shiftCount,
@@ -95,7 +95,7 @@ async function moveCards(
       : [];
   const fillsJob =
     placed.length > 0 &&
-    isFilledBy(job, countPlaced(job, await listStages(tx)));
+    isFilledBy(job, countCards(job, await listStages(tx), 'placed'));
   return {
     cards,
     fillsJob,

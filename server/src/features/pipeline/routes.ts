@@ -1,19 +1,13 @@
 import type { pipelineRoutes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
+import { readBoard } from './board';
 import { moveApplication, moveApplications } from './moves';
 import { updatePlacement } from './placement';
-import {
-  addToJob,
-  listApplications,
-  listCandidateApplications,
-  removeFromJob,
-} from './service';
+import { addToJob, listCandidateApplications, removeFromJob } from './service';
 import { undoMove, undoMoves } from './undo';
 
 export const pipelineHandlers: Handlers<typeof pipelineRoutes> = {
-  getPipeline: async ({ db, params }) => ({
-    items: await listApplications(db, params.id),
-  }),
+  getPipeline: ({ db, params }) => readBoard(db, params.id),
   listCandidateApplications: ({ db, params }) =>
     listCandidateApplications(db, params.id),
   createApplication: ({ write, body }) => write(tx => addToJob(tx, body)),

@@ -14,16 +14,6 @@ import { listStages } from '../stages/service';
 import { getCardInJob, shiftJobCount } from './cards';
 import { enterStage, logCardActivity } from './history';
 
-export async function listApplications(
-  db: AgencyDb,
-  jobId: string,
-): Promise<Rows['applications'][]> {
-  await getRecord(db, 'job', jobId);
-  return (await db.list('applications', { jobId })).filter(
-    card => !card.deletedAt,
-  );
-}
-
 export async function addToJob(
   tx: WriteTx,
   { id, jobId, candidateId }: BodyOf<'createApplication'>,

@@ -74,7 +74,7 @@ export const CardMenu = ({ visible, card, onClose }: Props): ReactElement => {
         message={t('pipeline.remove.message')}
         actions={[
           {
-            label: t('pipeline.sheet.remove'),
+            label: t('common.remove'),
             variant: 'danger',
             onPress() {
               close();

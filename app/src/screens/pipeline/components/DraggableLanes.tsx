@@ -63,6 +63,7 @@ export const DraggableLanes = ({
           {lanes.map((lane, index) => (
             <View key={lane.stage.id} style={styles.slot}>
               <Lane
+                key={lane.sort}
                 {...lane}
                 events={dragEvents}
                 liftedId={lane === origin ? drag?.card.id : undefined}

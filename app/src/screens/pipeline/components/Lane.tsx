@@ -6,8 +6,9 @@ import { shallowEqual } from 'react-redux';
 import { Icon, List, Text } from '../../../components';
 import { makeStyles, radius, spacing } from '../../../theme';
 import { scrollsOnlyDown } from '../boardInput';
-import { cardGap, cardHeight, type CardShape } from '../cardSize';
+import { placeCards, type CardShape } from '../cardSize';
 import type { LaneOfCards } from '../lanes';
+import { useKeptPlace } from '../useKeptPlace';
 import { useSettling } from '../useSettling';
 import { LaneHead } from './LaneHead';
 import { PipelineCard, type CardEvents } from './PipelineCard';
@@ -19,7 +20,6 @@ export type LaneProps = LaneOfCards & {
   selectedIds: ReadonlySet<string> | undefined;
   litId: string | undefined;
   openingsLeft: number;
-  filtered: boolean;
   onReview(stage: Stage): void;
   onRefresh(): Promise<void>;
 };
@@ -28,7 +28,6 @@ type Props = LaneProps & { liftedId?: string; dropTarget?: boolean };
 
 // A card that mounts later than this after a change was scrolled to, and has nothing to settle from.
 const settlesWithinMs = 500;
-const keepPlace = { minIndexForVisible: 0, autoscrollToTopThreshold: cardGap };
 
 const sameLane = (
   { cards: before, ...was }: Props,
@@ -56,16 +55,11 @@ export const Lane = memo((props: Props): ReactElement => {
   const scrolledTo = useRef(0);
   const settling = useSettling(cards);
 
-  const placeOf = useMemo(() => {
-    let end = 0;
-    const ends = cards.map(
-      card => (end += cardHeight(card, stage, shape) + cardGap),
-    );
-    return (index: number) => {
-      const offset = ends[index - 1] ?? 0;
-      return { index, offset, length: (ends[index] ?? offset) - offset };
-    };
-  }, [cards, stage, shape]);
+  const placeOf = useMemo(
+    () => placeCards(cards, stage, shape),
+    [cards, stage, shape],
+  );
+  const keptPlace = useKeptPlace({ list, scrolledTo, cards, placeOf });
 
   const litIndex = litId ? cards.findIndex(({ id }) => id === litId) : -1;
   useEffect(() => {
@@ -105,7 +99,7 @@ export const Lane = memo((props: Props): ReactElement => {
         maxToRenderPerBatch={4}
         windowSize={3}
         getItemLayout={(_cards, index) => placeOf(index)}
-        maintainVisibleContentPosition={keepPlace}
+        {...keptPlace}
         showsVerticalScrollIndicator={false}
         onScroll={({ nativeEvent }) =>
           (scrolledTo.current = nativeEvent.contentOffset.y)

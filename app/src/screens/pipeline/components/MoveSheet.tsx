@@ -103,7 +103,7 @@ export const MoveSheet = ({
       trailing={
         <IconButton
           icon="dots-vertical"
-          label={t('common.moreActions')}
+          label={t('pipeline.sheet.more', { name })}
           onPress={onMenu}
         />
       }

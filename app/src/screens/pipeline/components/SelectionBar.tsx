@@ -1,7 +1,7 @@
 import { maxCardsPerMove } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Button,
   FooterBar,
@@ -17,6 +17,8 @@ type Props = {
   onMove(): void;
 };
 
+const roomForIcon = 360;
+
 export const SelectionBar = ({
   board,
   selectedIds,
@@ -24,6 +26,7 @@ export const SelectionBar = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const wide = useWideWindow();
+  const { width } = useWindowDimensions();
   const stacked = useLargeText();
 
   // "All" is what the user is looking at: a phone's one lane, or the lanes picked from in a wide window.
@@ -49,7 +52,7 @@ export const SelectionBar = ({
         onPress={() => board.select(hasAll ? [] : [...selectedIds, ...allIds])}
       />
       <Button
-        icon="swap-horizontal"
+        icon={width >= roomForIcon ? 'swap-horizontal' : undefined}
         label={
           selectedIds.size > 0
             ? t('pipeline.moveMany', { count: selectedIds.size })

@@ -31,7 +31,7 @@ export const SnappingLanes = ({ board, lanes }: Props): ReactElement => {
         {lanes.map((lane, index) => (
           <View key={lane.stage.id} style={[styles.slot, { width: laneWidth }]}>
             {(opened || index === laneIndex || index === laneIndex + 1) && (
-              <Lane {...lane} />
+              <Lane key={lane.sort} {...lane} />
             )}
           </View>
         ))}

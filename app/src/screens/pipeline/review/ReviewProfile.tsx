@@ -1,10 +1,9 @@
 import { fullName, type Application, type Job } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import {
   Avatar,
-  Divider,
   IconButton,
   Inline,
   MetaItem,
@@ -16,16 +15,17 @@ import { ReadFallback } from '../../../components/connected';
 import { daysSince, joinDetails } from '../../../format';
 import { useRecord } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
-import { spacing } from '../../../theme';
-import { FileText } from '../../files/components/FileText';
+import { makeStyles, spacing } from '../../../theme';
 import { scrollsOnlyDown } from '../boardInput';
 import { formatAge } from '../cardWords';
+import { ReviewBackground } from './ReviewBackground';
 
 type Props = { card: Application; job: Job };
 
 /** What a decision rests on: who they are, the skills that the job asks for, and the resume. */
 export const ReviewProfile = ({ card, job }: Props): ReactElement => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { openRecord } = useScreens();
   const read = useRecord('candidate', card.candidateId);
   const candidate = read.data;
@@ -97,29 +97,23 @@ export const ReviewProfile = ({ card, job }: Props): ReactElement => {
           ))}
         </Inline>
       ) : null}
-      <Divider />
-      <Text variant="label" color="inkSoft">
-        {t('pipeline.review.resume')}
-      </Text>
-      {!candidate && (
-        <ReadFallback
-          compact
-          read={read}
-          errorTitle={t('records.loadFailed.candidate')}
-        />
-      )}
-      {candidate &&
-        (candidate.resumeFileId ? (
-          <FileText fileId={candidate.resumeFileId} />
+      <View style={styles.background}>
+        {candidate ? (
+          <ReviewBackground candidate={candidate} />
         ) : (
-          <Text color="inkSoft">{t('pipeline.review.noResume')}</Text>
-        ))}
+          <ReadFallback
+            compact
+            read={read}
+            errorTitle={t('records.loadFailed.candidate')}
+          />
+        )}
+      </View>
     </ScrollView>
   );
 };
 
-const styles = StyleSheet.create({
-  profile: { gap: spacing.md, padding: spacing.lg },
+const useStyles = makeStyles(colors => ({
+  profile: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   head: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -134,4 +128,12 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-});
+  background: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    margin: -spacing.lg,
+    marginTop: spacing.xs,
+    padding: spacing.sm,
+    backgroundColor: colors.well,
+  },
+}));

@@ -9,7 +9,6 @@ import { selectStages } from '../../../redux/selectors';
 import { sizes } from '../../../theme';
 import { RecordFallback } from '../../records';
 import { arrangeLanes, nextStage } from '../lanes';
-import { MoveNotices } from '../MoveNotices';
 import { useJobCards } from '../useJobCards';
 import { ReviewDeck } from './ReviewDeck';
 import { filterOf } from './reviewParams';
@@ -82,7 +81,6 @@ const ReviewStageScreen = ({
         </ScrollBody>
       )}
       {review.fillPrompt}
-      <MoveNotices />
     </Screen>
   );
 };

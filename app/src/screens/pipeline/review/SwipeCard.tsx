@@ -67,15 +67,16 @@ export const SwipeCard = ({ right, left, children }: Props): ReactElement => {
     opacity: interpolate(arrival.get(), [0, 1], [0.3, 1]),
     transform: [
       { translateX: x.get() },
+      { translateY: Math.abs(x.get()) / 10 },
       { rotate: `${x.get() / 40}deg` },
       { scale: interpolate(arrival.get(), [0, 1], [0.96, 1]) },
     ],
   }));
   const rightStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(x.get(), [0, decisiveDistance], [0, 1], 'clamp'),
+    opacity: interpolate(x.get(), [0, decisiveDistance], [0, 0.94], 'clamp'),
   }));
   const leftStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(-x.get(), [0, decisiveDistance], [0, 1], 'clamp'),
+    opacity: interpolate(-x.get(), [0, decisiveDistance], [0, 0.94], 'clamp'),
   }));
 
   return (
@@ -112,11 +113,20 @@ const useStyles = makeStyles(colors => ({
   verdict: {
     position: 'absolute',
     inset: 0,
-    padding: spacing.lg,
+    justifyContent: 'center',
+    padding: spacing.xl,
     borderRadius: radius.dock - 1,
-    borderWidth: 3,
+    borderWidth: 2,
     pointerEvents: 'none',
   },
-  yes: { alignItems: 'flex-start', borderColor: colors.goodInk },
-  no: { alignItems: 'flex-end', borderColor: colors.badInk },
+  yes: {
+    alignItems: 'flex-start',
+    borderColor: colors.goodInk,
+    backgroundColor: colors.goodWash,
+  },
+  no: {
+    alignItems: 'flex-end',
+    borderColor: colors.badInk,
+    backgroundColor: colors.badWash,
+  },
 }));
