@@ -83,6 +83,14 @@ export const inboxRoutes = defineRoutes({
     access: 'member',
     response: nothingSchema,
   },
+  restoreNewResume: {
+    summary: 'Put a dismissed resume back on the waiting list',
+    method: 'POST',
+    path: '/new-resumes/:id/restore',
+    access: 'member',
+    body: z.object({ emailId: idField().nullish() }),
+    response: nothingSchema,
+  },
   getResumeReview: {
     summary:
       'What is known of a resume: its fields, its mail, a likely job and a likely duplicate',

@@ -4,6 +4,7 @@ import { readPage } from '../../db/paging';
 import type { WriteTx } from '../../db/writeTx';
 import type { Result } from '../../http/handlers';
 import { getFile, type FileRow } from '../files/service';
+import { getEmail } from './threads';
 
 /** Puts a file on the waiting list, unless it is there already or somebody was quicker to save it. */
 export async function addNewResume(
@@ -33,6 +34,16 @@ export async function dismissNewResume(
   fileId: string,
 ): Promise<Result<'dismissNewResume'>> {
   await tx.remove('newResumes', (await getFile(tx, fileId)).id);
+  return {};
+}
+
+export async function restoreNewResume(
+  tx: WriteTx,
+  fileId: string,
+  emailId: string | null | undefined,
+): Promise<Result<'restoreNewResume'>> {
+  const email = emailId ? await getEmail(tx, emailId) : undefined;
+  await addNewResume(tx, await getFile(tx, fileId), email?.id ?? null);
   return {};
 }
 

@@ -1,7 +1,8 @@
 import type { Job } from '@deskhand/core';
 
-type Opening = Pick<Job, 'title' | 'location' | 'clientName'>;
+type Vacancy = Pick<Job, 'title' | 'location' | 'clientName'>;
 type Mail = { subject: string; bodyText: string };
+type Wording = { subject: string[]; body: string[]; named: string[][] };
 
 const openingLength = 1_500;
 const shortForms = new Map([
@@ -19,9 +20,9 @@ const ranks = new Set(
     ' ',
   ),
 );
-const jobNouns = new Set(
-  'role position job vacancy opening post opportunity'.split(' '),
-);
+const levels = new Set(['senior', 'junior', 'lead']);
+const namedJob =
+  /(?:^|\b(?:the|your|an?|for|re:) )((?:(?!the |your |an? |for )[^\s:]{1,40} ){1,3})(?:role|position|job|vacancy|opening|post)\b/gim;
 
 function wordsOf(text: string): string[] {
   const plain = text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
@@ -41,18 +42,18 @@ function hasPhrase(words: string[], phrase: string[]): boolean {
 const mainPartOf = (text: string): string[] =>
   wordsOf(text.split(/[(,|]| [-–] /)[0] ?? '');
 
-/** "the Java role": the two words before each word for a job. */
-const namedAsJob = (words: string[]): string[] =>
-  words.flatMap((word, at) =>
-    jobNouns.has(word) ? words.slice(Math.max(at - 2, 0), at) : [],
-  );
+/** "Java" of "the Java role": the words between an article and a word for a job. */
+function namedJobsIn(text: string): string[][] {
+  return Array.from(text.matchAll(namedJob), ([, name = '']) => wordsOf(name));
+}
 
-function score(job: Opening, subject: string[], body: string[]): number {
-  const title = mainPartOf(job.title);
+function score(job: Vacancy, { subject, body, named }: Wording): number {
+  const title = mainPartOf(job.title).filter(word => !levels.has(word));
   const all = [...subject, ...body];
-  const named = namedAsJob(all);
+  const isPartOfTitle = (name: string[]): boolean =>
+    name.some(word => !ranks.has(word)) && hasPhrase(wordsOf(job.title), name);
   const strength = [
-    title.some(word => !ranks.has(word) && named.includes(word)),
+    named.some(isPartOfTitle),
     hasPhrase(body, title),
     hasPhrase(subject, title),
   ].lastIndexOf(true);
@@ -61,18 +62,24 @@ function score(job: Opening, subject: string[], body: string[]): number {
     mainPartOf(job.location),
     mainPartOf(job.clientName),
   ].filter(phrase => hasPhrase(all, phrase));
-  return strength < 0 ? 0 : (strength + 1) * 1_000 + details.length;
+  // Of "Developer" and "Senior Developer", the level has to be asked for.
+  const plainness = title.length === mainPartOf(job.title).length ? 0.5 : 0;
+  return strength < 0 ? 0 : (strength + 1) * 1_000 + details.length + plainness;
 }
 
 /** The job that a mail names. With two that fit equally well there is no suggestion. */
-export function suggestJob<Choice extends Opening>(
+export function suggestJob<Choice extends Vacancy>(
   jobs: Choice[],
   mail: Mail,
 ): Choice | undefined {
-  const subject = wordsOf(mail.subject);
-  const body = wordsOf(mail.bodyText.slice(0, openingLength));
+  const opening = mail.bodyText.slice(0, openingLength);
+  const wording = {
+    subject: wordsOf(mail.subject),
+    body: wordsOf(opening),
+    named: namedJobsIn(`${mail.subject}\n${opening}`),
+  };
   const [best, second] = jobs
-    .map(job => ({ job, points: score(job, subject, body) }))
+    .map(job => ({ job, points: score(job, wording) }))
     .sort((a, b) => b.points - a.points);
   return best && best.points > (second?.points ?? 0) ? best.job : undefined;
 }

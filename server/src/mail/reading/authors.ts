@@ -10,7 +10,7 @@ const forwardParser = new EmailForwardParser();
 const searchedLength = 3_000;
 
 /** Who a message's files may have come from: the author it forwards, its Reply-To, then its sender. */
-export function authorsOf(mail: ParsedMail, bodyText: string): Author[] {
+export function authorsOf(mail: ParsedMail, bodyText: string, isAttached: boolean): Author[] {
   const sender = senderOf(mail);
   const { from: forwarded } = forwardParser.read(
     bodyText.slice(0, searchedLength),
@@ -25,6 +25,6 @@ export function authorsOf(mail: ParsedMail, bodyText: string): Author[] {
   ].filter(({ email }) => email !== sender.email);
   return [
     ...relayed.map(author => ({ ...author, relayed: true })),
-    ...(automaticKindOf(mail) ? [] : [{ ...sender, relayed: false }]),
+    ...(automaticKindOf(mail) ? [] : [{ ...sender, relayed: isAttached }]),
   ].filter(({ email }) => email.includes('@'));
 }

@@ -1,4 +1,4 @@
-import { compile } from 'html-to-text';
+import { compile, type DomNode } from 'html-to-text';
 import type { ParsedMail } from 'mailparser';
 import { headerOf } from './headers';
 
@@ -11,6 +11,9 @@ const unseen = [
   '[style*="display: none" i]',
 ];
 
+const labelOf = (node: DomNode): string =>
+  node.data ?? (node.children ?? []).map(labelOf).join('');
+
 const htmlToText = compile({
   wordwrap: false,
   limits: { maxDepth: 500 },
@@ -22,10 +25,9 @@ const htmlToText = compile({
     link(element, walk, builder) {
       walk(element.children, builder);
       const target: string = element.attribs?.href ?? '';
-      const label = element.children[0]?.data?.trim() ?? '';
+      const label = labelOf(element).trim();
       const isSpelledOut = label.includes('.') && target.includes(label);
-      const isPicture = element.children.some(child => child.name === 'img');
-      if (/^https?:/i.test(target) && !isSpelledOut && !isPicture) {
+      if (/^https?:/i.test(target) && label && !isSpelledOut) {
         builder.addInline(` <${target}>`);
       }
     },

@@ -21,13 +21,12 @@ function isMessage({ contentType, filename = '' }: Attachment): boolean {
 }
 
 /** Neither `inline` nor a Content-ID marks a logo: Apple Mail sends resumes inline, and Gmail gives every file an id. */
-function isShownInHtml(mail: ParsedMail, part: Attachment): boolean {
-  const { cid, contentType } = part;
-  const html = mail.html || '';
-  return (
-    !!cid &&
-    /^image\//.test(contentType) &&
-    [cid, cid.replace('@', '%40')].some(id => html.includes(`cid:${id}`))
+function withoutLogos({ html, attachments }: ParsedMail): Attachment[] {
+  const shown = new Set(
+    (html || '').replaceAll('%40', '@').match(/(?<=\bcid:)[^\s"'>)]+/gi),
+  );
+  return attachments.filter(
+    ({ cid = '', contentType }) => !(contentType.startsWith('image/') && shown.has(cid)),
   );
 }
 
@@ -44,7 +43,7 @@ async function nameOf(part: Attachment): Promise<string | undefined> {
 function asForwarded(mail: ParsedMail, text: string): string {
   const { name, email } = senderOf(mail);
   return [
-    '---------- Attached message ----------',
+    '----- Attached message -----',
     oneLine(`From: ${name} <${email}>`),
     oneLine(`Subject: ${mail.subject ?? ''}`),
     '',
@@ -58,8 +57,8 @@ export async function contentsOf(
   bodyText: string,
   depth = 0,
 ): Promise<Contents> {
-  const parts = mail.attachments.filter(part => !isShownInHtml(mail, part));
-  const authors = parts.length > 0 ? authorsOf(mail, bodyText) : [];
+  const parts = withoutLogos(mail);
+  const authors = parts.length > 0 ? authorsOf(mail, bodyText, depth > 0) : [];
   const texts = [bodyText];
   const files: MailedFile[] = [];
   let complete = true;

@@ -46,8 +46,8 @@ export function senderOf(mail: ParsedMail): Mailbox {
 /** Some mailers leave out the brackets, and some add words around them. */
 export function messageIdsIn(header = ''): string[] {
   return (
-    header.match(/<[^<>\s]{1,900}>/g) ??
-    (/^[^<>\s]{1,900}$/.test(header) ? [`<${header}>`] : [])
+    header.match(/<[^<>\s\p{Cc}]{1,900}>/gu) ??
+    (/^[^<>\s\p{Cc}]{1,900}$/u.test(header) ? [`<${header}>`] : [])
   );
 }
 

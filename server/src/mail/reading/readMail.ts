@@ -16,6 +16,8 @@ import { limits } from './limits';
 import { parseMime } from './parseMime';
 import type { ReadMail } from './types';
 
+const mailHeaders = ['from', 'to', 'subject', 'date', 'content-type'];
+
 /** Relays add headers to each delivery, so the bytes cannot tell a repeat. Nor can the id: some mailers reuse theirs. */
 function fingerprintOf(mail: ParsedMail, bodyText: string): string {
   const identity = [
@@ -33,7 +35,7 @@ export async function readMail(raw: Buffer): Promise<ReadMail | null> {
   const mail = await parseMime(raw);
   const sender = senderOf(mail);
   const bodyText = bodyTextOf(mail);
-  if (!sender.email && !mail.subject && mail.attachments.length === 0) {
+  if (!mailHeaders.some(name => mail.headers.has(name))) {
     return null;
   }
   const report = readDeliveryReport(mail, bodyText);

@@ -46,6 +46,10 @@ export const samples: RouteSamples = {
   dismissNewResume: async world => ({
     params: { id: (await mailFor(world)).attachmentIds[0] ?? '' },
   }),
+  async restoreNewResume(world) {
+    const { id, attachmentIds } = await mailFor(world);
+    return { params: { id: attachmentIds[0] ?? '' }, body: { emailId: id } };
+  },
   async getResumeReview(world) {
     const { id, attachmentIds } = await mailFor(world);
     return { params: { id: attachmentIds[0] ?? '' }, query: { emailId: id } };
