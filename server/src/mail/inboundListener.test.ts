@@ -16,7 +16,9 @@ const attachments = [{ filename: 'note.txt', content: 'Hello' }];
 
 test('goes by the envelope, in any letter case and with any tag', async () => {
   const [maya, rival] = [await foundAgency(server), await foundAgency(server)];
-  const address = maya.agency.inboundAddress.toUpperCase().replace('@', '+ads@');
+  const address = maya.agency.inboundAddress
+    .toUpperCase()
+    .replace('@', '+ads@');
   await deliverMail(server, address, { to: rival.agency.inboundAddress });
   expect(await subjectsFor(maya)).toEqual([['Hello', 1]]);
   expect(await subjectsFor(rival)).toEqual([]);
@@ -29,7 +31,9 @@ test('refuses unknown recipients and never relays', async () => {
     inboundAddress.replace(/@.*/, '@example.com'),
     'postmaster@example.com',
   ]) {
-    await expect(deliverMail(server, address, {})).rejects.toMatchObject({ responseCode: 550 });
+    await expect(deliverMail(server, address, {})).rejects.toMatchObject({
+      responseCode: 550,
+    });
   }
 });
 
@@ -57,13 +61,16 @@ test.each(['Message-ID: <1@example.com>', 'Date: 4 Jan 2027 09:00 +0000'])(
 test('names the limit when it refuses a large message', async () => {
   const maya = await foundAgency(server);
   const raw = `Subject: Big\r\n\r\n${`${'x'.repeat(998)}\r\n`.repeat(38_000)}`;
-  await expect(deliverMail(server, maya.agency.inboundAddress, { raw })).rejects.toThrow(/552.*36 MB/);
+  await expect(
+    deliverMail(server, maya.agency.inboundAddress, { raw }),
+  ).rejects.toThrow(/552.*36 MB/);
   expect(await subjectsFor(maya)).toEqual([]);
 });
 
 test('asks the sender to try again while it cannot store', async () => {
   const maya = await foundAgency(server);
-  const deliver = () => deliverMail(server, maya.agency.inboundAddress, { attachments });
+  const deliver = () =>
+    deliverMail(server, maya.agency.inboundAddress, { attachments });
   const inTheWay = join(dataDir, 'files', maya.agency.id);
   writeFileSync(inTheWay, '');
   await expect(deliver()).rejects.toMatchObject({ responseCode: 451 });
@@ -76,7 +83,13 @@ test('stores nothing of a message that is cut off, and carries on', async () => 
   const maya = await foundAgency(server);
   const address = maya.agency.inboundAddress;
   const socket = connect(server.inboundPort, '127.0.0.1');
-  for (const line of ['HELO example.com', 'MAIL FROM:<ida@example.com>', `RCPT TO:<${address}>`, 'DATA', 'Subject: Half']) {
+  for (const line of [
+    'HELO example.com',
+    'MAIL FROM:<ida@example.com>',
+    `RCPT TO:<${address}>`,
+    'DATA',
+    'Subject: Half',
+  ]) {
     await once(socket, 'data');
     socket.write(`${line}\r\n`);
   }

@@ -70,15 +70,14 @@ export async function startInboundMail(
         error => done(asReply(error)),
       );
     },
-    onData(stream, { id, envelope }, done) {
+    onData(stream, { envelope }, done) {
       intake
-        .take(id, stream, chunks => deliver(envelope, chunks))
+        .take(stream, chunks => deliver(envelope, chunks))
         .then(
           () => done(null, 'Stored'),
-          error => done(asReply(error)),
+          error => done(stream.errored ? tryLater() : asReply(error)),
         );
     },
-    onClose: ({ id }) => intake.abandon(id),
   });
   smtp.on('error', err => log.debug({ err }, 'An SMTP connection failed'));
   await once(

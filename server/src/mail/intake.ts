@@ -17,13 +17,7 @@ export function tryLater(): Refusal {
 type Store = (chunks: Buffer[]) => Promise<void>;
 
 type Intake = {
-  take(
-    sessionId: string,
-    stream: SMTPServerDataStream,
-    store: Store,
-  ): Promise<void>;
-  /** For a connection that has closed, whose stream would otherwise never end. */
-  abandon(sessionId: string): void;
+  take(stream: SMTPServerDataStream, store: Store): Promise<void>;
   settle(): Promise<unknown>;
 };
 
@@ -32,10 +26,7 @@ const tooLarge = `A message can be at most ${limits.messageBytes / 2 ** 20} MB`;
 
 /** Holds arriving messages in memory, within one budget for all connections. */
 export function createIntake(): Intake {
-  const underWay = new Map<
-    string,
-    { stream: SMTPServerDataStream; work: Promise<void> }
-  >();
+  const underWay = new Set<Promise<void>>();
   let heldBytes = 0;
 
   async function collect(
@@ -70,15 +61,11 @@ export function createIntake(): Intake {
   }
 
   return {
-    take(sessionId, stream, store) {
-      const work = collect(stream, store).finally(() =>
-        underWay.delete(sessionId),
-      );
-      underWay.set(sessionId, { stream, work });
+    take(stream, store) {
+      const work = collect(stream, store).finally(() => underWay.delete(work));
+      underWay.add(work);
       return work;
     },
-    abandon: sessionId => underWay.get(sessionId)?.stream.destroy(tryLater()),
-    settle: () =>
-      Promise.allSettled(Array.from(underWay.values(), ({ work }) => work)),
+    settle: () => Promise.allSettled(underWay),
   };
 }

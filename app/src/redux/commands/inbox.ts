@@ -48,4 +48,10 @@ export const inboxCommands: CommandRules = {
     describe: () => i18n.t('inbox.commands.dismiss'),
     whenRefused: () => i18n.t('inbox.commands.dismissRefused'),
   },
+  restoreNewResume: {
+    // The list is only worked through online, where the server's answer is quick.
+    replay() {},
+    describe: () => i18n.t('inbox.commands.restore'),
+    whenRefused: () => i18n.t('inbox.commands.restoreRefused'),
+  },
 };

@@ -4,6 +4,7 @@ const fromLabel =
   /^\*?(from|von|de|van|da|od|från|fra|от|差出人|发件人|보낸 사람)\*? ?[:：]/i;
 const anyLabel = /^\*?[\p{L} ]{1,20}\*?[:：]/u;
 const rule = /^(-{3,}|_{3,})/;
+const replyMark = /^(\[.{1,30}\] )?\p{L}{1,5} ?[:：]/u;
 const forwardMark = /^(fwd?|wg|tr|rv|enc|doorst|i):/i;
 const forwardRule =
   /forward|attached message|weitergeleitet|transféré|reenviado/i;
@@ -54,7 +55,7 @@ export function splitQuoted(subject: string, bodyText: string): Passage[] {
       quoted.fill(true, attributionAbove(lines, at), at);
     }
   });
-  const history = historyStart(lines);
+  const history = replyMark.test(subject) ? historyStart(lines) : -1;
   if (history >= 0) {
     quoted.fill(true, history);
   }

@@ -15,7 +15,7 @@ const NewResumesScreen = (): ReactElement => {
   const { back } = useScreens();
   const { showToast } = useToast();
   const queue = useQueue();
-  const { current, left, read, finish, skip } = useTriage();
+  const { current, left, pausing, read, finish, skip } = useTriage();
 
   if (!current) {
     return (
@@ -39,16 +39,22 @@ const NewResumesScreen = (): ReactElement => {
   const onSaved = ({ name, job }: Saved): void => {
     finish();
     showToast({
-      message: t('resumes.savedNamed', { name }),
-      detail: job ? t('resumes.addedTo', { job: job.title }) : undefined,
+      message: job
+        ? t('resumes.addedNamed', { name, job: job.title })
+        : t('resumes.savedNamed', { name }),
     });
   };
   const onDismiss = async (): Promise<void> => {
-    if (await queue('dismissNewResume', { params: { id: current.id } })) {
+    const params = { id: current.id };
+    const body = { emailId: current.emailId };
+    if (await queue('dismissNewResume', { params })) {
       finish();
       showToast({
         message: t('resumes.new.dismissed'),
-        detail: current.emailId ? t('resumes.new.staysInThread') : undefined,
+        action: {
+          label: t('common.undo'),
+          onPress: () => queue('restoreNewResume', { params, body }),
+        },
       });
     }
   };
@@ -59,6 +65,7 @@ const NewResumesScreen = (): ReactElement => {
       title={t('resumes.new.left', { count: left })}
       fileId={current.id}
       emailId={current.emailId}
+      held={pausing}
       onSaved={onSaved}
       triage={{ onDismiss, onSkip: skip }}
     />

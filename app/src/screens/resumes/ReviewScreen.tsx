@@ -19,10 +19,7 @@ const ReviewScreen = ({
       StackActions.popTo('Thread', { id: threadId, savedId }),
     );
     if (job) {
-      showToast({
-        message: t('resumes.saved'),
-        detail: t('resumes.addedTo', { job: job.title }),
-      });
+      showToast({ message: t('resumes.savedToJob', { job: job.title }) });
     }
   }
 

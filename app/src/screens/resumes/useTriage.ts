@@ -1,23 +1,34 @@
 import type { NewResume } from '@deskhand/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { Read } from '../../hooks';
 import { useNewResumes } from '../inbox/useNewResumes';
 
 type Triage = {
   current: NewResume | undefined;
   left: number;
+  /** True for a moment after `finish`, so that a double tap cannot save the next resume unseen. */
+  pausing: boolean;
   read: Read<unknown>;
   finish(): void;
   /** Absent when there is no other resume to go to. */
   skip?: () => void;
 };
 
+const pauseMs = 300;
+
 /** Steps through the waiting resumes. The one on show stays until the user is done with it, whatever teammates do. */
 export function useTriage(): Triage {
   const { resumes, count, read } = useNewResumes();
-  const [finishedIds, setFinishedIds] = useState<string[]>([]);
+  // By identity, so that one brought back with Undo counts as new.
+  const [finished, setFinished] = useState<NewResume[]>([]);
   const [current, setCurrent] = useState<NewResume>();
-  const waiting = resumes.filter(({ id }) => !finishedIds.includes(id));
+  const [pausing, setPausing] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setPausing(false), pauseMs);
+    return () => clearTimeout(timer);
+  }, [pausing]);
+
+  const waiting = resumes.filter(resume => !finished.includes(resume));
   if (!current && waiting[0]) {
     setCurrent(waiting[0]);
   }
@@ -27,9 +38,11 @@ export function useTriage(): Triage {
   return {
     current,
     left: Math.max(count - (resumes.length - waiting.length), 1),
+    pausing,
     read,
     finish() {
-      setFinishedIds(finishedIds.concat(current?.id ?? []));
+      setPausing(true);
+      setFinished(finished.concat(current ?? []));
       setCurrent(next);
     },
     skip: next && (() => setCurrent(next)),

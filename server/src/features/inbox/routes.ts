@@ -2,7 +2,11 @@ import type { inboxRoutes } from '@deskhand/core';
 import { threadShownTo } from '../../db/tables/inbox';
 import type { Handlers } from '../../http/handlers';
 import { linkThread, unlinkThread } from './linking';
-import { dismissNewResume, listNewResumes, restoreNewResume } from './newResumes';
+import {
+  dismissNewResume,
+  listNewResumes,
+  restoreNewResume,
+} from './newResumes';
 import { listThreads, showThread, withAttachments } from './queries';
 import { showReview } from './review';
 import { getEmail, markThread } from './threads';
@@ -27,7 +31,8 @@ export const inboxHandlers: Handlers<typeof inboxRoutes> = {
   listNewResumes: ({ db, query }) => listNewResumes(db, query),
   dismissNewResume: ({ write, params }) =>
     write(tx => dismissNewResume(tx, params.id)),
-  restoreNewResume: ({ write, params, body }) => write(tx => restoreNewResume(tx, params.id, body.emailId)),
+  restoreNewResume: ({ write, params, body }) =>
+    write(tx => restoreNewResume(tx, params.id, body.emailId)),
   getResumeReview: ({ db, params, query }) =>
     showReview(db, params.id, query.emailId),
 };

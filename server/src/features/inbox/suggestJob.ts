@@ -63,7 +63,8 @@ function score(job: Vacancy, { subject, body, named }: Wording): number {
     mainPartOf(job.clientName),
   ].filter(phrase => hasPhrase(all, phrase));
   // Of "Developer" and "Senior Developer", the level has to be asked for.
-  const plainness = title.length === mainPartOf(job.title).length ? 0.5 : 0;
+  const plainness =
+    strength > 0 && title.length === mainPartOf(job.title).length ? 0.5 : 0;
   return strength < 0 ? 0 : (strength + 1) * 1_000 + details.length + plainness;
 }
 

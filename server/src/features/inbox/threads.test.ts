@@ -1,13 +1,21 @@
 import { writeHeaders } from '@deskhand/core';
 import { describe, expect, test } from 'vitest';
 import { write } from '../../db/write';
-import { addCandidate, addMail, addRecruiter, foundAgency, serverForFile } from '../../testing';
+import {
+  addCandidate,
+  addMail,
+  addRecruiter,
+  foundAgency,
+  serverForFile,
+} from '../../testing';
 import { addEmail } from './emails';
 
 const server = await serverForFile();
 
 const listed = async (user, filter) =>
-  (await user.call('listThreads', { query: { filter } })).items.map(thread => thread.subject);
+  (await user.call('listThreads', { query: { filter } })).items.map(
+    thread => thread.subject,
+  );
 const mark = (user, { threadId: id }, body, headers) =>
   user.attempt('updateThread', { params: { id }, body }, headers);
 
@@ -19,7 +27,9 @@ describe('threading', () => {
       await addMail(server, maya, { messageId: '<a@x>' }),
       await addMail(server, maya, { references: '<b@x> <lost@x>' }),
     ];
-    const thread = await maya.call('getThread', { params: { id: emails[0].threadId } });
+    const thread = await maya.call('getThread', {
+      params: { id: emails[0].threadId },
+    });
     expect(thread.messages).toEqual(emails);
   });
 
@@ -36,19 +46,36 @@ describe('threading', () => {
     const actor = { agencyId: maya.agency.id, memberId: maya.member.id };
     const sent = await write(server.backend, actor, tx =>
       addEmail(tx, {
-        direction: 'out', status: 'sent', failure: null, authorId: maya.member.id,
-        from: 'desk@example.com', fromName: 'Maya', replyTo: null, to: ['ida@example.com'], cc: [],
-        subject: 'Offer', bodyText: 'Good news', attachmentIds: [], decoded: 'fully',
-        automaticKind: null, providerId: '<offer@x>', references: [],
+        direction: 'out',
+        status: 'sent',
+        failure: null,
+        authorId: maya.member.id,
+        from: 'desk@example.com',
+        fromName: 'Maya',
+        replyTo: null,
+        to: ['ida@example.com'],
+        cc: [],
+        subject: 'Offer',
+        bodyText: 'Good news',
+        attachmentIds: [],
+        decoded: 'fully',
+        automaticKind: null,
+        providerId: '<offer@x>',
+        references: [],
       }),
     );
     await addMail(server, maya, {
       from: 'mailer-daemon@example.com',
       text: 'Remote host said: 550 Mailbox closed\n\nMessage-ID: <offer@x>',
     });
-    expect(await maya.call('getThread', { params: { id: sent.threadId } })).toMatchObject({
+    expect(
+      await maya.call('getThread', { params: { id: sent.threadId } }),
+    ).toMatchObject({
       thread: { from: 'ida@example.com', authorIds: [maya.member.id] },
-      messages: [{ status: 'failed', failure: '550 Mailbox closed' }, { automaticKind: 'bounce' }],
+      messages: [
+        { status: 'failed', failure: '550 Mailbox closed' },
+        { automaticKind: 'bounce' },
+      ],
     });
   });
 });
@@ -72,7 +99,12 @@ describe('the lists', () => {
     expect(await listed(maya, 'archived')).toEqual(['Hello']);
 
     await addMail(server, maya, { inReplyTo: email.providerId });
-    await mark(maya, email, { archived: true }, { [writeHeaders.ageMs]: '60000' });
+    await mark(
+      maya,
+      email,
+      { archived: true },
+      { [writeHeaders.ageMs]: '60000' },
+    );
     expect(await listed(maya, 'unread')).toEqual(['Hello']);
   });
 
@@ -82,7 +114,10 @@ describe('the lists', () => {
     const ida = await addCandidate(maya);
     await addMail(server, maya, { from: ida.email });
     expect(await listed(maya, 'mine')).toEqual(['Hello']);
-    await maya.call('updateCandidate', { params: ida, body: { ownerId: tom.member.id } });
+    await maya.call('updateCandidate', {
+      params: ida,
+      body: { ownerId: tom.member.id },
+    });
     expect(await listed(maya, 'mine')).toEqual([]);
     expect(await listed(tom, 'mine')).toEqual(['Hello']);
   });
@@ -93,9 +128,14 @@ describe('the lists', () => {
       await addMail(server, maya, { subject });
     }
     const first = await maya.call('listThreads', { query: { limit: 2 } });
-    const second = await maya.call('listThreads', { query: { cursor: first.nextCursor } });
+    const second = await maya.call('listThreads', {
+      query: { cursor: first.nextCursor },
+    });
     expect(first.items).toMatchObject([{ subject: '3' }, { subject: '2' }]);
-    expect(second).toMatchObject({ items: [{ subject: '1' }], nextCursor: null });
+    expect(second).toMatchObject({
+      items: [{ subject: '1' }],
+      nextCursor: null,
+    });
   });
 });
 
@@ -103,7 +143,9 @@ test('the change feed carries only the start of a long message', async () => {
   const maya = await foundAgency(server);
   const { cursor } = await maya.call('getChanges', { query: {} });
   const email = await addMail(server, maya, { text: 'x'.repeat(9_000) });
-  const { changes } = await maya.call('getChanges', { query: { since: cursor } });
+  const { changes } = await maya.call('getChanges', {
+    query: { since: cursor },
+  });
   expect(email.bodyText).toHaveLength(9_000);
   expect(changes.find(({ id }) => id === email.id).record).toMatchObject({
     bodyText: 'x'.repeat(3_000),

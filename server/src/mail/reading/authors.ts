@@ -10,7 +10,11 @@ const forwardParser = new EmailForwardParser();
 const searchedLength = 3_000;
 
 /** Who a message's files may have come from: the author it forwards, its Reply-To, then its sender. */
-export function authorsOf(mail: ParsedMail, bodyText: string, isAttached: boolean): Author[] {
+export function authorsOf(
+  mail: ParsedMail,
+  bodyText: string,
+  isAttached: boolean,
+): Author[] {
   const sender = senderOf(mail);
   const { from: forwarded } = forwardParser.read(
     bodyText.slice(0, searchedLength),

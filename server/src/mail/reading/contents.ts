@@ -26,7 +26,8 @@ function withoutLogos({ html, attachments }: ParsedMail): Attachment[] {
     (html || '').replaceAll('%40', '@').match(/(?<=\bcid:)[^\s"'>)]+/gi),
   );
   return attachments.filter(
-    ({ cid = '', contentType }) => !(contentType.startsWith('image/') && shown.has(cid)),
+    ({ cid = '', contentType }) =>
+      !(contentType.startsWith('image/') && shown.has(cid)),
   );
 }
 

@@ -33,17 +33,34 @@ const namesIn = ({ attachments }) => attachments.map(({ name }) => name);
 
 describe('text', () => {
   test.each([
-    ['<h1>New applicant</h1><p>Fish &amp; chips</p>', 'New applicant\n\nFish & chips'],
-    ['<table><tr><td>Name</td><td>Ida</td></tr><tr><td>Town</td><td>York</td></tr></table>', 'Name Ida\nTown York'],
-    ['<style>p{}</style><script>go()</script><img src="https://example.com/t.gif" alt="x">Hi', 'Hi'],
+    [
+      '<h1>New applicant</h1><p>Fish &amp; chips</p>',
+      'New applicant\n\nFish & chips',
+    ],
+    [
+      '<table><tr><td>Name</td><td>Ida</td></tr><tr><td>Town</td><td>York</td></tr></table>',
+      'Name Ida\nTown York',
+    ],
+    [
+      '<style>p{}</style><script>go()</script><img src="https://example.com/t.gif" alt="x">Hi',
+      'Hi',
+    ],
     ['<div style="color:red;DISPLAY: none">Preview</div>Hi', 'Hi'],
-    ['<a href="https://example.com/ida">My work</a>', 'My work <https://example.com/ida>'],
-    ['<a href="https://example.com/ida"><b>https://example.com/ida</b></a>', 'https://example.com/ida'],
+    [
+      '<a href="https://example.com/ida">My work</a>',
+      'My work <https://example.com/ida>',
+    ],
+    [
+      '<a href="https://example.com/ida"><b>https://example.com/ida</b></a>',
+      'https://example.com/ida',
+    ],
     ['<a href="mailto:ida@example.com">Write</a>', 'Write'],
     ['Yes<blockquote>Can you?</blockquote>', 'Yes\n\n> Can you?'],
   ])('reads the HTML %s', async (source, text) => {
     expect(await textOf(html(source))).toBe(text);
-    expect(await textOf(multipart('mixed', html(source), file('a.pdf')))).toBe(text);
+    expect(await textOf(multipart('mixed', html(source), file('a.pdf')))).toBe(
+      text,
+    );
   });
 
   test.each([' ', 'Your mail program cannot show HTML.'])(
@@ -55,7 +72,9 @@ describe('text', () => {
   );
 
   test('keeps an HTML body to which a list added a plain footer', async () => {
-    const text = await textOf(multipart('mixed', html('<p>News'), plain('Footer')));
+    const text = await textOf(
+      multipart('mixed', html('<p>News'), plain('Footer')),
+    );
     expect(text).toBe('News\nFooter');
   });
 
@@ -74,7 +93,10 @@ describe('attachments', () => {
       file('licence.png', 'image/png', 'Content-ID: <logo1>'),
       file('cv.pdf', undefined, 'Content-Disposition: inline'),
     );
-    expect(namesIn(await read(mail(content)))).toEqual(['licence.png', 'cv.pdf']);
+    expect(namesIn(await read(mail(content)))).toEqual([
+      'licence.png',
+      'cv.pdf',
+    ]);
   });
 
   test('names a nameless PDF, and makes other names safe to show', async () => {
@@ -85,16 +107,25 @@ describe('attachments', () => {
       file('../../cv.pdf'),
       file('cv\u202efdp.exe'),
     );
-    expect(namesIn(await read(mail(content)))).toEqual(['attachment.pdf', 'cv.pdf', 'cvfdp.exe']);
+    expect(namesIn(await read(mail(content)))).toEqual([
+      'attachment.pdf',
+      'cv.pdf',
+      'cvfdp.exe',
+    ]);
   });
 
   test('finds files and their author inside a forward of a forward', async () => {
     const forward = inner =>
-      mail(multipart('mixed', plain('FYI'), attached(inner)), { From: 'tom@example.com' });
+      mail(multipart('mixed', plain('FYI'), attached(inner)), {
+        From: 'tom@example.com',
+      });
     const original = mail(multipart('mixed', plain('I apply'), file('cv.pdf')));
     const { attachments, message } = await read(forward(forward(original)));
     expect(attachments).toMatchObject([
-      { name: 'cv.pdf', authors: [{ email: 'ida@example.com', relayed: true }] },
+      {
+        name: 'cv.pdf',
+        authors: [{ email: 'ida@example.com', relayed: true }],
+      },
     ]);
     expect(message.bodyText).toContain('I apply');
   });
@@ -104,7 +135,10 @@ describe('attachments', () => {
       'See this\n\n---------- Forwarded message ---------\nFrom: Ida Berg <ida@example.com>\nDate: Mon, 4 Jan 2027 at 09:00\nSubject: Work\nTo: <tom@example.com>\n\nI apply',
     );
     const { attachments } = await read(
-      mail(multipart('mixed', text, file('cv.pdf')), { From: 'tom@example.com', Subject: 'Fwd: Work' }),
+      mail(multipart('mixed', text, file('cv.pdf')), {
+        From: 'tom@example.com',
+        Subject: 'Fwd: Work',
+      }),
     );
     expect(attachments[0].authors).toMatchObject([
       { name: 'Ida Berg', email: 'ida@example.com', relayed: true },
@@ -122,7 +156,10 @@ describe('automatic mail', () => {
     [{ 'Auto-Submitted': 'auto-generated' }, 'notice'],
     [{ From: 'do_not_reply@example.com' }, 'notice'],
     [{ From: 'MAILER-DAEMON' }, 'bounce'],
-    [{ From: 'mailer-daemon@example.com', Subject: 'Warning: delayed' }, 'delay'],
+    [
+      { From: 'mailer-daemon@example.com', Subject: 'Warning: delayed' },
+      'delay',
+    ],
     [{ 'Auto-Submitted': 'no' }, null],
     [{ 'X-Auto-Response-Suppress': 'OOF, AutoReply' }, null],
     [{ Precedence: 'list', 'List-Id': '<jobs.example.com>' }, null],
@@ -134,7 +171,10 @@ describe('automatic mail', () => {
   });
 
   test.each([
-    ['failed', { originalId: '<ours@example.com>', reason: '550 No such user' }],
+    [
+      'failed',
+      { originalId: '<ours@example.com>', reason: '550 No such user' },
+    ],
     ['delayed', undefined],
   ])('a report with "Action: %s"', async (action, bounce) => {
     const report = multipart(
@@ -144,7 +184,9 @@ describe('automatic mail', () => {
         ['Content-Type: message/delivery-status'],
         `Action: ${action}\r\nDiagnostic-Code: smtp; 550 No\r\n such user`,
       ),
-      attached(mail(file('cv.pdf'), { 'Message-ID': '\r\n <ours@example.com>' })),
+      attached(
+        mail(file('cv.pdf'), { 'Message-ID': '\r\n <ours@example.com>' }),
+      ),
     );
     expect(await read(mail(report))).toMatchObject({
       bounce,
@@ -155,20 +197,37 @@ describe('automatic mail', () => {
 });
 
 describe('mail that cannot all be shown', () => {
-  const nest = (inner, depth) => (depth === 0 ? inner : nest(mail(attached(inner)), depth - 1));
+  const nest = (inner, depth) =>
+    depth === 0 ? inner : nest(mail(attached(inner)), depth - 1);
 
   test.each([
     ['no headers', Buffer.from([0, 255, 254, 1, 2]), 'not', ''],
-    ['a boundary that never comes', mail(part(['Content-Type: multipart/mixed; boundary=x'], 'Hello')), 'partly'],
+    [
+      'a boundary that never comes',
+      mail(part(['Content-Type: multipart/mixed; boundary=x'], 'Hello')),
+      'partly',
+    ],
+    ['bare CR line ends', mail().replaceAll('\n', ''), 'not', ''],
     ['too much text', mail(plain('word '.repeat(50_000))), 'partly'],
-    ['too many files', mail(multipart('mixed', ...Array(101).fill(file('a.pdf')))), 'partly'],
-    ['too many parts', mail(multipart('mixed', ...Array(5_000).fill(plain('a')))), 'not'],
+    [
+      'too many files',
+      mail(multipart('mixed', ...Array(101).fill(file('a.pdf')))),
+      'partly',
+    ],
+    [
+      'too many parts',
+      mail(multipart('mixed', ...Array(5_000).fill(plain('a')))),
+      'not',
+    ],
     ['too many forwards', nest(mail(), 8), 'partly'],
-  ])('with %s keeps its original', async (_what, raw, decoded, from = 'ida@example.com') => {
-    const { message, attachments } = await read(raw);
-    expect(message).toMatchObject({ decoded, from });
-    expect(Buffer.from(raw).equals(attachments.at(-1).bytes)).toBe(true);
-  });
+  ])(
+    'with %s keeps its original',
+    async (_what, raw, decoded, from = 'ida@example.com') => {
+      const { message, attachments } = await read(raw);
+      expect(message).toMatchObject({ decoded, from });
+      expect(Buffer.from(raw).equals(attachments.at(-1).bytes)).toBe(true);
+    },
+  );
 
   test('any damage gives clean text, or the original', async () => {
     const whole = Buffer.from(
@@ -182,14 +241,37 @@ describe('mail that cannot all be shown', () => {
       fc.asyncProperty(fc.array(cut), async cuts => {
         const raw = cuts.reduce(
           (bytes, [at, length, junk]) =>
-            Buffer.concat([bytes.subarray(0, at), junk, bytes.subarray(at + length)]),
+            Buffer.concat([
+              bytes.subarray(0, at),
+              junk,
+              bytes.subarray(at + length),
+            ]),
           whole,
         );
         const result = await reader.read(raw);
-        const { from, fromName, subject, bodyText, decoded, providerId, references } = result.message;
-        expect([from, fromName, subject, providerId, references, namesIn(result)].join()).not.toMatch(/\p{Cc}/u);
+        const {
+          from,
+          fromName,
+          subject,
+          bodyText,
+          decoded,
+          providerId,
+          references,
+        } = result.message;
+        expect(
+          [
+            from,
+            fromName,
+            subject,
+            providerId,
+            references,
+            namesIn(result),
+          ].join(),
+        ).not.toMatch(/\p{Cc}/u);
         expect(bodyText).not.toMatch(/[^\P{Cc}\n\t]/u);
-        expect(namesIn(result).includes('original.eml')).toBe(decoded !== 'fully');
+        expect(namesIn(result).includes('original.eml')).toBe(
+          decoded !== 'fully',
+        );
       }),
       { seed: 4, numRuns: 300 },
     );

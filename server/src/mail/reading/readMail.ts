@@ -18,6 +18,14 @@ import type { ReadMail } from './types';
 
 const mailHeaders = ['from', 'to', 'subject', 'date', 'content-type'];
 
+/** Where lines end in a bare CR, the whole message is taken for one header. */
+function hasHeaders({ headers, headerLines }: ParsedMail): boolean {
+  return (
+    mailHeaders.some(name => headers.has(name)) &&
+    !headerLines.some(({ line }) => /\r\r[^\n]/.test(line))
+  );
+}
+
 /** Relays add headers to each delivery, so the bytes cannot tell a repeat. Nor can the id: some mailers reuse theirs. */
 function fingerprintOf(mail: ParsedMail, bodyText: string): string {
   const identity = [
@@ -35,7 +43,7 @@ export async function readMail(raw: Buffer): Promise<ReadMail | null> {
   const mail = await parseMime(raw);
   const sender = senderOf(mail);
   const bodyText = bodyTextOf(mail);
-  if (!mailHeaders.some(name => mail.headers.has(name))) {
+  if (!hasHeaders(mail)) {
     return null;
   }
   const report = readDeliveryReport(mail, bodyText);

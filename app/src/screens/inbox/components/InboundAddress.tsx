@@ -55,7 +55,8 @@ const useStyles = makeStyles(colors => ({
   parts: { gap: spacing.sm },
   box: {
     marginBottom: spacing.xs,
-    padding: spacing.lg,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.card,
     backgroundColor: colors.brandWash,
   },

@@ -115,4 +115,4 @@ export const LinkPrompt = ({
   );
 };
 
-const styles = StyleSheet.create({ quiet: { marginVertical: -spacing.sm } });
+const styles = StyleSheet.create({ quiet: { marginVertical: -spacing.xs } });

@@ -17,7 +17,8 @@ export const MessageHead = ({
   const name = senderName(email);
   const secondLine = folded
     ? bodyText.slice(0, 150).replace(/\s+/g, ' ')
-    : fromName && from;
+    : // A long address may wrap before its @.
+      fromName && from.replace('@', '\u200b@');
   const lines = folded ? 1 : undefined;
 
   return (

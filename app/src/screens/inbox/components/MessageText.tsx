@@ -9,11 +9,11 @@ import { splitQuoted } from '../quotedText';
 
 type Props = { email: Pick<EmailMessage, 'subject' | 'bodyText'> };
 
-const webAddress = /(https?:\/\/[^\s<>"]{0,2000}[\w/=#-])/;
+const webAddress = /<?(https?:\/\/[^\s<>"]{0,2000}[\w/=#-])>?/;
 
 /** The whole host is always on show, so a link cannot pass for another site's. */
 const shorten = (address: string): string =>
-  address.replace(/^https?:\/\/([^/]*\/.{20}).{3,}/, '$1…');
+  address.replace(/^https?:\/\/([^/]*\/.{12}).{3,}/, '$1…');
 
 function withLinks(text: string): ReactNode[] {
   return text.split(webAddress).map((piece, index) =>

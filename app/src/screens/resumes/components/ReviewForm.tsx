@@ -62,6 +62,8 @@ export const ReviewForm = ({
         const body = { id: newId(), jobId: joined.id, candidateId };
         queue('createApplication', { body });
       }
+      // It has been dealt with even if it was not attached.
+      queue('dismissNewResume', { params: { id: file.id } });
       const name = fullName(form.values);
       onSaved({ candidateId, name, job: joined, threadId: email?.threadId });
     },

@@ -1,0 +1,95 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  deliverMail,
+  resumeAttachment,
+} from '../../../../dev/support/inboundMail';
+import {
+  addCandidate,
+  foundAgency,
+  press,
+  renderApp,
+  standIn,
+} from '../../testing';
+
+const mailTo = (user, mail) =>
+  deliverMail(standIn, user.agency.inboundAddress, {
+    from: '"Berg, Ida" <ida@example.com>',
+    subject: 'Night shifts',
+    ...mail,
+  });
+
+test('an empty inbox gives its address, and mail appears as it arrives', async () => {
+  const maya = await foundAgency(standIn);
+  await renderApp(maya, 'inbox');
+  await screen.findByText(maya.agency.inboundAddress);
+
+  await mailTo(maya, { text: 'Yes\n\n> Can you?', messageId: '<1@x>' });
+  await screen.findByRole('tab', { name: 'Inbox, 1 new' });
+  await press(/^Unread, Berg, Ida, Night shifts/);
+  await screen.findByText('Yes');
+  expect(screen.queryByText('> Can you?')).toBeNull();
+  await press('Show quoted text');
+  await screen.findByText('> Can you?');
+
+  await mailTo(maya, { text: 'And weekends', inReplyTo: '<1@x>' });
+  await screen.findByText('And weekends');
+  await press('Back');
+  await screen.findByRole('tab', { name: 'Inbox' });
+});
+
+test('a thread can be marked unread, archived and brought back', async () => {
+  const maya = await foundAgency(standIn);
+  await mailTo(maya, { text: 'Hello' });
+  await renderApp(maya, 'inbox');
+  await press(/Night shifts/);
+  await screen.findByText('Hello');
+  await press('More actions');
+  await press('Mark as unread');
+
+  await press(/^Unread, Berg/);
+  await press('More actions');
+  await press('Archive');
+  await screen.findByText('No email yet');
+  await press('Undo');
+  expect(await screen.findByRole('button', { name: /^Berg/ })).toBeVisible();
+});
+
+test('an unknown sender prefills a new candidate, or is linked to a record', async () => {
+  const maya = await foundAgency(standIn);
+  const { id: recordId } = await addCandidate(maya);
+  await mailTo(maya, {});
+  await renderApp(maya, 'inbox');
+  await press(/Not linked$/);
+  await press('Create candidate');
+  expect(await screen.findByLabelText('First name')).toHaveDisplayValue('Ida');
+  await press('Close');
+
+  await press('Link to a record');
+  await press(/Amara Osei/);
+  await screen.findByText('Linked to Amara Osei');
+  await waitFor(() => expect(screen.queryByText('Create contact')).toBeNull());
+  await waitFor(async () =>
+    expect(
+      (await maya.call('listThreads', { query: { recordId } })).items,
+    ).toHaveLength(1),
+  );
+});
+
+test('new resumes can be skipped, dismissed and brought back', async () => {
+  const maya = await foundAgency(standIn);
+  for (const name of ['Ida Berg', 'Per Lund']) {
+    await mailTo(maya, {
+      attachments: [await resumeAttachment(name, ['07700 900418'])],
+    });
+  }
+  await renderApp(maya, 'inbox');
+  await press('Resumes 2');
+  await press(/Review 2 new resumes/);
+  await screen.findByDisplayValue('Berg');
+  await press('Skip');
+  await screen.findByDisplayValue('Lund');
+  await press('Dismiss');
+  await screen.findByText('New resumes · 1 left');
+  await press('Undo');
+  expect(await screen.findByText('New resumes · 2 left')).toBeVisible();
+});
