@@ -8,6 +8,8 @@ import { includes, type Offsets } from './offsets';
 /** One thing to look for, and the ways to have it, best first. Each earns a share of its worth. */
 export type Wish = {
   label: string;
+  /** How many ordinary wishes it is worth. */
+  weight?: number;
   ways: { condition: Condition; share: number }[];
 };
 
@@ -64,7 +66,7 @@ async function findWishes(
     found.push({
       criterion,
       label: wish.label,
-      points: rarity(ways, population),
+      points: (wish.weight ?? 1) * rarity(ways, population),
       ways,
     });
   }

@@ -52,8 +52,11 @@ const ClientLine = ({ job }: Pick<Props, 'job'>): ReactElement => {
 
 export const JobHead = ({ job, children }: Props): ReactElement => {
   const wide = useWideWindow();
+  const waitingCount = countCards(job, useAppSelector(selectStages), 'active');
   const [offering, setOffering] = useState(false);
-  const status = <StatusSelector job={job} onEnded={() => setOffering(true)} />;
+  const status = (
+    <StatusSelector job={job} onEnded={() => setOffering(waitingCount > 0)} />
+  );
   const title = (
     <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
       {job.title}

@@ -1,5 +1,6 @@
 import { wordsCondition, type WordField } from '@deskhand/core';
 import type { Criterion, Wish } from '../../../db/search/weighing';
+import { roleWords } from '../../../resumes/words/roles';
 import type { Brief } from './brief';
 import { wordingsOf } from './words';
 
@@ -37,6 +38,14 @@ function wishForSkill(skill: string): Wish {
     : wishFor(skill, profile, resumeInstead);
 }
 
+/** The trade outweighs what narrows it, so a Head Chef is offered for a Sous Chef. */
+function wishForSubject(word: string): Wish {
+  return {
+    ...wishFor(word, title, skillsInstead),
+    weight: roleWords.has(word) ? 4 : 1,
+  };
+}
+
 /** How 100 points are shared out. */
 export function criteriaFor({
   subjects,
@@ -50,17 +59,17 @@ export function criteriaFor({
     {
       name: 'subjects',
       points: 32,
-      wishes: subjects.map(word => wishFor(word, title, skillsInstead)),
+      wishes: subjects.map(wishForSubject),
     },
     {
       name: 'roles',
-      points: 12,
+      points: 14,
       isBonus: true,
       wishes: roles.map(word => wishFor(word, title)),
     },
     {
       name: 'places',
-      points: 12,
+      points: 10,
       isBonus: true,
       wishes: places.map(place => wishFor(place, location)),
     },

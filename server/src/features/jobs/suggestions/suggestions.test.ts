@@ -79,6 +79,7 @@ test.for([
     names: ['Lucía', 'Noor'],
   },
   { job: { title: 'Software Engineer', skills: ['C#'] }, names: ['Dev'] },
+  { job: { title: 'Operating Theatre Nurse' }, names: ['Noor', 'Lucía'] },
   { job: { title: 'Administrator' }, names: ['Tess'] },
   { job: { title: 'Senior Quarry Manager', location: 'York' }, names: [] },
   {

@@ -1,5 +1,4 @@
-const wordSet = (words: string): Set<string> =>
-  new Set(words.trim().split(/\s+/));
+import { wordSet } from '../../../resumes/text';
 
 /** Words in a job's title that say nothing about the person. */
 export const advertWords = wordSet(`
