@@ -1,7 +1,7 @@
 import { ApiError } from '@deskhand/core';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { errorCodes, type FastifyInstance } from 'fastify';
 import type { z } from 'zod';
 import type { Backend } from '../backend';
 import { notFound, parseOrRefuse } from '../errors';
@@ -38,8 +38,8 @@ function refuseForwardedRequests(app: FastifyInstance): void {
   });
 }
 
-/** Many HTTP clients announce JSON on a DELETE and then send nothing. */
-function acceptEmptyJson(app: FastifyInstance): void {
+/** Many HTTP clients announce a content type and then send nothing. */
+function acceptEmptyBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>(
@@ -47,6 +47,9 @@ function acceptEmptyJson(app: FastifyInstance): void {
     { parseAs: 'string' },
     (request, text, done) =>
       text ? parseJson(request, text, done) : done(null, {}),
+  );
+  app.addContentTypeParser('*', { parseAs: 'string' }, (_request, text, done) =>
+    done(text ? new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE() : null, {}),
   );
 }
 
@@ -72,7 +75,7 @@ export async function buildServer(
   app.setNotFoundHandler(() => {
     throw notFound('There is nothing at this address.');
   });
-  acceptEmptyJson(app);
+  acceptEmptyBodies(app);
   if (!backend.settings.publicUrl) {
     refuseForwardedRequests(app);
   }

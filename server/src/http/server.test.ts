@@ -81,6 +81,16 @@ test.each([
   expect((await response.json()).error.message).toBeTruthy();
 });
 
+test.each(['application/json', 'application/x-www-form-urlencoded'])(
+  'an empty body labelled %s counts as none',
+  async type => {
+    const maya = await foundAgency(server);
+    expect(
+      (await maya.attempt('endSession', {}, { 'content-type': type })).status,
+    ).toBe(200);
+  },
+);
+
 test('a forwarded request is refused until PUBLIC_URL is set', async () => {
   const { status, body } = await visitor.attempt(
     'health',
