@@ -1,14 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  Columns,
-  FooterBar,
-  useKeyboardHeight,
-  useWideWindow,
-} from '../../../components';
-import { sizes, spacing } from '../../../theme';
+import { Button, Columns, FooterBar } from '../../../components';
 import { AddToJobSheet } from '../../jobs/AddToJobSheet';
 import type { Results } from '../useResults';
 import type { Selection } from '../useSelection';
@@ -22,13 +15,23 @@ export const SelectionFooter = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const [addingToJob, setAddingToJob] = useState(false);
-  const wide = useWideWindow();
-  const dockShows = useKeyboardHeight() === 0 && !wide;
   const candidateIds = [...(selection.picked ?? [])];
+
+  const isSelecting = selection.picked !== undefined;
+
+  // The footer takes the dock's place.
+  const tab = useNavigation().getParent();
+  useLayoutEffect(() => {
+    if (!isSelecting) {
+      return undefined;
+    }
+    tab?.setOptions({ tabBarStyle: { display: 'none' } });
+    return () => tab?.setOptions({ tabBarStyle: undefined });
+  }, [tab, isSelecting]);
 
   return (
     <>
-      {selection.picked && (
+      {isSelecting && (
         <FooterBar>
           <Columns>
             <Button
@@ -46,7 +49,6 @@ export const SelectionFooter = ({
               onPress={() => setAddingToJob(true)}
             />
           </Columns>
-          {dockShows && <View style={styles.underDock} />}
         </FooterBar>
       )}
       <AddToJobSheet
@@ -58,7 +60,3 @@ export const SelectionFooter = ({
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  underDock: { height: sizes.dock + spacing.xs },
-});
