@@ -83,7 +83,7 @@ test('a pipeline is filled from suggestions, past a warning, and by search while
   await tap(phone, 'Add candidate');
   await expectText(phone, 'Title matches · 2 of 2 skills · Same location');
   await tap(phone, 'Add Amara Osei');
-  await expectText(phone, 'Rejected at Larkfield Pay: Platform Lead · Salary');
+  await expectText(phone, 'Rejected at Larkfield Pay: Platform Lead (Salary)');
   await tap(phone, 'Add Ravi Osei');
   await tap(phone, 'Add anyway');
 
@@ -113,6 +113,25 @@ test('a candidate is added from their profile, and Undo takes them out again', a
 
   await tap(phone, 'Undo');
   await eventually(() => namesIn(maya, job)).toEqual([]);
+});
+
+test('a selection of search results is added without the one who comes with a warning', async () => {
+  const maya = await foundAgency(server);
+  const job = await addOpenJob(maya);
+  await addCandidate(maya);
+  await addCandidate(maya, { firstName: 'Ravi' });
+  await addCandidate(maya, { firstName: 'Tess', doNotContact: true });
+  const phone = await openPhone(maya);
+
+  await expectText(phone, 'Tess Osei');
+  await tap(phone, 'Select');
+  await tap(phone, 'Select all');
+  await tap(phone, 'Add to job');
+  await tap(phone.getByRole('dialog'), /Senior Java Developer/);
+  await expectText(phone, 'Marked Do not contact');
+  await tap(phone, 'Add only the other 2');
+
+  await eventually(() => namesIn(maya, job)).toEqual(['Amara', 'Ravi']);
 });
 
 test('a candidate created on the spot lands in the job', async () => {
