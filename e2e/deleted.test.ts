@@ -48,6 +48,9 @@ test("a manager exports a contact, then erases them from a teammate's phone too"
   const path = `search/contact/${id}`;
   const recruiter = await openPhone(await addRecruiter(server, maya), path);
   await expectText(recruiter, email);
+  const onDevice = async () =>
+    JSON.stringify(await recruiter.context().storageState({ indexedDB: true }));
+  await expect.poll(onDevice, { timeout: 20_000 }).toContain(email);
 
   const manager = await openPhone(maya, path);
   await tap(manager, 'More actions');
@@ -64,5 +67,20 @@ test("a manager exports a contact, then erases them from a teammate's phone too"
   await tap(manager, 'Erase for good');
   await expectText(manager, 'Erased for good');
   await expectText(recruiter, 'This record is no longer available.');
+  await expect.poll(onDevice, { timeout: 20_000 }).not.toContain(email);
   expect((await maya.call('listDeleted')).items).toEqual([]);
+});
+
+test('a manager erases someone from Recently deleted', async () => {
+  const maya = await foundAgency(server);
+  const params = await addContact(maya);
+  await maya.call('deleteContact', { params });
+  const page = await openPhone(maya, 'more/deleted');
+  await tap(page, 'More actions for Grace Whitlock');
+  await tap(page, /^Erase for good/);
+  await tap(page, 'Erase for good');
+  await expectText(page, 'Nothing deleted');
+  await expect(maya.call('restoreContact', { params })).rejects.toMatchObject({
+    status: 404,
+  });
 });

@@ -109,6 +109,9 @@ const ContactForm = ({
         onShortcutSubmit={save}
         {...email}
       />
+      {validEmail ? (
+        <SameEmail recordType="contact" recordId={id} email={validEmail} />
+      ) : null}
       <Field
         kind="phone"
         label={t('contacts.phone')}
@@ -127,9 +130,6 @@ const ContactForm = ({
         {...form.control('clientId')}
         initialName={contact?.clientName}
       />
-      {validEmail ? (
-        <SameEmail recordType="contact" recordId={id} email={validEmail} />
-      ) : null}
     </FormScreen>
   );
 };

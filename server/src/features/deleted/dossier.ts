@@ -93,6 +93,9 @@ export async function readDossier(
         reason: card.reason,
         movedAt: card.movedAt,
         movedBy: nameOf(card.movedBy),
+        startDate: card.startDate,
+        pay: card.pay,
+        fee: card.fee,
       })),
       notes: notes
         .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
