@@ -17,6 +17,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { sizes, spacing } from '../../theme';
 import { NotesSection } from '../notes/NotesSection';
 import { Board } from '../pipeline/Board';
+import { AfterCards } from '../pipeline/components/AfterCards';
 import { BoardTools } from '../pipeline/components/BoardTools';
 import { widthOfLanes } from '../pipeline/components/DraggableLanes';
 import { JobBar } from '../pipeline/components/JobBar';
@@ -54,6 +55,7 @@ const JobSections = ({ job, menuItems, firstSection }: Props): ReactElement => {
   const section = sections.find(key => key === chosen) ?? 'pipeline';
   const shownBoard =
     section === 'pipeline' && board.cards.length > 0 ? board : undefined;
+  const folded = cramped || shownBoard?.filter !== undefined;
 
   // On a phone, Back leaves selection mode before it leaves the job.
   usePreventRemove(!wide && shownBoard?.selectedIds !== undefined, () =>
@@ -62,32 +64,37 @@ const JobSections = ({ job, menuItems, firstSection }: Props): ReactElement => {
 
   return (
     <Screen>
-      <JobBar
-        job={job}
-        board={shownBoard}
-        menuItems={menuItems}
-        folded={cramped || shownBoard?.filter !== undefined}
-        needsBack={!besideList}
-      />
-      {detailsAbove && (
-        <View style={styles.detailsAbove}>
-          <JobDetails job={job} />
+      <AfterCards
+        mode={[section, wide, folded, board.selectedIds?.size].join()}
+      >
+        {' '}
+        <JobBar
+          job={job}
+          board={shownBoard}
+          menuItems={menuItems}
+          folded={folded}
+          needsBack={!besideList}
+        />
+        {detailsAbove && (
+          <View style={styles.detailsAbove}>
+            <JobDetails job={job} />
+          </View>
+        )}
+        <View style={styles.tabLine}>
+          <View style={styles.fill}>
+            <SectionTabs
+              tabs={sections.map(key => ({
+                key,
+                label: t(`pipeline.sections.${key}`),
+              }))}
+              active={section}
+              onChange={setChosen}
+            />
+          </View>
+          {wide && shownBoard && <BoardTools board={shownBoard} />}
         </View>
-      )}
-      <View style={styles.tabLine}>
-        <View style={styles.fill}>
-          <SectionTabs
-            tabs={sections.map(key => ({
-              key,
-              label: t(`pipeline.sections.${key}`),
-            }))}
-            active={section}
-            onChange={setChosen}
-          />
-        </View>
-        {wide && shownBoard && <BoardTools board={shownBoard} />}
-      </View>
-      <SyncBanner read={shownBoard?.read} />
+        <SyncBanner read={shownBoard?.read} />
+      </AfterCards>
       {section === 'pipeline' && <Board job={job} board={board} />}
       {section === 'details' && (
         <ScrollBody contentContainerStyle={styles.details}>

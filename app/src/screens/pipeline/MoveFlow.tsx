@@ -45,6 +45,8 @@ export const MoveFlow = memo(
     const { moveAndTell, undoLatest } = useMoves();
     const [ids, setIds] = useState<string[]>([]);
     const [showing, setShowing] = useState<'stages' | 'menu'>();
+    // Most moves never open the menu, so its sheets wait until one does.
+    const [menuCardId, setMenuCardId] = useState<string>();
     const cards = useAppSelector(
       state => selectCards(state, ids),
       shallowEqual,
@@ -88,7 +90,10 @@ export const MoveFlow = memo(
               visible={showing === 'stages'}
               cards={cards}
               onClose={close}
-              onMenu={() => setShowing('menu')}
+              onMenu={() => {
+                setMenuCardId(card.id);
+                setShowing('menu');
+              }}
               onChoose={closeThen((stage, reason) =>
                 requestMove(cards, stage, reason),
               )}
@@ -115,12 +120,13 @@ export const MoveFlow = memo(
                 },
               ]}
             />
-            <CardMenu
-              key={card.id}
-              visible={showing === 'menu'}
-              card={card}
-              onClose={close}
-            />
+            {card.id === menuCardId && (
+              <CardMenu
+                visible={showing === 'menu'}
+                card={card}
+                onClose={close}
+              />
+            )}
           </>
         )}
         {contact.overlays}

@@ -13,3 +13,9 @@ export const formatStart = (day: string): string =>
       : 'pipeline.placement.starts',
     { date: formatDate(day) },
   );
+
+/** Looked up once, since every card has them. */
+export const cardActionLabels = {
+  move: i18n.t('pipeline.move'),
+  select: i18n.t('pipeline.select.start'),
+};

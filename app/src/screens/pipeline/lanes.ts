@@ -37,19 +37,20 @@ export const isStale = (daysInStage: number, stage: Stage): boolean =>
 const hidesCards = ({ text, stale, noted }: BoardFilter): boolean =>
   text.trim() !== '' || stale || noted;
 
+export const sameCards = (a: Application[], b: Application[]): boolean =>
+  a === b ||
+  (a.length === b.length && a.every((card, index) => card === b[index]));
+
 type Order = (a: Application, b: Application) => number;
 
 const ascending = (a: string, b: string): number =>
   a < b ? -1 : Number(a > b);
 const { compare: alphabetical } = new Intl.Collator();
 
-// The id settles ties, so cards that were moved together never swap places.
 const orders: Record<BoardFilter['sort'], Order> = {
-  latest: (a, b) => ascending(b.movedAt, a.movedAt) || ascending(a.id, b.id),
-  longest: (a, b) => ascending(a.movedAt, b.movedAt) || ascending(a.id, b.id),
-  name: (a, b) =>
-    alphabetical(fullName(a.candidate), fullName(b.candidate)) ||
-    ascending(a.id, b.id),
+  latest: (a, b) => ascending(b.movedAt, a.movedAt),
+  longest: (a, b) => ascending(a.movedAt, b.movedAt),
+  name: (a, b) => alphabetical(fullName(a.candidate), fullName(b.candidate)),
 };
 
 function passes(

@@ -1,10 +1,10 @@
 import type { Application } from '@deskhand/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
-import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../hooks';
 import { selectRecords } from '../../redux/selectors';
 import type { RootState } from '../../redux/store';
+import { sameCards } from './lanes';
 
 function useCardsWith(
   field: 'jobId' | 'candidateId',
@@ -18,7 +18,7 @@ function useCardsWith(
       ),
     [field, id],
   );
-  return useAppSelector(selectCards, shallowEqual);
+  return useAppSelector(selectCards, sameCards);
 }
 
 /** A job's cards as this device knows them, unsent moves included. */

@@ -37,7 +37,8 @@ export function useLaneScroll({
 
   const ref = useRef<ScrollView>(null);
   const [contentOffset] = useState({ x: laneIndex * step, y: 0 });
-  const inView = useRef<number>(undefined);
+  // Unknown until the opening scroll, which the first lane does not need.
+  const inView = useRef(laneIndex === 0 ? 0 : undefined);
   // Lanes that pass by on the way to a chosen one do not become current.
   const heading = useRef<number>(undefined);
 

@@ -1,13 +1,12 @@
 import { fullName, type Application, type Stage } from '@deskhand/core';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Icon, MetaItem, Pill, Text } from '../../../components';
 import { WaitingMark } from '../../../components/connected';
 import { daysSince } from '../../../format';
 import { makeStyles, radius, spacing } from '../../../theme';
 import { avatarSize, nameLines, outcomeOf, type CardShape } from '../cardSize';
-import { formatAge, formatStart } from '../cardWords';
+import { cardActionLabels, formatAge, formatStart } from '../cardWords';
 import { isStale } from '../lanes';
 
 type Props = {
@@ -24,7 +23,6 @@ export const CardFace = ({
   shape,
   selected,
 }: Props): ReactElement => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { candidate } = card;
   const name = fullName(candidate);
@@ -122,7 +120,7 @@ export const CardFace = ({
                 bold
                 icon="swap-horizontal"
                 color="brandInk"
-                label={t('pipeline.move')}
+                label={cardActionLabels.move}
                 numberOfLines={1}
               />
             )

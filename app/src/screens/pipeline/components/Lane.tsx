@@ -1,5 +1,13 @@
 import type { Application, Stage } from '@deskhand/core';
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import {
+  memo,
+  useEffect,
+  useMemo,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type FlatList } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -7,7 +15,7 @@ import { Icon, List, Text } from '../../../components';
 import { makeStyles, radius, spacing } from '../../../theme';
 import { scrollsOnlyDown } from '../boardInput';
 import { placeCards, type CardShape } from '../cardSize';
-import type { LaneOfCards } from '../lanes';
+import { sameCards, type LaneOfCards } from '../lanes';
 import { useKeptPlace } from '../useKeptPlace';
 import { useSettling } from '../useSettling';
 import { LaneHead } from './LaneHead';
@@ -29,13 +37,13 @@ type Props = LaneProps & { liftedId?: string; dropTarget?: boolean };
 // A card that mounts later than this after a change was scrolled to, and has nothing to settle from.
 const settlesWithinMs = 500;
 
+// Cards are not measured, so they need no wrapper, which would render again whenever their place changed.
+const BareCell = ({ children }: PropsWithChildren): ReactNode => children;
+
 const sameLane = (
   { cards: before, ...was }: Props,
   { cards: after, ...is }: Props,
-): boolean =>
-  shallowEqual(was, is) &&
-  before.length === after.length &&
-  before.every((card, index) => card === after[index]);
+): boolean => shallowEqual(was, is) && sameCards(before, after);
 
 export const Lane = memo((props: Props): ReactElement => {
   const {
@@ -99,6 +107,7 @@ export const Lane = memo((props: Props): ReactElement => {
         maxToRenderPerBatch={4}
         windowSize={3}
         getItemLayout={(_cards, index) => placeOf(index)}
+        CellRendererComponent={BareCell}
         {...keptPlace}
         showsVerticalScrollIndicator={false}
         onScroll={({ nativeEvent }) =>

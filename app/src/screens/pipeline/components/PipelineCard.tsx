@@ -1,12 +1,11 @@
 import { fullName, type Application, type Stage } from '@deskhand/core';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { chosenProps, Touchable } from '../../../components';
 import { daysSince } from '../../../format';
 import { makeStyles, radius, shadows } from '../../../theme';
 import { cardGap, cardHeight, cardPadding, type CardShape } from '../cardSize';
-import { formatAge } from '../cardWords';
+import { cardActionLabels, formatAge } from '../cardWords';
 import { CardFace } from './CardFace';
 
 /** These keep their identity, so that a card renders only when it changes. */
@@ -30,7 +29,6 @@ type Props = {
 
 export const PipelineCard = memo(
   ({ events, lit, lifted, ...face }: Props): ReactElement => {
-    const { t } = useTranslation();
     const styles = useStyles();
     const { card, stage, shape, selected } = face;
     const selecting = selected !== undefined;
@@ -53,8 +51,8 @@ export const PipelineCard = memo(
           aria-label={label.filter(Boolean).join(', ')}
           {...chosenProps(selected)}
           accessibilityActions={[
-            { name: 'move', label: t('pipeline.move') },
-            { name: 'select', label: t('pipeline.select.start') },
+            { name: 'move', label: cardActionLabels.move },
+            { name: 'select', label: cardActionLabels.select },
           ]}
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === 'move'

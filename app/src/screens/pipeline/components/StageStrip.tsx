@@ -119,13 +119,16 @@ export const StageStrip = ({
   const room = useWindowDimensions().width - 2 * spacing.xs;
   // When they don't all fit, half a stop at the edge shows that the strip scrolls.
   const fitting = Math.min(Math.floor(room / narrowestStop), stopsInView);
-  const width = room / (lanes.length <= fitting ? lanes.length : fitting - 0.5);
+  const scrolls = lanes.length > fitting;
+  const width = room / (scrolls ? fitting - 0.5 : lanes.length);
 
   useEffect(() => {
-    scroller.current?.scrollTo({
-      x: Math.max((current + 0.5) * width - room / 2, 0),
-    });
-  }, [current, width, room]);
+    if (scrolls) {
+      scroller.current?.scrollTo({
+        x: Math.max((current + 0.5) * width - room / 2, 0),
+      });
+    }
+  }, [scrolls, current, width, room]);
 
   return (
     <ScrollView
