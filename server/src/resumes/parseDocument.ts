@@ -40,10 +40,7 @@ export function parseDocument(
   }
   const outline = outlineOf(document);
   const writtenName = findName(outline, hints);
-  const [writtenEmail, ...otherEmails] = findEmails(
-    outline,
-    writtenName?.value,
-  );
+  const [writtenEmail, ...otherEmails] = findEmails(outline, writtenName);
   const { name, email } = fillFromSender(
     { name: writtenName, email: writtenEmail },
     hints.sender,

@@ -45,6 +45,7 @@ describe('bad input', () => {
       await writePdf({ body: [] }),
       await writeDocx({ body: [] }),
       pdf.subarray(0, pdf.length / 2),
+      pdf.subarray(0, -15),
       docx.subarray(0, docx.length / 2),
       Buffer.concat([pdf, Buffer.alloc(limits.fileBytes, ' ')]),
     ];

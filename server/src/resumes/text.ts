@@ -11,10 +11,15 @@ const plainLetters: Record<string, string> = {
   '’': "'",
 };
 
+/** Most text is, and then needs none of the slower Unicode handling. */
+export function isAscii(text: string): boolean {
+  return !/[^\t -~]/.test(text);
+}
+
 /** Lower case without accents, for comparing. */
 export function fold(text: string): string {
   const lower = text.toLowerCase();
-  return /^[\t -~]*$/.test(lower)
+  return isAscii(lower)
     ? lower
     : lower
         .normalize('NFD')
@@ -24,7 +29,11 @@ export function fold(text: string): string {
 
 /** The folded words of a text, without digits or punctuation. */
 export function wordsOf(text: string): string[] {
-  return fold(text).match(/[\p{L}\p{M}]+/gu) ?? [];
+  return (
+    (isAscii(text)
+      ? text.toLowerCase().match(/[a-z]+/g)
+      : fold(text).match(/[\p{L}\p{M}]+/gu)) ?? []
+  );
 }
 
 /** The form in which word lists hold a phrase. */

@@ -1,4 +1,4 @@
-import type { ParsedResume } from '@deskhand/core';
+import type { Education } from '@deskhand/core';
 import { findEntries } from '../outline/entries';
 import { splitIntoParts } from '../outline/entryParts';
 import type { Entry } from '../outline/entryRows';
@@ -7,8 +7,6 @@ import { findPeriod } from '../phrases/periods';
 import { wordsOf } from '../text';
 import { qualificationWords, schoolWords } from '../words/organisations';
 import { doubtful, foundIn, type Found } from './found';
-
-type Education = ParsedResume['education'][number];
 
 const toldCourse =
   /\b(?:completed|gained|earned|obtained|received|studied|hold|took|graduated with)(?: my| an?| the)? (.{3,80}?) (?:at|from) (?:the )?(\p{Lu}[^,.\d]{2,80}?)(?= in \d|[,.(]|$)/u;

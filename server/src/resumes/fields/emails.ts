@@ -1,118 +1,116 @@
 import { uniqueBy } from '../lists';
 import { isContactLine, type Outline } from '../outline/outline';
-import type { Piece } from '../outline/pieces';
-import { echoOfName, type PersonName } from '../phrases/personName';
+import type { SectionLine } from '../outline/sections';
+import { isSharedMailbox, readEmails } from '../phrases/emailAddresses';
+import { echoOfName } from '../phrases/personName';
+import { wordsOf } from '../text';
+import { isGivenName } from '../phrases/nameWords';
 import { doubtful, foundIn, type Found } from './found';
+import type { FoundName } from './name';
 
-const emailPattern =
-  /(?<![\p{sc=Latin}\d])[\p{sc=Latin}\d][\p{sc=Latin}\w.%+'-]{0,63}@(?:[a-z\d-]{1,63}\.){1,6}[a-z]{2,24}(?![a-z\d@])/giu;
-const sharedMailbox =
-  /^(?:info|hr|jobs?|careers?|cvs?|resumes?|recruit\w*|apply|applications?|admin|office|support|sales|accounts|enquiries|team|talent|candidates|no-?reply|do-?not-?reply|notifications?|alerts?)@/;
+type Mention = {
+  email: string;
+  line: SectionLine;
+  lineIndex: number;
+  isOwn: boolean;
+  isLink?: boolean;
+};
 
-export function isSharedMailbox(email: string): boolean {
-  return sharedMailbox.test(email);
+const sureScore = 2;
+
+function findWritten({ pieces, ownPieces }: Outline): Mention[] {
+  const own = new Set(ownPieces);
+  return pieces
+    .flat()
+    .filter(({ text }) => /@|at[\])}]| dot /i.test(text))
+    .flatMap(piece =>
+      readEmails(piece.text).map(email => ({
+        ...piece,
+        email,
+        isOwn: own.has(piece),
+      })),
+    );
 }
 
-/** Also reads addresses spelled out against spam, or spaced out by a typist or by OCR. */
-function readEmails(text: string): string[] {
-  const closedUp = text
-    .replace(/ ?[[({]at[\])}] ?| at (?=[\w-]+ dot )/gi, '@')
-    .replace(/(?<!(?:^| )\p{Lu}\p{L}+:? ?) ?@ ?(?=[\w-]+ ?[.[(])/gu, '@')
-    .replace(/ ?[[({]dot[\])}] ?| dot /gi, '.')
-    .replace(
-      /(@[\w.-]{1,63}?)(?: \. ?|\. |,)(?=(?:com|net|org|co|uk)\b)/gi,
-      '$1.',
-    )
-    .replace(/(\.(?:com|net|org|uk))(?=[A-Z][a-z]|\d)/g, '$1 ')
-    .replace(/\be-?mail-/gi, '');
-  return closedUp.includes('@')
-    ? (closedUp.match(emailPattern) ?? []).map(email => email.toLowerCase())
-    : [];
+/** A link under a written address is often left over from an older one, and what the reader sees wins. */
+function findLinked(
+  { lines, pieces, ownPieces, links }: Outline,
+  written: Mention[],
+): Mention[] {
+  const coversAddress = (text: string): boolean =>
+    text.length > 8 &&
+    written.some(({ email }) => email.includes(text) || text.includes(email));
+  return links
+    .filter(({ target }) => /^mailto:/i.test(target))
+    .slice(0, 20)
+    .flatMap(({ target, text }) => {
+      const lineIndex = Math.max(
+        0,
+        lines.findIndex(line => line.text.includes(text)),
+      );
+      const line = lines[lineIndex];
+      const [email] = readEmails(target.replace('%40', '@').replace('%20', ''));
+      if (
+        !line ||
+        !email ||
+        coversAddress(text.toLowerCase()) ||
+        coversAddress(email)
+      ) {
+        return [];
+      }
+      const isOwn =
+        line.section !== 'references' &&
+        (pieces[lineIndex] ?? []).every(piece => ownPieces.includes(piece));
+      return { email, line, lineIndex, isOwn, isLink: true };
+    });
+}
+
+function scoreMention(
+  { email, line, lineIndex, isOwn, isLink }: Mention,
+  name: FoundName | undefined,
+): number {
+  const [mailbox = '', domain = ''] = email.split('@');
+  const echo = name
+    ? Math.max(echoOfName(name.value, mailbox), echoOfName(name.value, domain))
+    : 0;
+  if (echo < (isOwn ? Number(line.section === 'references') : 2)) {
+    return 0;
+  }
+  const [given = '', family = ''] = wordsOf(mailbox);
+  const namesSomeoneElse =
+    name !== undefined && isGivenName(given) && family.length > 3;
+  const belowName = lineIndex - (name?.pieces[0]?.lineIndex ?? 0);
+  return (
+    1 +
+    1.5 * echo +
+    (isContactLine(line) ? 2 : 0) +
+    (belowName >= 0 && belowName <= 8 ? 1 : 0) -
+    (!echo && (isSharedMailbox(email) || namesSomeoneElse) ? 2.25 : 0) -
+    (isLink ? 0.5 : 0)
+  );
 }
 
 /** The candidate's own addresses, the likeliest first. */
 export function findEmails(
-  { lines, pieces, ownPieces, links }: Outline,
-  name: PersonName | undefined,
+  outline: Outline,
+  name: FoundName | undefined,
 ): Found[] {
-  const own = new Set(ownPieces);
-  const isOwn = (some: Piece[] = []): boolean =>
-    some.every(piece => own.has(piece));
-  const written = pieces.flat().flatMap(piece =>
-    (/@|at[\])}]| dot /i.test(piece.text) ? readEmails(piece.text) : []).map(
-      email => ({
-        email,
-        line: piece.line,
-        isOwn: own.has(piece),
-        isLink: false,
-      }),
-    ),
-  );
-  // A link under a written address is often left over from an older one, and what the reader sees wins.
-  const linked = links
-    .filter(
-      ({ target, text }) =>
-        /^mailto:/i.test(target) &&
-        !written.some(
-          ({ email }) =>
-            text.length > 8 &&
-            (email.includes(text.toLowerCase()) ||
-              text.toLowerCase().includes(email)),
-        ),
-    )
-    .slice(0, 20)
-    .flatMap(({ target, text }) => {
-      const index = Math.max(
-        0,
-        lines.findIndex(line => line.text.includes(text)),
-      );
-      const line = lines[index];
-      const [email] = readEmails(target.replace('%40', '@').replace('%20', ''));
-      return line && email
-        ? [
-            {
-              email,
-              line,
-              isOwn: line.section !== 'references' && isOwn(pieces[index]),
-              isLink: true,
-            },
-          ]
-        : [];
-    })
-    .filter(({ email }) => !written.some(other => other.email === email));
-
-  const scored = [...written, ...linked]
-    .map(({ email, line, isOwn, isLink }) => {
-      const [mailbox = '', domain = ''] = email.split('@');
-      const echo = name
-        ? Math.max(echoOfName(name, mailbox), echoOfName(name, domain))
-        : 0;
-      const isOthers =
-        line.section === 'references'
-          ? echo < (isOwn ? 1 : 2)
-          : !isOwn && echo < 2;
-      const score = isOthers
-        ? 0
-        : 1 +
-          1.5 * echo +
-          (isContactLine(line) ? 2 : 0) -
-          (isSharedMailbox(email) && !echo ? 2 : 0) -
-          (isLink ? 0.5 : 0);
-      return { email, line, score };
-    })
+  const written = findWritten(outline);
+  const scored = [...written, ...findLinked(outline, written)]
+    .map(mention => ({ ...mention, score: scoreMention(mention, name) }))
     .filter(({ score }) => score > 0)
     .sort((one, other) => other.score - one.score);
 
   return uniqueBy(scored, ({ email }) => email)
     .filter(
       ({ score, line }, index) =>
-        score >= 2 || (index === 0 && line.section !== 'experience'),
+        score >= sureScore || (index === 0 && line.section !== 'experience'),
     )
     .map(({ email, line, score }) =>
       foundIn(
         line,
         email,
-        score >= 2 ? Math.min(0.99, 0.7 + score / 20) : doubtful,
+        score >= sureScore ? Math.min(0.99, 0.7 + score / 20) : doubtful,
       ),
     );
 }

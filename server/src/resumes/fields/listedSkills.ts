@@ -1,149 +1,69 @@
-import type { SectionLine } from '../outline/sections';
+import type { Cell, Line } from '../document';
 import { findHeadingKind } from '../phrases/headings';
-import { findLabelKind } from '../phrases/labels';
-import { findMentions, isKnownSkill, isTool } from '../phrases/skillVocabulary';
-import { countWords, trimSeparators, wordsOf } from '../text';
-import { spokenLanguages } from '../words/spokenLanguages';
-import { findKnownSkills, findListedInProse } from './proseSkills';
+import { isKnownSkill, isTool } from '../phrases/skillVocabulary';
+import { trimSeparators } from '../text';
+import { isAboutSomethingElse, readSkillItems } from './skillItems';
 
-const levels =
-  'beginner|basic|elementary|intermediate|advanced|expert|proficient|competent|skil+ful|experienced|familiar|fluent|native(?: speaker)?|\\w+ proficiency|(?:very )?good|excellent|(?:sehr )?gut|grundkenntnisse|avanzado|intermedio|básico|avancé|(?:less than )?\\d+\\+? ?(?:years?|yrs?)|\\d+ ?%|\\d+ ?/ ?\\d+';
-const levelMark = new RegExp(
-  `\\((?:${levels})\\)|(?:^|: | [-–] )(?:${levels})$| \\d+ ?%$| \\d/\\d+$`,
-  'gi',
-);
-const leadIn =
-  /^(?:also )?(?:(?:highly|very|fully|strong|good|excellent|solid|sound|working|basic|advanced|extensive|in-depth|hands-on) )*(?:(?:proficien(?:t|cy)|experienced?|skilled|competent|familiar(?:ity)?|knowledge(?:able)?|understanding|expert(?:ise)?|trained|confident|use) (?:in|with|of|at|using)|beherrschung von|kenntnisse in|maîtrise de|manejo de|dominio de) /i;
-const sentenceWords =
-  /\b(?:I|my|am|is|are|was|have|has|able|ability|can|when|while|that|which|who|both|their)\b|^(?:Able|Ability|An?|Can|Have|Works?|Always|Willing) \p{Ll}|\bexcel (?:at|in)\b/u;
-const separators = /[;|•·∙⋅()]|,(?!\d{3})| [/–—*+-] |\. (?=\p{Lu})/u;
+const skillInItself =
+  /^(?:communication|leadership|management|organi|interpersonal|computer|IT )/i;
 
-/** "Word and Excel" is two skills; "Health and safety" and "CI/CD" are one each. */
-function splitPair(item: string): string[] {
-  const halves = item.split(/ (?:and|&|und|et|y) |\//);
-  const isPair =
-    !isKnownSkill(item) &&
-    (halves.every(isKnownSkill) ||
-      (halves.some(isTool) && halves.every(half => /^\P{Ll}/u.test(half))));
-  return isPair ? halves : [item];
-}
+const isList = (text = ''): boolean => /[,|•·]/.test(text);
 
-function readItem(text: string): string[] {
-  const item = trimSeparators(
-    trimSeparators(text)
-      .replace(levelMark, '')
-      .replace(
-        /^(?:and|or|including|incl\.|e\.g\.|such as) |(?: etc)?\.$/gi,
-        '',
-      )
-      .replace(leadIn, ''),
-  );
-  const words = wordsOf(item);
-  const isLanguage =
-    words.length <= 3 &&
-    words.some(word => spokenLanguages.has(word)) &&
-    (words.length === 1 ||
-      /fluent|native|basic|spoken|speak|[ABC][12]/i.test(item));
-  if (
-    words.length === 0 ||
-    isLanguage ||
-    /@|https?:|www\.|^etc$|^versions? /i.test(item)
-  ) {
-    return [];
-  }
-  // Tags set too close to tell apart read as one run of tool names.
-  const isRunOfTools =
-    words.length > 3 &&
-    !/ (?:and|&) |\//.test(item) &&
-    findMentions(item).filter(({ kind }) => kind !== 'practice').length > 1;
-  if (isRunOfTools) {
-    return findMentions(item).map(({ name }) => name);
-  }
-  return countWords(item) > 6 || sentenceWords.test(item)
-    ? findKnownSkills(item).map(({ name }) => name)
-    : splitPair(item);
-}
-
-function readCell(text: string): string[] {
-  const [, caption = '', list = ''] =
-    /^(?:([^:,]{1,45}):(?!\/))?(.*)/.exec(text.replace(levelMark, '')) ?? [];
-  if (isAboutSomethingElse(caption)) {
-    return [];
-  }
-  const longest = Math.max(
-    ...list
-      .split(separators)
-      .slice(0, 100)
-      .map(item => countWords(item.trim().replace(leadIn, ''))),
-  );
-  if (longest > 7 || sentenceWords.test(list)) {
-    // In "Budgeting: ran a budget of…" the caption is the skill.
-    return [
-      ...readItem(caption),
-      ...findListedInProse(list),
-      ...findKnownSkills(list).map(({ name }) => name),
-    ];
-  }
-  return [
-    ...(isKnownSkill(caption) ? [caption] : []),
-    ...list.split(separators).flatMap(readItem),
-  ];
-}
-
-function isAboutSomethingElse(caption: string): boolean {
-  return (
-    ['interests', 'references'].includes(findHeadingKind(caption) ?? '') ||
-    ['detail', 'email', 'phone', 'location'].includes(
-      (caption.length > 1 && findLabelKind(caption)) || '',
-    )
-  );
-}
-
-const isList = (text: string | undefined): boolean => /[,|•·]/.test(text ?? '');
-
-/** The skills on one line of a skills section, without captions such as "Software" and levels such as "Advanced". */
-export function readListedSkills(
-  line: SectionLine,
-  next: SectionLine | undefined,
-): string[] {
-  const [first, second] = line.cells;
+/** Whether a line's first cell only names the group of skills beside or below it. */
+function opensWithCaption(
+  { cells: [first, second, third], bullet }: Line,
+  next: Line | undefined,
+): boolean {
   if (
     !first ||
-    isAboutSomethingElse(first.text) ||
-    /\bon request\b|\bupon request\b/i.test(line.text)
+    isList(first.text) ||
+    /:./.test(first.text) ||
+    isKnownSkill(first.text)
+  ) {
+    return false;
+  }
+  const group = second ?? next;
+  const standsOut =
+    group !== undefined &&
+    ((first.bold && !first.lead && !group.bold) ||
+      first.size > group.size + 0.5);
+  const headsSkills =
+    second !== undefined ||
+    next?.bullet ||
+    isList(next?.text) ||
+    isKnownSkill(next?.cells[0]?.text ?? '');
+  const isHeading =
+    ['skills', 'languages'].includes(findHeadingKind(first.text) ?? '') &&
+    !skillInItself.test(first.text);
+  return (
+    (standsOut && headsSkills) ||
+    (isList(second?.text) && !third && !bullet) ||
+    first.text.endsWith(':') ||
+    isHeading
+  );
+}
+
+/** Bold opening words are a caption even without their colon. */
+function withColon({ text, lead, bold }: Cell): string {
+  const needsColon =
+    lead &&
+    bold &&
+    !/[:,]/.test(text.slice(0, lead.length + 2)) &&
+    !isTool(lead);
+  return needsColon
+    ? `${trimSeparators(lead)}:${text.slice(lead.length)}`
+    : text;
+}
+
+/** The skills on one line of a skills section. */
+export function readListedSkills(line: Line, next: Line | undefined): string[] {
+  if (
+    isAboutSomethingElse(line.cells[0]?.text ?? '') ||
+    /on request\b/i.test(line.text)
   ) {
     return [];
   }
-  const captioned = second ?? next;
-  const standsOut =
-    captioned !== undefined &&
-    ((first.bold && !first.lead && !captioned.bold) ||
-      first.size > captioned.size + 0.5);
-  const isCaption =
-    !isList(first.text) &&
-    !/:./.test(first.text) &&
-    !isKnownSkill(first.text) &&
-    ((standsOut &&
-      (second !== undefined ||
-        isList(next?.text) ||
-        next?.bullet ||
-        isKnownSkill(next?.cells[0]?.text ?? ''))) ||
-      (line.cells.length === 2 && isList(second?.text) && !line.bullet) ||
-      first.text.endsWith(':') ||
-      (['skills', 'languages'].includes(findHeadingKind(first.text) ?? '') &&
-        !/^(?:communication|leadership|management|organi|interpersonal|computer|IT )/i.test(
-          first.text,
-        )));
   return line.cells
-    .slice(isCaption ? 1 : 0)
-    .flatMap(({ text, lead, bold }) =>
-      readCell(
-        lead &&
-          bold &&
-          !/[:,]/.test(text.slice(0, lead.length + 2)) &&
-          !isTool(lead)
-          ? text.replace(lead, () => `${trimSeparators(lead)}:`)
-          : text,
-      ),
-    );
+    .slice(opensWithCaption(line, next) ? 1 : 0)
+    .flatMap(cell => readSkillItems(withColon(cell)));
 }

@@ -3,7 +3,7 @@ import { parseTop } from '../testing/parseTyped';
 
 test.each([
   ['# Dr. Amara N. Okonjo, PhD, MPH', 'Amara', 'Okonjo'],
-  ['# KOWALCZYK Agnieszka', 'Agnieszka', 'Kowalczyk'],
+  ['# SOBCZAK Agnieszka', 'Agnieszka', 'Sobczak'],
   ['# Hartley, Gemma Louise', 'Gemma Louise', 'Hartley'],
   ["# ROSS McKAY-O'NEILL", 'Ross', "McKay-O'Neill"],
   ['# Robert "Bobby" Tranter III', 'Robert', 'Tranter'],

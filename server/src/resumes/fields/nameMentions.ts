@@ -93,7 +93,7 @@ function readSplitMentions(pieces: Piece[], bodySize: number): Mention[] {
       const isOneName = group.every(
         (next, offset) =>
           next.lineIndex - piece.lineIndex <= 3 * offset &&
-          (next.size === piece.size ||
+          (Math.abs(next.size / piece.size - 1) < 0.15 ||
             (countWords(piece.text) === 1 && countWords(next.text) === 1)),
       );
       const name =
@@ -106,8 +106,11 @@ function readSplitMentions(pieces: Piece[], bodySize: number): Mention[] {
             .replace('- ', '-'),
         );
       if (name) {
+        const isEven = group.every(
+          next => Math.abs(next.size / piece.size - 1) < 0.3,
+        );
         mentions.push({
-          name,
+          name: { ...name, isClear: name.isClear && isEven },
           piece: maxBy(group, next => next.size) ?? piece,
           pieces: group,
           isLabelled: false,

@@ -1,55 +1,14 @@
 import { uniqueBy } from '../lists';
 import { isContactLine, type Outline } from '../outline/outline';
-import type { Piece } from '../outline/pieces';
-import { findLabelKind } from '../phrases/labels';
-import {
-  digitsOf,
-  parsePhone,
-  readNumbers,
-  type WrittenNumber,
-} from '../phrases/phoneNumbers';
-import { wordsOf } from '../text';
-import { labelPhrases, numberLabels } from '../words/labels';
+import { digitsOf, parsePhone } from '../phrases/phoneNumbers';
 import { doubtful, foundIn, type Found } from './found';
+import { findPhoneMentions, readKind, type Mention } from './phoneMentions';
 
 /** `home` are the countries that the candidate's address could be in. */
 type Countries = { agency: string; home: string[] };
 
-const mostNumbersTried = 40;
-
-/** What the nearest telling word calls the number. */
-function readKind(
-  { before, after }: WrittenNumber,
-  { label }: Piece,
-): 'mobile' | 'phone' | 'other' | undefined {
-  const words = [
-    ...wordsOf(before).slice(-4),
-    ...wordsOf(/^ ?\((\p{L}+)\)(?! ?[\d(+])/u.exec(after)?.[1] ?? ''),
-  ].reverse();
-  for (const [distance, word] of words.entries()) {
-    if (word.length > 1 || distance === 0) {
-      if (labelPhrases.mobile.has(word)) {
-        return 'mobile';
-      }
-      if (
-        labelPhrases.phone.has(word) ||
-        word === 'contact' ||
-        word === 'home'
-      ) {
-        return 'phone';
-      }
-      if (labelPhrases.fax.has(word) || numberLabels.has(word)) {
-        return 'other';
-      }
-    }
-  }
-  if (label === 'mobile' || label === 'phone') {
-    return label;
-  }
-  return label === 'fax' || label === 'detail' || label === 'period'
-    ? 'other'
-    : undefined;
-}
+const leastScore = 2;
+const sureScore = 3;
 
 /** A national number from abroad gains its country code, or the agency would dial it as one of its own. */
 function makeDiallable(number: string, { agency, home }: Countries): string {
@@ -65,86 +24,76 @@ function makeDiallable(number: string, { agency, home }: Countries): string {
   return (readings.size === 1 && [...readings][0]) || number;
 }
 
-/** The candidate's own numbers, the likeliest first and mobiles before landlines. */
+function scoreMention(
+  mention: Mention,
+  isByEmail: boolean,
+  countries: string[],
+): number {
+  const {
+    number,
+    piece: { line },
+    isAlone,
+  } = mention;
+  const kind = readKind(mention);
+  const isValid = countries.some(country =>
+    parsePhone(number, country)?.isValid(),
+  );
+  const place = isByEmail
+    ? 2.5
+    : isContactLine(line)
+      ? 2
+      : ['experience', 'references'].includes(line.section)
+        ? -3
+        : -1;
+  const wording = kind || /^(?:\+|00)/.test(number) ? 2 : Number(isAlone);
+  const shape =
+    digitsOf(number).length < 9 && !isValid
+      ? -2
+      : /^0|^\(\d{3}\)/.test(number)
+        ? 0.5
+        : 0;
+  return kind === 'other' ? 0 : place + wording + shape + Number(isValid);
+}
+
+/** The candidate's own numbers: those beside their email first, then mobiles before landlines. */
 export function findPhones(
   { ownPieces }: Outline,
   email: string | undefined,
   countries: Countries,
 ): Found[] {
-  const likelyCountries = [...countries.home.slice(0, 4), countries.agency];
-  const emailLines = ownPieces
-    .filter(({ text }) => email && text.toLowerCase().includes(email))
-    .map(piece => piece.lineIndex);
+  const likelyCountries = [
+    ...new Set([...countries.home.slice(0, 4), countries.agency]),
+  ];
+  const emailPieces = ownPieces.filter(
+    ({ text }) =>
+      email && text.includes('@') && text.toLowerCase().includes(email),
+  );
 
-  const scored = ownPieces
-    .flatMap((piece, index) => {
-      // The cell before may be a label that no list holds: "Union card", "Tel (evenings)".
-      const previous = ownPieces[index - 1];
-      const caption =
-        previous?.line === piece.line &&
-        piece.line.cells.length > 1 &&
-        !piece.label &&
-        !/[\d@]/.test(previous.text)
-          ? previous.text
-          : '';
-      return (
-        /\d\d/.test(piece.text) ? readNumbers(piece.text, likelyCountries) : []
-      ).map(written => ({
-        piece,
-        written: { ...written, before: written.before || caption },
-        isAlone: !/\p{L}/u.test(written.before),
-      }));
-    })
-    .filter(
-      ({ piece, written }) =>
-        !written.isSuspect ||
-        ['mobile', 'phone'].includes(
-          piece.label ?? findLabelKind(written.before) ?? '',
-        ),
-    )
-    .slice(0, mostNumbersTried)
-    .map(({ piece, written, isAlone }) => {
-      const { number } = written;
-      const kind = readKind(written, piece);
-      const isInternational = /^(?:\+|00)/.test(number);
-      const isValid = likelyCountries.some(country =>
-        parsePhone(number, country)?.isValid(),
+  const scored = findPhoneMentions(ownPieces, likelyCountries)
+    .map(mention => {
+      const { line, lineIndex } = mention.piece;
+      const isByEmail = emailPieces.some(
+        near =>
+          near.line.section === line.section &&
+          Math.abs(near.lineIndex - lineIndex) <= 2,
       );
-      const isByEmail = emailLines.some(
-        lineIndex => Math.abs(lineIndex - piece.lineIndex) <= 2,
-      );
-      const isPlaced = isContactLine(piece.line) || isByEmail;
-      const score =
-        (isPlaced
-          ? 2
-          : ['experience', 'references'].includes(piece.line.section)
-            ? -3
-            : -1) +
-        (isByEmail ? 0.5 : 0) +
-        (kind || isInternational ? 2 : isAlone ? 1 : 0) +
-        (isValid ? 1 : 0) +
-        (digitsOf(number).length < 9 && !isValid
-          ? -1.5
-          : /^0|^\(\d{3}\)/.test(number)
-            ? 0.5
-            : 0);
-      return {
-        number,
-        line: piece.line,
-        score: kind === 'other' ? 0 : score,
-        rank: Math.min(score, 3.5) + (kind === 'mobile' && isPlaced ? 1 : 0),
-      };
+      const score = scoreMention(mention, isByEmail, likelyCountries);
+      const rank =
+        Math.min(score, 3.5) +
+        (isByEmail ? 0.4 : 0) +
+        (readKind(mention) === 'mobile' ? 0.3 : 0);
+      return { number: mention.number, line, score, rank };
     })
-    .filter(({ score }) => score >= 2)
+    .filter(({ score }) => score >= leastScore)
     .sort((one, other) => other.rank - one.rank);
 
   return uniqueBy(scored, ({ number }) => digitsOf(number).slice(-9))
-    .filter(({ score }, index) => index === 0 || score >= 3)
+    .filter(({ score }, index) => index === 0 || score >= sureScore)
     .map(({ number, line, score }) =>
       foundIn(
         line,
         makeDiallable(number, countries),
-        score >= 3 ? Math.min(0.98, 0.5 + score / 12) : doubtful,
+        score >= sureScore ? Math.min(0.98, 0.5 + score / 12) : doubtful,
       ),
     );
 }

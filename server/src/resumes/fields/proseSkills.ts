@@ -1,5 +1,5 @@
 import { isPlace } from '../phrases/address';
-import { isGivenName } from '../phrases/personName';
+import { isGivenName } from '../phrases/nameWords';
 import {
   findMentions,
   isKnownSkill,

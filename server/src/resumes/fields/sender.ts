@@ -5,7 +5,7 @@ import {
 } from '../phrases/personName';
 import { roleLeaning } from '../phrases/wording';
 import type { ResumeHints } from '../types';
-import { isSharedMailbox } from './emails';
+import { isSharedMailbox } from '../phrases/emailAddresses';
 import { doubtful, foundIn, type Found } from './found';
 
 type Identity = { name?: Found<PersonName>; email?: Found };

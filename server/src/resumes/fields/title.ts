@@ -4,65 +4,13 @@ import { maxBy } from '../lists';
 import { isContactLine, type Outline } from '../outline/outline';
 import type { Piece } from '../outline/pieces';
 import { isPlace } from '../phrases/address';
-import { isProse, namesRole, roleLeaning } from '../phrases/wording';
-import {
-  capitalise,
-  countWords,
-  isUpperCase,
-  keyOf,
-  trimSeparators,
-  wordsOf,
-} from '../text';
-import { postNominals } from '../words/names';
+import { readRole, tidyTitle } from '../phrases/jobTitles';
+import { isProse, roleLeaning } from '../phrases/wording';
+import { countWords, keyOf } from '../text';
+import { resumeTitle } from '../words/headings';
 import type { Job } from './employments';
 import { doubtful, foundIn, type Found } from './found';
 import type { FoundName } from './name';
-
-const endOfRole =
-  / [-–@] |(?:(?<=\w{5})\.|[,:;])(?: |$)| \(| (?:at|with|who|looking|seeking|speciali[sz]ing|based|offering|passionate|having|bei|chez|con|mit|avec) /i;
-const praise =
-  /^(?:(?:i am|i['’]m|an?|and|highly|very|experienced|dedicated|motivated|reliable|hard-?working|passionate|seasoned|skilled|accomplished|enthusiastic|compassionate|dynamic|\w+-(?:driven|oriented|focused))[, ]+)+/i;
-const smallWords = /^(?:of|and|the|in|for|to|de|di|du|en|et|y|und)$/i;
-
-/** Capitals become title case, except in what is probably an abbreviation: "HGV DRIVER" is "HGV Driver". */
-function tidyTitle(text: string): string {
-  if (!isUpperCase(text)) {
-    return text.replace(/^\p{Ll}(?!\p{Lu})/u, letter => letter.toUpperCase());
-  }
-  return text.replace(/\p{L}+/gu, word => {
-    const isAbbreviation =
-      (word.length <= 3 &&
-        !/^(?:BAR|BUS|VAN|GAS|TAX|WEB|ART|CAR|LAW|DAY)$/.test(word)) ||
-      /^(?:[B-DF-HJ-NP-TV-XZ]+|HVAC|HSEQ|[NP]ICU)$/.test(word);
-    return smallWords.test(word)
-      ? word.toLowerCase()
-      : isAbbreviation
-        ? word
-        : capitalise(word);
-  });
-}
-
-/** Wishes, memberships, addresses and the like, which only happen to hold a role's name. */
-const notATitle =
-  /@|\d{4}|\.(?!net|js)\p{L}{2,3}\b|^\d+ .* (?:road|street|lane|way|close|drive|avenue|court)$|\b(?:licen[cs]e|aspiring|seeking|looking|application for|applying|(?:member|fellow) of|car (?:owner|driver))\b/iu;
-
-/** The role within a headline or a summary's opening: "Reliable welder with ten years…" gives "welder". */
-function readRole(text: string, partsTried: number): string | undefined {
-  return text
-    .slice(0, 200)
-    .replace(praise, '')
-    .split(endOfRole, partsTried)
-    .map(trimSeparators)
-    .find(
-      part =>
-        countWords(part) <= 7 &&
-        namesRole(part) &&
-        roleLeaning(part) > 0 &&
-        !isProse(part) &&
-        !notATitle.test(part) &&
-        !wordsOf(part).every(word => postNominals.has(word)),
-    );
-}
 
 /** A narrow column breaks "Senior Payroll Administrator" before its last word. */
 function withWrappedStart(
@@ -124,6 +72,22 @@ function findHeadline(
   return undefined;
 }
 
+/** A few large words under the name may be a trade that no list holds. */
+function findUnknownHeadline(
+  { lines, bodySize }: Outline,
+  name: FoundName,
+): Found | undefined {
+  const line = lines[(name.pieces.at(-1)?.lineIndex ?? 0) + 1];
+  const standsOut =
+    line &&
+    !line.isHeading &&
+    line.size > bodySize &&
+    /^\p{L}+(?: \p{L}+){0,2}$/u.test(line.text);
+  return standsOut && !isPlace(line.text) && !resumeTitle.test(line.text)
+    ? foundIn(line, line.text, doubtful)
+    : undefined;
+}
+
 function findLabelled(
   { ownPieces }: Outline,
   label: Piece['label'],
@@ -174,7 +138,7 @@ export function findTitle(
     (isRepeated || (roleLeaning(title.text) > 0 && (start ?? employer)));
   const candidates = [
     findLabelled(outline, 'title', 0.9),
-    name && findHeadline(outline, name),
+    name && (findHeadline(outline, name) ?? findUnknownHeadline(outline, name)),
     title && foundIn(title.line, title.text, isClear ? 0.8 : doubtful),
     findLabelled(outline, 'wantedTitle', doubtful),
     findInSummary(outline),

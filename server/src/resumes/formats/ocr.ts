@@ -11,8 +11,8 @@ import { openPages } from './pdfium';
 
 const pageHeight = 842;
 const pointsPerPixel = pageHeight / longSidePixels;
-/** Below this, out of 100, a line is a photo or a smudge. */
-const leastLineConfidence = 35;
+/** Below this, out of 100, text is a photo or a smudge. */
+const leastConfidence = 35;
 const uprightConfidence = 55;
 
 export async function startOcr(): Promise<Tesseract.Worker> {
@@ -48,7 +48,7 @@ function legibility(page: Tesseract.Page): number {
 
 function toFragments(page: Tesseract.Page): Fragment[] {
   const lines = linesOf(page).filter(
-    line => line.confidence >= leastLineConfidence || line.text.includes('@'),
+    line => line.confidence >= leastConfidence || line.text.includes('@'),
   );
   const skew = median(
     lines.map(({ baseline: { x0, y0, x1, y1 } }) => (y1 - y0) / (x1 - x0 || 1)),
@@ -65,7 +65,9 @@ function toFragments(page: Tesseract.Page): Fragment[] {
           : rowHeight);
       const baseline = (y0 - skew * x0) * pointsPerPixel;
       const fragments: Fragment[] = [];
-      for (const { text, bbox } of words) {
+      for (const { text, bbox } of words.filter(
+        word => word.text.length > 3 || word.confidence >= leastConfidence,
+      )) {
         const left = (bbox.x0 + skew * y0) * pointsPerPixel;
         const right = (bbox.x1 + skew * y0) * pointsPerPixel;
         const run = { text: `${text} `, size, bold: false, italic: false };

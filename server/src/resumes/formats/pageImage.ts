@@ -1,7 +1,7 @@
 import { pdfium, runtime } from './pdfium';
 
 /** One byte a pixel, from 0 for black to 255 for white. */
-export type GreyImage = { width: number; height: number; pixels: Uint8Array };
+type GreyImage = { width: number; height: number; pixels: Uint8Array };
 
 /** About 220 dpi on A4, whatever size the page claims to be. */
 export const longSidePixels = 2560;

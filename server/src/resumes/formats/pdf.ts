@@ -19,6 +19,12 @@ function isLegible(glyphs: Glyph[]): boolean {
   );
 }
 
+/** PDFium would repair such a file, and pass off part of a resume as the whole. */
+function isCutOff(bytes: Uint8Array): boolean {
+  const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  return file.lastIndexOf('%%EOF') < file.lastIndexOf('endobj');
+}
+
 function hasOnlyText(page: number): boolean {
   const textObject = 1;
   return Array.from({ length: pdfium.FPDFPage_CountObjects(page) }).every(
@@ -30,15 +36,20 @@ function hasOnlyText(page: number): boolean {
 
 /** Text that runs up or down the page is laid out apart from the rest. */
 function layOutGlyphs(glyphs: Glyph[]): Line[] {
-  return [0, 1, 2, 3].flatMap(turns =>
-    layOutPage(
-      joinGlyphs(glyphs.filter(glyph => glyph.pen.quarterTurns === turns)),
-      turns === 0 ? 0 : Infinity,
-    ),
-  );
+  return [...new Set(glyphs.map(glyph => glyph.pen.quarterTurns))]
+    .sort()
+    .flatMap(turns =>
+      layOutPage(
+        joinGlyphs(glyphs.filter(glyph => glyph.pen.quarterTurns === turns)),
+        turns === 0 ? 0 : Infinity,
+      ),
+    );
 }
 
 export function readPdf(bytes: Uint8Array): ResumeDocument {
+  if (isCutOff(bytes)) {
+    throw new Error('The PDF is cut off.');
+  }
   const pages: Glyph[][] = [];
   const links: Link[] = [];
   let charactersLeft = limits.characters;

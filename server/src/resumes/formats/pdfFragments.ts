@@ -5,7 +5,8 @@ import type { Glyph } from './pdfGlyphs';
 /** Gaps, as shares of the font size. */
 const wordGap = 0.14;
 const cellGap = 1.3;
-const undrawnSpaceGap = 0.55;
+const quadGap = 0.95;
+const boxGap = 0.55;
 const widestTracking = 0.9;
 
 /** Stretches of glyphs drawn forwards along one baseline. */
@@ -53,7 +54,7 @@ function splitStroke(stroke: Glyph[], drawsSpaces: boolean): Fragment[] {
       (left - (fragment?.right ?? 0) - tracking) /
       Math.min(size, run?.size ?? size);
     const limit =
-      (drawsSpaces && !spacesBefore ? undrawnSpaceGap : cellGap) +
+      (spacesBefore ? cellGap : drawsSpaces ? boxGap : quadGap) +
       tracking / size;
     if (!fragment || !run || gap > limit) {
       fragments.push({
@@ -89,7 +90,7 @@ function splitStroke(stroke: Glyph[], drawsSpaces: boolean): Fragment[] {
 /** Rebuilds words and cells from the gaps between glyphs. */
 export function joinGlyphs(glyphs: Glyph[]): Fragment[] {
   // TeX draws no spaces. Where they are drawn, a gap without one parts two boxes, such as skill pills.
-  const drawsSpaces = shareOf(glyphs, glyph => glyph.spacesBefore) > 0.07;
+  const drawsSpaces = shareOf(glyphs, glyph => glyph.spacesBefore) > 0.03;
   return splitIntoStrokes(glyphs).flatMap(stroke =>
     splitStroke(stroke, drawsSpaces),
   );

@@ -1,23 +1,6 @@
-import type { TextStyle } from '../document';
 import { icon } from '../layout/buildLine';
-import {
-  pdfium,
-  scratch,
-  scratchBytes,
-  scratchDouble,
-  scratchFloat,
-  scratchText,
-} from './pdfium';
-
-/** How one piece of text is drawn. */
-type Pen = TextStyle & {
-  isIcon: boolean;
-  /** Drawn without ink, as a scanner's OCR layer is. */
-  invisible: boolean;
-  /** Anticlockwise from upright. */
-  quarterTurns: number;
-  baseline: number;
-};
+import { pdfium, scratch, scratchFloat } from './pdfium';
+import { readFace, readPen, type Face, type Pen } from './pdfPens';
 
 /** Positions are as the text is read: x grows along it and y down the page. */
 export type Glyph = {
@@ -29,11 +12,6 @@ export type Glyph = {
   guessedSpace: boolean;
   pen: Pen;
 };
-
-type Face = Pick<Pen, 'bold' | 'italic' | 'isIcon'>;
-
-const smallestLegibleSize = 3;
-const renderMode = { fillAndStroke: 2, invisible: 3 };
 
 /** PDFium's marks for a drawn hyphen, and the ligatures that TeX and Calibri leave unmapped. */
 const spellings = new Map([
@@ -47,55 +25,6 @@ const spellings = new Map([
   [0x19f, 'ti'],
   [0x1a9, 'tt'],
 ]);
-
-function readFace(font: number): Face {
-  const name = scratchText(
-    pdfium.FPDFFont_GetBaseFontName(font, scratch, scratchBytes),
-  );
-  return {
-    bold: /bold|black|heavy|demi|medi|[-_]bd|(?:cm|sf)(?:ss)?[bs]x/i.test(name),
-    italic: /ital|obli|-it|(?:cm|sf)(?:ti|sl)/i.test(name),
-    isIcon:
-      /awesome|icons?\b|icomoon|dings|dingbat|marvosym|materialsymbols/i.test(
-        name,
-      ),
-  };
-}
-
-/** Null for text that no reader would read: specks of keywords and slanting watermarks. */
-function readPen(
-  textPage: number,
-  index: number,
-  object: number,
-  face: Face,
-): Pen | null {
-  pdfium.FPDFText_GetMatrix(textPage, index, scratch);
-  const turns = Math.atan2(scratchFloat(1), scratchFloat(0)) / (Math.PI / 2);
-  const scale = Math.hypot(scratchFloat(2), scratchFloat(3));
-  const size =
-    Math.round(
-      Math.abs(pdfium.FPDFText_GetFontSize(textPage, index)) * scale * 10,
-    ) / 10;
-  if (
-    !(size >= smallestLegibleSize) ||
-    Math.abs(turns - Math.round(turns)) > 0.15
-  ) {
-    return null;
-  }
-  const quarterTurns = (Math.round(turns) + 4) % 4;
-  pdfium.FPDFText_GetCharOrigin(textPage, index, scratch, scratch + 8);
-  const [x, y] = [scratchDouble(0), scratchDouble(1)];
-  const mode = pdfium.FPDFTextObj_GetTextRenderMode(object);
-  return {
-    size,
-    bold: face.bold || mode === renderMode.fillAndStroke,
-    italic: face.italic,
-    isIcon: face.isIcon,
-    invisible: mode === renderMode.invisible,
-    quarterTurns,
-    baseline: [-y, x, y, -x][quarterTurns] ?? 0,
-  };
-}
 
 function readExtent(
   textPage: number,

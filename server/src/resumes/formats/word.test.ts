@@ -80,9 +80,9 @@ test('reads a Word 97 file, page header included', async () => {
   expect(parseDocument(await readDoc(bytes), { country: 'GB' })).toMatchObject({
     isResume: true,
     resume: {
-      firstName: 'Annelien',
-      lastName: 'van der Merwe',
-      email: 'avdmerwe@example.org',
+      firstName: 'Marelize',
+      lastName: 'van den Heever',
+      email: 'mvdheever@example.org',
       title: 'Head of Mathematics',
     },
   });

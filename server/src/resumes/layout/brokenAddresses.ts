@@ -29,8 +29,11 @@ export function isBrokenAddress(
       : /^(?:\.[a-z.]+|[a-z]{1,2})$/.test(below);
   }
   const isMailbox =
-    /^[a-z][a-z\d._-]{11,}$/.test(head) &&
+    /^[a-z][a-z\d._-]{2,}$/.test(head) &&
     !/\.(?:com|net|org|dev|io|me|uk)$/.test(head) &&
     countWords(above) <= 2;
-  return /^[@.]/.test(tail) || (isMailbox && (isFull || /[._-]$/.test(head)));
+  return (
+    /^[@.]/.test(tail) ||
+    (isMailbox && ((isFull && head.length > 11) || /[._-]$/.test(head)))
+  );
 }

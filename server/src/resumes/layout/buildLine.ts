@@ -1,5 +1,6 @@
 import type { Cell, Line, Run, TextStyle } from '../document';
 import { maxBy } from '../lists';
+import { isAscii } from '../text';
 
 /** Stands for any glyph of an icon font. */
 export const icon = '\ue000';
@@ -14,7 +15,7 @@ const tokens = /[\s\ue000]+|_{4,}|\.{5,}|(?:(?!_{4}|\.{5})[^\s\ue000]){1,500}/g;
 const sizeJump = 1.3;
 
 function clean(text: string): string {
-  return /^[\t -~]*$/.test(text)
+  return isAscii(text)
     ? text
     : text
         .replace(/[™®]/g, '')
@@ -35,6 +36,14 @@ function closeUpLetters(spaced: string): string {
 
 /** Each word takes the style of its first character, however many runs it is stored in. */
 function splitIntoCells(text: string, runs: Run[], start: number): Run[][] {
+  const [only] = runs;
+  if (
+    only &&
+    runs.every(run => isSameStyle(run, only)) &&
+    !cellBreak.test(text.slice(start))
+  ) {
+    return [[{ ...only, text: text.slice(start) }]];
+  }
   const cells: Run[][] = [];
   let runIndex = -1;
   let runEnd = 0;

@@ -1,13 +1,16 @@
 import type { Line } from '../document';
 import { median } from '../lists';
 import { buildLine, withCells } from './buildLine';
-import { textOf, type Row } from './rows';
+import { extentOf, textOf, type Row } from './rows';
 import { findJoiner, type Joiner, type PlacedLine } from './wrapping';
 
 function place(row: Row): PlacedLine[] {
-  const tab = { text: '\t', size: row.size, bold: false, italic: false };
   const line = buildLine(
-    row.fragments.flatMap(fragment => [...fragment.runs, tab]),
+    row.fragments.flatMap(({ runs }, index) =>
+      runs.map((run, position) =>
+        index > 0 && position === 0 ? { ...run, text: `\t${run.text}` } : run,
+      ),
+    ),
   );
   return line ? [{ line, row }] : [];
 }
@@ -75,10 +78,7 @@ function appendToCells(
 /** Turns one column's rows into lines, rejoining the text that the column's width wrapped. */
 export function toParagraphs(rows: Row[]): Line[] {
   const placed = rows.flatMap(place);
-  const columnRight = rows.reduce(
-    (most, row) => Math.max(most, row.right),
-    -Infinity,
-  );
+  const column = extentOf(rows);
   const leadings = placed.map(
     ({ row }, index) =>
       (row.baseline - (placed[index - 1]?.row.baseline ?? -Infinity)) /
@@ -102,7 +102,7 @@ export function toParagraphs(rows: Row[]): Line[] {
         above,
         below,
         following: placed[index + 1]?.line,
-        columnRight,
+        column,
         isJustified,
       });
       const joined =

@@ -19,7 +19,13 @@ export function groupIntoRows(fragments: Fragment[]): Row[] {
   )) {
     const { left, right, baseline, size } = fragment;
     const row = rows.at(-1);
-    if (row && baseline - row.baseline < 0.5 * Math.min(size, row.size)) {
+    // A large heading in the margin lines up with the top of its text, and so sits lower.
+    const isInMargin = row && right < row.left && size < 2 * row.size;
+    if (
+      row &&
+      baseline - row.baseline <
+        0.5 * (isInMargin ? size : Math.min(size, row.size))
+    ) {
       row.fragments.push(fragment);
       row.left = Math.min(row.left, left);
       row.right = Math.max(row.right, right);
@@ -45,4 +51,11 @@ export function textOf(fragment: Fragment | undefined): string {
 
 export function fragmentsOf(rows: Row[]): Fragment[] {
   return rows.flatMap(row => row.fragments);
+}
+
+export function extentOf(rows: Row[]): { left: number; right: number } {
+  return {
+    left: rows.reduce((least, row) => Math.min(least, row.left), Infinity),
+    right: rows.reduce((most, row) => Math.max(most, row.right), -Infinity),
+  };
 }

@@ -18,13 +18,22 @@ type Break = {
   above: PlacedLine;
   below: PlacedLine;
   following?: Line;
-  columnRight: number;
+  column: { left: number; right: number };
   isJustified: boolean;
 };
 
 const longestParagraph = 3000;
 const endsOpen = /(?:[,&/]|\p{L}-|\b(?:and|or|of|the|for|with|in|to|at|an?))$/u;
 const opensWithAddress = /^\S{0,80}(?:@|[a-z]{2}[._][a-z]{3}|:\/\/)/;
+
+function isCentredOrFlushRight(above: Row, below: Row): boolean {
+  const [left, right] = [below.left - above.left, below.right - above.right];
+  return (
+    above.fragments.length === 1 &&
+    Math.abs(left) > 2 &&
+    (Math.abs(right) < 2 || Math.abs(left + right) < 4)
+  );
+}
 
 function startsAfresh(above: string, below: string): boolean {
   const isHeadingNear =
@@ -64,7 +73,7 @@ export function findJoiner({
   above,
   below,
   following,
-  columnRight,
+  column,
   isJustified,
 }: Break): Joiner | null {
   const last = above.line.cells.at(-1);
@@ -79,7 +88,11 @@ export function findJoiner({
   ) {
     return null;
   }
-  const room = columnRight - above.row.right;
+  const isRaggedLeft = isCentredOrFlushRight(above.row, below.row);
+  const room =
+    column.right -
+    above.row.right +
+    (isRaggedLeft ? above.row.left - column.left : 0);
   if (isBrokenAddress(last.text, text, room < 2 * size)) {
     return '';
   }
@@ -87,7 +100,7 @@ export function findJoiner({
   const hasLead = cells[0]?.lead !== undefined;
   if (
     (last.bold !== bold && !last.lead && !hasLead) ||
-    Math.abs(indent) > 4 * size ||
+    (Math.abs(indent) > 4 * size && !isRaggedLeft) ||
     startsAfresh(last.text, text)
   ) {
     return null;
@@ -120,7 +133,8 @@ export function findJoiner({
     !/\d{4}/.test(last.text + text);
   return hangsFromBullet ||
     isMidSentence ||
-    (!hasLead && (isLongTitle || readsOn(last.text, text)))
+    (!hasLead &&
+      (isLongTitle || readsOn(paragraph.cells.at(-1)?.text ?? '', text)))
     ? ' '
     : null;
 }

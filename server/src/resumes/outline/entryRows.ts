@@ -34,50 +34,51 @@ function joinDateCells(pieces: Piece[]): Piece[] {
     : pieces;
 }
 
+function couldHeadEntry(text: string, { label }: Piece): boolean {
+  const isLinkOrRunOn = /^(?:https?:|www\.)|^\p{Ll}\S* \p{Ll}+ \p{Ll}+ /u.test(
+    text,
+  );
+  return label
+    ? headerLabels.includes(label)
+    : !isLinkOrRunOn && !isProse(text);
+}
+
+/** A date within a sentence dates nothing, unless the sentence opens with it. */
+function readPiece(piece: Piece, isDuty: boolean): Entry {
+  const found = findPeriod(piece.text);
+  const texts = (found?.rest ?? piece.text).split('\t').filter(Boolean);
+  const names = texts
+    .flatMap(text =>
+      found?.start ? text.split(/(?<=\p{Ll}{3})\. (?=\p{Lu})/u, 2) : text,
+    )
+    .filter(text => couldHeadEntry(text, piece));
+  const opensWithDates =
+    texts.length === 1 && !piece.text.startsWith(texts.join());
+  const isDated = isDuty
+    ? texts.length === 0 || (found?.start && names.length > 0)
+    : names.length === texts.length ||
+      (found?.start && (opensWithDates || names.some(namesRole)));
+  return {
+    pieces: isDuty && !isDated ? [] : names.map(text => ({ ...piece, text })),
+    period: isDated ? found : undefined,
+  };
+}
+
 function readRow(
   line: SectionLine,
   linePieces: Piece[],
   isBulletedList: boolean,
 ): Row {
-  const isDuty = line.bullet && !line.bold;
-  let period: Period | undefined;
-  const pieces = joinDateCells(linePieces.slice(0, 12)).flatMap(piece => {
-    const found = findPeriod(piece.text);
-    const texts = (found?.rest ?? piece.text).split('\t').filter(Boolean);
-    const kept = texts
-      .flatMap(text =>
-        found?.start ? text.split(/(?<=\p{Ll}{3})\. (?=\p{Lu})/u, 2) : text,
-      )
-      .filter(
-        text =>
-          headerLabels.includes(piece.label) ||
-          (!piece.label &&
-            !isProse(text) &&
-            !/^(?:https?:|www\.)|^\p{Ll}\S* \p{Ll}+ \p{Ll}+ /u.test(text)),
-      );
-    const opensOrCloses =
-      found?.start &&
-      !found.rest.includes('\t') &&
-      !piece.text.startsWith(found.rest);
-    const isDated =
-      found &&
-      (texts.length === 0 ||
-        (isDuty
-          ? (found.start ?? isBulletedList) && kept.length > 0
-          : kept.length === texts.length ||
-            opensOrCloses ||
-            (found.start && kept.some(namesRole))));
-    if (isDated && !period?.start) {
-      period = found;
-    }
-    return isDuty && !isDated && !isBulletedList
-      ? []
-      : kept.map(text => ({ ...piece, text }));
-  });
+  const isDuty = line.bullet && !line.bold && !isBulletedList;
+  const parts = joinDateCells(linePieces.slice(0, 12)).map(piece =>
+    readPiece(piece, isDuty),
+  );
+  const pieces = parts.flatMap(part => part.pieces);
+  const periods = parts.flatMap(part => part.period ?? []);
   return {
     line,
     pieces,
-    period,
+    period: periods.find(period => period.start) ?? periods.at(-1),
     isHeader: pieces.length > 0 && !line.text.endsWith(':'),
   };
 }
@@ -102,27 +103,23 @@ function joinWrappedDates(pieces: Piece[][]): Piece[][] {
 }
 
 /** Among jobs with spans of time, an award's year or a bulleted project's dates open no entry. */
-function dropStrayDates(rows: Row[]): void {
-  if (
-    rows.some(
-      ({ period, line }) =>
-        period?.start && !line.bullet && line.section === 'experience',
-    )
-  ) {
-    for (const row of rows) {
-      const { line, period, pieces } = row;
-      if (
-        period &&
-        (line.bullet || !period.start) &&
-        line.cells.length === 1 &&
-        !line.bold &&
-        pieces.length > 0 &&
-        !namesRole(line.text)
-      ) {
-        Object.assign(row, { period: undefined, isHeader: false });
-      }
-    }
-  }
+function dropStrayDates(rows: Row[]): Row[] {
+  const hasSpans = rows.some(
+    ({ period, line }) =>
+      period?.start && !line.bullet && line.section === 'experience',
+  );
+  return rows.map(row => {
+    const { line, period, pieces } = row;
+    const isPlainText =
+      line.cells.length === 1 && !line.bold && pieces.length > 0;
+    const isStray =
+      hasSpans &&
+      period &&
+      (line.bullet || !period.start) &&
+      isPlainText &&
+      !namesRole(line.text);
+    return isStray ? { ...row, period: undefined, isHeader: false } : row;
+  });
 }
 
 /** The lines of one kind of section, each with its dates and whatever in it could head an entry. */
@@ -140,6 +137,5 @@ export function readRows(outline: Outline, section: SectionKind): Row[] {
   const rows = lines.map((line, index) =>
     readRow(line, pieces[index] ?? [], isBulletedList && !lines[0]?.bold),
   );
-  dropStrayDates(rows);
-  return rows;
+  return dropStrayDates(rows);
 }

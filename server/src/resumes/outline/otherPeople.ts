@@ -50,7 +50,7 @@ function readBlock(
     );
     const isFormRow =
       first.label !== undefined &&
-      holds(/\d{3}/, block) &&
+      holds(/\d{3}/, onLine) &&
       next[0]?.label !== undefined;
     if (
       isSetApart ||

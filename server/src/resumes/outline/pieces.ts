@@ -18,7 +18,10 @@ const separators =
 function splitLine(line: SectionLine, lineIndex: number): Piece[] {
   return line.cells.flatMap(({ text, size }) => {
     const labelled = splitLabel(text);
-    return (labelled?.value ?? text).split(separators).map((item, index) => {
+    const isBareLabel = !labelled && findLabelKind(text) !== undefined;
+    return (
+      isBareLabel ? [text] : (labelled?.value ?? text).split(separators)
+    ).map((item, index) => {
       const own =
         index === 0 && labelled
           ? { kind: labelled.kind, value: item }
@@ -42,9 +45,8 @@ function readBareLabel({ text, label, line }: Piece): LabelKind | undefined {
   const kind = line.cells.some(cell => trimSeparators(cell.text) === text)
     ? findLabelKind(text)
     : undefined;
-  return (kind === 'otherPerson' && !text.includes(' ')) ||
-    (kind === 'otherPerson' && /manager/i.test(text)) ||
-    (text.length === 1 && line.cells.length === 1)
+  const isTitle = kind === 'otherPerson' && /^\S+$|manager/i.test(text);
+  return isTitle || (text.length === 1 && line.cells.length === 1)
     ? undefined
     : kind;
 }
@@ -58,7 +60,7 @@ export function splitIntoPieces(lines: SectionLine[]): Piece[][] {
     const pieces = splitLine(line, lineIndex);
     const labels = pieces.map(readBareLabel);
     if (
-      labels.length > 1 &&
+      new Set(labels).size > 1 &&
       !/\d\d|@/.test(line.text) &&
       labels.every((label, index) => label ?? index > 1) &&
       line.cells.length === labels.length
@@ -75,14 +77,17 @@ export function splitIntoPieces(lines: SectionLine[]): Piece[][] {
       return [];
     }
     const values = pieces.flatMap((piece, index) => {
+      // A lone "Email" may be a link, with no value after it.
+      const carried =
+        pending === 'email' && !piece.text.includes('@') ? undefined : pending;
       const label =
         piece.label ??
-        pending ??
+        carried ??
         (pieces.length === columnLabels.length
           ? columnLabels[index]
           : undefined);
 
-      const announces = pending && index > 0 ? undefined : labels[index];
+      const announces = carried && index > 0 ? undefined : labels[index];
       pending = announces;
       return announces || !piece.text ? [] : [{ ...piece, label }];
     });

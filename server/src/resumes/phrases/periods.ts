@@ -1,4 +1,4 @@
-import { fold, trimSeparators, wordsOf } from '../text';
+import { fold, trimSeparators, wordSet, wordsOf } from '../text';
 import {
   monthNames,
   presentWords,
@@ -16,6 +16,17 @@ const monthNumbers = new Map(
   ),
 );
 
+const periodWords = wordSet(
+  [
+    monthNames,
+    seasons,
+    presentWords,
+    sinceWords,
+    untilWords,
+    'st nd rd th de onwards year years yr yrs month months mo mos',
+  ].join(),
+);
+
 const year = '(?:19[5-9]\\d|20[0-4]\\d)';
 const monthName = `(?:${[...monthNames.flat(), ...seasons].join('|')})\\.?`;
 const day = '\\d{1,2}(?:st|nd|rd|th|\\.)?';
@@ -29,11 +40,13 @@ const date = [
 const shortDate = '(?:0?[1-9]|1[0-2])[/.]\\d\\d';
 const until = `(?:\\s?[-–—~→]{1,2}\\s?(?:(?:to|till) )?|\\s(?:${untilWords.join('|')})\\s)`;
 const periodPattern = new RegExp(
-  `(?<![\\p{L}\\d/])(?:(?<since>${sinceWords.join('|')}):? )?` +
+  `(?<![a-zà-ž\\d/])(?:(?<since>${sinceWords.join('|')}):? )?` +
     `(?:(?<start>${date}|${shortDate}|${monthName})${until}(?:(?<end>${date}|${shortDate}|\\d\\d)|(?<present>${presentWords.join('|')}))` +
-    `|(?<only>${date})(?<open> ?[-–—](?=\\t|\\)|$)| onwards)?)(?![\\p{L}\\d@])`,
-  'giu',
+    `|(?<only>${date})(?<open> ?[-–—](?=\\t|\\)|$)| onwards)?)(?![a-zà-ž\\d@])`,
+  'gi',
 );
+/** How far before its first digit a period can start. */
+const longestOpening = 40;
 const mayHoldDate = /(?:19|20)\d\d|[a-z.] ?['’‘ -]\d\d\b|\d\/\d\d/i;
 
 function toDate(text: string, fallbackYear?: string): string | null {
@@ -72,7 +85,12 @@ function readDates({
 }: Record<string, string | undefined>): Omit<Period, 'rest'> {
   if (start) {
     const endDate = end ? toDate(end) : 'present';
-    return { start: toDate(start, end && endDate?.slice(0, 4)), end: endDate };
+    const startDate = toDate(start, end && endDate?.slice(0, 4));
+    const runsBackwards =
+      startDate && endDate && endDate < startDate.slice(0, 4);
+    return runsBackwards
+      ? { start: null, end: startDate }
+      : { start: startDate, end: endDate };
   }
   const [, from, to] = /^(20\d\d)[-/](\d\d)$/.exec(only) ?? [];
   if (from && to && `20${to}` > from) {
@@ -83,14 +101,22 @@ function readDates({
     : { start: null, end: toDate(only) };
 }
 
+/** `matchAll` would copy this large pattern on every call. */
+function findBestMatch(text: string): RegExpExecArray | undefined {
+  let last: RegExpExecArray | undefined;
+  periodPattern.lastIndex = Math.max(0, text.search(/\d/) - longestOpening);
+  for (let match; (match = periodPattern.exec(text));) {
+    if (match.groups?.start ?? match.groups?.since) {
+      return match;
+    }
+    last = match;
+  }
+  return last;
+}
+
 /** The first span of time in a text, or else its last lone date. */
 export function findPeriod(text: string): Period | undefined {
-  const matches = mayHoldDate.test(text)
-    ? [...text.matchAll(periodPattern)]
-    : [];
-  const match =
-    matches.find(({ groups }) => groups?.start ?? groups?.since) ??
-    matches.at(-1);
+  const match = mayHoldDate.test(text) ? findBestMatch(text) : undefined;
   if (!match?.groups) {
     return undefined;
   }
@@ -113,5 +139,10 @@ export function findPeriod(text: string): Period | undefined {
 
 /** Whether the text is a date or a span of time and nothing more. */
 export function isPeriod(text: string): boolean {
-  return text.length < 60 && findPeriod(text)?.rest === '';
+  return (
+    text.length < 60 &&
+    /\d\d/.test(text) &&
+    wordsOf(text).every(word => periodWords.has(word)) &&
+    findPeriod(text)?.rest === ''
+  );
 }

@@ -1,48 +1,23 @@
 import {
   capitalise,
-  fold,
   isUpperCase,
   keyOf,
   trimSeparators,
   wordsOf,
 } from '../text';
 import { resumeTitle } from '../words/headings';
-import {
-  givenNames,
-  honorifics,
-  iberianSurnames,
-  leadingSurnames,
-  postNominals,
-  surnameParticles,
-} from '../words/names';
+import { honorifics } from '../words/names';
+import { divideName } from './nameOrder';
+import { isGivenName, isInitial, isPostNominal, isShouted } from './nameWords';
 
 /** `isClear` is false where the words could be divided another way. */
 export type PersonName = { first: string; last: string; isClear: boolean };
 
 const nameWord = /^(?:\p{L}[\p{L}\p{M}'’-]*\.?|(?:\p{L}\.)+\p{L}?)$/u;
-const eastAsianSyllables =
-  /^(?:(?:[zcstkpn]h|ng|tr|[bcdfghjklmnpqrstvwxyz])?[aeiouy]{1,3}(?:ng|nh|[nmkct])?-?){1,2}$/;
 const titleBeforeName = new RegExp(
   `${resumeTitle.source}(?: (?:of|for|de|von|di)\\b)?|^(?:hi|hello)[,!]? i(?:['’]m| am)|^my name is`,
   'giu',
 );
-
-const bare = (word: string): string => fold(word).replaceAll('.', '');
-const isInitial = (word: string): boolean =>
-  /^(?:\p{L}\.)*\p{L}\.?$/u.test(word) && word !== 'Ó';
-const isParticle = (word: string): boolean =>
-  surnameParticles.has(bare(word)) && !isInitial(word);
-const isPostNominal = (word: string): boolean =>
-  postNominals.has(bare(word).split(/[-/]/)[0] ?? '');
-
-/** "LEE" and "McKAY" are, but not initials such as "TJ". */
-const isShouted = (word: string): boolean =>
-  isUpperCase(word.replace(/^Ma?c|(?<=\p{Lu})[^\0-~](?=\p{Lu})|ß$/gu, '')) &&
-  /[aeiouy]|[^\0-~]/i.test(word);
-
-export function isGivenName(word: string): boolean {
-  return givenNames.has(wordsOf(word)[0] ?? '');
-}
 
 /** Keeps the owner's own capitals, unless the word is all in one case. */
 function tidyCase(words: string[], isAllLowerCase: boolean): string {
@@ -80,72 +55,6 @@ function toWords(text: string): string[] {
     words.pop();
   }
   return words;
-}
-
-/** Gives the given names, the surname's words, and whether that division is clear. */
-function divide(words: string[]): [string[], string[], boolean] {
-  const at = (index: number, isClear: boolean): ReturnType<typeof divide> => [
-    words.slice(0, index),
-    words.slice(index),
-    isClear,
-  ];
-  const [opening = '', ...others] = words;
-  if (words.length === 1) {
-    return at(1, false);
-  }
-  const capitals = words.filter(word => isShouted(word) && !isInitial(word));
-  const rest = words.filter(word => !capitals.includes(word));
-  if (
-    capitals.join('').length > 2 &&
-    rest.some(word => !isUpperCase(word) && !isParticle(word))
-  ) {
-    const isGivenNameStressed =
-      capitals[0] === opening &&
-      isGivenName(opening) &&
-      !rest.some(isGivenName) &&
-      !leadingSurnames.has(fold(opening));
-    return isGivenNameStressed
-      ? [capitals, rest, true]
-      : [rest, capitals, true];
-  }
-  if (
-    leadingSurnames.has(fold(opening)) &&
-    !leadingSurnames.has(fold(words.at(-1) ?? '')) &&
-    others.every(word => eastAsianSyllables.test(fold(word)))
-  ) {
-    const isClear =
-      others.length > 1 || others.some(word => word.includes('-'));
-    return isClear || !/^(?:kim|lee)$/i.test(opening)
-      ? [others, [opening], isClear]
-      : at(1, false);
-  }
-  const particle = words.findIndex(
-    (word, index) => index > 0 && index < words.length - 1 && isParticle(word),
-  );
-  const iberian = words.findIndex(
-    (word, index) =>
-      index > 0 &&
-      (iberianSurnames.has(fold(word)) || /.{3}ez$/.test(fold(word))),
-  );
-  if (particle > 0 || iberian > 0) {
-    return at(
-      Math.min(...[particle, iberian].filter(index => index > 0)),
-      words.length < 5,
-    );
-  }
-  const middles = words.slice(1, -1);
-  if (
-    middles.length === 2 &&
-    !middles.some(isInitial) &&
-    !isGivenName(middles[1] ?? '')
-  ) {
-    return at(2, false);
-  }
-  return at(
-    -1,
-    leadingSurnames.has(fold(words.at(-1) ?? '')) ||
-      middles.every(word => isInitial(word) || isGivenName(word)),
-  );
 }
 
 /** Reads text that has the shape of a person's name, leaving out titles, letters after it and nicknames. */
@@ -197,7 +106,7 @@ export function readPersonName(
         !hasCapitalSurname &&
         (!isGivenName(words[0] ?? '') || isGivenName(words.at(-1) ?? ''))
       ? [words.slice(1), words.slice(0, 1), words.length === 2]
-      : divide(words);
+      : divideName(words);
   const isAllLowerCase = !/\p{Lu}/u.test(stripped);
   const spoken = first.filter(word => !isInitial(word));
   return {

@@ -35,15 +35,17 @@ export function roleLeaning(text: string): number {
         : Number(
             words.some(word => tradeSurnames.has(word) || titleWords.has(word)),
           );
-  const organisation = organisationWords.has(last)
-    ? 2
-    : words.some(word => organisationWords.has(word))
-      ? 0.8
-      : 0;
+  const organisation =
+    organisationWords.has(last) ||
+    (words[1] === 'of' && organisationWords.has(words[0] ?? ''))
+      ? 2
+      : words.some(word => organisationWords.has(word))
+        ? 0.8
+        : 0;
   return role - (legalForm.test(text) ? 4 : organisation);
 }
 
-const opensWithVerb =
+export const opensWithVerb =
   /^(?:\p{Lu}\p{Ll}{2,}ed|Led|Ran|Built|Wrote|Took|Kept|Made|Gave|Drove|Won|Cut|Set|Grew|Taught|Sold|Met|Did|Put|Dealt|Oversaw|Responsible|Duties|Working|Currently|I|My|We) [\p{Ll}\d]/u;
 
 /** Whether the text is a sentence, as opposed to a name, a title or a list of them. */

@@ -71,7 +71,7 @@ export const flowingLayouts = {
       'Education:',
       `${person.qualification}, ${person.institution}, 2008-2011`,
       '',
-      'Referee: Margaret Ashdown',
+      'Referee: Margaret Colbourne',
       '07700 900999',
     ),
   }),
@@ -153,8 +153,11 @@ export const flowingLayouts = {
       ),
     ],
     body: [
-      p('Your consultant: Oliver Trent'),
-      p('07700 900555 | oliver.trent@larkspur.example.com'),
+      ...plain(
+        'Your consultant: Oliver Trent',
+        'Mobile: 07700 900555',
+        'Email: oliver.trent@larkspur.example.com',
+      ),
       p(`Candidate: ${person.signed}`, { bold: true, spaceAbove: 14 }),
       ...plain(
         `Location: ${person.town}`,

@@ -43,14 +43,12 @@ export const duties = [
   'Looked after the Excel Freight account, worth 1 250 000 a year, and reported to the Regional Director every week without fail',
   'Trained new starters',
 ];
-export const lookalikes = ['Excel', 'Swift', 'Go', 'Java', 'Word', 'Outlook'];
-
 export const referee = plain(
-  'Margaret Ashdown',
+  'Margaret Colbourne',
   'Operations Director, Pellam Group',
   '9 Quarry Road, Exeter EX4 9ZZ',
   'Mobile: 07700 900999',
-  'margaret.ashdown@example.com',
+  'margaret.colbourne@example.com',
 );
 
 export const summary = (title = 'Profile'): Block[] => [

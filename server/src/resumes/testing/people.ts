@@ -65,12 +65,12 @@ function person(
 
 export const people = [
   person(
-    "Siobhán|O'Halloran|Siobhán O'Halloran RGN",
-    'shivvy82@example.com|087 555 0142',
-    'Galway|14 Ard na Gréine|Galway|H91 X2K4',
+    "Órlaith|O'Mahony|Órlaith O'Mahony RGN",
+    'orlie82@example.com|087 555 0142',
+    'Limerick|14 Ard na Gréine|Limerick|V94 X2K4',
     [
       'Clinical Nurse Manager|St Enda’s Hospice|Tuam',
-      'Staff Nurse|Corrib General Hospital|Sligo',
+      'Staff Nurse|Moyvale General Hospital|Sligo',
       'Bank Nurse|Westcare|Ennis',
     ],
     'Syringe drivers|Symptom control|Venepuncture|Bereavement support|Rostering|Clinical audit',
@@ -113,8 +113,8 @@ export const people = [
     'Welding Technology Certificate|Bayou State Community College',
   ),
   person(
-    'Annelien|van der Merwe',
-    'avdmerwe@example.org|082 555 0164',
+    'Marelize|van den Heever',
+    'mvdheever@example.org|082 555 0164',
     'Stellenbosch|8 Protea Street|Stellenbosch|7600',
     [
       'Head of Mathematics|Eikeboom High School|Paarl',
@@ -185,8 +185,8 @@ export const people = [
     'Master of Engineering|Hochschule Habichtswald',
   ),
   person(
-    'Abdul Rahman|Al Mazrouei',
-    'a.almazrouei@example.net|+971 50 555 0138',
+    'Abdul Rahman|Al Ketbi',
+    'a.alketbi@example.net|+971 50 555 0138',
     'Sharjah|PO Box 55012|Sharjah|United Arab Emirates',
     [
       'HSE Officer|Falcon Reach Contracting LLC|Dubai',

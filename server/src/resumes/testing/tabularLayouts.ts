@@ -243,6 +243,29 @@ export const tabularLayouts = {
     ],
   }),
 
+  'centred headings, with skills in two lists': person => {
+    const centred = (text: string): Block => ({
+      ...heading(text),
+      centred: true,
+    });
+    return {
+      body: [
+        { ...banner(person.signed), centred: true },
+        p(`${person.address.join(', ')} • ${person.phone}`, { centred: true }),
+        p(person.email, { centred: true }),
+        centred('Skills'),
+        table(
+          [0.35, 0.65],
+          [bullets(person.skills.slice(0, 3)), bullets(person.skills.slice(3))],
+        ),
+        centred('Experience'),
+        ...usualHistory(person).slice(1),
+        centred('Education'),
+        ...schooling(person).slice(1),
+      ],
+    };
+  },
+
   'two sections side by side at the foot': person => ({
     body: [
       banner(person.signed),

@@ -15,7 +15,7 @@ export const labelPhrases = {
     `last name, surname, surname(s), family name, nachname, familienname, nom, nom de famille, apellido, apellidos, sobrenome, cognome, achternaam, nazwisko, soyadı, фамилия`,
   ),
   email: phraseSet(
-    `e, email, e-mail, mail, email address, e-mail address, email id, e-mail id, mail id, personal email, work email, courriel, correo, correo electrónico, e-posta`,
+    `e, email, e-mail, mail, email address, e-mail address, email id, e-mail id, mail id, personal email, professional email, work email, courriel, correo, correo electrónico, e-posta`,
   ),
   mobile: phraseSet(
     `m, c, mob, mob no, mobile, mobile no, mobile number, mobile phone, cell, cell no, cell number, cell phone, cellphone, cellular, hp, whatsapp, handy, mobil, portable, móvil, celular, cel, cellulare, telemóvel, mobiel, gsm`,
