@@ -49,6 +49,7 @@ const environmentSchema = z.object({
     .optional(),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
   API_URL: webAddress.optional(),
+  ALLOW_PRIVATE_HOSTS: z.stringbool('Use true or false').default(false),
 });
 
 export type Settings = {
@@ -68,6 +69,8 @@ export type Settings = {
   agencyCreators: string[];
   requestsPerMinute: number;
   apiUrl: string | undefined;
+  /** Whether webhooks and mailboxes may be on this server's own network. */
+  allowPrivateHosts: boolean;
 };
 
 const isLoopback = (address: string): boolean =>
@@ -111,6 +114,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     agencyCreators: env.AGENCY_CREATORS ?? ['*'],
     requestsPerMinute: env.RATE_LIMIT_PER_MINUTE,
     apiUrl: env.API_URL,
+    allowPrivateHosts: env.ALLOW_PRIVATE_HOSTS,
   };
 }
 
