@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { agencySchema } from '../accounts/agency';
 import { defineRoutes } from '../api/route';
 import { entitySchemas, type EntityName } from './entities';
 
@@ -27,6 +28,11 @@ export const syncRoutes = defineRoutes({
     path: '/changes',
     access: 'member',
     query: z.object({ since: z.string().max(200).optional() }),
-    response: z.object({ cursor: z.string(), changes: z.array(changeSchema) }),
+    response: z.object({
+      cursor: z.string(),
+      changes: z.array(changeSchema),
+      /** Present when the agency's own settings have changed. */
+      agency: agencySchema.optional(),
+    }),
   },
 });

@@ -32,7 +32,12 @@ const insertChange = prepared(
 
 /** Adds the write to the change feed, if it touched anything that phones keep. */
 async function publish(trx: Unscoped, tx: WriteTx): Promise<boolean> {
-  const touched = [...tx.touched].filter(([table]) => tables[table].entity);
+  const touched: [string, Set<string>][] = [...tx.touched].filter(
+    ([table]) => tables[table].entity,
+  );
+  if (tx.agencyChanged) {
+    touched.push(['agencies', new Set([tx.agency.id])]);
+  }
   if (touched.length > 0) {
     await insertChange(trx, {
       agencyId: tx.agency.id,

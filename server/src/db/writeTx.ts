@@ -16,6 +16,11 @@ export type NewRow<Name extends TableName> = Omit<
   id?: string;
 };
 
+type AgencySettings = Pick<
+  AgencyRow,
+  'name' | 'feedToken' | 'country' | 'timeZone' | 'currency'
+>;
+
 type Circumstances = { memberId: string | null; now: string; edit: Edit };
 
 /** One agency's write transaction: the only way to change its rows. */
@@ -26,6 +31,7 @@ export class WriteTx extends AgencyDb {
   /** When the user made this change, which for offline work is earlier than `now`. */
   readonly edit: Edit;
   readonly touched = new Map<TableName, Set<string>>();
+  agencyChanged = false;
 
   constructor(
     database: Database,
@@ -67,6 +73,18 @@ export class WriteTx extends AgencyDb {
   async remove(table: TableName, id: string): Promise<void> {
     const { agencyId } = this.#stamp(table, id);
     await deleteRow(this[internals].executor, table, { agencyId, id });
+  }
+
+  /** `agency` holds the new values afterwards, and the change feed takes them to every phone. */
+  async updateAgency(changes: Partial<AgencySettings>): Promise<void> {
+    const { id, version } = this.agency;
+    await this[internals].executor
+      .updateTable('agencies')
+      .set({ ...changes, version })
+      .where('id', '=', id)
+      .execute();
+    Object.assign(this.agency, changes);
+    this.agencyChanged = true;
   }
 
   #stamp(

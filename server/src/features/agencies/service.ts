@@ -10,7 +10,7 @@ import { conflict } from '../../errors';
 import type { Result } from '../../http/handlers';
 import { findEarlierAnswer, once, type Receipt } from '../../http/receipts';
 import { randomCode } from '../../randomCode';
-import { mayCreateAgency, type Settings } from '../../settings';
+import { mayCreateAgency } from '../../settings';
 import {
   admitSessions,
   findActiveMember,
@@ -20,6 +20,7 @@ import {
 import { scheduleHousekeeping } from '../housekeeping';
 import { acceptInvite, addFounder, getInvite } from '../members/invites';
 import { addDefaultStages } from '../stages/service';
+import { showMembership } from './show';
 
 type Membership = Result<'createAgency'>;
 type Newcomer = {
@@ -27,19 +28,6 @@ type Newcomer = {
   caller: Caller;
   receipt: Receipt | undefined;
 };
-
-export function showMembership(
-  settings: Settings,
-  { member, agency }: MembershipRows,
-): Membership {
-  return {
-    member,
-    agency: {
-      ...agency,
-      inboundAddress: `${agency.inboundName}@${settings.inboundDomain}`,
-    },
-  };
-}
 
 const alreadyInAgency = (): ApiError =>
   conflict(

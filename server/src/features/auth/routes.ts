@@ -1,7 +1,7 @@
 import type { authRoutes } from '@deskhand/core';
 import type { Backend } from '../../backend';
 import type { Handlers, Result } from '../../http/handlers';
-import { showMembership } from '../agencies/service';
+import { showMembership } from '../agencies/show';
 import { redeemCode } from './codes';
 import { sendCode } from './sendCode';
 import { endSession, identify, startSession, type Caller } from './sessions';

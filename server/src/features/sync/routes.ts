@@ -1,18 +1,32 @@
 import type { syncRoutes } from '@deskhand/core';
-import type { Handlers } from '../../http/handlers';
+import type { Handlers, MemberContext, Result } from '../../http/handlers';
+import { showAgency } from '../agencies/show';
 import { currentCursor, readChanges } from './service';
+
+type ChangePage = Result<'getChanges'>;
 
 // Under the app's 15 s timeout.
 const waitMs = 10_000;
 
+async function readPage(
+  viewer: MemberContext<ChangePage>,
+  since: string,
+): Promise<ChangePage> {
+  const { agencyChanged, ...page } = await readChanges(viewer, since);
+  const { db, services } = viewer;
+  return agencyChanged
+    ? { ...page, agency: showAgency(services.settings, db.agency) }
+    : page;
+}
+
 export const syncHandlers: Handlers<typeof syncRoutes> = {
-  async getChanges({ query: { since }, nextChange, ...viewer }) {
+  async getChanges({ query: { since }, ...viewer }) {
     if (!since) {
       return { cursor: currentCursor(viewer), changes: [] };
     }
-    const page = await readChanges(viewer, since);
+    const page = await readPage(viewer, since);
     return page.cursor === since
-      ? readChanges(await nextChange(waitMs), since)
+      ? readPage(await viewer.nextChange(waitMs), since)
       : page;
   },
 };

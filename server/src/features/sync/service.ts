@@ -7,7 +7,12 @@ import type { Keyed, Table } from '../../db/tables/table';
 import { conflict } from '../../errors';
 
 type Viewer = { db: AgencyDb; member: MemberRow };
-type ChangePage = { cursor: string; changes: Change[] };
+type ChangePage = {
+  cursor: string;
+  changes: Change[];
+  agencyChanged?: boolean;
+};
+type Touched = [TableName | 'agencies', string[]][];
 type SyncedRow = Keyed & { version: number; deletedAt?: string | null };
 
 const pageSize = 300;
@@ -62,6 +67,8 @@ export async function readChanges(
   const unseen = db
     .selectFrom('changes')
     .where('version', '>', seen)
+    // Later writes wait for the next page, so that `db.agency` is as new as this one.
+    .where('version', '<=', db.agency.version)
     .orderBy('version');
 
   let backlog = 0;
@@ -76,13 +83,18 @@ export async function readChanges(
     throw expired;
   }
 
+  let agencyChanged = false;
   const latest = new Map<string, [TableName, string, number]>();
   for (const { version, touched } of await unseen
     .select(['version', 'touched'])
     .where('version', '<=', last)
     .execute()) {
-    for (const [name, ids] of JSON.parse(touched) as [TableName, string[]][]) {
-      ids.forEach(id => latest.set(`${name} ${id}`, [name, id, version]));
+    for (const [name, ids] of JSON.parse(touched) as Touched) {
+      if (name === 'agencies') {
+        agencyChanged = true;
+      } else {
+        ids.forEach(id => latest.set(`${name} ${id}`, [name, id, version]));
+      }
     }
   }
   const changes: Change[] = [];
@@ -92,5 +104,5 @@ export async function readChanges(
       changes.push(change);
     }
   }
-  return { cursor: prefix + last, changes };
+  return { cursor: prefix + last, changes, agencyChanged };
 }

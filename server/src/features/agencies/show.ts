@@ -1,0 +1,19 @@
+import type { Agency } from '@deskhand/core';
+import type { AgencyRow } from '../../db/tables/accounts';
+import type { Result } from '../../http/handlers';
+import type { Settings } from '../../settings';
+import type { MembershipRows } from '../auth/sessions';
+
+export function showAgency(settings: Settings, agency: AgencyRow): Agency {
+  return {
+    ...agency,
+    inboundAddress: `${agency.inboundName}@${settings.inboundDomain}`,
+  };
+}
+
+export function showMembership(
+  settings: Settings,
+  { member, agency }: MembershipRows,
+): Result<'createAgency'> {
+  return { member, agency: showAgency(settings, agency) };
+}
