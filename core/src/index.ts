@@ -8,6 +8,7 @@ export * from './deleted';
 export * from './files';
 export * from './inbox';
 export * from './jobs';
+export * from './mail';
 export * from './notes';
 export * from './pipeline';
 export * from './records';

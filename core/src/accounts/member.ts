@@ -11,6 +11,8 @@ export const memberSchema = z.object({
   /** Empty until an invited member joins. */
   name: z.string(),
   email: z.string(),
+  /** Ends every mail that they send. */
+  signature: z.string(),
   role: roleSchema,
   status: z.enum(['invited', 'active', 'removed']),
   inviteCode: z.string().nullable(),

@@ -7,6 +7,7 @@ import { deletedRoutes } from '../deleted/routes';
 import { fileRoutes } from '../files/routes';
 import { inboxRoutes } from '../inbox/routes';
 import { jobRoutes } from '../jobs/routes';
+import { mailRoutes } from '../mail/routes';
 import { noteRoutes } from '../notes/routes';
 import { pipelineRoutes } from '../pipeline/routes';
 import { searchRoutes } from '../search/routes';
@@ -27,6 +28,7 @@ export const routes = {
   ...noteRoutes,
   ...fileRoutes,
   ...inboxRoutes,
+  ...mailRoutes,
   ...searchRoutes,
   ...deletedRoutes,
   ...activityRoutes,

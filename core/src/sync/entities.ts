@@ -6,6 +6,7 @@ import { contactSchema } from '../contacts/contact';
 import { fileEntities } from '../files/entities';
 import { inboxEntities } from '../inbox/entities';
 import { jobSchema } from '../jobs/job';
+import { mailEntities } from '../mail/entities';
 import { noteEntities } from '../notes/entities';
 import { applicationSchema } from '../pipeline/application';
 import { searchEntities } from '../search/entities';
@@ -23,6 +24,7 @@ export const entitySchemas = {
   ...noteEntities,
   ...fileEntities,
   ...inboxEntities,
+  ...mailEntities,
   ...searchEntities,
 };
 

@@ -16,6 +16,7 @@ import { pipelineHandlers } from './pipeline/routes';
 import { searchHandlers } from './search/routes';
 import { stageHandlers } from './stages/routes';
 import { syncHandlers } from './sync/routes';
+import { templateHandlers } from './templates/routes';
 
 /** A route without a handler is a type error here. */
 export const handlers: Handlers<Routes> = {
@@ -35,4 +36,5 @@ export const handlers: Handlers<Routes> = {
   ...searchHandlers,
   ...stageHandlers,
   ...syncHandlers,
+  ...templateHandlers,
 };

@@ -8,6 +8,7 @@ import * as search from './005-search';
 import * as notes from './006-notes';
 import * as files from './007-files';
 import * as inbox from './008-inbox';
+import * as mail from './009-mail';
 
 /** Forward only. A released migration is never edited. */
 const migrations: Record<string, Migration> = {
@@ -19,6 +20,7 @@ const migrations: Record<string, Migration> = {
   '006-notes': notes,
   '007-files': files,
   '008-inbox': inbox,
+  '009-mail': mail,
 };
 
 export async function migrate(db: Unscoped): Promise<void> {

@@ -2,6 +2,7 @@ import { accountTables, type AccountRows } from './accounts';
 import { fileTables } from './files';
 import { inboxTables } from './inbox';
 import { journalTables, type ChangeRow } from './journal';
+import { mailTables } from './mail';
 import { noteTables } from './notes';
 import { pipelineTables } from './pipeline';
 import { recordTables } from './records';
@@ -19,6 +20,7 @@ export const tables = {
   ...fileTables,
   ...termTables,
   ...inboxTables,
+  ...mailTables,
   ...searchTables,
 };
 

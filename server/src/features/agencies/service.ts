@@ -20,6 +20,7 @@ import {
 import { scheduleHousekeeping } from '../housekeeping';
 import { acceptInvite, addFounder, getInvite } from '../members/invites';
 import { addDefaultStages } from '../stages/service';
+import { addStarterTemplates } from '../templates/starters';
 import { showMembership } from './show';
 
 type Membership = Result<'createAgency'>;
@@ -138,6 +139,7 @@ export async function createAgency(
     seat,
     async tx => {
       await addDefaultStages(tx);
+      await addStarterTemplates(tx);
       await scheduleHousekeeping(tx);
       return addFounder(tx, seat.memberId, caller.session, fields.memberName);
     },

@@ -1,0 +1,3 @@
+import { templateSchema } from './template';
+
+export const mailEntities = { template: templateSchema };
