@@ -13,8 +13,10 @@ export const emailSchema = z.object({
   threadId: z.string(),
   direction: z.enum(['in', 'out']),
   status: z.enum(['queued', 'sent', 'failed', 'received']),
-  /** Why an outgoing message did not arrive. */
+  /** Why an outgoing message did not arrive, or is still waiting. */
   failure: z.string().nullable(),
+  /** Set when, for all that, `some` recipients have it, or it is `unknown` whether they do. */
+  reached: z.enum(['some', 'unknown']).nullable(),
   /** The member who wrote an outgoing message. */
   authorId: z.string().nullable(),
   /** Addresses are bare and in lower case. Empty if the message names no sender. */

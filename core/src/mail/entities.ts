@@ -1,3 +1,4 @@
+import { bounceSchema } from './bounce';
 import { templateSchema } from './template';
 
-export const mailEntities = { template: templateSchema };
+export const mailEntities = { template: templateSchema, bounce: bounceSchema };

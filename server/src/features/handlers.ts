@@ -12,6 +12,7 @@ import { inboxHandlers } from './inbox/routes';
 import { jobHandlers } from './jobs/routes';
 import { memberHandlers } from './members/routes';
 import { noteHandlers } from './notes/routes';
+import { outgoingHandlers } from './outgoing/routes';
 import { pipelineHandlers } from './pipeline/routes';
 import { searchHandlers } from './search/routes';
 import { stageHandlers } from './stages/routes';
@@ -32,6 +33,7 @@ export const handlers: Handlers<Routes> = {
   ...jobHandlers,
   ...memberHandlers,
   ...noteHandlers,
+  ...outgoingHandlers,
   ...pipelineHandlers,
   ...searchHandlers,
   ...stageHandlers,

@@ -32,6 +32,7 @@ export async function up(db: MigrationDb): Promise<void> {
       direction: 'text',
       status: 'text',
       failure: 'text?',
+      reached: 'text?',
       authorId: 'text?',
       from: 'text',
       fromName: 'text',
@@ -53,7 +54,7 @@ export async function up(db: MigrationDb): Promise<void> {
       // Last, so that reading the other columns never pages through it.
       bodyText: 'text',
     },
-    indexes: [['threadId', 'position'], ['from'], ['providerId']],
+    indexes: [['threadId', 'position'], ['from'], ['providerId'], ['status']],
   });
 
   await createAgencyTable(db, 'emailLinks', {

@@ -25,7 +25,7 @@ export async function up(db: MigrationDb): Promise<void> {
   });
 
   await createAgencyTable(db, 'bounces', {
-    columns: { address: 'text', reason: 'text' },
+    columns: { address: 'text', reason: 'text', version: 'integer' },
     unique: [['address']],
   });
 }

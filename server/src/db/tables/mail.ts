@@ -1,4 +1,4 @@
-import type { Template } from '@deskhand/core';
+import type { Bounce, Template } from '@deskhand/core';
 import { defineTable, type Keyed, type Stored } from './table';
 
 /** What sending needs to know of an outgoing message. The message, this and its task share one id. */
@@ -13,12 +13,10 @@ type DeliveryRow = Keyed & {
   jobId: string | null;
 };
 
-type BounceRow = Keyed & { address: string; reason: string };
-
 export const mailTables = {
   templates: defineTable<Stored<Template>>({ entity: 'template', encoded: {} }),
   deliveries: defineTable<DeliveryRow>({
     encoded: { owedTo: 'json', invitation: 'json' },
   }),
-  bounces: defineTable<BounceRow>({ encoded: {} }),
+  bounces: defineTable<Stored<Bounce>>({ entity: 'bounce', encoded: {} }),
 };

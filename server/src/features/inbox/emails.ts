@@ -11,6 +11,7 @@ type NewEmail = Omit<
   | 'threadId'
   | 'position'
   | 'createdAt'
+  | 'reached'
   | 'hasResume'
   | 'automatic'
   | 'linkedRecordType'
@@ -30,18 +31,21 @@ export async function addEmail(
     threadId,
     position: tx.agency.version,
     createdAt: tx.now,
+    reached: null,
     hasResume: false,
     automatic: fields.automaticKind !== null,
     linkedRecordType: null,
     linkedRecordId: null,
   });
   const received = email.direction === 'in';
-  for (const address of received ? [email.from] : email.to) {
+  for (const address of received ? [email.from] : [...email.to, ...email.cc]) {
     for (const person of await listSoleHolders(tx, address)) {
       email = await addLink(tx, email, person, 'matched');
     }
   }
   const isNews = received && !email.automatic;
-  await refreshThread(tx, threadId, isNews ? await alerted(tx) : {});
+  // Our own automatic mail stays out of the inbox until somebody answers it.
+  const quiet = !received && email.automatic ? { archived: true } : {};
+  await refreshThread(tx, threadId, isNews ? await alerted(tx) : quiet);
   return email;
 }

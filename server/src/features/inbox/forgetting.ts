@@ -3,13 +3,14 @@ import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { forgetFile } from '../files/forget';
 import { listHolders } from '../records/addresses';
+import { unflagAddresses } from './bounces';
 import { removeLink } from './links';
 import { refreshThreadsOf } from './threads';
 
 type EmailRow = Rows['emails'];
 
 /** Its fingerprint stays, and so does a nameless Activity. */
-async function eraseEmail(tx: WriteTx, email: EmailRow): Promise<void> {
+export async function eraseEmail(tx: WriteTx, email: EmailRow): Promise<void> {
   for (const table of ['emailLinks', 'newResumes'] as const) {
     for (const { id } of await tx.list(table, { emailId: email.id })) {
       await tx.remove(table, id);
@@ -25,7 +26,9 @@ async function eraseEmail(tx: WriteTx, email: EmailRow): Promise<void> {
   if (activity) {
     await tx.update('activities', activity, { detail: {} });
   }
-  await tx.remove('emails', email.id);
+  for (const table of ['tasks', 'deliveries', 'emails'] as const) {
+    await tx.remove(table, email.id);
+  }
 }
 
 /** Their own mail stays only for someone who shares the address; anyone else's, for whoever else it is about. */
@@ -80,7 +83,13 @@ export async function forgetMailOf(
       });
     } else {
       await eraseEmail(tx, email);
+      await unflagAddresses(tx, email.to);
     }
   }
+  const held = await tx.list('addresses', { recordId });
+  await unflagAddresses(
+    tx,
+    held.map(row => row.address),
+  );
   await refreshThreadsOf(tx, emails);
 }

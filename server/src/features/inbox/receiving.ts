@@ -8,6 +8,7 @@ import type { Author, ReadMail } from '../../mail/reading/types';
 import { scheduleTask } from '../../tasks/task';
 import { logActivity } from '../activity/log';
 import { addFile, storeBytes, type StoredFile } from '../files/service';
+import { failBouncedEmail } from './bounces';
 import { addEmail } from './emails';
 import { listPeopleAt } from './people';
 import { readAttachmentTask } from './tasks';
@@ -29,18 +30,6 @@ async function findApplicant(
     }
   }
   return null;
-}
-
-async function failBouncedEmail(
-  tx: WriteTx,
-  { originalId, reason }: NonNullable<ReadMail['bounce']>,
-): Promise<void> {
-  for (const email of await tx.list('emails', {
-    providerId: originalId,
-    direction: 'out',
-  })) {
-    await tx.update('emails', email, { status: 'failed', failure: reason });
-  }
 }
 
 /** Answers false for a repeat. */

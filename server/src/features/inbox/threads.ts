@@ -4,7 +4,7 @@ import type { Rows } from '../../db/tables';
 import type { NewRow, WriteTx } from '../../db/writeTx';
 import { notFound } from '../../errors';
 import { saveListings } from './listings';
-import { listPeople } from './people';
+import { listPeople, listSoleHolders } from './people';
 
 export type ThreadRow = Rows['threads'];
 
@@ -41,6 +41,17 @@ export async function listEmails(
   return emails.sort((a, b) => a.position - b.position);
 }
 
+async function otherParty(
+  db: AgencyDb,
+  { direction, from, fromName, to: [recipient = ''] }: Rows['emails'],
+): Promise<Pick<ThreadRow, 'from' | 'fromName'>> {
+  if (direction === 'in') {
+    return { from, fromName };
+  }
+  const [person] = await listSoleHolders(db, recipient);
+  return { from: recipient, fromName: person?.name ?? '' };
+}
+
 async function summarise(
   db: AgencyDb,
   threadId: string,
@@ -54,8 +65,7 @@ async function summarise(
     emails.findLast(email => email.direction === 'in' && !email.automatic) ??
     first;
   return {
-    from: face.direction === 'in' ? face.from : (face.to[0] ?? ''),
-    fromName: face.direction === 'in' ? face.fromName : '',
+    ...(await otherParty(db, face)),
     subject: first.subject,
     lastAt: (emails.at(-1) ?? first).createdAt,
     messageCount: emails.length,

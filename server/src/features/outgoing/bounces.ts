@@ -1,5 +1,7 @@
 import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
+import type { WriteTx } from '../../db/writeTx';
+import { notFound } from '../../errors';
 
 export async function findBounce(
   db: AgencyDb,
@@ -7,4 +9,15 @@ export async function findBounce(
 ): Promise<Rows['bounces'] | undefined> {
   const [bounce] = await db.list('bounces', { address: address.toLowerCase() });
   return bounce;
+}
+
+export async function clearBounce(
+  tx: WriteTx,
+  id: string,
+): Promise<Record<string, never>> {
+  if (!(await tx.find('bounces', id))) {
+    throw notFound('This address is no longer flagged.');
+  }
+  await tx.remove('bounces', id);
+  return {};
 }

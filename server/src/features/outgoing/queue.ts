@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { domainToASCII } from 'node:url';
-import { distinct } from '@deskhand/core';
+import { distinct, withSignature } from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { MemberRow } from '../../db/tables/accounts';
 import type { WriteTx } from '../../db/writeTx';
 import { scheduleTask } from '../../tasks/task';
 import { addEmail } from '../inbox/emails';
+import { eraseEmail } from '../inbox/forgetting';
 import { addLink } from '../inbox/links';
 import type { PersonKey } from '../inbox/people';
 import { refreshThread } from '../inbox/threads';
@@ -14,10 +15,17 @@ import { sendEmailTask } from './sending';
 type EmailRow = Rows['emails'];
 
 type Outgoing = Pick<EmailRow, 'to' | 'subject' | 'bodyText'> &
-  Partial<Pick<EmailRow, 'id' | 'cc' | 'attachmentIds'>> &
+  Partial<
+    Pick<
+      EmailRow,
+      'id' | 'from' | 'cc' | 'attachmentIds' | 'threadId' | 'references'
+    >
+  > &
   Partial<Pick<Rows['deliveries'], 'invitation' | 'jobId'>> & {
     /** It leaves under their name and signature. */
     author: MemberRow;
+    /** Earlier mail, repeated under the signature. */
+    quotation?: string;
     /** Whose record shows it, besides those who alone have a recipient's address. */
     about?: PersonKey;
     /** Nobody typed it: it says so in its headers and counts for no one. */
@@ -44,43 +52,49 @@ export async function queueEmail(
   tx: WriteTx,
   outgoing: Outgoing,
 ): Promise<EmailRow> {
-  const { author, about, pausedBecause } = outgoing;
+  const {
+    id = randomUUID(),
+    author,
+    about,
+    quotation,
+    pausedBecause,
+  } = outgoing;
   const to = inLowerCase(outgoing.to);
   const owedTo = inLowerCase([...to, ...(outgoing.cc ?? [])]);
+  const signed = withSignature(outgoing.bodyText, author.signature);
   let email = await addEmail(tx, {
-    id: outgoing.id,
+    id,
+    threadId: outgoing.threadId ?? id,
     direction: 'out',
     status: 'queued',
     failure: pausedBecause ?? null,
     authorId: author.id,
-    from: '',
+    from: outgoing.from ?? '',
     fromName: author.name,
     replyTo: null,
     to,
     cc: owedTo.slice(to.length),
     subject: outgoing.subject,
-    bodyText: [outgoing.bodyText, author.signature]
-      .filter(Boolean)
-      .join('\n\n'),
+    bodyText: quotation ? `${signed}\n\n${quotation}`.trimStart() : signed,
     attachmentIds: outgoing.attachmentIds ?? [],
     decoded: 'fully',
     automaticKind: outgoing.automatic ? 'notice' : null,
     providerId: newMessageId(author),
-    references: [],
+    references: outgoing.references ?? [],
   });
   if (about && email.linkedRecordId !== about.recordId) {
     email = await addLink(tx, email, about, 'chosen');
     await refreshThread(tx, email.threadId);
   }
   await tx.insert('deliveries', {
-    id: email.id,
+    id,
     owedTo,
     failedAttempts: 0,
     invitation: outgoing.invitation ?? null,
     jobId: outgoing.jobId ?? null,
   });
   if (!pausedBecause) {
-    await scheduleSend(tx, email.id, outgoing.holdMs);
+    await scheduleSend(tx, id, outgoing.holdMs);
   }
   return email;
 }
@@ -90,8 +104,19 @@ export async function releaseEmail(
   tx: WriteTx,
   email: EmailRow,
 ): Promise<EmailRow> {
+  const delivery = await tx.find('deliveries', email.id);
+  if (!delivery || (await tx.find('tasks', email.id))) {
+    return email;
+  }
+  await tx.update('deliveries', delivery, { failedAttempts: 0 });
   await scheduleSend(tx, email.id);
   return tx.update('emails', email, { status: 'queued', failure: null });
+}
+
+export async function isOnItsWay(tx: WriteTx, id: string): Promise<boolean> {
+  const task = await tx.find('tasks', id);
+  const delivery = await tx.find('deliveries', id);
+  return task !== undefined && task.attempts !== delivery?.failedAttempts;
 }
 
 /** Removes a message that has reached nobody and is not on its way. Answers false if it is too late. */
@@ -100,15 +125,11 @@ export async function cancelEmail(tx: WriteTx, id: string): Promise<boolean> {
   if (!email) {
     return true;
   }
-  if (email.status !== 'queued' || (await tx.find('tasks', id))?.attempts) {
+  const isUnsent = email.status === 'queued' || email.status === 'failed';
+  if (!isUnsent || email.reached || (await isOnItsWay(tx, id))) {
     return false;
   }
-  for (const link of await tx.list('emailLinks', { emailId: id })) {
-    await tx.remove('emailLinks', link.id);
-  }
-  for (const table of ['tasks', 'deliveries', 'emails'] as const) {
-    await tx.remove(table, id);
-  }
+  await eraseEmail(tx, email);
   await refreshThread(tx, email.threadId);
   return true;
 }

@@ -3,6 +3,11 @@ import type { WriteTx } from '../../db/writeTx';
 // None signs off: the sender's signature follows.
 const starters = [
   {
+    name: 'Thanks, received',
+    subject: 'Thank you',
+    paragraphs: ["Thanks, I've got this and will come back to you shortly."],
+  },
+  {
     name: 'Application received',
     subject: 'Thanks for getting in touch with {{agency.name}}',
     paragraphs: [

@@ -6,6 +6,8 @@ export type DeliveryReport = {
   /** The Message-ID of the message that it is about. */
   originalId: string | undefined;
   reason: string;
+  /** Those for whom it failed, where the report says. */
+  recipients: string[];
 };
 
 const searchedLength = 50_000;
@@ -52,6 +54,23 @@ function kindOf(status: string, subject: string): DeliveryReport['kind'] {
   return actions.includes('delayed') ? 'delay' : 'notice';
 }
 
+function failedRecipients(mail: ParsedMail, status: string): string[] {
+  const reported = status
+    .split(/\r?\n\r?\n/)
+    .filter(block => /^action: *failed/im.test(block))
+    .flatMap(block => fieldValues(block, '(?:final|original)-recipient'));
+  // Exim names them in a header, and qmail on lines of their own.
+  return [
+    ...reported,
+    headerOf(mail, 'x-failed-recipients'),
+    ...(status.match(/^<\S{3,254}>:/gm) ?? []),
+  ]
+    .join()
+    .toLowerCase()
+    .split(/[\s,;:<>]+/)
+    .filter(word => word.includes('@'));
+}
+
 /** Reads an RFC 3464 report, or the plain text that Exim and qmail send instead. */
 export function readDeliveryReport(
   mail: ParsedMail,
@@ -68,6 +87,7 @@ export function readDeliveryReport(
   return {
     kind: kindOf(status, mail.subject ?? ''),
     originalId: messageIdsIn(returnedId ?? mail.inReplyTo)[0],
+    recipients: failedRecipients(mail, status),
     reason: oneLine(
       diagnosis?.replace(/^[\w-]+;/, '') ??
         /\b5[0-7]\d[ -].*/.exec(text)?.[0] ??

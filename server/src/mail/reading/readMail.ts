@@ -78,7 +78,11 @@ export async function readMail(raw: Buffer): Promise<ReadMail | null> {
     attachments: files.slice(0, limits.attachments),
     bounce:
       report?.kind === 'bounce' && report.originalId
-        ? { originalId: report.originalId, reason: report.reason }
+        ? {
+            originalId: report.originalId,
+            reason: report.reason,
+            recipients: report.recipients,
+          }
         : undefined,
   };
 }

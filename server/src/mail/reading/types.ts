@@ -28,5 +28,5 @@ export type ReadMail = {
   > & { references: string[] };
   attachments: MailedFile[];
   /** Set when it reports that a message has failed for good. */
-  bounce?: { originalId: string; reason: string };
+  bounce?: { originalId: string; reason: string; recipients: string[] };
 };

@@ -1,0 +1,97 @@
+import { distinct } from '@deskhand/core';
+import type { Rows } from '../../db/tables';
+import type { WriteTx } from '../../db/writeTx';
+import type { Setback } from '../../mail/sending/transmit';
+import { logActivity } from '../activity/log';
+import { flagAddress } from '../inbox/bounces';
+
+type EmailRow = Rows['emails'];
+
+type Attempt = {
+  number: number;
+  isLast: boolean;
+  sentAs: Pick<EmailRow, 'from' | 'replyTo'>;
+  setbacks: Setback[];
+};
+
+/** Each reason once, after the recipients that it concerns. */
+function describe(setbacks: Setback[]): string {
+  const lines = distinct(setbacks.map(({ reason }) => reason)).map(reason => {
+    const addresses = setbacks
+      .filter(setback => setback.reason === reason)
+      .flatMap(({ address }) => address ?? []);
+    return addresses.length > 0
+      ? `Not delivered to ${addresses.join(', ')}. ${reason}`
+      : reason;
+  });
+  return lines.join('\n');
+}
+
+function standingAfter(
+  { setbacks, isLast }: Attempt,
+  someAccepted: boolean,
+): Partial<EmailRow> {
+  if (setbacks.length === 0) {
+    return { status: 'sent', failure: null, reached: null };
+  }
+  return {
+    status: isLast ? 'failed' : 'queued',
+    failure: describe(setbacks),
+    ...(someAccepted && { reached: 'some' }),
+    ...(setbacks[0]?.kind === 'unsure' && { reached: 'unknown' }),
+  };
+}
+
+async function logSent(
+  tx: WriteTx,
+  email: EmailRow,
+  jobId: string | null,
+): Promise<void> {
+  if (!(await tx.find('activities', email.id))) {
+    await logActivity(tx, {
+      id: email.id,
+      kind: 'email_sent',
+      recordType: email.linkedRecordType,
+      recordId: email.linkedRecordId,
+      jobId,
+      detail: { threadId: email.threadId, subject: email.subject },
+      tally: email.automatic ? null : 'emailsSent',
+    });
+  }
+}
+
+export async function recordAttempt(
+  tx: WriteTx,
+  delivery: Rows['deliveries'],
+  attempt: Attempt,
+): Promise<void> {
+  const email = await tx.find('emails', delivery.id);
+  // It was erased meanwhile, or its bounce was quicker than the mail server's answer.
+  if (email?.status !== 'queued') {
+    return;
+  }
+  const owedTo = attempt.setbacks.flatMap(
+    ({ address }) => address ?? delivery.owedTo,
+  );
+  const someAccepted = owedTo.length < delivery.owedTo.length;
+  await tx.update('deliveries', delivery, {
+    owedTo,
+    failedAttempts: attempt.number,
+  });
+  await tx.update('emails', email, {
+    ...attempt.sentAs,
+    ...standingAfter(attempt, someAccepted),
+  });
+  if (someAccepted) {
+    await logSent(tx, email, delivery.jobId);
+  }
+  for (const { kind, address, reason } of attempt.setbacks) {
+    if (kind === 'unknownAddress' && address) {
+      await flagAddress(tx, address, reason);
+    }
+  }
+  if (attempt.isLast) {
+    // With the outcome, so that a quick Retry never meets the old task.
+    await tx.remove('tasks', email.id);
+  }
+}

@@ -1,0 +1,60 @@
+import type { BodyOf } from '@deskhand/core';
+import type { Rows } from '../../db/tables';
+import type { MemberRow } from '../../db/tables/accounts';
+import type { WriteTx } from '../../db/writeTx';
+import { getEmail, getThread, listEmails } from '../inbox/threads';
+import { getRecord } from '../records/lookup';
+import { checkAttachments } from './attachments';
+import { queueEmail } from './queue';
+import { quoteForForward, quoteForReply } from './quotation';
+
+type EmailRow = Rows['emails'];
+
+const maxReferences = 20;
+
+async function findLatestIn(
+  tx: WriteTx,
+  threadId: string,
+): Promise<EmailRow | undefined> {
+  await getThread(tx, threadId);
+  const emails = await listEmails(tx, threadId);
+  const exchanged = emails.findLast(
+    ({ status, automatic }) =>
+      status === 'sent' || (status === 'received' && !automatic),
+  );
+  return exchanged ?? emails.at(-1);
+}
+
+/** The first of the chain and its latest, which are what mail programs thread by. */
+function referencesAfter({ references, providerId }: EmailRow): string[] {
+  const chain = references.concat(providerId ?? []);
+  return chain.filter((_, at) => at === 0 || at > chain.length - maxReferences);
+}
+
+/** Queues a message that a member typed. */
+export async function composeEmail(
+  tx: WriteTx,
+  sender: { author: MemberRow; from: string },
+  { threadId, replyToId, forwardId, about, ...typed }: BodyOf<'sendEmail'>,
+): Promise<EmailRow> {
+  await checkAttachments(tx, typed.attachmentIds);
+  const { timeZone } = tx.agency;
+  const latest = threadId ? await findLatestIn(tx, threadId) : undefined;
+  const answered = replyToId ? await getEmail(tx, replyToId) : undefined;
+  const forwarded = forwardId ? await getEmail(tx, forwardId) : undefined;
+  const parent = answered ?? latest;
+  return queueEmail(tx, {
+    ...typed,
+    ...sender,
+    // A candidate who has been merged since is found under another id.
+    about: about && {
+      ...about,
+      recordId: (await getRecord(tx, about.recordType, about.recordId)).id,
+    },
+    threadId: parent?.threadId,
+    references: parent && referencesAfter(parent),
+    quotation: forwarded
+      ? quoteForForward(forwarded, timeZone)
+      : answered && quoteForReply(answered, timeZone),
+  });
+}

@@ -1,0 +1,59 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { NodemailerError, SendMailOptions } from 'nodemailer';
+import type { Mailer } from '../mailer';
+import { explainReply, saysAddressIsUnknown } from './plainWords';
+
+export type Setback = {
+  /** Only a `passing` one is tried again by itself. After an `unsure` one, the message may have arrived. */
+  kind: 'passing' | 'lasting' | 'unknownAddress' | 'unsure';
+  reason: string;
+  /** Set when it concerns one recipient, and not the whole message. */
+  address?: string;
+};
+
+function setbackFrom(error: NodemailerError, written: boolean): Setback {
+  const { code, responseCode, response = '', recipient: address } = error;
+  if (!responseCode) {
+    if (written) {
+      const reason =
+        'May have been delivered: the mail server took it and never confirmed. Retry could send it twice.';
+      return { kind: 'unsure', reason };
+    }
+    return code === 'EENVELOPE'
+      ? {
+          kind: 'lasting',
+          reason: "An address isn't one that mail can be sent to.",
+        }
+      : { kind: 'passing', reason: "Couldn't reach the mail server." };
+  }
+  const reason =
+    code === 'EAUTH'
+      ? "The mail server didn't accept Deskhand's password. Ask whoever runs Deskhand to check it."
+      : explainReply(response);
+  if (responseCode < 500) {
+    return { kind: 'passing', reason, address };
+  }
+  const isUnknown = address && saysAddressIsUnknown(response);
+  return { kind: isUnknown ? 'unknownAddress' : 'lasting', reason, address };
+}
+
+/** Hands a message to the mail server once. With no setbacks, it has accepted every recipient. */
+export async function transmit(
+  mailer: Mailer,
+  message: SendMailOptions,
+  log: FastifyBaseLogger,
+): Promise<Setback[]> {
+  let written = false;
+  const errors = await mailer
+    .sendMail({ ...message, onWritten: () => (written = true) })
+    .then(
+      ({ rejectedErrors = [] }) => rejectedErrors,
+      (error: NodemailerError) => {
+        if (!error.responseCode) {
+          log.warn({ err: error }, 'The mail server could not be reached');
+        }
+        return error.rejectedErrors ?? [error];
+      },
+    );
+  return errors.map(error => setbackFrom(error, written));
+}
