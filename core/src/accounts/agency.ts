@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { requiredLine } from '../records/fields';
+import { currencyField, requiredLine } from '../records/fields';
 import { isSupportedCountry } from '../records/phones';
 import { memberNameField } from './member';
 
@@ -24,20 +24,43 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+const nameField = requiredLine('Agency name required');
+
+const countryField = z
+  .string()
+  .toUpperCase()
+  .refine(
+    (code): boolean => isSupportedCountry(code),
+    'Use a two-letter country code, such as GB',
+  );
+
+const timeZoneField = z
+  .string()
+  .max(100)
+  .refine(isTimeZone, 'Use a time zone such as Europe/London');
+
 export const newAgencySchema = z.object({
   memberName: memberNameField,
-  name: requiredLine('Agency name required'),
-  country: z
-    .string()
-    .toUpperCase()
-    .refine(
-      (code): boolean => isSupportedCountry(code),
-      'Use a two-letter country code, such as GB',
-    )
-    .nullish(),
-  timeZone: z
-    .string()
-    .max(100)
-    .refine(isTimeZone, 'Use a time zone such as Europe/London')
-    .nullish(),
+  name: nameField,
+  country: countryField.nullish(),
+  timeZone: timeZoneField.nullish(),
 });
+
+export const agencyPatchSchema = z
+  .object({
+    name: nameField,
+    country: countryField.nullable(),
+    timeZone: timeZoneField,
+    currency: currencyField,
+  })
+  .partial();
+
+/** Whether what was typed confirms deleting the agency. */
+export function namesAgency(
+  typed: string,
+  { name }: Pick<Agency, 'name'>,
+): boolean {
+  return typed.trim().toLowerCase() === name.toLowerCase();
+}
+
+export const firstSteps = ['candidate', 'job', 'mail', 'teammate'] as const;

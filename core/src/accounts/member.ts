@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailField, requiredLine } from '../records/fields';
+import { emailField, paragraphs, requiredLine } from '../records/fields';
 import { syncedFields } from '../records/record';
 
 export const roleSchema = z.enum(['manager', 'recruiter']);
@@ -29,3 +29,7 @@ export const joinAgencySchema = z.object({
   memberName: memberNameField,
   inviteCode: requiredLine('Invite code required'),
 });
+
+export const profilePatchSchema = z
+  .object({ name: memberNameField, signature: paragraphs(2_000) })
+  .partial();

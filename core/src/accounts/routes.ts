@@ -1,12 +1,18 @@
 import { z } from 'zod';
 import { listOf, nothingSchema, pageQueryFields } from '../api/lists';
 import { defineRoutes } from '../api/route';
-import { requiredLine } from '../records/fields';
-import { agencySchema, newAgencySchema } from './agency';
+import { idField, line, requiredLine } from '../records/fields';
+import {
+  agencyPatchSchema,
+  agencySchema,
+  firstSteps,
+  newAgencySchema,
+} from './agency';
 import {
   accountEmailSchema,
   joinAgencySchema,
   memberSchema,
+  profilePatchSchema,
   roleSchema,
 } from './member';
 
@@ -22,6 +28,22 @@ const accountSchema = z.object({
   member: memberSchema.nullable(),
   agency: agencySchema.nullable(),
 });
+
+const deviceSchema = z.object({
+  device: z.string().nullable(),
+  current: z.boolean(),
+  createdAt: z.string(),
+  /** To the hour. */
+  lastSeenAt: z.string(),
+});
+
+const choicesSchema = z.array(
+  z.object({
+    value: z.string(),
+    label: z.string(),
+    detail: z.string().optional(),
+  }),
+);
 
 export const authRoutes = defineRoutes({
   health: {
@@ -47,6 +69,8 @@ export const authRoutes = defineRoutes({
     access: 'public',
     body: accountEmailSchema.extend({
       code: requiredLine('Enter the code from the email'),
+      /** What the list of signed-in devices calls this one. */
+      device: line().optional(),
     }),
     response: accountSchema.extend({ token: z.string() }),
   },
@@ -54,6 +78,20 @@ export const authRoutes = defineRoutes({
     summary: 'Sign out',
     method: 'DELETE',
     path: '/auth/session',
+    access: 'signedIn',
+    response: nothingSchema,
+  },
+  listSessions: {
+    summary: "The caller's signed-in devices, this one first",
+    method: 'GET',
+    path: '/auth/sessions',
+    access: 'signedIn',
+    response: z.object({ items: z.array(deviceSchema) }),
+  },
+  endOtherSessions: {
+    summary: "Sign out the caller's other devices",
+    method: 'DELETE',
+    path: '/auth/other-sessions',
     access: 'signedIn',
     response: nothingSchema,
   },
@@ -84,6 +122,32 @@ export const agencyRoutes = defineRoutes({
     body: joinAgencySchema,
     response: membershipSchema,
   },
+  updateAgency: {
+    summary: "Change the agency's name, country, time zone or currency",
+    method: 'PATCH',
+    path: '/agency',
+    access: 'manager',
+    body: agencyPatchSchema,
+    response: membershipSchema,
+  },
+  getAgencyChoices: {
+    summary: 'The countries, time zones and currencies to choose from',
+    method: 'GET',
+    path: '/agency/choices',
+    access: 'manager',
+    response: z.object({
+      country: choicesSchema,
+      timeZone: choicesSchema,
+      currency: choicesSchema,
+    }),
+  },
+  getFirstSteps: {
+    summary: "Which of a new agency's first steps are done",
+    method: 'GET',
+    path: '/agency/first-steps',
+    access: 'manager',
+    response: z.record(z.enum(firstSteps), z.boolean()),
+  },
 });
 
 export const memberRoutes = defineRoutes({
@@ -95,12 +159,21 @@ export const memberRoutes = defineRoutes({
     query: z.object(pageQueryFields),
     response: listOf(memberSchema),
   },
+  updateProfile: {
+    summary: "Change the caller's name or mail signature",
+    method: 'PATCH',
+    path: '/me',
+    access: 'member',
+    body: profilePatchSchema,
+    response: memberSchema,
+  },
   inviteMember: {
-    summary: 'Invite a recruiter, or give an invitee a new code',
+    summary:
+      'Invite a recruiter, or give an invitee a new code. It is mailed only with `sendEmail`',
     method: 'POST',
     path: '/members',
     access: 'manager',
-    body: accountEmailSchema,
+    body: accountEmailSchema.extend({ sendEmail: z.boolean().optional() }),
     response: memberSchema,
     status: 201,
   },
@@ -112,11 +185,27 @@ export const memberRoutes = defineRoutes({
     body: z.object({ role: roleSchema }),
     response: memberSchema,
   },
+});
+
+const heirField = idField('Choose a teammate').optional();
+
+export const leavingRoutes = defineRoutes({
   removeMember: {
-    summary: 'Remove a member or revoke an invite',
+    summary:
+      'Revoke an invite, or remove a member and hand their work to `handOverTo` or else the caller',
     method: 'DELETE',
     path: '/members/:id',
     access: 'manager',
+    query: z.object({ handOverTo: heirField }),
     response: memberSchema,
+  },
+  deleteAccount: {
+    summary:
+      "Delete the caller's account. An agency's only member deletes the agency too, by giving its name",
+    method: 'POST',
+    path: '/me/delete',
+    access: 'signedIn',
+    body: z.object({ handOverTo: heirField, agencyName: line().optional() }),
+    response: nothingSchema,
   },
 });

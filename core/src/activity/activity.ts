@@ -74,6 +74,9 @@ export const tallies = [
   'candidatesAdded',
   'stageMoves',
   'notes',
+  'calls',
+  'resumesSent',
+  'placements',
 ] as const;
 export type Tally = (typeof tallies)[number];
 
@@ -82,4 +85,7 @@ export const talliesSchema = z.object({
   candidatesAdded: z.number(),
   stageMoves: z.number(),
   notes: z.number(),
+  calls: z.number(),
+  resumesSent: z.number(),
+  placements: z.number(),
 });

@@ -1,4 +1,9 @@
-import { agencyRoutes, authRoutes, memberRoutes } from '../accounts/routes';
+import {
+  agencyRoutes,
+  authRoutes,
+  leavingRoutes,
+  memberRoutes,
+} from '../accounts/routes';
 import { activityRoutes } from '../activity/routes';
 import { candidateRoutes } from '../candidates/routes';
 import { clientRoutes } from '../clients/routes';
@@ -19,6 +24,7 @@ export const routes = {
   ...authRoutes,
   ...agencyRoutes,
   ...memberRoutes,
+  ...leavingRoutes,
   ...candidateRoutes,
   ...clientRoutes,
   ...contactRoutes,

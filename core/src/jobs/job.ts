@@ -2,7 +2,13 @@ import { z } from 'zod';
 import type { FieldErrors } from '../api/errors';
 import { skillsField } from '../candidates/candidate';
 import { clientField } from '../clients/client';
-import { idField, line, paragraphs, requiredLine } from '../records/fields';
+import {
+  currencyField,
+  idField,
+  line,
+  paragraphs,
+  requiredLine,
+} from '../records/fields';
 import {
   newRecordFields,
   ownerField,
@@ -56,9 +62,7 @@ const jobTermsSchema = z.object({
   salaryMin: salary,
   salaryMax: salary,
   salaryPeriod: z.enum(salaryPeriods),
-  currency: line()
-    .toUpperCase()
-    .regex(/^[A-Z]{3}$/, 'Use a three-letter currency, such as GBP'),
+  currency: currencyField,
   description: paragraphs(20_000),
   skills: skillsField,
   openings: z.number().int().min(1).max(maxOpenings),

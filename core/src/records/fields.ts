@@ -72,6 +72,10 @@ export const phoneField = line(60).regex(
   'Enter a phone number with digits',
 );
 
+export const currencyField = line()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, 'Use a three-letter currency, such as GBP');
+
 export const dayField = z.iso.date('Enter a date as YYYY-MM-DD');
 
 export function idField(message = "This id isn't valid"): z.ZodGUID {

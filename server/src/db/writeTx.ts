@@ -18,7 +18,7 @@ export type NewRow<Name extends TableName> = Omit<
 
 type AgencySettings = Pick<
   AgencyRow,
-  'name' | 'feedToken' | 'country' | 'timeZone' | 'currency'
+  'name' | 'inboundName' | 'feedToken' | 'country' | 'timeZone' | 'currency'
 >;
 
 type Circumstances = { memberId: string | null; now: string; edit: Edit };

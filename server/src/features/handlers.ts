@@ -10,6 +10,7 @@ import { deletedHandlers } from './deleted/routes';
 import { fileHandlers } from './files/routes';
 import { inboxHandlers } from './inbox/routes';
 import { jobHandlers } from './jobs/routes';
+import { leavingHandlers } from './leaving/routes';
 import { memberHandlers } from './members/routes';
 import { noteHandlers } from './notes/routes';
 import { outgoingHandlers } from './outgoing/routes';
@@ -31,6 +32,7 @@ export const handlers: Handlers<Routes> = {
   ...fileHandlers,
   ...inboxHandlers,
   ...jobHandlers,
+  ...leavingHandlers,
   ...memberHandlers,
   ...noteHandlers,
   ...outgoingHandlers,

@@ -9,6 +9,7 @@ export type FileStore = {
   read(storageKey: string): Promise<Buffer>;
   stream(storageKey: string): Promise<Readable>;
   remove(storageKey: string): Promise<void>;
+  removeAllOf(agencyId: string): Promise<void>;
 };
 
 async function syncFolder(path: string): Promise<void> {
@@ -35,5 +36,7 @@ export function createDiskStore(root: string): FileStore {
     stream: async storageKey =>
       (await open(join(root, storageKey))).createReadStream(),
     remove: storageKey => rm(join(root, storageKey), { force: true }),
+    removeAllOf: agencyId =>
+      rm(join(root, agencyId), { recursive: true, force: true }),
   };
 }

@@ -1,5 +1,6 @@
 import type { Membership } from '@deskhand/core';
 import { createAction, createReducer, type Reducer } from '@reduxjs/toolkit';
+import { recordsReceived } from './cacheSlice';
 
 export const accountReceived = createAction<Membership>(
   'account/accountReceived',
@@ -10,6 +11,12 @@ export function createAccountReducer(
   membership: Membership,
 ): Reducer<Membership> {
   return createReducer(membership, builder =>
-    builder.addCase(accountReceived, (_state, { payload }) => payload),
+    builder
+      .addCase(accountReceived, (_state, { payload }) => payload)
+      .addCase(recordsReceived, (state, { payload: { agency } }) => {
+        if (agency) {
+          state.agency = agency;
+        }
+      }),
   );
 }

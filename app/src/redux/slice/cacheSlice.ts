@@ -1,6 +1,8 @@
 import {
   entityNames,
   isEntityName,
+  type Agency,
+  type AnswerOf,
   type Change,
   type Entities,
   type EntityName,
@@ -11,6 +13,13 @@ export const maxCachedRecords = 500;
 
 export type Records = { [Name in EntityName]: Record<string, Entities[Name]> };
 
+/** The first page of Activity as it was last loaded, and the filter that it was loaded with. */
+type ActivityLoad = {
+  filterKey: string;
+  at: number;
+  page: AnswerOf<'listActivity'>;
+};
+
 /** Only what the server said. What the user did since is in the outbox. */
 export type CacheState = Records & {
   /** The change feed's position that everything here is up to date with. */
@@ -19,6 +28,7 @@ export type CacheState = Records & {
   tombstones: Record<string, number>;
   /** Ids of the records opened or edited, latest first. */
   viewed: string[];
+  lastActivity: ActivityLoad | null;
 };
 
 const emptyCache = {
@@ -26,7 +36,16 @@ const emptyCache = {
   cursor: null,
   tombstones: {},
   viewed: [],
+  lastActivity: null,
 } as unknown as CacheState;
+
+/** An erased person's name must not stay on the device in the kept feed. */
+function forgetActivityOf({ lastActivity }: CacheState, id: string): void {
+  if (lastActivity) {
+    const { page } = lastActivity;
+    page.items = page.items.filter(({ recordId }) => recordId !== id);
+  }
+}
 
 export const cacheSlice = createSlice({
   name: 'cache',
@@ -34,7 +53,9 @@ export const cacheSlice = createSlice({
   reducers: {
     recordsReceived(
       state,
-      { payload }: PayloadAction<{ changes: Change[]; cursor?: string }>,
+      {
+        payload,
+      }: PayloadAction<{ changes: Change[]; cursor?: string; agency?: Agency }>,
     ) {
       // Read past the draft, which would wrap every card of a large board in a proxy.
       const before = original(state) ?? state;
@@ -57,6 +78,7 @@ export const cacheSlice = createSlice({
         } else {
           delete held[id];
           state.tombstones[grave] = version;
+          forgetActivityOf(state, id);
         }
       }
       state.cursor = payload.cursor ?? state.cursor;
@@ -70,10 +92,18 @@ export const cacheSlice = createSlice({
         );
       }
     },
+    activityLoaded(state, { payload }: PayloadAction<ActivityLoad>) {
+      state.lastActivity = payload;
+    },
     cacheTrimmed: (_state, { payload }: PayloadAction<CacheState>) => payload,
     cursorExpired: ({ viewed }) => ({ ...emptyCache, viewed }),
   },
 });
 
-export const { recordsReceived, recordViewed, cacheTrimmed, cursorExpired } =
-  cacheSlice.actions;
+export const {
+  recordsReceived,
+  recordViewed,
+  activityLoaded,
+  cacheTrimmed,
+  cursorExpired,
+} = cacheSlice.actions;

@@ -22,6 +22,7 @@ export async function up(db: MigrationDb): Promise<void> {
     email: 'text',
     agencyId: 'text?',
     memberId: 'text?',
+    device: 'text?',
     createdAt: 'text',
     lastSeenAt: 'text',
   })

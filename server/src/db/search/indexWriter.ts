@@ -59,6 +59,22 @@ export async function removeDocument(
   }
 }
 
+/** Removes up to `limit` of the agency's entries, and says how many there were. */
+export async function removeSomeDocuments(
+  tx: WriteTx,
+  limit: number,
+): Promise<number> {
+  const keys = await run<RecordKey>(
+    tx,
+    'select type, recordId as id from searchDocs where agencyNumber = ? limit ?',
+    [tx.agency.number, limit],
+  );
+  for (const key of keys) {
+    await removeDocument(tx, key);
+  }
+  return keys.length;
+}
+
 /** Never moves back, since offline work can arrive after newer activity. */
 export async function touchDocument(
   tx: WriteTx,

@@ -26,6 +26,7 @@ export type SessionRow = {
   /** Set once, so that removing the member ends the session for good. */
   agencyId: string | null;
   memberId: string | null;
+  device: string | null;
   createdAt: string;
   lastSeenAt: string;
 };

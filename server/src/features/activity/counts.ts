@@ -1,26 +1,32 @@
-import type { AnswerOf, QueryOf, Tally } from '@deskhand/core';
+import {
+  tallies,
+  type ActivityTotals,
+  type FeedFilter,
+  type Tally,
+} from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
-import { listDays, type Period } from './period';
-import { countTallies, type TallyRow } from './queries';
+import { listDays, readPeriod } from './period';
+import { countTallies, marksOf, type TallyRow } from './queries';
 
 function total(rows: TallyRow[]): Record<Tally, number> {
-  const totals = { emailsSent: 0, candidatesAdded: 0, stageMoves: 0, notes: 0 };
-  for (const { tally, count } of rows) {
-    if (tally) {
-      totals[tally] += count;
-    }
-  }
-  return totals;
+  const sumOf = (marks: (Tally | null)[]): number =>
+    rows.reduce(
+      (sum, row) => (marks.includes(row.tally) ? sum + row.count : sum),
+      0,
+    );
+  return Object.fromEntries(
+    tallies.map(tally => [tally, sumOf(marksOf(tally))]),
+  ) as Record<Tally, number>;
 }
 
 /** Counts go to whoever acted. Someone who has left is listed only where they did something. */
 export async function countActivity(
   db: AgencyDb,
-  period: Period,
-  { from, to, recruiter }: QueryOf<'listActivity'>,
-): Promise<Pick<AnswerOf<'listActivity'>, 'counts' | 'days'>> {
+  { from, to, recruiter }: FeedFilter,
+): Promise<ActivityTotals> {
+  const { timeZone } = db.agency;
   const days = await Promise.all(
-    listDays(from, to, db.agency.timeZone).map(async day => ({
+    listDays(from, to, timeZone).map(async day => ({
       day: day.day,
       rows: await countTallies(db, day, recruiter),
     })),
@@ -28,7 +34,7 @@ export async function countActivity(
   const rows =
     days.length > 0
       ? days.flatMap(day => day.rows)
-      : await countTallies(db, period, recruiter);
+      : await countTallies(db, readPeriod(from, to, timeZone), recruiter);
   const members = await db.list('members', recruiter ? { id: recruiter } : {});
   return {
     counts: members.flatMap(({ id, status }) => {

@@ -67,3 +67,18 @@ export function listDays(
   }
   return days;
 }
+
+/** As many days again, ending on the eve of a range that is given in days. */
+export function daysBefore(
+  from = '',
+  to = '',
+): { from: string; to: string } | undefined {
+  const lengthMs = Date.parse(to) - Date.parse(from) + dayMs;
+  if (!isDay(from) || !isDay(to) || Date.parse(from) < lengthMs) {
+    return undefined;
+  }
+  return {
+    from: timeAfter(from, -lengthMs).slice(0, 10),
+    to: timeAfter(from, -dayMs).slice(0, 10),
+  };
+}

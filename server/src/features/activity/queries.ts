@@ -10,6 +10,11 @@ export type TallyRow = {
   count: number;
 };
 
+/** The marks of the entries behind a count: a placement is a stage move too. */
+export function marksOf(tally: Tally): Tally[] {
+  return tally === 'stageMoves' ? ['stageMoves', 'placements'] : [tally];
+}
+
 export function activitiesIn(
   db: AgencyDb,
   { start, end }: Period,

@@ -2,7 +2,9 @@ import {
   recordName,
   type Activity,
   type AnswerOf,
+  type FeedFilter,
   type Page,
+  type PageQuery,
   type QueryOf,
 } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
@@ -10,8 +12,8 @@ import { readPage } from '../../db/paging';
 import type { Rows } from '../../db/tables';
 import { findRecord, getRecord } from '../records/lookup';
 import { countActivity } from './counts';
-import { readPeriod } from './period';
-import { activitiesIn } from './queries';
+import { daysBefore, readPeriod } from './period';
+import { activitiesIn, marksOf } from './queries';
 
 /** Names are read, not stored, so that a purged person leaves none behind. */
 async function withNames(
@@ -35,20 +37,28 @@ async function withNames(
   return { ...page, items };
 }
 
+export async function readFeed(
+  db: AgencyDb,
+  query: FeedFilter & PageQuery,
+): Promise<Page<Activity>> {
+  const period = readPeriod(query.from, query.to, db.agency.timeZone);
+  let entries = activitiesIn(db, period, query.recruiter).selectAll();
+  if (query.tally) {
+    entries = entries.where('tally', 'in', marksOf(query.tally));
+  }
+  return withNames(db, await readPage(entries, 'position', 'desc', query));
+}
+
 export async function listActivity(
   db: AgencyDb,
   query: QueryOf<'listActivity'>,
 ): Promise<AnswerOf<'listActivity'>> {
-  const period = readPeriod(query.from, query.to, db.agency.timeZone);
-  const page = await readPage(
-    activitiesIn(db, period, query.recruiter).selectAll(),
-    'position',
-    'desc',
-    query,
-  );
+  const feed = await readFeed(db, query);
+  const before = daysBefore(query.from, query.to);
   return {
-    ...(await withNames(db, page)),
-    ...(await countActivity(db, period, query)),
+    ...feed,
+    ...(await countActivity(db, query)),
+    previous: before ? await countActivity(db, { ...query, ...before }) : null,
   };
 }
 

@@ -3,6 +3,7 @@ import type { Backend } from '../../backend';
 import type { Handlers, Result } from '../../http/handlers';
 import { showMembership } from '../agencies/show';
 import { redeemCode } from './codes';
+import { endOtherSessions, listSessions } from './devices';
 import { sendCode } from './sendCode';
 import { endSession, identify, startSession, type Caller } from './sessions';
 
@@ -22,7 +23,7 @@ export const authHandlers: Handlers<typeof authRoutes> = {
 
   async createSession({ backend, body }) {
     await redeemCode(backend, body.email, body.code);
-    const token = await startSession(backend, body.email);
+    const token = await startSession(backend, body.email, body.device);
     return {
       token,
       ...showAccount(backend, await identify(backend, `Bearer ${token}`)),
@@ -31,6 +32,13 @@ export const authHandlers: Handlers<typeof authRoutes> = {
 
   async endSession({ backend, caller }) {
     await endSession(backend, caller.session);
+    return {};
+  },
+
+  listSessions: ({ backend, caller }) => listSessions(backend, caller.session),
+
+  async endOtherSessions({ backend, caller }) {
+    await endOtherSessions(backend, caller.session);
     return {};
   },
 

@@ -17,7 +17,7 @@ export type Caller = {
   membership: MembershipRows | undefined;
 };
 
-const idleLimitMs = 30 * dayMs;
+export const idleLimitMs = 30 * dayMs;
 
 const hashToken = (token: string): string => hash('sha256', token, 'base64url');
 
@@ -101,6 +101,7 @@ export function findActiveMember(
 export async function startSession(
   { database, clock }: Backend,
   email: string,
+  device: string | undefined,
 ): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   const now = clock.now().toISOString();
@@ -125,6 +126,7 @@ export async function startSession(
         email,
         agencyId: member?.agencyId ?? null,
         memberId: member?.id ?? null,
+        device: device || null,
         createdAt: now,
         lastSeenAt: now,
       })

@@ -6,7 +6,7 @@ import type { WriteTx } from '../../db/writeTx';
 import { conflict, invalid } from '../../errors';
 import { randomCode } from '../../randomCode';
 
-const inviteLifeMs = 7 * dayMs;
+export const inviteLifeDays = 7;
 
 export const noInvite = { inviteCode: null, inviteExpiresAt: null };
 
@@ -51,7 +51,7 @@ export async function inviteMember(
   }
   const invite = {
     inviteCode: `${randomCode(4)}-${randomCode(4)}`,
-    inviteExpiresAt: timeAfter(tx.now, inviteLifeMs),
+    inviteExpiresAt: timeAfter(tx.now, inviteLifeDays * dayMs),
   };
   return existing
     ? tx.update('members', existing, invite)

@@ -1,10 +1,9 @@
-import type { Page, PageQuery, Role } from '@deskhand/core';
+import type { Page, PageQuery } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
 import { readPage } from '../../db/paging';
 import { memberShownTo, type MemberRow } from '../../db/tables/accounts';
 import type { WriteTx } from '../../db/writeTx';
 import { conflict, notFound } from '../../errors';
-import { noInvite } from './invites';
 
 const notOnTeam = 'This person is not on your team.';
 
@@ -36,7 +35,8 @@ export async function getActiveMember(
   return member;
 }
 
-async function changeMember(
+/** Refuses a change that would leave the agency without a manager. */
+export async function changeMember(
   tx: WriteTx,
   id: string,
   changes: Partial<MemberRow>,
@@ -54,16 +54,4 @@ async function changeMember(
     throw conflict('last_manager', 'Make someone else a manager first.');
   }
   return changed;
-}
-
-export function changeRole(
-  tx: WriteTx,
-  id: string,
-  role: Role,
-): Promise<MemberRow> {
-  return changeMember(tx, id, { role });
-}
-
-export function removeMember(tx: WriteTx, id: string): Promise<MemberRow> {
-  return changeMember(tx, id, { status: 'removed', ...noInvite });
 }

@@ -59,7 +59,7 @@ function logNote(
     recordId,
     jobId: recordType === 'job' ? recordId : null,
     ...(outcome
-      ? { kind: 'call_logged', detail: { noteId, outcome } }
+      ? { kind: 'call_logged', detail: { noteId, outcome }, tally: 'calls' }
       : { kind: 'note_added', detail: { noteId }, tally: 'notes' }),
   });
 }

@@ -35,7 +35,7 @@ export async function enterStage(
       ? {
           id: card.moveId ?? undefined,
           kind: 'stage_moved',
-          tally: 'stageMoves',
+          tally: stage.kind === 'placed' ? 'placements' : 'stageMoves',
           detail: {
             ...destination,
             reason: card.reason,

@@ -21,7 +21,20 @@ export const samples: RouteSamples = {
     params: await recruiter(world),
     body: { role: 'manager' },
   }),
-  removeMember: async world => ({ params: await recruiter(world) }),
+  removeMember: async world => ({
+    params: await recruiter(world),
+    query: { handOverTo: world.manager.member.id },
+  }),
+  updateProfile: async ({ marker }) => ({
+    body: { name: marker, signature: marker },
+  }),
+  updateAgency: async ({ marker }) => ({ body: { name: marker } }),
+  getAgencyChoices: async () => ({}),
+  getFirstSteps: async () => ({}),
+  listQuietJobs: async () => ({}),
+  getFunnel: async ({ manager, marker }) => ({
+    query: { jobId: (await addOpenJob(manager, { title: marker })).id },
+  }),
   listActivity: async ({ manager }) => ({
     query: { recruiter: manager.member.id },
   }),

@@ -26,6 +26,9 @@ const columnWidths: Record<Tally, number> = {
   candidatesAdded: 76,
   stageMoves: 50,
   notes: 44,
+  calls: 56,
+  resumesSent: 72,
+  placements: 84,
 };
 
 export const CountsTable = ({

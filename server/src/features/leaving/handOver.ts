@@ -1,0 +1,106 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { recordTypes, type RecordType } from '@deskhand/core';
+import type { AgencyDb } from '../../db/agencyDb';
+import type { WriteTx } from '../../db/writeTx';
+import { scheduleTask, type Task } from '../../tasks/task';
+import { candidates } from '../candidates/keeper';
+import { clients } from '../clients/keeper';
+import { contacts } from '../contacts/keeper';
+import { jobs } from '../jobs/keeper';
+import { findRecord, tableOf } from '../records/lookup';
+import type { RecordKeeper } from '../records/recordKeeper';
+
+type HandOver = { leaverId: string; heirId: string | null };
+type Holding = { type: RecordType | 'followUp'; id: string };
+
+const batchSize = 100;
+
+const keepers = {
+  candidate: candidates,
+  contact: contacts,
+  client: clients,
+  job: jobs,
+};
+
+/** Deleted records are included, so that a restored one has an owner. */
+async function listHoldings(
+  db: AgencyDb,
+  memberId: string,
+): Promise<Holding[]> {
+  const followUps = await db.list('notes', {
+    pending: true,
+    done: false,
+    assigneeId: memberId,
+  });
+  const holdings = followUps.map(({ id }): Holding => ({
+    type: 'followUp',
+    id,
+  }));
+  for (const type of recordTypes) {
+    const owned = await db
+      .selectFrom(tableOf(type))
+      .select('id')
+      .where('ownerId', '=', memberId)
+      .execute();
+    owned.forEach(({ id }) => holdings.push({ type, id }));
+  }
+  return holdings;
+}
+
+async function pass(
+  tx: WriteTx,
+  { type, id }: Holding,
+  from: string,
+  to: string,
+): Promise<void> {
+  if (type === 'followUp') {
+    const note = await tx.find('notes', id);
+    if (note?.assigneeId === from) {
+      await tx.update('notes', note, { assigneeId: to });
+    }
+  } else {
+    const record = await findRecord(tx, type, id);
+    const keeper: RecordKeeper<RecordType> = keepers[type];
+    if (record?.ownerId === from) {
+      await keeper.change(tx, record, { ownerId: to });
+    }
+  }
+}
+
+/** A manager stands in for an heir who is not, or no longer, on the team. */
+async function passBatch(
+  tx: WriteTx,
+  batch: Holding[],
+  { leaverId, heirId }: HandOver,
+): Promise<void> {
+  const team = await tx.list('members', { status: 'active' });
+  const heir =
+    team.find(({ id }) => id === heirId) ??
+    team.find(({ role }) => role === 'manager');
+  if (heir) {
+    for (const holding of batch) {
+      await pass(tx, holding, leaverId, heir.id);
+    }
+  }
+}
+
+export const finishHandOver: Task<HandOver> = {
+  kind: 'finishHandOver',
+  slots: 1,
+  async run({ db, write }, parties) {
+    const holdings = await listHoldings(db, parties.leaverId);
+    while (holdings.length > 0) {
+      await write(tx => passBatch(tx, holdings.splice(-batchSize), parties));
+      await nextTurn();
+    }
+  },
+};
+
+/** Passes on a leaver's records and open follow-ups: one batch at once, and the rest in the background. */
+export async function handOver(tx: WriteTx, parties: HandOver): Promise<void> {
+  const holdings = await listHoldings(tx, parties.leaverId);
+  await passBatch(tx, holdings.slice(0, batchSize), parties);
+  if (holdings.length > batchSize) {
+    await scheduleTask(tx, finishHandOver, parties);
+  }
+}
