@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
 import {
+  addCandidate,
   addCard,
   addOpenJob,
   addRecruiter,
+  expectNoText,
   expectText,
   fill,
   foundAgency,
@@ -36,21 +38,28 @@ test('acceptance check 10: manager-only activity', async () => {
 
   const manager = await openPhone(maya);
   await tap(manager, 'Activity', 'tab');
-  await manager
-    .getByRole('button', {
-      name: 'Tom Lindqvist, Emails sent: 0, Candidates added: 1, Stage moves: 1, Notes: 0',
-    })
-    .waitFor();
   await expectText(manager, 'Amara Osei moved to Offer');
+  await tap(manager, 'Tom Lindqvist, Candidates added: 1');
+  await expectText(manager, 'Amara Osei added');
+  await expectNoText(manager, 'Amara Osei moved to Offer');
+
+  await tap(manager, 'Back');
+  await tap(manager, /^Hiring funnel/);
+  await expectText(manager, '100% moved on');
 });
 
-test('a manager invites a teammate, who joins and is later removed', async () => {
+test('a teammate joins from a mailed invitation, and is later removed with a hand-over', async () => {
   const email = freshEmail();
-  const manager = await openPhone(await foundAgency(server), 'more/team');
+  const maya = await foundAgency(server);
+  const tom = await addRecruiter(server, maya);
+  const manager = await openPhone(maya, 'more/team');
   await tap(manager, 'Invite a teammate');
   await fill(manager, 'Their work email', email);
-  await tap(manager, 'Make invite code');
-  const code = await manager.getByText(/^\w{4}-\w{4}$/).innerText();
+  await tap(manager, 'Email the invitation');
+  const [code] = (await server.mailbox.take(email)).text.match(
+    /\b[A-Z\d]{4}-[A-Z\d]{4}\b/,
+  );
+  await expectText(manager, code);
 
   const invitee = await openPhone();
   await signInOnScreen(invitee, server, email);
@@ -61,10 +70,31 @@ test('a manager invites a teammate, who joins and is later removed', async () =>
   await tap(invitee, 'More', 'tab');
   await expectText(invitee, 'Recruiter · North Staffing');
 
+  const { items: team } = await maya.call('listMembers');
+  const ownerId = team.find(member => member.email === email).id;
+  const params = await addCandidate(maya, { ownerId });
   await tap(manager, 'Remove from team');
-  await tap(
-    manager.getByRole('dialog', { name: 'Remove Sam Ashby?' }),
-    'Remove from team',
-  );
+  const question = manager.getByRole('dialog', { name: 'Remove Sam Ashby?' });
+  await tap(question, 'Hand records and follow-ups to, Maya Okafor');
+  await tap(manager, /Tom Lindqvist/, 'radio');
+  await tap(question, 'Remove from team');
   await expectText(invitee, "You've been signed out.");
+  expect((await maya.call('getCandidate', { params })).ownerId).toBe(
+    tom.member.id,
+  );
+});
+
+test('a sole member renames their agency, then deletes it with their account', async () => {
+  const maya = await foundAgency(server);
+  const phone = await openPhone(maya, 'more');
+  await tap(phone, 'Agency details');
+  await fill(phone, 'Agency name', 'Northern Talent');
+  await tap(phone, 'Save details');
+
+  await tap(phone, /Manager · Northern Talent/);
+  await tap(phone, 'Delete my account');
+  await fill(phone, 'Type "Northern Talent" to confirm', 'Northern Talent');
+  await tap(phone, 'Delete account and agency');
+  await expectText(phone, 'Work email');
+  expect((await maya.attempt('getMe')).status).toBe(401);
 });

@@ -1,3 +1,4 @@
+import { activityScreens } from '../screens/activity/screens';
 import { candidateScreens } from '../screens/candidates/screens';
 import { clientScreens } from '../screens/clients/screens';
 import { deletedScreens } from '../screens/deleted/screens';
@@ -9,6 +10,7 @@ import type { ScreenTable } from './screenTable';
 import type { ScreenParams } from './types';
 
 export const screens: ScreenTable<ScreenParams> = {
+  ...activityScreens,
   ...candidateScreens,
   ...clientScreens,
   ...deletedScreens,

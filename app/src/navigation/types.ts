@@ -1,3 +1,4 @@
+import type { ActivityParams } from '../screens/activity/screens';
 import type { CandidateParams } from '../screens/candidates/screens';
 import type { ClientParams } from '../screens/clients/screens';
 import type { DeletedParams } from '../screens/deleted/screens';
@@ -7,7 +8,8 @@ import type { MoreParams } from '../screens/more/screens';
 import type { NoteParams } from '../screens/notes/screens';
 
 /** Every screen that any tab can open. */
-export type ScreenParams = CandidateParams &
+export type ScreenParams = ActivityParams &
+  CandidateParams &
   ClientParams &
   DeletedParams &
   InboxParams &

@@ -1,50 +1,44 @@
 import type { Tally } from '@deskhand/core';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  EmptyState,
-  List,
+  Banner,
   Screen,
   ScrollBody,
   TopBar,
   useWideWindow,
 } from '../../components';
-import { ReadFallback, SyncBanner } from '../../components/connected';
-import { useAppSelector, usePagedRead } from '../../hooks';
-import { selectAgency } from '../../redux/selectors';
+import { SyncBanner } from '../../components/connected';
+import { formatDate, formatTime } from '../../format';
+import { useAppSelector } from '../../hooks';
+import { useScreens } from '../../navigation/useScreens';
+import { selectOnline } from '../../redux/selectors';
 import { spacing } from '../../theme';
-import { byDay } from '../timeline/byDay';
-import { daysOf, type ActivityFilter } from './activityFilter';
+import type { ActivityFilter } from './activityFilter';
 import { ActivityFilters } from './components/ActivityFilters';
 import { CountsTable } from './components/CountsTable';
-import { DailyChart } from './components/DailyChart';
-import { FeedRow } from './components/FeedRow';
+import { Feed } from './components/Feed';
+import { FunnelRow } from './components/FunnelRow';
+import { MeasureCard } from './components/MeasureCard';
+import { useActivity } from './useActivity';
 
 const usualFilter: ActivityFilter = { period: '7' };
 
 const ActivityScreen = (): ReactElement => {
   const { t } = useTranslation();
+  const { open } = useScreens();
   const wide = useWideWindow();
-  const { timeZone } = useAppSelector(selectAgency);
+  const online = useAppSelector(selectOnline);
   const [filter, setFilter] = useState(usualFilter);
   const [measure, setMeasure] = useState<Tally>('stageMoves');
-  const query = {
-    recruiter: filter.recruiter,
-    ...daysOf(filter.period, timeZone),
-  };
-  const read = usePagedRead(
-    'listActivity',
-    { query },
-    { live: true, keepPrevious: true },
-  );
-  const entries = useMemo(() => byDay(read.items), [read.items]);
+  const { query, loadedAt, ...read } = useActivity(filter);
 
   const totals = read.data && (
     <View style={styles.totals}>
-      <DailyChart
-        days={read.data.days}
-        counts={read.data.counts}
+      <MeasureCard
+        totals={read.data}
+        previous={read.data.previous}
         measure={measure}
         onMeasure={setMeasure}
       />
@@ -52,7 +46,11 @@ const ActivityScreen = (): ReactElement => {
         counts={read.data.counts}
         measure={measure}
         onChoose={recruiter => setFilter({ ...filter, recruiter })}
+        onOpen={(recruiter, tally) =>
+          open('ActivityCount', { ...query, recruiter, tally })
+        }
       />
+      <FunnelRow />
     </View>
   );
   const clearFilters = {
@@ -64,28 +62,26 @@ const ActivityScreen = (): ReactElement => {
     <Screen>
       <TopBar tab title={t('tabs.Activity')} />
       <ActivityFilters filter={filter} onChange={setFilter} />
-      <SyncBanner read={read.data && read} />
+      <SyncBanner hideOffline read={read.data && read} />
+      {!online && loadedAt !== undefined && (
+        <Banner
+          style={styles.banner}
+          icon="cloud-off-outline"
+          message={t('activity.offline')}
+          detail={t('activity.lastLoaded', {
+            date: formatDate(loadedAt),
+            time: formatTime(loadedAt),
+          })}
+        />
+      )}
       <View style={styles.panes}>
         {wide && totals && (
           <ScrollBody style={styles.pane}>{totals}</ScrollBody>
         )}
-        <List
-          style={styles.pane}
-          data={entries}
-          renderItem={({ item }) => <FeedRow {...item} />}
-          onEndReached={read.loadMore}
-          onRefresh={read.reload}
-          ListHeaderComponent={wide ? null : totals}
-          ListEmptyComponent={
-            <ReadFallback read={read} errorTitle={t('activity.loadFailed')}>
-              <EmptyState
-                compact
-                icon="chart-box-outline"
-                title={t('activity.empty')}
-                action={filter === usualFilter ? undefined : clearFilters}
-              />
-            </ReadFallback>
-          }
+        <Feed
+          read={read}
+          header={wide ? undefined : totals}
+          whenEmpty={filter === usualFilter ? undefined : clearFilters}
         />
       </View>
     </Screen>
@@ -93,6 +89,7 @@ const ActivityScreen = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
   totals: { gap: spacing.betweenCards, paddingTop: spacing.xs },

@@ -18,6 +18,7 @@ import { useFields, useServerAction } from '../../hooks';
 import type { AuthParams } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { AuthPage } from './components/AuthPage';
+import { deviceName } from './deviceName';
 import { useCountdown } from './useCountdown';
 
 type Props = NativeStackScreenProps<AuthParams, 'Code'>;
@@ -39,7 +40,7 @@ const CodeScreen = ({ navigation, route }: Props): ReactElement => {
 
   const verify = (typed: string): Promise<void> =>
     form.submit(async () => {
-      const body = { email, code: typed };
+      const body = { email, code: typed, device: deviceName() };
       const { token, member, agency } = await createApi({ serverUrl }).call(
         'createSession',
         { body },

@@ -2,7 +2,9 @@ import { isLive, type Job } from '@deskhand/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MenuItem } from '../../components';
+import { useAppSelector } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
+import { selectIsManager } from '../../redux/selectors';
 import { useDeleteRecord } from '../records';
 import { useCopyItem } from './useCopyItem';
 
@@ -16,6 +18,7 @@ type JobMenu = {
 export function useJobMenu(current: Job | undefined): JobMenu {
   const { t } = useTranslation();
   const { open } = useScreens();
+  const isManager = useAppSelector(selectIsManager);
   const copyItem = useCopyItem();
   const {
     record: job,
@@ -30,9 +33,21 @@ export function useJobMenu(current: Job | undefined): JobMenu {
     icon: 'pencil-outline',
     onPress: () => open('JobForm', { id: job?.id }),
   };
+  const funnelItem: MenuItem = {
+    label: t('activity.funnel.title'),
+    icon: 'filter-variant',
+    onPress: () => open('Funnel', { jobId: job?.id }),
+  };
   return {
     job,
-    items: job ? [editItem, copyItem(job), deleteItem] : [],
+    items: job
+      ? [
+          editItem,
+          copyItem(job),
+          ...(isManager ? [funnelItem] : []),
+          deleteItem,
+        ]
+      : [],
     dialogs,
   };
 }

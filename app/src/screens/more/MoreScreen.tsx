@@ -13,13 +13,16 @@ import {
 import { SyncBanner } from '../../components/connected';
 import { joinDetails } from '../../format';
 import { useAppSelector } from '../../hooks';
+import { useScreens } from '../../navigation/useScreens';
 import { selectAgency, selectMe } from '../../redux/selectors';
+import { FirstSteps } from '../agency/FirstSteps';
 import { AgencyRows } from './components/AgencyRows';
 import { AppRows } from './components/AppRows';
 import { SignOutRow } from './components/SignOutRow';
 
 const MoreScreen = (): ReactElement => {
   const { t } = useTranslation();
+  const { open } = useScreens();
   const me = useAppSelector(selectMe);
   const agency = useAppSelector(selectAgency);
 
@@ -33,9 +36,19 @@ const MoreScreen = (): ReactElement => {
             leading={<Avatar name={me.name} size={52} />}
             title={me.name}
             titleVariant="lead"
-            subtitle={`${joinDetails(t(`team.roles.${me.role}`), agency.name)}\n${me.email}`}
+            subtitle={joinDetails(t(`team.roles.${me.role}`), agency.name)}
+            chevron
+            onPress={() => open('Profile')}
+          />
+          <Row
+            chevron
+            icon="calendar-clock-outline"
+            hue="amber"
+            title={t('notes.followUps.title')}
+            onPress={() => open('FollowUps')}
           />
         </RowGroup>
+        <FirstSteps />
         {me.role === 'manager' && <AgencyRows />}
         <AppRows />
         <SignOutRow />

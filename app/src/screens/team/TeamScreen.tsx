@@ -100,6 +100,7 @@ const TeamScreen = (): ReactElement => {
       />
       {chosen && (
         <MemberSheet
+          key={chosen.email}
           member={chosen}
           visible={sheet === 'member'}
           onClose={() => setSheet(undefined)}

@@ -2,6 +2,7 @@ import type { MemberRow } from '../../db/tables/accounts';
 import type { WriteTx } from '../../db/writeTx';
 import { noInvite } from '../members/invites';
 import { changeMember, getActiveMember } from '../members/service';
+import { cancelMailOf } from '../outgoing/outbox';
 import { handOver } from './handOver';
 
 export async function removeMember(
@@ -18,6 +19,7 @@ export async function removeMember(
   }
   // An invitee never signed in, so holds nothing.
   if (removed.authUserId) {
+    await cancelMailOf(tx, id);
     await handOver(tx, { leaverId: id, heirId: heirId ?? tx.memberId });
   }
   return removed;

@@ -1,4 +1,5 @@
 import activity from './activity.json';
+import agency from './agency.json';
 import auth from './auth.json';
 import candidates from './candidates.json';
 import clients from './clients.json';
@@ -15,6 +16,7 @@ import more from './more.json';
 import notes from './notes.json';
 import pipeline from './pipeline.json';
 import privacy from './privacy.json';
+import profile from './profile.json';
 import records from './records.json';
 import resumes from './resumes.json';
 import search from './search.json';
@@ -27,6 +29,7 @@ import timeline from './timeline.json';
 
 export const en = {
   activity,
+  agency,
   auth,
   candidates,
   clients,
@@ -43,6 +46,7 @@ export const en = {
   notes,
   pipeline,
   privacy,
+  profile,
   records,
   resumes,
   search,

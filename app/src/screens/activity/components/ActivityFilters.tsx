@@ -7,10 +7,13 @@ import {
   DateRangeSheet,
   OptionSheet,
 } from '../../../components';
-import { formatDate } from '../../../format';
 import { useAppSelector, useMemberName } from '../../../hooks';
 import { selectTeam } from '../../../redux/selectors';
-import { recentSpans, type ActivityFilter } from '../activityFilter';
+import {
+  formatDays,
+  recentSpans,
+  type ActivityFilter,
+} from '../activityFilter';
 
 type Props = {
   filter: ActivityFilter;
@@ -42,7 +45,7 @@ export const ActivityFilters = ({ filter, onChange }: Props): ReactElement => {
           icon="calendar-blank-outline"
           label={
             typeof period === 'object'
-              ? `${formatDate(period.from)} – ${formatDate(period.to)}`
+              ? formatDays(period)
               : t(`activity.periods.${period}`)
           }
           onPress={() => setSheet('period')}

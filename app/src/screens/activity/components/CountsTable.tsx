@@ -1,4 +1,4 @@
-import { tallies, type AnswerOf, type Tally } from '@deskhand/core';
+import { tallies, type ActivityTotals, type Tally } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,11 +14,11 @@ import { formatNumber } from '../../../format';
 import { useMemberName } from '../../../hooks';
 import { spacing } from '../../../theme';
 
-type Counts = AnswerOf<'listActivity'>['counts'];
 type Props = {
-  counts: Counts;
+  counts: ActivityTotals['counts'];
   measure: Tally;
   onChoose: (memberId: string) => void;
+  onOpen: (memberId: string, tally: Tally) => void;
 };
 
 const columnWidths: Record<Tally, number> = {
@@ -30,103 +30,119 @@ const columnWidths: Record<Tally, number> = {
   resumesSent: 72,
   placements: 84,
 };
+const columnsThatFit = 4;
+
+/** A phone has room for four counts, so the table shows the set that holds the charted one. */
+function columnsAround(measure: Tally): Tally[] {
+  const first = tallies.slice(0, columnsThatFit);
+  return first.includes(measure) ? first : tallies.slice(columnsThatFit);
+}
 
 export const CountsTable = ({
   counts,
   measure,
   onChoose,
+  onOpen,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const memberName = useMemberName();
   const largeText = useLargeText();
+  const columns = columnsAround(measure);
   const ranked = [...counts].sort((a, b) => b[measure] - a[measure]);
-  const inWords = (row: Counts[number], separator: string): string =>
-    tallies
-      .map(tally => `${t(`activity.tallies.${tally}`)}: ${row[tally]}`)
-      .join(separator);
+  const heading = (tally: Tally): string => t(`activity.tallies.${tally}`);
 
   if (largeText) {
     return (
-      <RowGroup>
-        {ranked.map(row => (
-          <Row
-            key={row.memberId}
-            title={memberName(row.memberId)}
-            subtitle={inWords(row, '\n')}
-            onPress={() => onChoose(row.memberId)}
-          />
+      <>
+        {ranked.map(({ memberId, ...row }) => (
+          <RowGroup key={memberId}>
+            <Row
+              title={memberName(memberId)}
+              onPress={() => onChoose(memberId)}
+            />
+            {columns.map(tally => (
+              <Row
+                key={tally}
+                chevron
+                title={heading(tally)}
+                titleVariant="body"
+                value={formatNumber(row[tally])}
+                onPress={() => onOpen(memberId, tally)}
+              />
+            ))}
+          </RowGroup>
         ))}
-      </RowGroup>
+      </>
     );
   }
-
-  const cells = (
-    variant: 'micro' | 'body',
-    textOf: (tally: Tally) => string,
-  ): ReactElement[] =>
-    tallies.map(tally => (
-      <Text
-        key={tally}
-        centered
-        variant={variant}
-        bold={tally === measure}
-        color={
-          tally === measure
-            ? 'brandInk'
-            : variant === 'micro'
-              ? 'inkSoft'
-              : 'ink'
-        }
-        style={{ width: columnWidths[tally] }}
-      >
-        {textOf(tally)}
-      </Text>
-    ));
 
   return (
     <RowGroup>
       <View aria-hidden style={[styles.row, styles.head]}>
-        <Text
-          variant="micro"
-          color="inkSoft"
-          numberOfLines={1}
-          style={styles.name}
-        >
-          {t('activity.recruiter')}
-        </Text>
-        {cells('micro', tally => t(`activity.tallies.${tally}`))}
-      </View>
-      {ranked.map(row => (
-        <Touchable
-          key={row.memberId}
-          feedback="tint"
-          aria-label={`${memberName(row.memberId)}, ${inWords(row, ', ')}`}
-          style={styles.row}
-          onPress={() => onChoose(row.memberId)}
-        >
-          <Avatar name={memberName(row.memberId)} size={30} />
-          <Text
-            variant="strong"
-            numberOfLines={1}
-            style={[styles.name, styles.afterAvatar]}
-          >
-            {memberName(row.memberId, 'first')}
+        <View style={styles.member}>
+          <Text variant="micro" color="inkSoft" numberOfLines={1}>
+            {t('activity.recruiter')}
           </Text>
-          {cells('body', tally => formatNumber(row[tally]))}
-        </Touchable>
+        </View>
+        {columns.map(tally => (
+          <Text
+            key={tally}
+            centered
+            variant="micro"
+            bold={tally === measure}
+            color={tally === measure ? 'brandInk' : 'inkSoft'}
+            style={{ width: columnWidths[tally] }}
+          >
+            {heading(tally)}
+          </Text>
+        ))}
+      </View>
+      {ranked.map(({ memberId, ...row }) => (
+        <View key={memberId} style={styles.row}>
+          <Touchable
+            feedback="tint"
+            aria-label={t('activity.showOnly', { name: memberName(memberId) })}
+            style={styles.member}
+            onPress={() => onChoose(memberId)}
+          >
+            <Avatar name={memberName(memberId)} size={30} />
+            <Text variant="strong" numberOfLines={1} style={styles.name}>
+              {memberName(memberId, 'first')}
+            </Text>
+          </Touchable>
+          {columns.map(tally => (
+            <Touchable
+              key={tally}
+              feedback="tint"
+              aria-label={`${memberName(memberId)}, ${heading(tally)}: ${row[tally]}`}
+              style={[styles.count, { width: columnWidths[tally] }]}
+              onPress={() => onOpen(memberId, tally)}
+            >
+              <Text
+                centered
+                bold={tally === measure}
+                color={tally === measure ? 'brandInk' : 'ink'}
+              >
+                {formatNumber(row[tally])}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
       ))}
     </RowGroup>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
+  row: { flexDirection: 'row', paddingRight: spacing.sm },
+  head: { alignItems: 'flex-end', paddingVertical: spacing.sm },
+  member: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.sm,
     paddingLeft: spacing.cardX,
-    paddingRight: spacing.sm,
   },
-  head: { alignItems: 'flex-end', paddingVertical: spacing.sm },
   name: { flex: 1 },
-  afterAvatar: { marginLeft: spacing.sm },
+  count: { justifyContent: 'center' },
 });

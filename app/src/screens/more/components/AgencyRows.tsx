@@ -32,6 +32,13 @@ export const AgencyRows = (): ReactElement => {
           value={String(stages.length)}
           onPress={() => open('Stages')}
         />
+        <Row
+          chevron
+          icon="domain"
+          hue="slate"
+          title={t('agency.title')}
+          onPress={() => open('Agency')}
+        />
       </RowGroup>
     </View>
   );

@@ -1,21 +1,18 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { OptionSheet, Row, RowGroup, SectionLabel } from '../../../components';
-import { useAppearance } from '../../../context/ThemeContext';
+import { Row, RowGroup, SectionLabel } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import {
   selectAttentionCount,
   selectUnsyncedCount,
 } from '../../../redux/selectors';
-import { appearances } from '../../../theme';
+import { AppearanceRow } from '../../profile/components/AppearanceRow';
 
 export const AppRows = (): ReactElement => {
   const { t } = useTranslation();
   const { open } = useScreens();
-  const { appearance, setAppearance } = useAppearance();
-  const [choosingAppearance, setChoosingAppearance] = useState(false);
   const unsynced = useAppSelector(selectUnsyncedCount);
   const needsAttention = useAppSelector(selectAttentionCount) > 0;
 
@@ -23,14 +20,7 @@ export const AppRows = (): ReactElement => {
     <View>
       <SectionLabel label={t('more.app')} />
       <RowGroup>
-        <Row
-          chevron
-          icon="theme-light-dark"
-          hue="slate"
-          title={t('more.appearance')}
-          value={t(`more.appearances.${appearance}`)}
-          onPress={() => setChoosingAppearance(true)}
-        />
+        <AppearanceRow />
         <Row
           chevron
           icon={needsAttention ? 'sync-alert' : 'sync'}
@@ -50,18 +40,14 @@ export const AppRows = (): ReactElement => {
           title={t('more.recentlyDeleted')}
           onPress={() => open('RecentlyDeleted')}
         />
+        <Row
+          chevron
+          icon="information-outline"
+          hue="slate"
+          title={t('more.about.title')}
+          onPress={() => open('About')}
+        />
       </RowGroup>
-      <OptionSheet
-        visible={choosingAppearance}
-        onClose={() => setChoosingAppearance(false)}
-        title={t('more.appearance')}
-        options={appearances.map(value => ({
-          value,
-          label: t(`more.appearances.${value}`),
-        }))}
-        value={appearance}
-        onChange={setAppearance}
-      />
     </View>
   );
 };

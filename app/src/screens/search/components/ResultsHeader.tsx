@@ -9,6 +9,7 @@ import {
 } from '../../../components';
 import { formatNumber } from '../../../format';
 import { spacing } from '../../../theme';
+import { FirstSteps } from '../../agency/FirstSteps';
 import { TodayList } from '../../notes/TodayList';
 import { listActiveFilters } from '../filters';
 import type { Search } from '../searchDevice';
@@ -47,6 +48,7 @@ export const ResultsHeader = ({
     <>
       <View style={styles.header} {...keepFocusProps}>
         {isHome && <PastSearches onSearch={onSearch} />}
+        {isHome && <FirstSteps />}
         {isHome && <TodayList />}
         {rows.length > 0 && (
           <View style={styles.summary}>

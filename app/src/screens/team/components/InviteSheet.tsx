@@ -1,9 +1,9 @@
 import { accountEmailSchema, errorsIn } from '@deskhand/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Field, Sheet } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
 import { useFields } from '../../../hooks';
+import { useInvite, type InviteWay } from '../useInvite';
 
 type Props = {
   visible: boolean;
@@ -17,16 +17,18 @@ export const InviteSheet = ({
   onInvited,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const invite = useInvite();
+  const [way, setWay] = useState<InviteWay>();
   const form = useFields({ email: '' }, values =>
     errorsIn(accountEmailSchema, values),
   );
   const email = form.text('email');
 
-  const invite = (): Promise<void> =>
-    form.submit(async body =>
-      onInvited((await call('inviteMember', { body })).id),
-    );
+  const inviteBy = (chosen: InviteWay): Promise<void> =>
+    form.submit(async values => {
+      setWay(chosen);
+      onInvited((await invite(values.email, chosen)).id);
+    });
 
   return (
     <Sheet
@@ -34,7 +36,20 @@ export const InviteSheet = ({
       onClose={onClose}
       title={t('team.invite')}
       footer={
-        <Button label={t('team.makeCode')} busy={form.busy} onPress={invite} />
+        <>
+          <Button
+            icon="email-outline"
+            label={t('team.emailInvite')}
+            busy={form.busy && way === 'email'}
+            onPress={() => inviteBy('email')}
+          />
+          <Button
+            variant="outline"
+            label={t('team.makeCode')}
+            busy={form.busy && way === 'code'}
+            onPress={() => inviteBy('code')}
+          />
+        </>
       }
     >
       <Field
@@ -43,7 +58,6 @@ export const InviteSheet = ({
         hint={t('team.inviteHint')}
         {...email}
         error={email.error ?? form.message}
-        onSubmitEditing={invite}
       />
     </Sheet>
   );

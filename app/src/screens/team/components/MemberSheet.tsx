@@ -11,7 +11,10 @@ import {
 } from '../../../components';
 import { useDesk } from '../../../context/DeskContext';
 import { useAppSelector, useServerAction } from '../../../hooks';
-import { selectOnline, selectTeam } from '../../../redux/selectors';
+import { selectOnline } from '../../../redux/selectors';
+import { useHeir } from '../useHeir';
+import { useInvite } from '../useInvite';
+import { HeirField } from './HeirField';
 import { InviteCode } from './InviteCode';
 
 type Props = { member: Member; visible: boolean; onClose: () => void };
@@ -40,12 +43,8 @@ export const MemberSheet = ({
   const { call } = useDesk();
   const { run, busy } = useServerAction();
   const online = useAppSelector(selectOnline);
-  const isLastManager = useAppSelector(
-    state =>
-      !selectTeam(state).some(
-        ({ id, role }) => role === 'manager' && id !== member.id,
-      ),
-  );
+  const heir = useHeir(member.id);
+  const invite = useInvite();
   const [asked, setAsked] = useState<{ change: Change; open: boolean }>({
     change: 'remove',
     open: false,
@@ -54,7 +53,7 @@ export const MemberSheet = ({
   const name = member.name || member.email;
   const invited = member.status === 'invited';
   const needs = {
-    disabled: !online,
+    disabled: !online || busy,
     subtitle: online ? undefined : t('common.needsConnection'),
   };
 
@@ -71,7 +70,7 @@ export const MemberSheet = ({
             params,
             body: { role: change === 'promote' ? 'manager' : 'recruiter' },
           })
-        : call('removeMember', { params }),
+        : call('removeMember', { params, query: { handOverTo: heir.id } }),
     );
     setAsked({ change, open: false });
   };
@@ -86,21 +85,26 @@ export const MemberSheet = ({
         leading={<Avatar name={name} size={48} />}
       >
         {invited && <InviteCode invitee={member} onShare={onClose} />}
-        {isLastManager ? (
+        {heir.leavesNoManager ? (
           <Text color="inkSoft">{t('team.lastManager')}</Text>
         ) : (
           <RowGroup>
+            {invited && (
+              <Row
+                icon="email-outline"
+                hue="sky"
+                title={t('team.emailNewCode')}
+                {...needs}
+                onPress={() => run(() => invite(member.email, 'email'))}
+              />
+            )}
             {invited && (
               <Row
                 icon="refresh"
                 hue="slate"
                 title={t('team.newCode')}
                 {...needs}
-                onPress={() =>
-                  run(() =>
-                    call('inviteMember', { body: { email: member.email } }),
-                  )
-                }
+                onPress={() => run(() => invite(member.email, 'code'))}
               />
             )}
             {changesFor(member).map(option => (
@@ -129,7 +133,9 @@ export const MemberSheet = ({
             onPress: confirm,
           },
         ]}
-      />
+      >
+        {change === 'remove' && <HeirField {...heir} />}
+      </Dialog>
     </>
   );
 };

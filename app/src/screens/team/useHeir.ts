@@ -1,0 +1,24 @@
+import type { Member } from '@deskhand/core';
+import { useState } from 'react';
+import { useAppSelector } from '../../hooks';
+import { selectMe, selectTeam } from '../../redux/selectors';
+
+export type Heir = {
+  /** Everyone who would stay. */
+  teammates: Member[];
+  leavesNoManager: boolean;
+  id: string | undefined;
+  choose(id: string): void;
+};
+
+/** Who takes over a leaver's work. Until someone is chosen it is whoever removes them, or else a manager. */
+export function useHeir(leaverId: string): Heir {
+  const me = useAppSelector(selectMe);
+  const teammates = useAppSelector(selectTeam).filter(
+    ({ id }) => id !== leaverId,
+  );
+  const [chosenId, choose] = useState(me.id);
+  const manager = teammates.find(({ role }) => role === 'manager');
+  const heir = teammates.find(({ id }) => id === chosenId) ?? manager;
+  return { teammates, leavesNoManager: !manager, id: heir?.id, choose };
+}
