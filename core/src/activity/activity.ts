@@ -9,6 +9,8 @@ const activityKinds = [
   'record_updated',
   'record_deleted',
   'record_restored',
+  'record_merged',
+  'merge_undone',
   'record_exported',
   'record_erased',
   'added_to_job',

@@ -5,10 +5,12 @@ import {
   memberRoutes,
 } from '../accounts/routes';
 import { activityRoutes } from '../activity/routes';
+import { bulkRoutes } from '../bulk/routes';
 import { candidateRoutes } from '../candidates/routes';
 import { clientRoutes } from '../clients/routes';
 import { contactRoutes } from '../contacts/routes';
 import { deletedRoutes } from '../deleted/routes';
+import { duplicateRoutes } from '../duplicates/routes';
 import { fileRoutes } from '../files/routes';
 import { inboxRoutes } from '../inbox/routes';
 import { jobRoutes } from '../jobs/routes';
@@ -26,6 +28,8 @@ export const routes = {
   ...memberRoutes,
   ...leavingRoutes,
   ...candidateRoutes,
+  ...duplicateRoutes,
+  ...bulkRoutes,
   ...clientRoutes,
   ...contactRoutes,
   ...jobRoutes,

@@ -1,6 +1,6 @@
 import { distinct } from '../records/fields';
-import { phoneKey } from '../records/phones';
 import { candidateLimits, type CandidateFields } from './candidate';
+import { furtherOf, heldIn, keyOf, type Entry } from './entries';
 
 const replacedFields = [
   'firstName',
@@ -23,7 +23,6 @@ const extendedFields = [
 ] as const;
 
 type ExtendedField = (typeof extendedFields)[number];
-type Entry = CandidateFields[ExtendedField][number];
 
 /** One change that newer details suggest for a known candidate. Lists are only ever added to. */
 export type Proposal =
@@ -31,39 +30,6 @@ export type Proposal =
   | { field: ExtendedField; added: Entry[] };
 
 type Field = Proposal['field'];
-
-const furtherOf = { email: 'otherEmails', phone: 'otherPhones' } as const;
-
-function heldIn(candidate: CandidateFields, field: Field): Entry[] {
-  switch (field) {
-    case 'email':
-    case 'otherEmails':
-      return [candidate.email ?? '', ...candidate.otherEmails];
-    case 'phone':
-    case 'otherPhones':
-      return [candidate.phone ?? '', ...candidate.otherPhones];
-    default:
-      return [candidate[field] ?? ''].flat();
-  }
-}
-
-/** Equal for two spellings of one value. A job or course is the same one whatever its dates. */
-function keyOf(field: Field, entry: Entry, country: string | null): string {
-  if (typeof entry !== 'string') {
-    const names =
-      'employer' in entry
-        ? [entry.title, entry.employer]
-        : [entry.qualification, entry.institution];
-    return names.join('\n').toLowerCase();
-  }
-  const text = entry.trim().toLowerCase();
-  if (field === 'phone' || field === 'otherPhones') {
-    return phoneKey(text, country) ?? text;
-  }
-  return field === 'links'
-    ? text.replace(/^(https?:\/\/)?(www\.)?|\/$/g, '')
-    : text;
-}
 
 /** What `incoming` says that the existing record does not. */
 export function proposeChanges(

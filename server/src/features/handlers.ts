@@ -3,10 +3,12 @@ import type { Handlers } from '../http/handlers';
 import { activityHandlers } from './activity/routes';
 import { agencyHandlers } from './agencies/routes';
 import { authHandlers } from './auth/routes';
+import { bulkHandlers } from './bulk/routes';
 import { candidateHandlers } from './candidates/routes';
 import { clientHandlers } from './clients/routes';
 import { contactHandlers } from './contacts/routes';
 import { deletedHandlers } from './deleted/routes';
+import { duplicateHandlers } from './duplicates/routes';
 import { fileHandlers } from './files/routes';
 import { inboxHandlers } from './inbox/routes';
 import { jobHandlers } from './jobs/routes';
@@ -25,10 +27,12 @@ export const handlers: Handlers<Routes> = {
   ...activityHandlers,
   ...agencyHandlers,
   ...authHandlers,
+  ...bulkHandlers,
   ...candidateHandlers,
   ...clientHandlers,
   ...contactHandlers,
   ...deletedHandlers,
+  ...duplicateHandlers,
   ...fileHandlers,
   ...inboxHandlers,
   ...jobHandlers,

@@ -3,12 +3,16 @@ import { pruneJournal } from '../db/prune';
 import type { WriteTx } from '../db/writeTx';
 import { scheduleTask, type Task } from '../tasks/task';
 import { purgeDeletedRecords } from './deleted/purge';
+import { expireMerges } from './duplicates/forgetting';
+import { sweepUploads } from './files/sweep';
 
 /** Each agency has one of these, for as long as it exists. */
 export const housekeeping: Task<object> = {
   kind: 'housekeeping',
   slots: 1,
   async run(context) {
+    await context.write(expireMerges);
+    await context.write(sweepUploads);
     await purgeDeletedRecords(context);
     await context.write(pruneJournal);
     return { againInMs: dayMs };

@@ -11,6 +11,8 @@ const looks: Record<Activity['kind'], Look> = {
   record_updated: { icon: 'pencil-outline', hue: 'slate' },
   record_deleted: { icon: 'trash-can-outline', hue: 'bad' },
   record_restored: { icon: 'delete-restore', hue: 'good' },
+  record_merged: { icon: 'call-merge', hue: 'violet' },
+  merge_undone: { icon: 'call-split', hue: 'slate' },
   record_erased: { icon: 'delete-forever-outline', hue: 'bad' },
   record_exported: { icon: 'export-variant', hue: 'amber' },
   added_to_job: { icon: 'briefcase-plus-outline', hue: 'brand' },

@@ -1,4 +1,5 @@
 import { accountTables, type AccountRows } from './accounts';
+import { duplicateTables } from './duplicates';
 import { fileTables } from './files';
 import { inboxTables } from './inbox';
 import { journalTables, type ChangeRow } from './journal';
@@ -14,6 +15,7 @@ import { termTables } from './terms';
 export const tables = {
   ...accountTables,
   ...recordTables,
+  ...duplicateTables,
   ...pipelineTables,
   ...journalTables,
   ...noteTables,

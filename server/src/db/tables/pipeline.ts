@@ -1,7 +1,7 @@
 import type { Application, Stage, Stamps } from '@deskhand/core';
 import { defineTable, type Stored } from './table';
 
-type ApplicationRow = Stored<Application> & {
+export type ApplicationRow = Stored<Application> & {
   stamps: Stamps;
   /** Set while the candidate is deleted. */
   deletedAt: string | null;

@@ -10,6 +10,8 @@ import { defineTable, type Keyed, type Stored } from './table';
 
 type Editable<Entity> = Stored<Entity> & { stamps: Stamps };
 
+export type CandidateRow = Editable<Candidate>;
+
 /** One email or phone of a person, in the form that look-ups compare. */
 type AddressRow = Keyed & {
   recordType: 'candidate' | 'contact';
@@ -28,7 +30,7 @@ type DeletionRow = Keyed & {
 };
 
 export const recordTables = {
-  candidates: defineTable<Editable<Candidate>>({
+  candidates: defineTable<CandidateRow>({
     entity: 'candidate',
     encoded: {
       skills: 'json',

@@ -66,8 +66,8 @@ export async function getTimeline(
   db: AgencyDb,
   query: QueryOf<'getTimeline'>,
 ): Promise<Page<Activity> & { notes: Rows['notes'][] }> {
-  const { recordType, recordId, jobId } = query;
-  await getRecord(db, recordType, recordId);
+  const { recordType, jobId } = query;
+  const { id: recordId } = await getRecord(db, recordType, query.recordId);
   // A job's timeline also holds what happened to the cards on its board.
   const about =
     recordType === 'job'

@@ -1,10 +1,10 @@
-import { ApiError, daysToRestore, displayPhone } from '@deskhand/core';
-import { dayMs, timeAfter } from '../../clock';
+import { ApiError, displayPhone } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
-import { notFound } from '../../errors';
 import { addressesOf, listHolders, type Reachable } from '../records/addresses';
+import { restoreCutoff } from '../records/deletions';
+import { getHeldRecord } from '../records/lookup';
 
 type Match = { id: string; address: string };
 
@@ -14,7 +14,7 @@ async function findMatch(
   addresses: string[],
   ownId: string | undefined,
 ): Promise<Match | undefined> {
-  const restorableSince = timeAfter(tx.now, -daysToRestore * dayMs);
+  const restorableSince = restoreCutoff(tx.now);
   let deleted: Match | undefined;
   for (const holder of await listHolders(tx, addresses)) {
     const { recordType, recordId: id, address } = holder;
@@ -70,10 +70,7 @@ export async function getOverview(
   db: AgencyDb,
   candidateId: string,
 ): Promise<{ candidate: Rows['candidates']; jobCount: number }> {
-  const candidate = await db.find('candidates', candidateId);
-  if (!candidate) {
-    throw notFound();
-  }
-  const cards = await db.list('applications', { candidateId });
+  const candidate = await getHeldRecord(db, 'candidate', candidateId);
+  const cards = await db.list('applications', { candidateId: candidate.id });
   return { candidate, jobCount: cards.filter(card => !card.deletedAt).length };
 }

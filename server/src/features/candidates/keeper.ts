@@ -3,6 +3,7 @@ import { linkMailOf } from '../inbox/linking';
 import { refreshCards } from '../pipeline/cards';
 import { saveAddresses } from '../records/addresses';
 import { RecordKeeper } from '../records/recordKeeper';
+import { saveNameKey } from './nameKey';
 import { recountTerms } from './terms';
 
 export const candidates = new RecordKeeper('candidate', {
@@ -10,6 +11,7 @@ export const candidates = new RecordKeeper('candidate', {
   async afterSave(tx, candidate, before) {
     await saveAddresses(tx, 'candidate', candidate);
     await linkMailOf(tx, 'candidate', candidate, before);
+    await saveNameKey(tx, candidate, before);
     await recountTerms(tx, candidate, before);
     if (before) {
       await refreshCards(tx, candidate);

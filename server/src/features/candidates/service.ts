@@ -1,6 +1,7 @@
 import {
   blankCandidate,
   checkPerson,
+  redirectEdit,
   type BodyOf,
   type ParamsOf,
 } from '@deskhand/core';
@@ -48,14 +49,16 @@ export async function updateCandidate(
   { allowDuplicate, sourceEmailId, ...typed }: BodyOf<'updateCandidate'>,
 ): Promise<Edited<'candidate'>> {
   const before = await getRecord(tx, 'candidate', id);
-  const patch = withStoredPhones(tx, typed);
+  const given = withStoredPhones(tx, typed);
+  const patch =
+    before.id === id ? given : redirectEdit(before, given, tx.agency.country);
   if (!allowDuplicate) {
     await refuseDuplicate(tx, patch, before);
   }
   // Kept even if a teammate's later resume stays current, so that this one is not lost.
   const resumeAdded =
     patch.resumeFileId && patch.resumeFileId !== before.resumeFileId
-      ? await keepResumeVersion(tx, id, patch.resumeFileId)
+      ? await keepResumeVersion(tx, before.id, patch.resumeFileId)
       : undefined;
   const nothingElse = Object.keys(patch).length === 1;
   const candidate = await candidates.edit(
@@ -67,7 +70,7 @@ export async function updateCandidate(
   if (resumeAdded && !nothingElse) {
     await logActivity(tx, resumeAdded);
   }
-  await linkSourceEmail(tx, sourceEmailId, 'candidate', id);
+  await linkSourceEmail(tx, sourceEmailId, 'candidate', before.id);
   return candidate;
 }
 

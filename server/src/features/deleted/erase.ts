@@ -4,8 +4,8 @@ import { scheduleTask } from '../../tasks/task';
 import { logActivity } from '../activity/log';
 import { candidates } from '../candidates/keeper';
 import { contacts } from '../contacts/keeper';
+import { getHeldRecord, refuseIfMerged } from '../records/lookup';
 import { forgetRecords } from './forget';
-import { getHeldPerson } from './person';
 import { scrub } from './scrub';
 
 /** Deletes and purges in one step. Activity keeps who did it and when, but not to whom. */
@@ -14,8 +14,9 @@ export async function erasePerson(
   type: PersonType,
   id: string,
 ): Promise<Record<string, never>> {
-  const { deletedAt } = await getHeldPerson(tx, type, id);
-  if (!deletedAt) {
+  const person = await getHeldRecord(tx, type, id);
+  refuseIfMerged(person, id);
+  if (!person.deletedAt) {
     await (type === 'candidate' ? candidates : contacts).delete(tx, id);
   }
   await forgetRecords(tx, type, [id]);

@@ -3,8 +3,8 @@ import { fullName, type PersonType } from '@deskhand/core';
 import { asFileName, zipStream } from '../../files/zipStream';
 import type { Download, MemberContext } from '../../http/handlers';
 import { logActivity } from '../activity/log';
+import { getHeldRecord } from '../records/lookup';
 import { pathOf, readDossier } from './dossier';
-import { getHeldPerson } from './person';
 
 // A write's result is kept for repeats of the request, which an export must not be.
 const nothingToKeep: Download = {
@@ -18,13 +18,13 @@ export async function exportPerson(
   type: PersonType,
   id: string,
 ): Promise<Download> {
-  const person = await getHeldPerson(db, type, id);
+  const person = await getHeldRecord(db, type, id);
   const { documents, files } = await readDossier(db, type, person);
   await write(async tx => {
     await logActivity(tx, {
       kind: 'record_exported',
       recordType: type,
-      recordId: id,
+      recordId: person.id,
     });
     return nothingToKeep;
   });

@@ -1,6 +1,7 @@
 import type { RecordType } from '@deskhand/core';
 import type { WriteTx } from '../../db/writeTx';
 import { forgetActivities } from '../activity/forgetting';
+import { forgetDuplicatesOf } from '../duplicates/forgetting';
 import { forgetFilesOf } from '../files/forget';
 import { forgetMailOf } from '../inbox/forgetting';
 import { forgetNotes } from '../notes/recordNotes';
@@ -20,6 +21,7 @@ async function forgetRecord(
     await saveAddresses(tx, type, { id, email: null, phone: null });
   }
   if (type === 'candidate') {
+    await forgetDuplicatesOf(tx, id);
     await forgetFilesOf(tx, id);
     await forgetCards(tx, { candidateId: id });
   }

@@ -4,10 +4,9 @@ import {
   type Page,
   type PageQuery,
 } from '@deskhand/core';
-import { dayMs } from '../../clock';
 import type { AgencyDb } from '../../db/agencyDb';
 import { readPage } from '../../db/paging';
-import { restoreCutoff } from '../records/deletions';
+import { daysLeftToRestore, restoreCutoff } from '../records/deletions';
 import { findRecord, type RecordRow } from '../records/lookup';
 
 async function findDeletedClientName(
@@ -34,11 +33,10 @@ export async function listDeleted(
   for (const deletion of page.items) {
     const record = await findRecord(db, deletion.recordType, deletion.recordId);
     if (record) {
-      const msLeft = Date.parse(deletion.deletedAt) - Date.parse(cutoff);
       items.push({
         ...deletion,
         name: recordName(record),
-        daysLeft: Math.ceil(msLeft / dayMs),
+        daysLeft: daysLeftToRestore(deletion.deletedAt, now),
         deletedClientName: await findDeletedClientName(db, record),
       });
     }

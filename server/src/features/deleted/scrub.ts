@@ -2,17 +2,17 @@ import { setImmediate } from 'node:timers/promises';
 import { emptyWriteAheadLog } from '../../db/checkpoint';
 import { eraseRemovedWords } from '../../db/search/compaction';
 import type { WriteTx } from '../../db/writeTx';
+import { idsIn } from '../../idsIn';
 import type { Task, TaskContext } from '../../tasks/task';
 
 const batchSize = 500;
-const anyId = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 /** Notes which rows this write removed, so that the scrub finds their traces even after a crash. */
 export async function leaveForScrub(tx: WriteTx): Promise<void> {
   const removed = new Set<string>();
   for (const [table, ids] of tx.touched) {
     // Some rows are keyed by their text, such as a skill, which must not be kept here.
-    for (const id of [...ids].join().match(anyId) ?? []) {
+    for (const id of idsIn([...ids].join())) {
       if (!(await tx.find(table, id)) && !(await tx.find('forgottenIds', id))) {
         removed.add(id);
       }
@@ -38,7 +38,7 @@ async function blankReceipts(
       .limit(batchSize)
       .execute();
     const telling = receipts.filter(({ answer }) =>
-      answer.match(anyId)?.some(id => forgotten.has(id)),
+      idsIn(answer).some(id => forgotten.has(id)),
     );
     if (telling.length > 0) {
       await write(async tx => {

@@ -158,3 +158,24 @@ test('a resume that two candidates share outlives its removal from one', async (
   const { items } = await maya.call('listResumes', { params: second });
   expect(items).toMatchObject([{ id: fileId, candidateId: second.id }]);
 });
+
+test('parsing tries again with a file that once ran out of time', async () => {
+  const { backend } = server;
+  const actor = { agencyId: maya.agency.id, memberId: null };
+  const stored = await storeBytes(backend, actor.agencyId, {
+    name: 'slow.docx',
+    bytes: resume,
+  });
+  const params = await write(backend, actor, tx =>
+    addFile(tx, { ...stored, unreadable: true }),
+  );
+
+  expect(await maya.call('parseResume', { params })).toMatchObject({
+    firstName: 'Rosa',
+  });
+  expect((await maya.call('getFileText', { params })).file).toMatchObject({
+    parsed: true,
+    unreadable: false,
+    isResume: true,
+  });
+});

@@ -3,7 +3,10 @@ import type { Handler } from '../../http/handlers';
 import { saveReading, startReading } from './reading';
 import { getResumeFile } from './service';
 
-/** Answers from the stored reading; a file that is still in the queue is read at once. */
+/**
+ * Answers from the stored reading, or else reads the file at once: also one marked
+ * unreadable, which may only have run out of time on a busy machine.
+ */
 export const parseResume: Handler<'parseResume'> = async context => {
   const { db, write, params } = context;
   const file = await getResumeFile(db, params.id);
@@ -11,8 +14,8 @@ export const parseResume: Handler<'parseResume'> = async context => {
   if (stored) {
     return { ...stored.resume, fileId: file.id };
   }
-  const reading = file.unreadable ? null : await startReading(context, file);
-  if (reading?.status !== 'read') {
+  const reading = await startReading(context, file);
+  if (reading.status !== 'read') {
     throw new ApiError(422, {
       code: 'unreadable_resume',
       message: "Couldn't read this resume — enter details manually.",

@@ -27,14 +27,14 @@ export function startReading(
   return reading;
 }
 
-/** The first reading of a file stands. */
+/** The first reading that succeeds stands. */
 export async function saveReading(
   tx: WriteTx,
   fileId: string,
   reading: ResumeReading,
 ): Promise<FileRow> {
   const file = await getFile(tx, fileId);
-  if (!awaitsReading(file)) {
+  if (file.parsed) {
     return file;
   }
   if (reading.status === 'unreadable') {
@@ -45,7 +45,11 @@ export async function saveReading(
   for (const holder of await tx.list('candidates', { resumeFileId: fileId })) {
     await indexRecord(tx, 'candidate', holder);
   }
-  return tx.update('files', file, { parsed: true, isResume });
+  return tx.update('files', file, {
+    parsed: true,
+    unreadable: false,
+    isResume,
+  });
 }
 
 /** The body of a task that reads a file. `afterwards` runs even if someone else read it first. */

@@ -92,10 +92,10 @@ export async function linkThread(
   person: PersonKey,
 ): Promise<ThreadRow> {
   const { from } = await getThread(tx, id);
-  await getRecord(tx, person.recordType, person.recordId);
+  const record = await getRecord(tx, person.recordType, person.recordId);
   for (const email of await listEmails(tx, id)) {
     if (email.from === from || email.to.includes(from)) {
-      await addLink(tx, email, person, 'chosen');
+      await addLink(tx, email, { ...person, recordId: record.id }, 'chosen');
     }
   }
   await refreshThread(tx, id);
@@ -107,8 +107,8 @@ export async function unlinkThread(
   threadId: string,
   { recordType, recordId }: PersonKey,
 ): Promise<ThreadRow> {
-  await getRecord(tx, recordType, recordId);
-  const links = await tx.list('emailLinks', { threadId, recordId });
+  const { id } = await getRecord(tx, recordType, recordId);
+  const links = await tx.list('emailLinks', { threadId, recordId: id });
   for (const link of links) {
     await removeLink(tx, link);
   }

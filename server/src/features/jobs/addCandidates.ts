@@ -3,7 +3,7 @@ import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import type { Result } from '../../http/handlers';
 import { addToJob } from '../pipeline/service';
-import { getRecord } from '../records/lookup';
+import { findSurviving, getRecord } from '../records/lookup';
 
 /** Someone a teammate has just added or deleted is passed over, rather than holding up the rest. */
 export async function addCandidates(
@@ -12,9 +12,10 @@ export async function addCandidates(
   { cards }: BodyOf<'addCandidates'>,
 ): Promise<Result<'addCandidates'>> {
   const applications: Rows['applications'][] = [];
-  for (const { id, candidateId } of cards) {
+  for (const { id, candidateId: namedId } of cards) {
+    const candidate = await findSurviving(tx, 'candidates', namedId);
+    const candidateId = candidate?.id ?? namedId;
     const [existing] = await tx.list('applications', { jobId, candidateId });
-    const candidate = await tx.find('candidates', candidateId);
     if (!candidate?.deletedAt) {
       applications.push(
         existing ?? (await addToJob(tx, { id, jobId, candidateId })),

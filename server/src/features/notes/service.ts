@@ -80,6 +80,7 @@ export async function addNote(
     ...given,
     ...indexedColumns({ ...given, unreadBy }),
     id,
+    recordId: record.id,
     recordName: recordName(record),
     authorId: author.id,
     unreadBy,

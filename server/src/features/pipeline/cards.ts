@@ -7,7 +7,7 @@ import {
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { notFound, recordDeleted } from '../../errors';
-import { getRecord } from '../records/lookup';
+import { findSurviving, getRecord } from '../records/lookup';
 
 export type Card = Rows['applications'];
 
@@ -18,7 +18,7 @@ export async function getCardInJob(
   tx: WriteTx,
   id: string,
 ): Promise<{ card: Card; job: Rows['jobs'] }> {
-  const card = await tx.find('applications', id);
+  const card = await findSurviving(tx, 'applications', id);
   if (!card) {
     throw notFound('This candidate is no longer in this job.');
   }
@@ -34,20 +34,21 @@ export async function getNamedMoves(
   jobId: string,
   named: BodyOf<'undoMoves'>['moves'],
 ): Promise<{ moves: NamedMove[]; goneIds: string[] }> {
-  const moves: NamedMove[] = [];
+  // By card, because two that were named may have been merged into one.
+  const moves = new Map<string, NamedMove>();
   const goneIds: string[] = [];
   for (const { applicationId, moveId } of named) {
-    const card = await tx.find('applications', applicationId);
+    const card = await findSurviving(tx, 'applications', applicationId);
     if (card?.jobId === jobId && !card.deletedAt) {
-      moves.push({ card, moveId });
+      moves.set(card.id, { card, moveId });
     } else {
       goneIds.push(applicationId);
     }
   }
-  if (moves.length === 0) {
+  if (moves.size === 0) {
     throw notFound('These candidates are no longer in this job.');
   }
-  return { moves, goneIds };
+  return { moves: [...moves.values()], goneIds };
 }
 
 export function shiftJobCount(

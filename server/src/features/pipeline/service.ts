@@ -16,10 +16,11 @@ import { enterStage, logCardActivity } from './history';
 
 export async function addToJob(
   tx: WriteTx,
-  { id, jobId, candidateId }: BodyOf<'createApplication'>,
+  { id, jobId, candidateId: namedId }: BodyOf<'createApplication'>,
 ): Promise<Rows['applications']> {
   const job = await getRecord(tx, 'job', jobId);
-  const candidate = await getRecord(tx, 'candidate', candidateId);
+  const candidate = await getRecord(tx, 'candidate', namedId);
+  const candidateId = candidate.id;
   const [existing] = await tx.list('applications', { jobId, candidateId });
   if (existing) {
     throw conflict(
@@ -59,8 +60,8 @@ export async function listCandidateApplications(
   db: AgencyDb,
   candidateId: string,
 ): Promise<Result<'listCandidateApplications'>> {
-  await getRecord(db, 'candidate', candidateId);
-  const cards = await db.list('applications', { candidateId });
+  const { id } = await getRecord(db, 'candidate', candidateId);
+  const cards = await db.list('applications', { candidateId: id });
   const jobs = (
     await db.findMany(
       'jobs',
@@ -76,7 +77,7 @@ export async function removeFromJob(
   id: string,
 ): Promise<Result<'removeApplication'>> {
   const { card, job } = await getCardInJob(tx, id);
-  await tx.remove('applications', id);
+  await tx.remove('applications', card.id);
   await logCardActivity(tx, card, { kind: 'removed_from_job' });
   return {
     application: { ...card, version: tx.agency.version, deletedAt: tx.now },

@@ -8,6 +8,12 @@ export function restoreCutoff(now: Date | string): string {
   return timeAfter(now, -daysToRestore * dayMs);
 }
 
+export function daysLeftToRestore(since: string, now: Date): number {
+  return Math.ceil(
+    (Date.parse(since) - Date.parse(restoreCutoff(now))) / dayMs,
+  );
+}
+
 export async function addDeletion(
   tx: WriteTx,
   deletion: Pick<Rows['deletions'], 'recordType' | 'recordId' | 'withClientId'>,

@@ -11,7 +11,13 @@ import { getActiveMember } from '../members/service';
 import { refreshNotes } from '../notes/recordNotes';
 import { indexRecord } from '../search/indexing';
 import { addDeletion, removeDeletion, restoreCutoff } from './deletions';
-import { findRecord, getRecord, tableOf, type RecordRow } from './lookup';
+import {
+  getHeldRecord,
+  getRecord,
+  refuseIfMerged,
+  tableOf,
+  type RecordRow,
+} from './lookup';
 
 type Bookkeeping =
   'ownerId' | 'createdAt' | 'updatedAt' | 'deletedAt' | 'stamps' | 'clientName';
@@ -133,6 +139,7 @@ export class RecordKeeper<Type extends RecordType> {
     withClientId: string | null = null,
   ): Promise<RecordRow<Type>> {
     const before = await getRecord(tx, this.#type, id);
+    refuseIfMerged(before, id);
     await addDeletion(tx, {
       recordType: this.#type,
       recordId: id,
@@ -142,17 +149,14 @@ export class RecordKeeper<Type extends RecordType> {
   }
 
   async restore(tx: WriteTx, id: string): Promise<RecordRow<Type>> {
-    const before = await findRecord(tx, this.#type, id);
-    if (!before) {
-      throw notFound();
-    }
+    const before = await getHeldRecord(tx, this.#type, id);
     if (!before.deletedAt) {
       return before;
     }
     if (before.deletedAt <= restoreCutoff(tx.now)) {
       throw notFound(`Records can only be restored for ${daysToRestore} days.`);
     }
-    await removeDeletion(tx, this.#type, id);
+    await removeDeletion(tx, this.#type, before.id);
     return this.#setDeletedAt(tx, before, null);
   }
 

@@ -1,0 +1,2 @@
+export * from './merging';
+export * from './routes';

@@ -1,0 +1,48 @@
+import type { Rows, TableName } from '../../db/tables';
+import type { CandidateRow } from '../../db/tables/records';
+import type { WriteTx } from '../../db/writeTx';
+import { candidates } from '../candidates/keeper';
+import { refreshNotes } from '../notes/recordNotes';
+
+/** The rows that follow a candidate through a merge and back, by the column that names them. */
+const ownerColumns = {
+  applications: 'candidateId',
+  files: 'candidateId',
+  notes: 'recordId',
+  activities: 'recordId',
+} as const satisfies { [Name in TableName]?: keyof Rows[Name] };
+
+type OwnedTable = keyof typeof ownerColumns;
+export type Belonging = Rows[OwnedTable];
+
+/** Passes one candidate's rows to another, and gives their ids. */
+export async function handOver(
+  tx: WriteTx,
+  from: CandidateRow,
+  to: CandidateRow,
+  goes: (row: Belonging) => boolean = () => true,
+): Promise<string[]> {
+  const ids: string[] = [];
+  for (const table of Object.keys(ownerColumns) as OwnedTable[]) {
+    const column = ownerColumns[table];
+    for (const row of await tx.list(table, { [column]: from.id })) {
+      if (goes(row)) {
+        await tx.update(table, row, { [column]: to.id });
+        ids.push(row.id);
+      }
+    }
+  }
+  await refreshNotes(tx, to, from);
+  return ids;
+}
+
+/** Saving the count also brings the candidate's name onto cards that were handed over. */
+export async function recountNotes(
+  tx: WriteTx,
+  candidate: CandidateRow,
+): Promise<CandidateRow> {
+  const notes = await tx.list('notes', { recordId: candidate.id });
+  return candidates.change(tx, candidate, {
+    noteCount: notes.filter(note => !note.outcome).length,
+  });
+}
