@@ -1,18 +1,12 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Easing } from 'react-native';
-import {
-  makeStyles,
-  motion,
-  radius,
-  shadows,
-  sizes,
-  spacing,
-} from '../../theme';
+import type { ReactElement } from 'react';
+import { Animated } from 'react-native';
+import { makeStyles, radius, shadows, sizes, spacing } from '../../theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useEntrance } from '../hooks/useEntrance';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { TimerBar } from './TimerBar';
 import type { ActiveToast } from './toastStore';
 
 type Props = { toast: ActiveToast; onDone: () => void };
@@ -22,33 +16,6 @@ const ICONS = {
   error: 'alert-circle',
   info: 'information',
 } as const;
-
-const TimerBar = ({
-  toast: { endsAt, durationMs },
-}: Pick<Props, 'toast'>): ReactElement => {
-  const styles = useStyles();
-  const [shareLeft] = useState(
-    () => new Animated.Value((endsAt - Date.now()) / durationMs),
-  );
-
-  useEffect(() => {
-    const countdown = Animated.timing(shareLeft, {
-      toValue: 0,
-      duration: Math.max(0, endsAt - Date.now()),
-      easing: Easing.linear,
-      isInteraction: false,
-      useNativeDriver: motion.useNativeDriver,
-    });
-    countdown.start();
-    return () => countdown.stop();
-  }, [shareLeft, endsAt]);
-
-  return (
-    <Animated.View
-      style={[styles.timer, { transform: [{ scaleX: shareLeft }] }]}
-    />
-  );
-};
 
 export const Toast = ({ toast, onDone }: Props): ReactElement => {
   const { message, detail, tone = 'success', action, onPress } = toast;
@@ -86,7 +53,11 @@ export const Toast = ({ toast, onDone }: Props): ReactElement => {
           </Text>
         </Touchable>
       )}
-      <TimerBar toast={toast} />
+      <TimerBar
+        endsAt={toast.endsAt}
+        durationMs={toast.durationMs}
+        style={styles.timer}
+      />
     </Animated.View>
   );
 };

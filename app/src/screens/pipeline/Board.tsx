@@ -19,7 +19,7 @@ import { ReadFallback } from '../../components/connected';
 import { useAppSelector } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { selectStages } from '../../redux/selectors';
-import { arrowKeyProps } from './boardInput';
+import { arrowKeyProps } from './platformProps';
 import { BoardSkeleton } from './components/BoardSkeleton';
 import { DraggableLanes } from './components/DraggableLanes';
 import { FilterBar } from './components/FilterBar';

@@ -13,7 +13,7 @@ import { View, type FlatList } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Icon, List, Text } from '../../../components';
 import { makeStyles, radius, spacing } from '../../../theme';
-import { scrollsOnlyDown } from '../boardInput';
+import { scrollsOnlyDown, selfContained } from '../platformProps';
 import { placeCards, type CardShape } from '../cardSize';
 import { sameCards, type LaneOfCards } from '../lanes';
 import { useKeptPlace } from '../useKeptPlace';
@@ -103,7 +103,7 @@ export const Lane = memo((props: Props): ReactElement => {
         ref={list}
         data={cards}
         underDock={!shape.narrow}
-        initialNumToRender={6}
+        initialNumToRender={5}
         maxToRenderPerBatch={4}
         windowSize={3}
         getItemLayout={(_cards, index) => placeOf(index)}
@@ -164,6 +164,7 @@ export const Lane = memo((props: Props): ReactElement => {
 
 const useStyles = makeStyles(colors => ({
   lane: {
+    ...selfContained,
     flex: 1,
     borderTopLeftRadius: radius.dock,
     borderTopRightRadius: radius.dock,

@@ -42,7 +42,7 @@ export const MoveSheet = ({
   onUndo,
   onMenu,
   onClose,
-}: Props): ReactElement | null => {
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const [card] = cards;
   const stages = useAppSelector(selectStages);
@@ -50,8 +50,9 @@ export const MoveSheet = ({
   const job = useAppSelector(
     state => card && selectRecords(state).job[card.jobId],
   );
-  if (!card || !job) {
-    return null;
+  if (!visible || !card || !job) {
+    // A closing sheet keeps its last content by itself.
+    return <Sheet visible={false} title="" onClose={onClose} />;
   }
 
   const current = stages.find(({ id }) =>
@@ -69,7 +70,7 @@ export const MoveSheet = ({
   if (cards.length > 1) {
     return (
       <Sheet
-        visible={visible}
+        visible
         onClose={onClose}
         leading={<IconTile round icon="account-multiple-outline" size={44} />}
         title={t('pipeline.moveMany', { count: cards.length })}
@@ -91,7 +92,7 @@ export const MoveSheet = ({
   const days = Math.max(daysSince(card.movedAt), 0);
   return (
     <Sheet
-      visible={visible}
+      visible
       onClose={onClose}
       leading={<Avatar name={name} size={44} />}
       title={t('pipeline.moveOne', { name })}

@@ -6,6 +6,7 @@ import { daysSince } from '../../../format';
 import { makeStyles, radius, shadows } from '../../../theme';
 import { cardGap, cardHeight, cardPadding, type CardShape } from '../cardSize';
 import { cardActionLabels, formatAge } from '../cardWords';
+import { selfContained } from '../platformProps';
 import { CardFace } from './CardFace';
 
 /** These keep their identity, so that a card renders only when it changes. */
@@ -83,6 +84,7 @@ const useStyles = makeStyles(colors => ({
   slot: { paddingBottom: cardGap },
   card: {
     ...shadows.card,
+    ...selfContained,
     justifyContent: 'space-between',
     padding: cardPadding,
     borderRadius: radius.control,

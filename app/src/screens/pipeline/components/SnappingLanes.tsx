@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import type { BoardState } from '../useBoard';
 import { useLaneScroll } from '../useLaneScroll';
+import { AfterCards } from './AfterCards';
 import { Lane, type LaneProps } from './Lane';
 import { StageStrip } from './StageStrip';
 
@@ -17,11 +18,13 @@ export const SnappingLanes = ({ board, lanes }: Props): ReactElement => {
 
   return (
     <>
-      <StageStrip
-        lanes={lanes}
-        current={laneIndex}
-        onChoose={board.setLaneIndex}
-      />
+      <AfterCards mode={String(laneIndex)}>
+        <StageStrip
+          lanes={lanes}
+          current={laneIndex}
+          onChoose={board.setLaneIndex}
+        />
+      </AfterCards>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -14,7 +14,7 @@ import {
 import { useAppSelector } from '../../../hooks';
 import { selectStages } from '../../../redux/selectors';
 import { makeStyles, spacing } from '../../../theme';
-import { arrowKeyProps } from '../boardInput';
+import { arrowKeyProps } from '../platformProps';
 import { nextStage } from '../lanes';
 import { stageHue } from '../stageHue';
 import { wouldFill } from '../useFillPrompt';

@@ -1,26 +1,20 @@
 import type { Stage } from '@deskhand/core';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
 import { chosenProps, Text, Touchable } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import {
   fontScales,
   inkOf,
   makeStyles,
-  motion,
   radius,
   spacing,
   washOf,
   type Hue,
 } from '../../../theme';
 import type { LaneOfCards } from '../lanes';
+import { Throb } from './Throb';
 
 type Props = {
   lanes: LaneOfCards[];
@@ -54,19 +48,11 @@ const Stop = memo(
     const { t } = useTranslation();
     const { colors } = useTheme();
     const styles = useStyles();
-    const scale = useSharedValue(1);
-    const pulse = useAnimatedStyle(() => ({
-      transform: [{ scale: scale.get() }],
-    }));
-
-    const lastCount = useRef(count);
-    useEffect(() => {
-      if (count > lastCount.current) {
-        const half = { duration: motion.settleMs };
-        scale.set(withSequence(withTiming(1.25, half), withTiming(1, half)));
-      }
-      lastCount.current = count;
-    }, [count, scale]);
+    const [last, setLast] = useState({ count, rose: false });
+    if (count !== last.count) {
+      setLast({ count, rose: count > last.count });
+    }
+    const Circle = last.rose ? Throb : View;
 
     const linkWidth = width - circle - spacing.md;
     return (
@@ -81,11 +67,11 @@ const Stop = memo(
             style={[styles.link, { width: linkWidth, left: -linkWidth / 2 }]}
           />
         )}
-        <Animated.View
+        <Circle
+          key={count}
           style={[
             styles.circle,
             { backgroundColor: colors[isCurrent ? inkOf(hue) : washOf(hue)] },
-            pulse,
           ]}
         >
           <Text
@@ -95,7 +81,7 @@ const Stop = memo(
           >
             {count}
           </Text>
-        </Animated.View>
+        </Circle>
         <Text
           variant="micro"
           color={isCurrent ? 'ink' : 'inkSoft'}

@@ -16,7 +16,7 @@ import { daysSince, joinDetails } from '../../../format';
 import { useRecord } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { makeStyles, spacing } from '../../../theme';
-import { scrollsOnlyDown } from '../boardInput';
+import { scrollsOnlyDown } from '../platformProps';
 import { formatAge } from '../cardWords';
 import { ReviewBackground } from './ReviewBackground';
 

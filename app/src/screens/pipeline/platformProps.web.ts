@@ -1,5 +1,5 @@
 import type { KeyboardEvent } from 'react';
-import type * as Phone from './boardInput';
+import type * as Phone from './platformProps';
 
 const directions: Record<string, [x: number, y: number]> = {
   ArrowUp: [0, -1],
@@ -49,3 +49,6 @@ export const arrowKeyProps: typeof Phone.arrowKeyProps = {
 export const scrollsOnlyDown: typeof Phone.scrollsOnlyDown = {
   touchAction: 'pan-y',
 };
+
+// Lets a browser shift the box without laying out and painting its contents again.
+export const selfContained: typeof Phone.selfContained = { contain: 'strict' };
