@@ -53,9 +53,13 @@ export function isResume(
     kind => sectionWeights[kind] ?? 0,
   );
   const datedJobs = jobs.filter(job => job.start);
-  const datedLines = lines
-    .slice(0, 100)
-    .filter(({ text }) => findPeriod(text)?.start && !isProse(text)).length;
+  const datedLines =
+    datedJobs.length > 1
+      ? datedJobs.length
+      : lines
+          .slice(0, 100)
+          .filter(({ text }) => findPeriod(text)?.start && !isProse(text))
+          .length;
   const listsJobs = datedJobs.some(
     ({ title }) =>
       title &&

@@ -45,8 +45,13 @@ export function parseDocument(
     { name: writtenName, email: writtenEmail },
     hints.sender,
   );
-  const address = findLocation(outline, writtenName, writtenEmail?.value);
-  const [phone, ...otherPhones] = findPhones(outline, writtenEmail?.value, {
+  // Other details are trusted for standing beside the email only if the email is.
+  const ownEmail =
+    writtenEmail && writtenEmail.confidence > doubtful
+      ? writtenEmail.value
+      : undefined;
+  const address = findLocation(outline, writtenName, ownEmail);
+  const [phone, ...otherPhones] = findPhones(outline, ownEmail, {
     agency: hints.country,
     home: address?.value.countries ?? [],
   });

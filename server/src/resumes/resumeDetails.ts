@@ -49,10 +49,10 @@ export function toResumeDetails(
     name: ListName,
     found: Found<Item[]> | undefined,
   ): Item[] {
-    const items =
-      found?.value
-        .slice(0, candidateLimits[name])
-        .filter(item => canBeSaved(name, [item])) ?? [];
+    const all = found?.value.slice(0, candidateLimits[name]) ?? [];
+    const items = canBeSaved(name, all)
+      ? all
+      : all.filter(item => canBeSaved(name, [item]));
     if (found && items.length > 0) {
       fields[name] = {
         confidence: rounded(found.confidence),

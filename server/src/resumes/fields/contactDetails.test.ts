@@ -93,9 +93,13 @@ test.each([
   expect(under(details).location).toBe(location);
 });
 
-test("never takes a referee's details for the candidate's", () => {
+test.each([
+  '## Referees\n',
+  '## People Who Will Vouch For Me\n',
+  'References: Sue Dale, 07700 900322\n',
+])("never takes details under %j for the candidate's", heading => {
   const resume = parseTyped(
-    '# Gemma Hartley\n## Experience\nPorter, Pellam Ltd, 2019 - 2021\n## Referees\nPaul Hartley\nYork\n07700 900321\npaul.hartley@example.com',
+    `# Gemma Hartley\n## Experience\nPorter, Pellam Ltd, 2019 - 2021\n• Moved beds and patients\n${heading}Paul Hartley\nYork\n07700 900321\npaul.hartley@example.com`,
   );
   expect(resume).toMatchObject({
     email: null,

@@ -84,7 +84,11 @@ function scoreMention(
     1 +
     1.5 * echo +
     (isContactLine(line) ? 2 : 0) +
-    (belowName >= 0 && belowName <= 8 ? 1 : 0) -
+    (belowName >= 0 &&
+    belowName <= 8 &&
+    (isContactLine(line) || line.section === 'summary')
+      ? 1
+      : 0) -
     (!echo && (isSharedMailbox(email) || namesSomeoneElse) ? 2.25 : 0) -
     (isLink ? 0.5 : 0)
   );

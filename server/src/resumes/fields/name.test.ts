@@ -16,6 +16,8 @@ test.each([
   ['# Carlos Alberto Gómez Iturbe', 'Carlos Alberto', 'Gómez Iturbe'],
   ['# Ana Paula dos Santos', 'Ana Paula', 'dos Santos'],
   ['# Tran Thi Hoa', 'Thi Hoa', 'Tran'],
+  ['# WANG Xiaoming 王小明', 'Xiaoming', 'Wang'],
+  ['# Sgt. Paul Reeve (Ret.)', 'Paul', 'Reeve'],
   ['# Kim Bailey', 'Kim', 'Bailey'],
   ['# Lee Mason', 'Lee', 'Mason'],
   ['# Farah binti Ismail', 'Farah', 'binti Ismail'],

@@ -52,7 +52,8 @@ function scoreMentions(outline: Outline, hints: ResumeHints): ScoredName[] {
       piece =>
         isContactLine(piece.line) ||
         piece.size > 1.35 * bodySize ||
-        (piece.label && piece.line.section !== 'projects') ||
+        (/name$/i.test(piece.label ?? '') &&
+          piece.line.section !== 'projects') ||
         isWellPlaced(piece),
     )
     .slice(0, mostPiecesTried);
@@ -63,6 +64,9 @@ function scoreMentions(outline: Outline, hints: ResumeHints): ScoredName[] {
   const plausible = mentions.filter(mention => mention.wording >= 0);
   const largest = Math.max(...plausible.map(({ piece }) => piece.size));
   const earliest = Math.min(...plausible.map(({ piece }) => piece.lineIndex));
+  const isNamelessOnTop = !lines.some(
+    line => isContactLine(line) && line.flow === 'body',
+  );
   const outside = [
     hints.sender?.name,
     hints.sender?.email.split('@')[0],
@@ -77,7 +81,10 @@ function scoreMentions(outline: Outline, hints: ResumeHints): ScoredName[] {
     const isFirst =
       piece.lineIndex <= Math.min(earliest, 4) && isContactLine(piece.line);
     const isBuried =
-      !isContactLine(piece.line) && !isLargest && !opensColumn(piece);
+      !isContactLine(piece.line) &&
+      !isLargest &&
+      !opensColumn(piece) &&
+      !(isNamelessOnTop && isWellPlaced(piece));
     const size = isLargest ? (piece.size > 1.45 * bodySize ? 4 : 2.5) : 0;
     const place =
       2 * Number(isFirst) +

@@ -81,7 +81,7 @@ export function findPhoneMentions(
         !piece.label &&
         !/[\d@]/.test(previous.text);
       return (
-        /\d\d/.test(piece.text)
+        /\d(?:\D{0,3}\d){4}/.test(piece.text)
           ? readNumbers(
               withWrappedDigits(
                 piece,

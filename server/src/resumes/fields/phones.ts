@@ -7,7 +7,7 @@ import { findPhoneMentions, readKind, type Mention } from './phoneMentions';
 /** `home` are the countries that the candidate's address could be in. */
 type Countries = { agency: string; home: string[] };
 
-const leastScore = 2;
+const leastScore = 1.5;
 const sureScore = 3;
 
 /** A national number from abroad gains its country code, or the agency would dial it as one of its own. */

@@ -7,7 +7,7 @@ import { spokenLanguages } from '../words/spokenLanguages';
 import { findKnownSkills, findListedInProse } from './proseSkills';
 
 const levels = [
-  'beginner|basic|elementary|intermediate|advanced|expert|proficient|competent|skil+ful|experienced|familiar',
+  'level|years|beginner|basic|elementary|intermediate|advanced|expert|proficient|competent|skil+ful|experienced|familiar',
   'fluent|native(?: speaker)?|\\w+ proficiency|(?:very )?good|excellent',
   '(?:sehr )?gut|grundkenntnisse|avanzado|intermedio|básico|avancé',
   '(?:less than )?\\d+\\+? ?(?:years?|yrs?)|\\d+ ?%|\\d+ ?/ ?\\d+',

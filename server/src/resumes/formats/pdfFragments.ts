@@ -9,6 +9,8 @@ const quadGap = 0.95;
 const boxGap = 0.55;
 const widestTracking = 0.9;
 
+const trackingSample = 24;
+
 /** Stretches of glyphs drawn forwards along one baseline. */
 function splitIntoStrokes(glyphs: Glyph[]): Glyph[][] {
   const strokes: Glyph[][] = [];
@@ -34,7 +36,7 @@ function splitIntoStrokes(glyphs: Glyph[]): Glyph[][] {
 /** The extra space between the letters of a letter-spaced stroke. */
 function measureTracking(stroke: Glyph[]): number {
   const gaps: number[] = [];
-  stroke.forEach((glyph, index) => {
+  stroke.slice(0, trackingSample).forEach((glyph, index) => {
     const gap = glyph.left - (stroke[index - 1]?.right ?? -Infinity);
     if (!glyph.spacesBefore && gap < widestTracking * glyph.pen.size) {
       gaps.push(gap);

@@ -62,7 +62,7 @@ export function readLookalike(
     line.bullet ||
     !looksLikeHeading(cell, style) ||
     prominence(cell) < style.bodySize + 1.5 ||
-    countWords(cell.text) > 5 ||
+    countWords(cell.text) > 6 ||
     /[\d@|]|:./.test(cell.text)
   ) {
     return undefined;

@@ -29,7 +29,7 @@ function opensInline(
   style: HouseStyle,
 ): boolean {
   if (!looksLikeHeading(cell, style)) {
-    return false;
+    return kind === 'references' && /s$/i.test(cell.text) && open !== undefined;
   }
   if (mainKinds.includes(kind)) {
     return true;

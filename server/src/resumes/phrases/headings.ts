@@ -29,7 +29,7 @@ const kindOfPhrase = indexByKind(headingPhrases);
 export function findHeadingKind(text: string): HeadingKind | undefined {
   if (
     text.length > longestHeading ||
-    /[@\t]|\p{L}.*\d|:.*\p{L}|\p{Ll}\.$/u.test(text)
+    /[@\t]|[a-z]\W*\d|:\W*\w|[a-z]\.$/i.test(text)
   ) {
     return undefined;
   }

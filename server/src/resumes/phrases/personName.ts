@@ -37,10 +37,15 @@ function tidyCase(words: string[], isAllLowerCase: boolean): string {
 }
 
 function toWords(text: string): string[] {
-  const words = text
+  const allWords = text
     .replace(/\.(?=\p{L}{2}\p{L}*(?: |$))/gu, '. ')
     .split(' ')
     .filter(Boolean);
+  // A name may be repeated in its owner's own script.
+  const latinWords = allWords.filter(
+    word => /\p{sc=Latin}/u.test(word) || !/\p{L}/u.test(word),
+  );
+  const words = latinWords.length > 1 ? latinWords : allWords;
   while (words.length > 1 && honorifics.has(wordsOf(words[0] ?? '')[0] ?? '')) {
     words.shift();
   }

@@ -91,6 +91,8 @@ export const headingPhrases: Partial<Record<HeadingKind, Set<string>>> = {
 
 /** Words that tell a heading's subject only once its styling has shown it to be one. */
 export const headingHints: [HeadingKind, RegExp][] = [
+  ['references', /vouch|recommend/i],
+  ['contact', /hold of me|reach me|in touch/i],
   ['other', /volunt|communit/i],
   ['interests', /outside|away from|beyond|time\b/i],
   [

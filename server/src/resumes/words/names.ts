@@ -4,7 +4,7 @@ import givenNameList from './givenNames.json';
 export const givenNames = new Set(givenNameList.split(' '));
 
 export const honorifics = wordSet(
-  `mr mrs ms miss mx dr prof professor sir dame rev engr eng ing dipl er ca adv atty capt herr frau mme mlle sr sra srta lic dott shri smt mgr inż`,
+  `mr mrs ms miss mx dr prof professor sir dame rev engr eng ing dipl er ca adv atty capt sgt cpl lt col maj med herr frau mme mlle sr sra srta lic dott shri smt mgr inż`,
 );
 
 export const postNominals = wordSet(`
