@@ -8,6 +8,7 @@ export * from './contacts';
 export * from './deleted';
 export * from './duplicates';
 export * from './files';
+export * from './imports';
 export * from './inbox';
 export * from './jobs';
 export * from './mail';

@@ -13,6 +13,9 @@ const activityKinds = [
   'merge_undone',
   'record_exported',
   'record_erased',
+  'records_imported',
+  'import_undone',
+  'records_exported',
   'added_to_job',
   'removed_from_job',
   'stage_moved',
@@ -48,6 +51,17 @@ const activityDetailSchema = z
     noteId: z.string(),
     outcome: z.string(),
     fileName: z.string(),
+    /** What an import or export held, and how many. */
+    records: z.enum([
+      'candidates',
+      'contacts',
+      'clients',
+      'jobs',
+      'resumes',
+      'activity',
+      'agency',
+    ]),
+    count: z.number(),
     threadId: z.string(),
     subject: z.string(),
   })

@@ -12,6 +12,7 @@ import { contactRoutes } from '../contacts/routes';
 import { deletedRoutes } from '../deleted/routes';
 import { duplicateRoutes } from '../duplicates/routes';
 import { fileRoutes } from '../files/routes';
+import { exportRoutes, importRoutes } from '../imports/routes';
 import { inboxRoutes } from '../inbox/routes';
 import { jobRoutes } from '../jobs/routes';
 import { mailRoutes } from '../mail/routes';
@@ -40,6 +41,8 @@ export const routes = {
   ...inboxRoutes,
   ...mailRoutes,
   ...searchRoutes,
+  ...importRoutes,
+  ...exportRoutes,
   ...deletedRoutes,
   ...activityRoutes,
   ...syncRoutes,

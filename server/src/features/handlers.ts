@@ -9,7 +9,9 @@ import { clientHandlers } from './clients/routes';
 import { contactHandlers } from './contacts/routes';
 import { deletedHandlers } from './deleted/routes';
 import { duplicateHandlers } from './duplicates/routes';
+import { exportHandlers } from './exports/routes';
 import { fileHandlers } from './files/routes';
+import { importHandlers } from './imports/routes';
 import { inboxHandlers } from './inbox/routes';
 import { jobHandlers } from './jobs/routes';
 import { leavingHandlers } from './leaving/routes';
@@ -33,7 +35,9 @@ export const handlers: Handlers<Routes> = {
   ...contactHandlers,
   ...deletedHandlers,
   ...duplicateHandlers,
+  ...exportHandlers,
   ...fileHandlers,
+  ...importHandlers,
   ...inboxHandlers,
   ...jobHandlers,
   ...leavingHandlers,

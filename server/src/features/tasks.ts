@@ -2,6 +2,7 @@ import type { Task } from '../tasks/task';
 import { scrub } from './deleted/scrub';
 import { fileTasks } from './files/tasks';
 import { housekeeping } from './housekeeping';
+import { importTasks } from './imports/tasks';
 import { inboxTasks } from './inbox/tasks';
 import { eraseAgency } from './leaving/closeAgency';
 import { finishHandOver } from './leaving/handOver';
@@ -17,6 +18,7 @@ export const tasks: Task<object>[] = [
   eraseAgency,
   sendEmailTask,
   ...fileTasks,
+  ...importTasks,
   ...inboxTasks,
   ...noteTasks,
 ];

@@ -1,5 +1,5 @@
-import { Readable } from 'node:stream';
-import { Zip, ZipPassThrough } from 'fflate';
+import type { Readable } from 'node:stream';
+import { ZipFile } from 'yazl';
 
 export type ZipEntry = {
   path: string;
@@ -7,35 +7,30 @@ export type ZipEntry = {
   open(): Readable | Promise<Readable>;
 };
 
-async function* zipChunks(
-  entries: Iterable<ZipEntry>,
-): AsyncGenerator<Uint8Array> {
-  const ready: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) {
-      throw error;
-    }
-    ready.push(chunk);
-  });
+/** A ZIP that is written as fast as it is read. Only text is compressed: PDFs and DOCX files already are. */
+export function zipStream(entries: Iterable<ZipEntry>): Readable {
+  const zip = new ZipFile();
+  const output = zip.outputStream as Readable;
+  const fail = (error: Error): void => void output.destroy(error);
+  let source: Readable | undefined;
+  zip.on('error', fail);
+  output.on('close', () => source?.destroy());
   for (const { path, open } of entries) {
-    const file = new ZipPassThrough(path);
-    zip.add(file);
-    for await (const chunk of await open()) {
-      file.push(chunk);
-      yield* ready.splice(0);
-    }
-    file.push(new Uint8Array(), true);
+    const compress = /\.(csv|jsonl?)$/.test(path);
+    zip.addReadStreamLazy(path, { compress }, supply =>
+      Promise.resolve(open()).then(stream => {
+        source = stream.on('error', fail);
+        supply(null, source);
+      }, fail),
+    );
   }
   zip.end();
-  yield* ready;
-}
-
-/** A ZIP that is written as fast as it is read. Nothing is compressed: PDFs and DOCX files already are. */
-export function zipStream(entries: Iterable<ZipEntry>): Readable {
-  return Readable.from(zipChunks(entries), { objectMode: false });
+  return output;
 }
 
 /** A user's text as one part of a path, which no unzip program can take for a folder. */
 export function asFileName(text: string): string {
-  return [...text.replace(/[\\/:*?"<>|\p{Cc}]/gu, '_')].slice(-80).join('');
+  return [...text.replace(/[\\/:*?"<>|\p{Cc}]|^\.+$/gu, '_')]
+    .slice(-80)
+    .join('');
 }

@@ -6,7 +6,7 @@ import { useDesk } from '../../context/DeskContext';
 import { useToast } from '../../context/ToastContext';
 import { useAppSelector, useServerAction } from '../../hooks';
 import { selectIsManager, selectOnline } from '../../redux/selectors';
-import { DownloadRefusedError, shareFile } from '../../services/fileTransfer';
+import { useDownload } from '../files/useDownload';
 import { routeFor } from '../records/routeFor';
 
 type Subject = Pick<Deletion, 'recordType' | 'recordId' | 'name'>;
@@ -23,9 +23,9 @@ export function usePersonRights(
   onErased: () => void,
 ): PersonRights {
   const { t } = useTranslation();
-  const { api, call } = useDesk();
-  const { showToast, hideToast } = useToast();
-  const exporting = useServerAction();
+  const { call } = useDesk();
+  const { showToast } = useToast();
+  const { download } = useDownload();
   const erasing = useServerAction();
   const isManager = useAppSelector(selectIsManager);
   const online = useAppSelector(selectOnline);
@@ -35,21 +35,6 @@ export function usePersonRights(
     return {};
   }
   const request = { params: { id: recordId } };
-
-  const download = async (): Promise<void> => {
-    showToast({ tone: 'info', message: t('privacy.exporting') });
-    await shareFile({
-      ...api.target(routeFor('export', recordType), request),
-      name: `${name}.zip`,
-      mime: 'application/zip',
-    }).catch((error: unknown) => {
-      if (error instanceof DownloadRefusedError) {
-        api.accept(error);
-      }
-      throw error;
-    });
-    hideToast();
-  };
 
   const erase = async (): Promise<void> => {
     await call(routeFor('erase', recordType), request);
@@ -67,7 +52,8 @@ export function usePersonRights(
       label: t('privacy.export'),
       detail: t('privacy.exportDetail'),
       icon: 'folder-zip-outline',
-      onPress: () => exporting.run(download),
+      onPress: () =>
+        download(routeFor('export', recordType), request, `${name}.zip`),
       ...whenOffline,
     },
     eraseItem: {

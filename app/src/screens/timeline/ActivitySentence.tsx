@@ -26,6 +26,9 @@ export const ActivitySentence = ({ activity, place }: Props): ReactElement => {
             ? t(`sync.unnamed.${recordType}`)
             : t('timeline.someone')),
         job: activity.jobTitle ?? t('sync.unnamed.job'),
+        records:
+          detail.records &&
+          t(`imports.records.${detail.records}`, { count: detail.count ?? 0 }),
         stage: detail.stageName,
         status: detail.status && t(`timeline.choices.status.${detail.status}`),
       }}

@@ -1,6 +1,7 @@
 import { accountTables, type AccountRows } from './accounts';
 import { duplicateTables } from './duplicates';
 import { fileTables } from './files';
+import { importTables } from './imports';
 import { inboxTables } from './inbox';
 import { journalTables, type ChangeRow } from './journal';
 import { mailTables } from './mail';
@@ -23,6 +24,7 @@ export const tables = {
   ...termTables,
   ...inboxTables,
   ...mailTables,
+  ...importTables,
   ...searchTables,
 };
 

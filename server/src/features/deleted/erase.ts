@@ -4,6 +4,7 @@ import { scheduleTask } from '../../tasks/task';
 import { logActivity } from '../activity/log';
 import { candidates } from '../candidates/keeper';
 import { contacts } from '../contacts/keeper';
+import { forgetImportsOf } from '../imports/forgetting';
 import { getHeldRecord, refuseIfMerged } from '../records/lookup';
 import { forgetRecords } from './forget';
 import { scrub } from './scrub';
@@ -16,6 +17,7 @@ export async function erasePerson(
 ): Promise<Record<string, never>> {
   const person = await getHeldRecord(tx, type, id);
   refuseIfMerged(person, id);
+  await forgetImportsOf(tx, person);
   if (!person.deletedAt) {
     await (type === 'candidate' ? candidates : contacts).delete(tx, id);
   }

@@ -2,16 +2,9 @@ import { Readable } from 'node:stream';
 import { fullName, type PersonType } from '@deskhand/core';
 import { asFileName, zipStream } from '../../files/zipStream';
 import type { Download, MemberContext } from '../../http/handlers';
-import { logActivity } from '../activity/log';
+import { logExport } from '../exports/logExport';
 import { getHeldRecord } from '../records/lookup';
 import { pathOf, readDossier } from './dossier';
-
-// A write's result is kept for repeats of the request, which an export must not be.
-const nothingToKeep: Download = {
-  name: '',
-  mime: '',
-  content: Buffer.alloc(0),
-};
 
 export async function exportPerson(
   { db, write, services }: MemberContext<Download>,
@@ -20,14 +13,10 @@ export async function exportPerson(
 ): Promise<Download> {
   const person = await getHeldRecord(db, type, id);
   const { documents, files } = await readDossier(db, type, person);
-  await write(async tx => {
-    await logActivity(tx, {
-      kind: 'record_exported',
-      recordType: type,
-      recordId: person.id,
-    });
-    return nothingToKeep;
-  });
+  await logExport(
+    { write },
+    { kind: 'record_exported', recordType: type, recordId: person.id },
+  );
   return {
     name: `${asFileName(fullName(person))}.zip`,
     mime: 'application/zip',

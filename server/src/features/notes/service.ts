@@ -18,7 +18,7 @@ import { getRecord } from '../records/lookup';
 import { getNote } from './queries';
 import { alertMentioned, chooseAssignee } from './teammates';
 
-function indexedColumns(
+export function indexedColumns(
   note: Pick<NoteRow, 'pinned' | 'createdAt' | 'unreadBy' | 'dueOn' | 'done'>,
 ): Pick<NoteRow, 'position' | 'pending'> {
   return {

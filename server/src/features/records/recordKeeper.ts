@@ -54,6 +54,16 @@ export class RecordKeeper<Type extends RecordType> {
     fields: NewRecord<Type>,
     entry: Partial<NewActivity> = {},
   ): Promise<RecordRow<Type>> {
+    const record = await this.createUnlogged(tx, fields);
+    await this.#log(tx, record, { kind: 'record_created', ...entry });
+    return record;
+  }
+
+  /** For one of many records that share a single Activity. */
+  async createUnlogged(
+    tx: WriteTx,
+    fields: NewRecord<Type>,
+  ): Promise<RecordRow<Type>> {
     const owner = await getActiveMember(
       tx,
       fields.ownerId ?? tx.memberId ?? '',
@@ -74,7 +84,6 @@ export class RecordKeeper<Type extends RecordType> {
       row,
     )) as RecordRow<Type>;
     await this.#saved(tx, record, undefined);
-    await this.#log(tx, record, { kind: 'record_created', ...entry });
     return record;
   }
 

@@ -1,0 +1,3 @@
+export * from './import';
+export * from './mapping';
+export * from './routes';

@@ -1,0 +1,12 @@
+import type { exportRoutes } from '@deskhand/core';
+import type { Handlers } from '../../http/handlers';
+import { exportAgency } from './agencyArchive';
+import { exportSearch } from './recordsCsv';
+
+export const exportHandlers: Handlers<typeof exportRoutes> = {
+  exportCandidates: exportSearch('candidates'),
+  exportContacts: exportSearch('contacts'),
+  exportClients: exportSearch('clients'),
+  exportJobs: exportSearch('jobs'),
+  exportAgency,
+};

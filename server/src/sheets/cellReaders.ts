@@ -1,0 +1,156 @@
+import {
+  candidatePatchSchema,
+  clientPatchSchema,
+  line,
+  validate,
+  type ColumnTarget,
+} from '@deskhand/core';
+import type { z } from 'zod';
+import { fold } from '../resumes/text';
+import { findEmails, findPhones, isRoundedNumber } from './addresses';
+import { kindOfValue, readJson, splitList } from './cells';
+import { createDayReader } from './days';
+import { isSurnameFirst } from './headings';
+import { splitName, tidyName, tidySurname } from './names';
+import type { RowFields, SheetOptions } from './types';
+
+/** A cell that gives no fields goes into the note. A `problem` follows the quoted value in a sentence. */
+type Reading = { fields?: RowFields; problem?: string };
+
+export type CellReader = (text: string) => Reading;
+
+type Column = {
+  target: ColumnTarget;
+  heading: string;
+  sample(): string[];
+  /** The values come from one of our exports, so there is nothing to tidy. */
+  verbatim: boolean;
+};
+
+const schemas = {
+  ...candidatePatchSchema.required().shape,
+  ...clientPatchSchema.shape,
+  company: line(),
+};
+
+function checked<Value>(
+  schema: z.ZodType<Value>,
+  value: unknown,
+  toFields: (valid: Value) => RowFields,
+): Reading {
+  const result = validate(schema, value);
+  return result.ok
+    ? { fields: toFields(result.value) }
+    : {
+        problem: `doesn't fit (${Object.values(result.fields)[0]?.toLowerCase()})`,
+      };
+}
+
+const asField = (field: keyof typeof schemas, value: unknown): Reading =>
+  checked<unknown>(schemas[field], value, valid => ({ [field]: valid }));
+
+/** Emails and phones are each taken from either column, since hand-kept lists mix them up. */
+function readAddresses(
+  text: string,
+  target: 'email' | 'phone',
+  country: string | null,
+): Reading {
+  const otherEmails = text.includes('@') ? findEmails(text) : [];
+  const besideEmails = text.split(/[\n;,|/]/).map(part => part.trim());
+  const otherPhones =
+    target === 'phone' && otherEmails.length === 0
+      ? findPhones(text, country)
+      : besideEmails
+          .filter(part => kindOfValue(part) === 'phone')
+          .flatMap(part => findPhones(part, country));
+  if (otherEmails.length + otherPhones.length > 0) {
+    return { fields: { otherEmails, otherPhones } };
+  }
+  return {
+    problem: isRoundedNumber(text)
+      ? 'lost digits when the spreadsheet rounded it; format the column as text'
+      : `isn't a valid ${target === 'email' ? 'email' : 'phone number'}`,
+  };
+}
+
+function readYesOrNo(text: string): Reading {
+  const doNotContact = /^(y|yes|true|1|x|ja|oui|s[ií])$/i.test(text);
+  return doNotContact || /^(n|no|false|0|nein|non|nee)$/i.test(text)
+    ? { fields: { doNotContact } }
+    : { problem: "isn't yes or no" };
+}
+
+function fromDays([availableFrom, other]: string[]): Reading {
+  if (other) {
+    return {
+      problem: `could be ${availableFrom} or ${other}; write it as one of those`,
+    };
+  }
+  return availableFrom
+    ? { fields: { availableFrom } }
+    : { problem: "isn't a date" };
+}
+
+export function createCellReader(
+  { target, heading, sample, verbatim }: Column,
+  { country, team }: SheetOptions,
+): CellReader {
+  switch (target) {
+    case 'skip':
+      return () => ({ fields: {} });
+    case 'note':
+      return () => ({});
+    case 'firstName':
+    case 'lastName': {
+      const tidy = target === 'firstName' ? tidyName : tidySurname;
+      return text =>
+        checked(schemas[target], text, name => ({
+          [target]: verbatim ? name : tidy(name),
+        }));
+    }
+    case 'fullName': {
+      const surnameFirst = isSurnameFirst(heading);
+      return text =>
+        checked(schemas.lastName, text, name => splitName(name, surnameFirst));
+    }
+    case 'email':
+    case 'phone':
+      return verbatim
+        ? text =>
+            asField(
+              target === 'email' ? 'otherEmails' : 'otherPhones',
+              splitList(text),
+            )
+        : text => readAddresses(text, target, country);
+    case 'skills':
+    case 'tags':
+    case 'links':
+    case 'languages':
+      return text => asField(target, splitList(text));
+    case 'employments':
+    case 'education':
+      return text => ({
+        fields: asField(target, readJson(text) ?? text).fields,
+      });
+    case 'availableFrom': {
+      const readDays = createDayReader(sample());
+      return text => fromDays(readDays(text));
+    }
+    case 'doNotContact':
+      return readYesOrNo;
+    case 'owner': {
+      const ids = new Map(
+        team.flatMap(({ id, name, email }) => [
+          [fold(name), id],
+          [fold(email), id],
+        ]),
+      );
+      return text => {
+        const ownerId = ids.get(fold(text));
+        return ownerId || verbatim ? { fields: { ownerId } } : {};
+      };
+    }
+    default:
+      return text => asField(target, text);
+  }
+}
