@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 import type { QueryOf, SearchType } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
+import { notFound } from '../../errors';
 import type { Download, MemberContext } from '../../http/handlers';
 import { joinList } from '../../sheets/cells';
 import { csvMime, csvStream } from '../../sheets/csv';
@@ -53,6 +54,9 @@ export function exportSearch(
 ) => Promise<Download> {
   return async context => {
     const { db, query } = context;
+    if (query.ownerId && !(await db.find('members', query.ownerId))) {
+      throw notFound();
+    }
     const matches = await listSearchMatches(db, { ...query, type });
     const ids = matches.map(match => match.id);
     await logExport(context, { detail: { records: type, count: ids.length } });
