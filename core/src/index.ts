@@ -7,6 +7,7 @@ export * from './clients';
 export * from './contacts';
 export * from './deleted';
 export * from './duplicates';
+export * from './feeds';
 export * from './files';
 export * from './imports';
 export * from './inbox';

@@ -9,6 +9,8 @@ import type { Settings } from './settings';
 /** What features may use besides their own agency's data. */
 export type Services = {
   settings: Settings;
+  /** `PUBLIC_URL`, or else the address that the server listens on. */
+  ownUrl(): string;
   clock: Clock;
   log: FastifyBaseLogger;
   files: FileStore;

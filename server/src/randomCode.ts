@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 
 // Without the characters that are mistaken for each other when read aloud or retyped.
 const alphabet = 'ABCDEFGHJKMNPQRSTVWXYZ23456789';
@@ -8,4 +8,8 @@ export function randomCode(length: number): string {
     { length },
     () => alphabet[randomInt(alphabet.length)],
   ).join('');
+}
+
+export function newFeedToken(): string {
+  return randomBytes(18).toString('base64url');
 }

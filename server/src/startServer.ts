@@ -54,6 +54,7 @@ export async function startServer(
     (await openDatabase(join(settings.dataDir, 'deskhand.sqlite')));
   const backend: Backend = {
     settings,
+    ownUrl: () => settings.publicUrl ?? url,
     database,
     clock: parts.clock ?? systemClock,
     log: parts.log ?? createLog(),

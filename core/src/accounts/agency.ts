@@ -8,6 +8,8 @@ export const agencySchema = z.object({
   name: z.string(),
   inboundAddress: z.string(),
   feedToken: z.string(),
+  /** Where visitors reach the server; null until its operator has said. */
+  publicUrl: z.string().nullable(),
   country: z.string().nullable(),
   timeZone: z.string(),
   currency: z.string(),
@@ -26,7 +28,7 @@ function isTimeZone(timeZone: string): boolean {
 
 const nameField = requiredLine('Agency name required');
 
-const countryField = z
+export const countryField = z
   .string()
   .toUpperCase()
   .refine(

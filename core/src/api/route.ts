@@ -10,10 +10,14 @@ export type Route = {
   query?: z.ZodType;
   /** `'file'` is a multipart upload in the field `file`. */
   body?: z.ZodType | 'file';
-  /** `'file'` is a download. */
+  /** The fields of a public multipart form, beside its `file`. The handler reads and checks them. */
+  form?: z.ZodObject;
+  /** `'file'` is a download, unless the route `shows` it. */
   response: z.ZodType | 'file';
+  /** The media types of a public page, feed or picture. */
+  shows?: readonly string[];
   /** The status of a success, where it is not 200. */
-  status?: 201 | 202;
+  status?: 201 | 202 | 303;
 };
 
 export function defineRoutes<const Table extends Record<string, Route>>(

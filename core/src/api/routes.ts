@@ -11,6 +11,8 @@ import { clientRoutes } from '../clients/routes';
 import { contactRoutes } from '../contacts/routes';
 import { deletedRoutes } from '../deleted/routes';
 import { duplicateRoutes } from '../duplicates/routes';
+import { careersRoutes } from '../feeds/publicRoutes';
+import { feedRoutes } from '../feeds/routes';
 import { fileRoutes } from '../files/routes';
 import { exportRoutes, importRoutes } from '../imports/routes';
 import { inboxRoutes } from '../inbox/routes';
@@ -34,6 +36,8 @@ export const routes = {
   ...clientRoutes,
   ...contactRoutes,
   ...jobRoutes,
+  ...feedRoutes,
+  ...careersRoutes,
   ...stageRoutes,
   ...pipelineRoutes,
   ...noteRoutes,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { countryField } from '../accounts/agency';
 import type { FieldErrors } from '../api/errors';
 import { skillsField } from '../candidates/candidate';
 import { clientField } from '../clients/client';
@@ -6,6 +7,7 @@ import {
   currencyField,
   idField,
   line,
+  orBlank,
   paragraphs,
   requiredLine,
 } from '../records/fields';
@@ -24,6 +26,7 @@ export const employmentTypes = [
   'temp',
 ] as const;
 export const salaryPeriods = ['year', 'month', 'day', 'hour'] as const;
+export const workplaces = ['on_site', 'hybrid', 'remote'] as const;
 export const maxOpenings = 10_000;
 
 export const jobSchema = z.object({
@@ -33,6 +36,11 @@ export const jobSchema = z.object({
   clientName: z.string(),
   title: z.string(),
   location: z.string(),
+  workplace: z.enum(workplaces),
+  city: z.string(),
+  region: z.string(),
+  postcode: z.string(),
+  country: z.string().nullable(),
   employmentType: z.enum(employmentTypes),
   salaryMin: z.number().nullable(),
   salaryMax: z.number().nullable(),
@@ -44,6 +52,8 @@ export const jobSchema = z.object({
   status: jobStatusSchema,
   publishToWebsite: z.boolean(),
   postToBoards: z.boolean(),
+  /** Whether the public may know who the client is. */
+  namesClient: z.boolean(),
   /** The number of cards in each stage, by the stage's id. */
   stageCounts: z.record(z.string(), z.number()),
 });
@@ -58,6 +68,11 @@ const essentials = {
 
 const jobTermsSchema = z.object({
   location: line(),
+  workplace: z.enum(workplaces),
+  city: line(),
+  region: line(),
+  postcode: line(20),
+  country: orBlank(countryField),
   employmentType: z.enum(employmentTypes),
   salaryMin: salary,
   salaryMax: salary,
@@ -68,6 +83,7 @@ const jobTermsSchema = z.object({
   openings: z.number().int().min(1).max(maxOpenings),
   publishToWebsite: z.boolean(),
   postToBoards: z.boolean(),
+  namesClient: z.boolean(),
 });
 
 /** What a new job holds in the fields that were left out. */
@@ -76,6 +92,11 @@ export function blankJob(
 ): z.infer<typeof jobTermsSchema> & Pick<Job, 'status' | 'stageCounts'> {
   return {
     location: '',
+    workplace: 'on_site',
+    city: '',
+    region: '',
+    postcode: '',
+    country: null,
     employmentType: 'full_time',
     salaryMin: null,
     salaryMax: null,
@@ -87,6 +108,7 @@ export function blankJob(
     status: 'draft',
     publishToWebsite: false,
     postToBoards: false,
+    namesClient: false,
     stageCounts: {},
   };
 }

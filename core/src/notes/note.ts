@@ -19,7 +19,8 @@ export const noteSchema = z.object({
   recordType: recordTypeSchema,
   recordId: z.string(),
   recordName: z.string(),
-  authorId: z.string(),
+  /** Null for a note that Deskhand left, such as about a website application. */
+  authorId: z.string().nullable(),
   body: z.string(),
   mentions: z.array(z.string()),
   /** The mentioned members who have not opened it yet. */

@@ -3,6 +3,7 @@ import { memberSchema } from '../accounts/member';
 import { candidateSchema } from '../candidates/candidate';
 import { clientSchema } from '../clients/client';
 import { contactSchema } from '../contacts/contact';
+import { feedSettingsSchema } from '../feeds/feedSettings';
 import { fileEntities } from '../files/entities';
 import { inboxEntities } from '../inbox/entities';
 import { jobSchema } from '../jobs/job';
@@ -20,6 +21,7 @@ export const entitySchemas = {
   client: clientSchema,
   contact: contactSchema,
   job: jobSchema,
+  feedSettings: feedSettingsSchema,
   application: applicationSchema,
   ...noteEntities,
   ...fileEntities,

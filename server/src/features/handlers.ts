@@ -5,11 +5,13 @@ import { agencyHandlers } from './agencies/routes';
 import { authHandlers } from './auth/routes';
 import { bulkHandlers } from './bulk/routes';
 import { candidateHandlers } from './candidates/routes';
+import { careersHandlers } from './careers/routes';
 import { clientHandlers } from './clients/routes';
 import { contactHandlers } from './contacts/routes';
 import { deletedHandlers } from './deleted/routes';
 import { duplicateHandlers } from './duplicates/routes';
 import { exportHandlers } from './exports/routes';
+import { feedHandlers } from './feeds/routes';
 import { fileHandlers } from './files/routes';
 import { importHandlers } from './imports/routes';
 import { inboxHandlers } from './inbox/routes';
@@ -31,11 +33,13 @@ export const handlers: Handlers<Routes> = {
   ...authHandlers,
   ...bulkHandlers,
   ...candidateHandlers,
+  ...careersHandlers,
   ...clientHandlers,
   ...contactHandlers,
   ...deletedHandlers,
   ...duplicateHandlers,
   ...exportHandlers,
+  ...feedHandlers,
   ...fileHandlers,
   ...importHandlers,
   ...inboxHandlers,

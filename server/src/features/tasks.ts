@@ -1,5 +1,7 @@
 import type { Task } from '../tasks/task';
+import { fileApplication } from './careers/applying/tasks';
 import { scrub } from './deleted/scrub';
+import { deliverWebhook } from './feeds/webhooks/tasks';
 import { fileTasks } from './files/tasks';
 import { housekeeping } from './housekeeping';
 import { importTasks } from './imports/tasks';
@@ -17,6 +19,8 @@ export const tasks: Task<object>[] = [
   finishHandOver,
   eraseAgency,
   sendEmailTask,
+  fileApplication,
+  deliverWebhook,
   ...fileTasks,
   ...importTasks,
   ...inboxTasks,

@@ -12,7 +12,9 @@ import type { AgencyDb } from '../db/agencyDb';
 import type { MemberRow } from '../db/tables/accounts';
 import type { Work } from '../db/write';
 import type { Caller } from '../features/auth/sessions';
+import type { Shown } from './publicPages';
 import type { Receipt } from './receipts';
+import type { Visitor } from './visitors';
 
 export type Upload = { name: string; bytes: Buffer };
 export type Download = {
@@ -46,8 +48,10 @@ export type MemberContext<Answer> = {
   services: Services;
 };
 
+export type PublicContext = { backend: Backend; visitor: Visitor };
+
 type Contexts<Answer> = {
-  public: { backend: Backend };
+  public: PublicContext;
   signedIn: { backend: Backend; caller: Caller; receipt: Receipt | undefined };
   member: MemberContext<Answer>;
   manager: MemberContext<Answer>;
@@ -55,7 +59,9 @@ type Contexts<Answer> = {
 
 export type Handler<Name extends RouteName> = (
   context: Input<Name> & Contexts<Result<Name>>[Routes[Name]['access']],
-) => Promise<Result<Name> | ReadyJson>;
+) => Promise<
+  Routes[Name] extends { shows: unknown } ? Shown : Result<Name> | ReadyJson
+>;
 
 /** A handler for every route of one part of the route table. */
 export type Handlers<Table> = {

@@ -6,6 +6,16 @@ import { z } from 'zod';
 import { version } from '../../../package.json';
 import { writeHeadersSchema } from './context';
 
+function contentOf({
+  response,
+  shows = ['application/octet-stream'],
+}: Route): object {
+  return {
+    ...(response !== 'file' && { 'application/json': { schema: response } }),
+    ...Object.fromEntries(shows.map(mime => [mime, { schema: z.file() }])),
+  };
+}
+
 /** What the description says of a route beyond the schemas that Fastify checks. */
 function describe(
   name: string,
@@ -20,14 +30,14 @@ function describe(
     description: route.access === 'manager' ? 'Managers only.' : undefined,
     security: route.access === 'public' ? [] : [{ session: [] }],
     ...(isWrite && { headers: writeHeadersSchema }),
-    ...(route.body === 'file' && {
+    ...((route.body === 'file' || route.form) && {
       consumes: ['multipart/form-data'],
-      body: z.object({ file: z.file() }),
+      body: z.object({ ...route.form?.shape, file: z.file() }),
     }),
-    ...(route.response === 'file' && {
+    ...((route.response === 'file' || route.shows) && {
       response: {
         ...(checked.response as object),
-        200: { content: { 'application/octet-stream': { schema: z.file() } } },
+        [route.status ?? 200]: { content: contentOf(route) },
       },
     }),
   };

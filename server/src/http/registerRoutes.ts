@@ -8,7 +8,6 @@ import {
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import type { Backend } from '../backend';
 import { minuteMs } from '../clock';
-import { tooMany } from '../errors';
 import {
   identify,
   requireMembership,
@@ -17,7 +16,10 @@ import {
 import { handlers } from '../features/handlers';
 import { memberContext, readAttempt } from './context';
 import type { Download } from './handlers';
+import { createLimit } from './limits';
+import { sendShown, type Shown } from './publicPages';
 import { readUpload, sendDownload } from './transfers';
+import { receiveVisitors } from './visitors';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -56,11 +58,8 @@ function contextFor(
   backend: Backend,
   request: FastifyRequest,
   route: Route,
+  caller: Caller,
 ): object {
-  const { caller } = request;
-  if (!caller) {
-    return { backend };
-  }
   return route.access === 'signedIn'
     ? { backend, caller, receipt: readAttempt(request, route, caller).receipt }
     : memberContext(backend, request, route, caller);
@@ -68,11 +67,16 @@ function contextFor(
 
 export function registerRoutes(app: FastifyInstance, backend: Backend): void {
   app.decorateRequest('caller', null);
-  const countRequest = app.createRateLimit({
-    max: backend.settings.requestsPerMinute,
-    timeWindow: minuteMs,
-    keyGenerator: request => request.caller?.session.userId ?? request.ip,
-  });
+  const visitorOf = receiveVisitors(app);
+  const limitRequests = createLimit(
+    app,
+    'Too many requests. Try again in a minute.',
+    {
+      max: backend.settings.requestsPerMinute,
+      timeWindow: minuteMs,
+      keyGenerator: request => request.caller?.session.userId ?? request.ip,
+    },
+  );
 
   for (const name of Object.keys(routes) as RouteName[]) {
     const route: Route = routes[name];
@@ -95,26 +99,24 @@ export function registerRoutes(app: FastifyInstance, backend: Backend): void {
           );
           requireAccess(route, request.caller);
         }
-        const usage = await countRequest(request);
-        if (!usage.isAllowed && usage.isExceeded) {
-          throw tooMany(
-            'too_many_requests',
-            'Too many requests. Try again in a minute.',
-            usage.ttl,
-          );
-        }
+        await limitRequests(request);
       },
       async handler(request, reply) {
         if (route.body === 'file') {
           request.body = await readUpload(request);
         }
-        const { params, query, body } = request;
+        const { params, query, body, caller } = request;
         const answer = await handle({
           params,
           query,
           body,
-          ...contextFor(backend, request, route),
+          ...(caller
+            ? contextFor(backend, request, route, caller)
+            : { backend, visitor: visitorOf(request) }),
         });
+        if (route.shows) {
+          return sendShown(request, reply, answer as Shown);
+        }
         return route.response === 'file'
           ? sendDownload(reply, answer as Download)
           : reply

@@ -83,6 +83,7 @@ export class Reader {
     const [{ member, agency }] = await Promise.all([
       this.call('getMe', {}),
       this.call('listStages', {}),
+      this.call('getFeedSettings', {}),
       this.readTeam(),
     ]);
     if (member && agency) {

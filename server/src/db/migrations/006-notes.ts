@@ -6,7 +6,7 @@ export async function up(db: MigrationDb): Promise<void> {
       recordType: 'text',
       recordId: 'text',
       recordName: 'text',
-      authorId: 'text',
+      authorId: 'text?',
       body: 'text',
       mentions: 'text',
       unreadBy: 'text',

@@ -11,6 +11,7 @@ import * as inbox from './008-inbox';
 import * as mail from './009-mail';
 import * as imports from './012-imports';
 import * as duplicates from './013-duplicates';
+import * as feeds from './014-feeds';
 
 /** Forward only. A released migration is never edited. */
 const migrations: Record<string, Migration> = {
@@ -25,6 +26,7 @@ const migrations: Record<string, Migration> = {
   '009-mail': mail,
   '012-imports': imports,
   '013-duplicates': duplicates,
+  '014-feeds': feeds,
 };
 
 export async function migrate(db: Unscoped): Promise<void> {

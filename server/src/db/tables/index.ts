@@ -1,5 +1,6 @@
 import { accountTables, type AccountRows } from './accounts';
 import { duplicateTables } from './duplicates';
+import { feedTables } from './feeds';
 import { fileTables } from './files';
 import { importTables } from './imports';
 import { inboxTables } from './inbox';
@@ -20,6 +21,7 @@ export const tables = {
   ...pipelineTables,
   ...journalTables,
   ...noteTables,
+  ...feedTables,
   ...fileTables,
   ...termTables,
   ...inboxTables,

@@ -59,6 +59,7 @@ export const recordTables = {
       skills: 'json',
       publishToWebsite: 'boolean',
       postToBoards: 'boolean',
+      namesClient: 'boolean',
       stageCounts: 'json',
       stamps: 'json',
     },

@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { ApiError, type BodyOf } from '@deskhand/core';
 import countryToCurrency from 'country-to-currency';
 import type { Backend } from '../../backend';
@@ -9,7 +9,7 @@ import { write, type Work } from '../../db/write';
 import { conflict } from '../../errors';
 import type { Result } from '../../http/handlers';
 import { findEarlierAnswer, once, type Receipt } from '../../http/receipts';
-import { randomCode } from '../../randomCode';
+import { newFeedToken, randomCode } from '../../randomCode';
 import { mayCreateAgency } from '../../settings';
 import {
   admitSessions,
@@ -107,7 +107,7 @@ async function insertAgency(
       number: (last ?? 0) + 1,
       name: fields.name,
       inboundName: inboundNameFor(fields.name),
-      feedToken: randomBytes(18).toString('base64url'),
+      feedToken: newFeedToken(),
       country: fields.country ?? null,
       timeZone: fields.timeZone ?? 'UTC',
       currency: currencies[fields.country ?? ''] ?? 'USD',

@@ -7,6 +7,7 @@ import type { MembershipRows } from '../auth/sessions';
 export function showAgency(settings: Settings, agency: AgencyRow): Agency {
   return {
     ...agency,
+    publicUrl: settings.publicUrl ?? null,
     inboundAddress: `${agency.inboundName}@${settings.inboundDomain}`,
   };
 }

@@ -1,3 +1,4 @@
+import { jobReference } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
 import type { Result } from '../../http/handlers';
@@ -25,7 +26,9 @@ async function findSuggestedJob(
 ): Promise<Rows['jobs'] | null> {
   const jobs = await db.list('jobs', { status: 'open' });
   const openings = jobs.filter(job => !job.deletedAt);
-  return suggestJob(openings, email) ?? null;
+  const subject = email.subject.toUpperCase();
+  const quoted = openings.find(job => subject.includes(jobReference(job)));
+  return quoted ?? suggestJob(openings, email) ?? null;
 }
 
 export async function showReview(

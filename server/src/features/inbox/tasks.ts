@@ -1,4 +1,5 @@
 import { isUnreadableDocument } from '@deskhand/core';
+import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import type { Task } from '../../tasks/task';
 import { readInBackground } from '../files/reading';
@@ -16,21 +17,29 @@ function seemsResume(file: FileRow, subject: string): boolean {
     : file.isResume;
 }
 
+/** Lists a message's attachment under New resumes. */
+export async function awaitReview(
+  tx: WriteTx,
+  email: Rows['emails'],
+  file: FileRow,
+): Promise<void> {
+  await addNewResume(tx, file, email.id);
+  if (!email.hasResume) {
+    await tx.update('emails', email, { hasResume: true });
+    // A job board's notice came in quietly, as all automatic mail does.
+    const marks = email.automatic ? await alerted(tx) : {};
+    await refreshThread(tx, email.threadId, marks);
+  }
+}
+
 async function noteResume(
   tx: WriteTx,
   emailId: string,
   file: FileRow,
 ): Promise<void> {
   const email = await tx.find('emails', emailId);
-  if (!email || !seemsResume(file, email.subject)) {
-    return;
-  }
-  await addNewResume(tx, file, emailId);
-  if (!email.hasResume) {
-    await tx.update('emails', email, { hasResume: true });
-    // A job board's notice came in quietly, as all automatic mail does.
-    const marks = email.automatic ? await alerted(tx) : {};
-    await refreshThread(tx, email.threadId, marks);
+  if (email && seemsResume(file, email.subject)) {
+    await awaitReview(tx, email, file);
   }
 }
 

@@ -60,13 +60,17 @@ function logNote(
     jobId: recordType === 'job' ? recordId : null,
     ...(outcome
       ? { kind: 'call_logged', detail: { noteId, outcome }, tally: 'calls' }
-      : { kind: 'note_added', detail: { noteId }, tally: 'notes' }),
+      : {
+          kind: 'note_added',
+          detail: { noteId },
+          tally: tx.memberId ? 'notes' : null,
+        }),
   });
 }
 
 export async function addNote(
   tx: WriteTx,
-  author: MemberRow,
+  author: MemberRow | null,
   { id = randomUUID(), ...fields }: BodyOf<'createNote'> | BodyOf<'logCall'>,
 ): Promise<NoteRow> {
   const record = await getRecord(tx, fields.recordType, fields.recordId);
@@ -82,7 +86,7 @@ export async function addNote(
     id,
     recordId: record.id,
     recordName: recordName(record),
-    authorId: author.id,
+    authorId: author?.id ?? null,
     unreadBy,
     assigneeId: await chooseAssignee(tx, given),
     deletedAt: null,

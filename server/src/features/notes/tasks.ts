@@ -29,11 +29,12 @@ export const mailMention: Task<{ noteId: string; memberId: string }> = {
     ) {
       return;
     }
-    const author = await db.find('members', note.authorId);
+    const author = await db.find('members', note.authorId ?? '');
+    const authorName = author ? author.name || 'A teammate' : 'Deskhand';
     await mailer.sendMail({
       from: settings.mailFrom,
       to: { name: member.name, address: member.email },
-      subject: `${author?.name || 'A teammate'} mentioned you on ${note.recordName}`,
+      subject: `${authorName} mentioned you on ${note.recordName}`,
       text: `${note.body}\n\n${whereToAnswer(note, settings.publicUrl)}\n`,
       headers: { 'Auto-Submitted': 'auto-generated' },
     });
