@@ -112,14 +112,16 @@ test.each([
 
 test('an unreadable resume waits with what was typed', async () => {
   const { maya, apply, outcome } = await setUp();
-  await apply({ bytes: '%PDF-1.7 cut off', phone: '07700 900123' });
+  await apply({ bytes: '%PDF-1.7 cut off', phone: '0113 496 0999' });
   const { cards, waiting } = await outcome();
   expect(cards).toEqual([]);
+  const [{ id, emailId }] = waiting;
   expect(
-    await maya.call('getEmail', { params: { id: waiting[0].emailId } }),
+    await maya.call('getResumeReview', { params: { id }, query: { emailId } }),
   ).toMatchObject({
-    from: email,
-    bodyText: expect.stringContaining('07700 900123'),
+    file: { unreadable: true },
+    resume: { firstName: 'Rosie', email, phone: '+441134960999' },
+    email: { from: email, bodyText: expect.stringContaining('Consent given') },
   });
 });
 

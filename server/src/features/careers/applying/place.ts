@@ -10,24 +10,25 @@ import { addEmail } from '../../inbox/emails';
 import { awaitReview } from '../../inbox/tasks';
 import { addNote } from '../../notes/service';
 import { addToJob } from '../../pipeline/service';
-import { addressesOf, listHolders } from '../../records/addresses';
 import {
-  candidateFrom,
-  describeSubmission,
-  type Submission,
-} from './submission';
+  addressesOf,
+  listHolders,
+  withStoredPhones,
+} from '../../records/addresses';
+import { candidateFrom, withTypedDetails } from './details';
+import { describeSubmission, type Submission } from './submission';
 
 type Owner = Rows['members'];
 
 async function addToPipeline(
   tx: WriteTx,
   submission: Submission,
-  resume: ResumeDetails,
+  details: ResumeDetails,
   owner: Owner,
 ): Promise<void> {
-  const { applicant, job, fileId } = submission;
+  const { job, fileId } = submission;
   const { id } = await candidates.create(tx, {
-    ...candidateFrom(tx, applicant, resume),
+    ...candidateFrom(details),
     resumeFileId: fileId,
     ownerId: owner.id,
     noteCount: 0,
@@ -114,13 +115,21 @@ export async function placeApplicant(
   if (placedAlready) {
     return;
   }
-  const { resume } = (await tx.find('fileTexts', file.id)) ?? {};
+  const reading = await tx.find('fileTexts', file.id);
+  const applicant = withStoredPhones(tx, submission.applicant);
+  const read = reading && withStoredPhones(tx, reading.resume);
+  const resume = withTypedDetails(applicant, read);
   const owner = await findOwner(tx, submission.job.id);
   const matches = await listHolders(tx, [
-    ...addressesOf(tx, submission.applicant),
-    ...addressesOf(tx, resume ?? {}),
+    ...addressesOf(tx, applicant),
+    ...addressesOf(tx, read ?? {}),
   ]);
-  await (resume && owner && matches.length === 0
-    ? addToPipeline(tx, submission, resume, owner)
-    : leaveForReview(tx, submission, file, owner));
+  if (reading && owner && matches.length === 0) {
+    return addToPipeline(tx, submission, resume, owner);
+  }
+  // The review form starts from the file's reading, so that is where the typed details go.
+  await (reading
+    ? tx.update('fileTexts', reading, { resume })
+    : tx.insert('fileTexts', { id: file.id, text: '', resume }));
+  await leaveForReview(tx, submission, file, owner);
 }

@@ -1,16 +1,4 @@
-import {
-  blankCandidate,
-  candidateLimits,
-  candidatePatchSchema,
-  distinct,
-  reviewThreshold,
-  type Applicant,
-  type CandidateFields,
-  type ParsedFieldName,
-} from '@deskhand/core';
-import type { AgencyDb } from '../../../db/agencyDb';
-import type { ResumeDetails } from '../../../resumes';
-import { withStoredPhones } from '../../records/addresses';
+import type { Applicant } from '@deskhand/core';
 
 /** An application as the visitor sent it. */
 export type Submission = {
@@ -28,38 +16,4 @@ export function describeSubmission(
   return [opening, applicant.message, `Consent given: “${agreedTo}”`]
     .filter(Boolean)
     .join('\n\n');
-}
-
-/** Nobody reviews these, so what the parser doubts is left out. */
-function sureFieldsOf(resume: ResumeDetails): Partial<CandidateFields> {
-  const names = Object.keys(resume.fields) as ParsedFieldName[];
-  const sure = names.filter(
-    name =>
-      (resume.fields[name]?.confidence ?? 0) >= reviewThreshold &&
-      candidatePatchSchema.shape[name].safeParse(resume[name]).success,
-  );
-  return Object.fromEntries(sure.map(name => [name, resume[name]]));
-}
-
-/** What the visitor typed comes before what their resume says. */
-export function candidateFrom(
-  db: AgencyDb,
-  { firstName, lastName, email, phone }: Applicant,
-  resume: ResumeDetails,
-): CandidateFields {
-  const read = { ...blankCandidate, ...sureFieldsOf(resume) };
-  const [, ...otherEmails] = distinct([
-    email,
-    read.email ?? '',
-    ...read.otherEmails,
-  ]);
-  return withStoredPhones(db, {
-    ...read,
-    firstName,
-    lastName,
-    email,
-    otherEmails: otherEmails.slice(0, candidateLimits.otherEmails),
-    phone: phone ?? read.phone,
-    source: 'Website',
-  });
 }
