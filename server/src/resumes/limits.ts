@@ -14,7 +14,7 @@ export const limits = {
     processes: 2,
     timeoutMs: 10_000,
     memoryBytes: 512 * MB,
-    idleMs: 60_000,
+    idleMs: 600_000,
   },
   ocr: {
     processes: 1,

@@ -12,6 +12,8 @@ import type {
 export type ResumeReader = {
   /** Rejects only for a fault that is not the file's, such as a shutdown, so the caller can try again. */
   read(bytes: Uint8Array, hints: ResumeHints): Promise<ResumeReading>;
+  /** Starts a reader ahead of a file that is on its way. */
+  warm(): void;
   close(): Promise<void>;
 };
 
@@ -41,6 +43,7 @@ export function createResumeReader(): ResumeReader {
       const scan = needsOcr ? await ocr.run(request) : null;
       return scan?.status === 'read' ? scan : reading;
     },
+    warm: text.warm,
     async close() {
       await Promise.all([text.close(), ocr.close()]);
     },

@@ -77,6 +77,8 @@ export async function receiveMail(
   raw: Buffer,
 ): Promise<void> {
   const db = new AgencyDb(backend.database, agency);
+  // After a quiet spell, the two readers then start side by side.
+  backend.resumes.warm();
   const mail = await backend.mailReader.read(raw);
   const files: StoredFile[] = [];
   let stored = false;

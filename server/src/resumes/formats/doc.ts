@@ -1,4 +1,3 @@
-import WordExtractor from 'word-extractor';
 import type { Line, ResumeDocument } from '../document';
 import { buildLine, noteBlankAbove } from '../layout/buildLine';
 import { withMargins } from '../layout/flows';
@@ -12,6 +11,8 @@ function toLines(...texts: string[]): Line[] {
 
 /** Word 97-2003 files give their text and tabs, but no sizes, weights or links. */
 export async function readDoc(bytes: Uint8Array): Promise<ResumeDocument> {
+  // Such files are rare, so the others do not wait for this library to load.
+  const { default: WordExtractor } = await import('word-extractor');
   const file = await new WordExtractor().extract(Buffer.from(bytes));
   const lines = withMargins(
     toLines(

@@ -2,7 +2,7 @@ import {
   isSupportedCountry,
   parsePhoneNumberFromString,
   type PhoneNumber,
-} from 'libphonenumber-js';
+} from 'libphonenumber-js/min';
 
 /** A number as written, with the words before and after it. */
 export type WrittenNumber = {

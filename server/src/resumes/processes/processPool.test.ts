@@ -42,3 +42,9 @@ test('a worker that cannot start is an error, and not the fault of the file', as
     'is not running',
   );
 });
+
+test('a process that is still warming up takes the next file', async () => {
+  const pool = startPool({});
+  pool.warm();
+  expect((await pool.run(request(1))).reading.text).toBe('Ann Lee');
+});

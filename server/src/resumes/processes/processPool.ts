@@ -9,6 +9,8 @@ type PoolCaps = ProcessCaps & { processes: number; idleMs: number };
 type ProcessPool<Request, Answer> = {
   /** Answers null when the request crashed its process or hit a cap. */
   run(request: Request): Promise<Answer | null>;
+  /** Starts the process that the next request will use. */
+  warm(): void;
   close(): Promise<void>;
 };
 
@@ -25,6 +27,14 @@ export function createProcessPool<Request extends object, Answer>(
   const free = [...slots];
   const waiting: ((slot: Slot) => void)[] = [];
   let closed = false;
+
+  function start(slot: Slot): CappedProcess<Request, Answer> {
+    clearTimeout(slot.idleTimer);
+    if (!slot.child?.isAlive()) {
+      slot.child = startCappedProcess(script, caps);
+    }
+    return slot.child;
+  }
 
   function release(slot: Slot): void {
     const next = waiting.shift();
@@ -44,16 +54,19 @@ export function createProcessPool<Request extends object, Answer>(
       const slot =
         free.pop() ??
         (await new Promise<Slot>(resolve => waiting.push(resolve)));
-      clearTimeout(slot.idleTimer);
       try {
         if (closed) {
           throw new Error('The process pool is closed.');
         }
-        if (!slot.child?.isAlive()) {
-          slot.child = startCappedProcess(script, caps);
-        }
-        return await slot.child.ask(request);
+        return await start(slot).ask(request);
       } finally {
+        release(slot);
+      }
+    },
+    warm() {
+      const slot = closed ? undefined : free.pop();
+      if (slot) {
+        start(slot);
         release(slot);
       }
     },
