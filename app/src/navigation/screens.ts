@@ -2,6 +2,7 @@ import { activityScreens } from '../screens/activity/screens';
 import { candidateScreens } from '../screens/candidates/screens';
 import { clientScreens } from '../screens/clients/screens';
 import { deletedScreens } from '../screens/deleted/screens';
+import { duplicateScreens } from '../screens/duplicates/screens';
 import { inboxScreens } from '../screens/inbox/screens';
 import { jobScreens } from '../screens/jobs/screens';
 import { moreScreens } from '../screens/more/screens';
@@ -14,6 +15,7 @@ export const screens: ScreenTable<ScreenParams> = {
   ...candidateScreens,
   ...clientScreens,
   ...deletedScreens,
+  ...duplicateScreens,
   ...inboxScreens,
   ...jobScreens,
   ...moreScreens,

@@ -2,6 +2,7 @@ import type { ActivityParams } from '../screens/activity/screens';
 import type { CandidateParams } from '../screens/candidates/screens';
 import type { ClientParams } from '../screens/clients/screens';
 import type { DeletedParams } from '../screens/deleted/screens';
+import type { DuplicateParams } from '../screens/duplicates/screens';
 import type { InboxParams } from '../screens/inbox/screens';
 import type { JobParams } from '../screens/jobs/screens';
 import type { MoreParams } from '../screens/more/screens';
@@ -12,6 +13,7 @@ export type ScreenParams = ActivityParams &
   CandidateParams &
   ClientParams &
   DeletedParams &
+  DuplicateParams &
   InboxParams &
   JobParams &
   MoreParams &

@@ -11,7 +11,7 @@ import { suggestionSchema } from './suggestion';
 
 /** Few enough ids to fit in an address that any proxy will pass. */
 export const maxBackgrounds = 100;
-const maxCardsPerAdd = 500;
+export const maxCardsPerAdd = 500;
 
 const standard = recordRoutes('job', jobSchema, newJobSchema, jobPatchSchema);
 const commaSeparated = z.string().transform(text => text.split(','));

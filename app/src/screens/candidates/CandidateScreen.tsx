@@ -3,9 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MetaItem, Pill } from '../../components';
 import { joinDetails } from '../../format';
-import { useQueue, useRecord } from '../../hooks';
+import { useAppSelector, useQueue } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useScreens } from '../../navigation/useScreens';
+import { selectOnline } from '../../redux/selectors';
+import { MergeWithSheet } from '../duplicates/MergeWithSheet';
+import { useSurvivor } from '../duplicates/useSurvivor';
 import { useResumeUpload } from '../files/useResumeUpload';
 import { AddToJobSheet } from '../jobs/AddToJobSheet';
 import { useContactActions } from '../notes/useContactActions';
@@ -25,12 +28,14 @@ const CandidateScreen = ({
   const { open } = useScreens();
   const queue = useQueue();
   const { id } = params;
-  const read = useRecord('candidate', id);
+  const read = useSurvivor(id);
+  const online = useAppSelector(selectOnline);
   const sections = useRecordSections('candidate', params);
   const deletion = useDeleteRecord(read.data);
   const candidate = deletion.record;
   const contact = useContactActions('candidate', candidate);
   const [addingToJob, setAddingToJob] = useState(false);
+  const [merging, setMerging] = useState(false);
   const [parsed, setParsed] = useState<ParsedResume>();
 
   const change = (body: Partial<CandidateFields>): void =>
@@ -73,6 +78,13 @@ const CandidateScreen = ({
             ? 'account-check-outline'
             : 'account-cancel-outline',
           onPress: () => change({ doNotContact: !doNotContact }),
+        },
+        {
+          label: t('merge.with'),
+          icon: 'call-merge',
+          detail: online ? undefined : t('common.needsConnection'),
+          disabled: !online,
+          onPress: () => setMerging(true),
         },
       ]}
       actions={[
@@ -119,6 +131,11 @@ const CandidateScreen = ({
         visible={addingToJob}
         onClose={() => setAddingToJob(false)}
         candidateIds={[id]}
+      />
+      <MergeWithSheet
+        candidate={candidate}
+        visible={merging}
+        onClose={() => setMerging(false)}
       />
       {parsed && (
         <ResumeNewsSheet

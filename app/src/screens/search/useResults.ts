@@ -9,6 +9,7 @@ import {
 import { searchDevice, withOwnChanges, type Search } from './searchDevice';
 
 export type Results = {
+  criteria: Search['criteria'];
   rows: SearchRow[];
   total: number;
   /** The rows come from this device. */
@@ -47,5 +48,11 @@ export function useResults(search: Search): Results {
     [offline, view, search, read.items, changedIds],
   );
   const notLoaded = offline ? 0 : (read.data?.total ?? 0) - read.items.length;
-  return { rows, total: rows.length + notLoaded, offline, read };
+  return {
+    criteria: search.criteria,
+    rows,
+    total: rows.length + notLoaded,
+    offline,
+    read,
+  };
 }

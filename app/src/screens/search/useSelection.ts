@@ -7,8 +7,8 @@ import { lastingState } from './lastingState';
 export type Selection = {
   /** The ids. Undefined unless candidates are being selected. */
   picked: ReadonlySet<string> | undefined;
-  /** Starts selecting, if need be, and adds the candidates among the rows. */
-  pick(rows: SearchRow[]): void;
+  /** Starts selecting, if need be, and adds these candidates. */
+  pick(ids: string[]): void;
   toggle(row: SearchRow): void;
   stop(): void;
 };
@@ -46,10 +46,7 @@ export function useSelection(): Selection {
   return {
     picked,
     toggle,
-    pick(rows) {
-      const ids = rows.flatMap(row => (row.type === 'candidate' ? row.id : []));
-      setPicked(new Set([...(picked ?? []), ...ids]));
-    },
+    pick: ids => setPicked(before => new Set([...(before ?? []), ...ids])),
     stop: () => setPicked(undefined),
   };
 }

@@ -1,6 +1,7 @@
 import activity from './activity.json';
 import agency from './agency.json';
 import auth from './auth.json';
+import bulk from './bulk.json';
 import candidates from './candidates.json';
 import clients from './clients.json';
 import common from './common.json';
@@ -31,6 +32,7 @@ export const en = {
   activity,
   agency,
   auth,
+  bulk,
   candidates,
   clients,
   common,

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ScrollBody, Text } from '../../../components';
 import { formatDate, joinDetails } from '../../../format';
 import { spacing } from '../../../theme';
+import { MergeNotice } from '../../duplicates/MergeNotice';
 import type { ResumeUpload } from '../../files/useResumeUpload';
 import { CandidatePipelines } from '../../pipeline/CandidatePipelines';
 import { SameEmail, type SectionScroll } from '../../records';
@@ -39,6 +40,7 @@ export const Profile = ({
 
   return (
     <ScrollBody contentContainerStyle={styles.content} {...scroll}>
+      <MergeNotice candidate={candidate} />
       <CandidatePipelines candidateId={candidate.id} onAddToJob={onAddToJob} />
       <ProfileSection candidate={candidate} section="contact">
         <ContactRows candidate={candidate} contact={contact} />

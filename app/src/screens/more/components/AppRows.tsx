@@ -35,6 +35,13 @@ export const AppRows = (): ReactElement => {
         />
         <Row
           chevron
+          icon="call-merge"
+          hue="slate"
+          title={t('merge.list.title')}
+          onPress={() => open('Duplicates')}
+        />
+        <Row
+          chevron
           icon="delete-restore"
           hue="slate"
           title={t('more.recentlyDeleted')}

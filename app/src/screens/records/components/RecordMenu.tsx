@@ -1,19 +1,13 @@
 import { recordName, type Entities, type RecordType } from '@deskhand/core';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Avatar,
-  IconButton,
-  MenuSheet,
-  OptionSheet,
-  type MenuItem,
-} from '../../../components';
+import { IconButton, MenuSheet, type MenuItem } from '../../../components';
 import { useToast } from '../../../context/ToastContext';
-import { useAppSelector, useMemberName, useQueue } from '../../../hooks';
+import { useMemberName, useQueue } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
-import { selectTeam } from '../../../redux/selectors';
 import { usePersonRights } from '../../deleted/usePersonRights';
 import { routeFor } from '../routeFor';
+import { OwnerSheet } from './OwnerSheet';
 
 export type MenuItems = ComponentProps<typeof MenuSheet>['items'];
 
@@ -32,7 +26,6 @@ export const RecordMenu = ({
   const { t } = useTranslation();
   const { showToast } = useToast();
   const [sheet, setSheet] = useState<'menu' | 'owner'>();
-  const team = useAppSelector(selectTeam);
   const memberName = useMemberName();
   const queue = useQueue();
   const { back } = useScreens();
@@ -82,15 +75,9 @@ export const RecordMenu = ({
           rights.eraseItem,
         ]}
       />
-      <OptionSheet
+      <OwnerSheet
         visible={sheet === 'owner'}
         onClose={close}
-        title={t('records.changeOwner')}
-        options={team.map(({ id, name }) => ({
-          value: id,
-          label: name,
-          leading: <Avatar name={name} size={32} />,
-        }))}
         value={record.ownerId}
         onChange={changeOwner}
       />

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MenuSheet, RoundAction, TopBar } from '../../../components';
+import { formatNumber } from '../../../format';
 import { useScreens } from '../../../navigation/useScreens';
 import { spacing } from '../../../theme';
 import { newRecords } from '../newRecords';
@@ -23,7 +24,9 @@ export const SearchTopBar = ({
         <TopBar
           title={
             picked.size > 0
-              ? t('search.selection.count', { count: picked.size })
+              ? t('search.selection.count', {
+                  total: formatNumber(picked.size),
+                })
               : t('search.selection.title')
           }
           onClose={stop}

@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Columns, FooterBar } from '../../../components';
-import { AddToJobSheet } from '../../jobs/AddToJobSheet';
+import { FooterBar, Text } from '../../../components';
+import { useBulkActions } from '../../bulk/useBulkActions';
+import { ActionTiles } from '../../records/components/ActionTiles';
 import type { Results } from '../useResults';
 import type { Selection } from '../useSelection';
+import { SelectAll } from './SelectAll';
 
 type Props = { selection: Selection; results: Results };
 
 /** What can be done to the selected candidates. */
 export const SelectionFooter = ({
   selection,
-  results: { rows, total },
+  results,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const [addingToJob, setAddingToJob] = useState(false);
-  const candidateIds = [...(selection.picked ?? [])];
-
+  const bulk = useBulkActions([...(selection.picked ?? [])], selection.stop);
   const isSelecting = selection.picked !== undefined;
 
   // The footer takes the dock's place.
@@ -33,30 +33,16 @@ export const SelectionFooter = ({
     <>
       {isSelecting && (
         <FooterBar>
-          <Columns>
-            <Button
-              variant="outline"
-              label={t(
-                total > rows.length
-                  ? 'search.selection.listed'
-                  : 'search.selection.all',
-              )}
-              onPress={() => selection.pick(rows)}
-            />
-            <Button
-              label={t('search.selection.addToJob')}
-              disabled={candidateIds.length === 0}
-              onPress={() => setAddingToJob(true)}
-            />
-          </Columns>
+          <SelectAll results={results} onPick={selection.pick} />
+          <ActionTiles actions={bulk.actions} />
+          {results.offline && (
+            <Text variant="meta" color="inkSoft" centered>
+              {t('bulk.needsConnection')}
+            </Text>
+          )}
         </FooterBar>
       )}
-      <AddToJobSheet
-        visible={addingToJob}
-        onClose={() => setAddingToJob(false)}
-        candidateIds={candidateIds}
-        onAdded={selection.stop}
-      />
+      {bulk.overlays}
     </>
   );
 };

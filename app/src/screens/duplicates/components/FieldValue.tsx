@@ -1,0 +1,34 @@
+import type { Candidate, ChoiceField } from '@deskhand/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../../format';
+import { useRead } from '../../../hooks';
+import { useFieldText } from '../../timeline/useFieldText';
+
+type Props = { candidate: Candidate; field: ChoiceField };
+
+export function useFieldLabel(): (field: string) => string {
+  const { t } = useTranslation();
+  const text = useFieldText();
+  const own: Record<string, string> = t('merge.fields', {
+    returnObjects: true,
+  });
+  return field => own[field] ?? text.label(field) ?? field;
+}
+
+export const FieldValue = ({ candidate, field }: Props): ReactNode => {
+  const { t } = useTranslation();
+  const text = useFieldText();
+  const isResume = field === 'resumeFileId';
+  const resumes = useRead(
+    'listResumes',
+    isResume ? { params: { id: candidate.id } } : undefined,
+  );
+  const [current] = resumes.data?.items ?? [];
+  if (!isResume) {
+    return text.value(field, candidate[field]);
+  }
+  return current
+    ? `${current.name}\n${formatDate(current.createdAt)}`
+    : t('timeline.fields.resume');
+};
