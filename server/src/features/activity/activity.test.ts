@@ -6,6 +6,7 @@ import {
   freshEmail,
   serverForFile,
 } from '../../testing';
+import { move, setUpBoard } from '../../testing/pipeline';
 
 const server = await serverForFile();
 
@@ -96,4 +97,41 @@ test('a range that ends before it starts is refused', async () => {
       })
     ).status,
   ).toBe(422);
+});
+
+test('a placement is also a move, a call is not a note, and each count lists exactly its entries', async () => {
+  const { maya, tom, card } = await setUpBoard(server, 2);
+  const about = { recordType: 'candidate', recordId: card.candidateId };
+  await move(tom, card, 'Placed');
+  await tom.call('undoMove', { params: card, body: {} });
+  await move(tom, card, 'Offer');
+  await move(tom, card, 'Placed');
+  await tom.call('logCall', { body: { ...about, outcome: 'spoke' } });
+  await maya.call('createNote', { body: { ...about, body: 'Starts in May' } });
+
+  const expected = { stageMoves: 2, placements: 1, calls: 1, notes: 0 };
+  for (const [tally, count] of Object.entries(expected)) {
+    const { items, counts } = await maya.call('listActivity', {
+      query: { recruiter: tom.member.id, tally },
+    });
+    expect(counts).toMatchObject([expected]);
+    expect(items).toHaveLength(count);
+  }
+});
+
+test('the previous period is as many days, ending the day before', async () => {
+  setTime('2030-06-01T12:00:00Z');
+  const maya = await foundAgency(server);
+  for (const day of [1, 2, 3, 3, 5]) {
+    setTime(`2030-06-0${day}T13:00:00Z`);
+    await addCandidate(maya);
+  }
+  const { counts, previous } = await maya.call('listActivity', {
+    query: { from: '2030-06-04', to: '2030-06-05' },
+  });
+  expect(counts).toMatchObject([{ candidatesAdded: 1 }]);
+  expect(previous).toMatchObject({
+    counts: [{ candidatesAdded: 3 }],
+    days: [{ day: '2030-06-02' }, { day: '2030-06-03' }],
+  });
 });

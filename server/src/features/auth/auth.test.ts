@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { dayMs, hourMs, minuteMs } from '../../clock';
 import { createLog } from '../../log';
 import {
+  addRecruiter,
   ApiClient,
   foundAgency,
   freshEmail,
@@ -176,4 +177,22 @@ test('a dead mail server is reported, and uses up no codes', async ({
     });
     expect(reply.body.error.message).toBe("Couldn't send the code. Try again.");
   }
+});
+
+test("signing out the other devices ends their waiting polls, and spares a teammate's", async () => {
+  const maya = await foundAgency(server);
+  const tom = await addRecruiter(server, maya);
+  const lostPhone = await signIn(server, maya.member.email);
+  const { cursor } = await lostPhone.call('getChanges');
+  const waiting = lostPhone.attempt('getChanges', { query: { since: cursor } });
+  expect((await maya.call('listSessions')).items).toMatchObject([
+    { current: true },
+    { current: false },
+  ]);
+
+  await maya.call('endOtherSessions');
+
+  expect((await waiting).status).toBe(401);
+  expect((await maya.call('listSessions')).items).toHaveLength(1);
+  expect((await tom.attempt('getMe')).status).toBe(200);
 });

@@ -158,3 +158,22 @@ test('the last manager can leave only after naming another', async () => {
     (await maya.call('removeMember', { params: maya.member })).status,
   ).toBe('removed');
 });
+
+test('an invitation is mailed only when asked for, and its code replaces the earlier one', async () => {
+  const maya = await foundAgency(server);
+  const email = freshEmail();
+  const first = await maya.call('inviteMember', { body: { email } });
+  await server.tasks.settle();
+  const { inviteCode } = await maya.call('inviteMember', {
+    body: { email, sendEmail: true },
+  });
+
+  const mail = await server.mailbox.take(email);
+  expect(mail.subject).toBe(
+    'Maya Okafor invited you to join North Staffing on Deskhand',
+  );
+  expect(mail.text).toContain(inviteCode);
+  const invitee = await signIn(server, email);
+  expect((await join(invitee, first.inviteCode)).status).toBe(422);
+  expect((await join(invitee, inviteCode)).status).toBe(200);
+});
