@@ -7,6 +7,7 @@ import { useWideWindow } from '../components';
 import { useAppSelector } from '../hooks';
 import { selectIsManager } from '../redux/selectors';
 import { MoveNotices } from '../screens/pipeline/MoveNotices';
+import { useFailedMailToasts } from '../screens/mail/useFailedMailToasts';
 import { useRefusalToasts } from '../screens/sync/useRefusalToasts';
 import { HomeDock } from './HomeDock';
 import { tabNames, tabs } from './tabs';
@@ -23,6 +24,7 @@ export const HomeTabs = (): ReactElement => {
   const wide = useWideWindow();
   const isManager = useAppSelector(selectIsManager);
   useRefusalToasts();
+  useFailedMailToasts();
 
   return (
     <>

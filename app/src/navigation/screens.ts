@@ -5,6 +5,7 @@ import { deletedScreens } from '../screens/deleted/screens';
 import { duplicateScreens } from '../screens/duplicates/screens';
 import { inboxScreens } from '../screens/inbox/screens';
 import { jobScreens } from '../screens/jobs/screens';
+import { mailScreens } from '../screens/mail/screens';
 import { moreScreens } from '../screens/more/screens';
 import { noteScreens } from '../screens/notes/screens';
 import type { ScreenTable } from './screenTable';
@@ -18,6 +19,7 @@ export const screens: ScreenTable<ScreenParams> = {
   ...duplicateScreens,
   ...inboxScreens,
   ...jobScreens,
+  ...mailScreens,
   ...moreScreens,
   ...noteScreens,
 };

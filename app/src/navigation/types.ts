@@ -5,6 +5,7 @@ import type { DeletedParams } from '../screens/deleted/screens';
 import type { DuplicateParams } from '../screens/duplicates/screens';
 import type { InboxParams } from '../screens/inbox/screens';
 import type { JobParams } from '../screens/jobs/screens';
+import type { MailParams } from '../screens/mail/screens';
 import type { MoreParams } from '../screens/more/screens';
 import type { NoteParams } from '../screens/notes/screens';
 
@@ -16,6 +17,7 @@ export type ScreenParams = ActivityParams &
   DuplicateParams &
   InboxParams &
   JobParams &
+  MailParams &
   MoreParams &
   NoteParams;
 

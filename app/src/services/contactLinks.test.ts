@@ -1,10 +1,5 @@
 import { Linking } from 'react-native';
-import {
-  callNumber,
-  mailAddress,
-  openWebLink,
-  textNumber,
-} from './contactLinks';
+import { callNumber, openWebLink, textNumber } from './contactLinks';
 
 beforeEach(() => {
   jest.mocked(Linking.canOpenURL).mockResolvedValue(true);
@@ -16,8 +11,6 @@ it.each([
   ['(020) 7946 0000 ext. 12', 'tel:02079460000', callNumber],
   ['*#06#', 'tel:06', callNumber],
   ['07700 900123?body=1', 'sms:07700900123', textNumber],
-  ['jo+cv@example.com', 'mailto:jo%2Bcv@example.com', mailAddress],
-  ['jo@example.com?bcc=x', 'mailto:jo@example.com%3Fbcc%3Dx', mailAddress],
   [' example.com/jobs?a=1 ', 'https://example.com/jobs?a=1', openWebLink],
   ['example.com:8443', 'https://example.com:8443', openWebLink],
   ['HTTP://example.com/A', 'http://example.com/A', openWebLink],
@@ -44,5 +37,5 @@ it('says so when the device has no app for the link', async () => {
 
 it('says so when the system refuses the link', async () => {
   jest.mocked(Linking.openURL).mockRejectedValue(new Error('Unable to open'));
-  expect(await mailAddress('jo@example.com')).toBe(false);
+  expect(await callNumber('07700 900123')).toBe(false);
 });

@@ -29,11 +29,6 @@ export const callNumber = (phone: string): Promise<boolean> =>
 export const textNumber = (phone: string): Promise<boolean> =>
   openNumber('sms', phone);
 
-export async function mailAddress(address: string): Promise<boolean> {
-  const parts = address.trim().split('@');
-  return openLink(`mailto:${parts.map(encodeURIComponent).join('@')}`);
-}
-
 /** Opens http(s) addresses only; a bare `example.com` is taken as https. */
 export async function openWebLink(address: string): Promise<boolean> {
   const [, scheme = 'https', rest] =

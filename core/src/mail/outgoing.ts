@@ -20,11 +20,17 @@ export const mailLimits = {
 export const attachmentsTooLarge = 'Attachments can be at most 25 MB in all.';
 
 export function isEmailAddress(text: string): boolean {
-  return emailField.safeParse(text).success;
+  return emailField.safeParse(text).data === text;
+}
+
+/** Mail programs copy a recipient as "Name <address>". */
+function bareAddress(text: string): string {
+  const typed = text.slice(0, 500).replace(/\s+/g, ' ').trim().toLowerCase();
+  return /^[^<>@]*<([^<>]+)>$/.exec(typed)?.[1] ?? typed;
 }
 
 const addressList = z
-  .array(line(254).toLowerCase())
+  .array(z.string().overwrite(bareAddress))
   .max(mailLimits.recipients)
   .superRefine((addresses, context) => {
     const wrong = addresses.find(text => text && !isEmailAddress(text));
@@ -78,6 +84,10 @@ export const newEmailSchema = z
     { path: ['bodyText'], error: 'Write a message' },
   );
 
+/** A failed message that is edited and sent again already has it. */
 export function withSignature(text: string, signature: string): string {
-  return [text, signature].filter(Boolean).join('\n\n');
+  return text.includes(`\n\n${signature}\n\n`) ||
+    text.endsWith(`\n\n${signature}`)
+    ? text
+    : [text, signature].filter(Boolean).join('\n\n');
 }

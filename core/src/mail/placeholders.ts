@@ -46,13 +46,12 @@ export function findBraces(text: string): string | undefined {
   )?.[0];
 }
 
-/** What would be left in braces, even with every value at hand. */
+/** Any brace that would be left in a template, even with every value at hand. */
 export function findUnknownPlaceholder(text: string): string | undefined {
-  const extraBrace = /\{{3}[^{}]{0,42}\}{0,3}|\{\{[^{}]{0,42}\}{3}/.exec(text);
   const rest = text.replace(placeholderPattern, (written, _space, name) =>
     isPlaceholder(name) ? ' ' : written,
   );
-  return extraBrace?.[0] ?? findBraces(rest);
+  return findBraces(rest) ?? /\{[^{}\s]{0,40}\}*|\}+/.exec(rest)?.[0];
 }
 
 /** An empty first name vanishes with its space ("Hi,"). Any other placeholder without a value stays as written. */

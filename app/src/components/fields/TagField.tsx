@@ -19,6 +19,9 @@ type Props = FieldFrameProps &
     onChange: (tags: string[]) => void;
     /** Those that match the typed text are offered under the box. */
     suggestions?: readonly string[];
+    /** Offers of your own for the typed text. */
+    renderOffers?: (text: string, commit: (tag: string) => void) => ReactNode;
+    labelOf?: (tag: string) => string;
     tone?: FieldTone;
     /** A control inside the box, after the text. */
     action?: ReactNode;
@@ -37,6 +40,8 @@ export const TagField = ({
   value,
   onChange,
   suggestions = [],
+  renderOffers,
+  labelOf = tag => tag,
   ...input
 }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -71,7 +76,11 @@ export const TagField = ({
         style={styles.box}
       >
         {tags.map(tag => (
-          <RemovableTag key={tag} label={tag} onRemove={() => remove(tag)} />
+          <RemovableTag
+            key={tag}
+            label={labelOf(tag)}
+            onRemove={() => remove(tag)}
+          />
         ))}
         <TextEntry
           aria-label={label}
@@ -93,6 +102,7 @@ export const TagField = ({
         />
         {action}
       </FieldBox>
+      {text !== '' && renderOffers?.(text, commit)}
       {offered.length > 0 && (
         <ChipRow wrap>
           {offered.map(tag => (

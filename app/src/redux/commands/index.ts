@@ -7,6 +7,7 @@ import {
 import type { Command } from '../slice/outboxSlice';
 import { inboxCommands } from './inbox';
 import { jobCommands } from './jobs';
+import { mailCommands } from './mail';
 import { noteCommands } from './notes';
 import { pipelineCommands } from './pipeline';
 import { recordCommands } from './records';
@@ -19,6 +20,7 @@ const rules: CommandRules = {
   ...pipelineCommands,
   ...noteCommands,
   ...inboxCommands,
+  ...mailCommands,
   ...searchCommands,
 };
 

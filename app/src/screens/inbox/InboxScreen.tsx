@@ -1,83 +1,58 @@
-import { threadFilters, type ThreadFilter } from '@deskhand/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
+  Banner,
   Chip,
   ChipRow,
-  EmptyState,
   IconButton,
-  Row,
-  RowGroup,
+  RoundAction,
   Screen,
   Sheet,
   Text,
   TopBar,
 } from '../../components';
-import { ReadFallback, SyncBanner } from '../../components/connected';
+import { SyncBanner } from '../../components/connected';
+import { useAppSelector } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { spacing } from '../../theme';
+import { selectDrafts } from '../mail/drafts';
+import { OutboxList } from '../mail/OutboxList';
+import { selectFailedEmails, selectUnsentEmails } from '../mail/selectors';
+import { useTemplates } from '../templates/useTemplates';
+import { FilteredThreads } from './components/FilteredThreads';
 import { InboundAddress } from './components/InboundAddress';
-import { ThreadList } from './components/ThreadList';
 import { useNewResumes } from './useNewResumes';
-import { useThreads } from './useThreads';
 import { maxUnreadCount, useUnreadCount } from './useUnreadCount';
+
+const filters = [
+  'all',
+  'mine',
+  'unread',
+  'resumes',
+  'outbox',
+  'archived',
+] as const;
+type Filter = (typeof filters)[number];
 
 const InboxScreen = (): ReactElement => {
   const { t } = useTranslation();
   const { open } = useScreens();
-  const [filter, setFilter] = useState<ThreadFilter>('all');
+  const [filter, setFilter] = useState<Filter>('all');
   const [addressShown, setAddressShown] = useState(false);
-  const list = useThreads({ filter });
+  const failedCount = useAppSelector(selectFailedEmails).length;
+  const outbox = useAppSelector(
+    state => selectUnsentEmails(state).length + selectDrafts(state).length,
+  );
   const unread = useUnreadCount();
   const waiting = useNewResumes();
-  const counts: Partial<Record<ThreadFilter, number | string>> = {
+  const counts: Partial<Record<Filter, number | string>> = {
     unread: unread < maxUnreadCount ? unread : `${maxUnreadCount - 1}+`,
     resumes: waiting.count,
+    outbox,
   };
-
-  const empty =
-    filter === 'all' ? (
-      <View style={styles.welcome}>
-        <View>
-          <EmptyState
-            icon="email-outline"
-            title={t('inbox.empty.all')}
-            detail={t('inbox.address.help')}
-          />
-        </View>
-        <InboundAddress />
-      </View>
-    ) : (
-      <EmptyState
-        icon="email-outline"
-        hue="slate"
-        title={t(`inbox.empty.${filter}`)}
-        action={{
-          label: t('common.clearFilters'),
-          variant: 'tint',
-          onPress: () => setFilter('all'),
-        }}
-      />
-    );
-
-  const newResumes =
-    filter === 'resumes' && waiting.count > 0 ? (
-      <RowGroup style={styles.newResumes}>
-        <Row
-          chevron
-          icon="file-account-outline"
-          hue="brand"
-          title={t('resumes.new.review', { count: waiting.count })}
-          subtitle={waiting.resumes
-            .slice(0, 5)
-            .map(({ name }) => name)
-            .join(', ')}
-          numberOfLines={1}
-          onPress={() => open('NewResumes')}
-        />
-      </RowGroup>
-    ) : null;
+  // Read now, so that they are there for a reply written offline.
+  useTemplates();
 
   return (
     <Screen>
@@ -87,9 +62,14 @@ const InboxScreen = (): ReactElement => {
           label={t('inbox.address.title')}
           onPress={() => setAddressShown(true)}
         />
+        <RoundAction
+          icon="pencil-outline"
+          label={t('mail.compose')}
+          onPress={() => open('Compose')}
+        />
       </TopBar>
       <ChipRow>
-        {threadFilters.map(name => (
+        {filters.map(name => (
           <Chip
             key={name}
             label={`${t(`inbox.filters.${name}`)} ${counts[name] || ''}`.trim()}
@@ -99,17 +79,27 @@ const InboxScreen = (): ReactElement => {
         ))}
       </ChipRow>
       <SyncBanner />
-      <ThreadList
-        key={filter}
-        {...list}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={newResumes}
-        ListEmptyComponent={
-          <ReadFallback read={list.read} errorTitle={t('inbox.loadFailed')}>
-            {empty}
-          </ReadFallback>
-        }
-      />
+      {filter !== 'outbox' && failedCount > 0 && (
+        <Banner
+          hue="bad"
+          message={t('mail.outbox.failures', { count: failedCount })}
+          action={{
+            label: t('mail.outbox.view'),
+            onPress: () => setFilter('outbox'),
+          }}
+          style={styles.failures}
+        />
+      )}
+      {filter === 'outbox' ? (
+        <OutboxList />
+      ) : (
+        <FilteredThreads
+          key={filter}
+          filter={filter}
+          waiting={waiting}
+          onClear={() => setFilter('all')}
+        />
+      )}
       <Sheet
         visible={addressShown}
         onClose={() => setAddressShown(false)}
@@ -123,9 +113,7 @@ const InboxScreen = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  list: { paddingTop: spacing.sm },
-  welcome: { flexGrow: 1, justifyContent: 'center' },
-  newResumes: { marginBottom: spacing.betweenCards },
+  failures: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
 });
 
 export default InboxScreen;

@@ -1,13 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { IconButton, Screen, ScrollBody, Text, TopBar } from '../../components';
 import { ReadFallback, SyncBanner } from '../../components/connected';
 import { useQueue } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useScreens } from '../../navigation/useScreens';
 import { sizes, spacing } from '../../theme';
+import { findReplyTarget } from '../mail/replies';
+import { ReplyBox } from '../mail/ReplyBox';
 import { JobOffer } from './components/JobOffer';
 import { LinkedPeople } from './components/LinkedPeople';
 import { LinkPrompt } from './components/LinkPrompt';
@@ -26,6 +34,8 @@ const ThreadScreen = ({
   const { id, savedId } = params;
   const { thread, emails, read } = useThread(id);
   const [sheet, setSheet] = useState<'menu' | 'link'>();
+  const body = useRef<ScrollView>(null);
+  const replyTarget = thread && findReplyTarget(emails);
   const close = (): void => setSheet(undefined);
   const chooseLink = (): void => setSheet('link');
 
@@ -53,7 +63,11 @@ const ThreadScreen = ({
         )}
       </TopBar>
       <SyncBanner />
-      <ScrollBody onRefresh={read.reload} contentContainerStyle={styles.body}>
+      <ScrollBody
+        ref={body}
+        onRefresh={read.reload}
+        contentContainerStyle={styles.body}
+      >
         {thread && (
           <>
             <Text selectable role="heading" variant="title">
@@ -81,6 +95,12 @@ const ThreadScreen = ({
           <ReadFallback read={read} errorTitle={t('inbox.loadFailed')} />
         )}
       </ScrollBody>
+      {replyTarget && (
+        <ReplyBox
+          email={replyTarget}
+          onSent={() => body.current?.scrollToEnd()}
+        />
+      )}
       {thread && (
         <ThreadMenu
           visible={sheet === 'menu'}

@@ -20,8 +20,12 @@ type OpenThread = {
 /** A thread, live and kept for offline use. The device keeps the start of each message; the rest lasts while it is open. */
 export function useThread(id: string): OpenThread {
   const { store, receive } = useDesk();
-  const read = useRead('getThread', { params: { id } });
   const thread = useAppSelector(state => selectRecords(state).thread[id]);
+  const onlyOnDevice = thread?.version === 0;
+  const read = useRead(
+    'getThread',
+    onlyOnDevice ? undefined : { params: { id } },
+  );
   const kept = useAppSelector(state => selectEmailsIn(state, id));
   const { data, status, reload } = read;
 

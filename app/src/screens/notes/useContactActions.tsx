@@ -3,11 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components';
 import { useToast } from '../../context/ToastContext';
-import {
-  callNumber,
-  mailAddress,
-  textNumber,
-} from '../../services/contactLinks';
+import { callNumber, textNumber } from '../../services/contactLinks';
+import { draftName } from '../mail/drafts';
+import { useCompose } from '../mail/useCompose';
 import { CallSheet } from './components/CallSheet';
 
 type Person = Pick<
@@ -15,8 +13,8 @@ type Person = Pick<
   'id' | 'firstName' | 'lastName' | 'email' | 'phone'
 > & { doNotContact?: boolean };
 
-const channels = { call: callNumber, text: textNumber, email: mailAddress };
-type Channel = keyof typeof channels;
+const phoneApps = { call: callNumber, text: textNumber };
+type Channel = keyof typeof phoneApps | 'email';
 
 type Approach = { channel: Channel; address: string; person: Person };
 
@@ -33,14 +31,21 @@ export function useContactActions(
 ): ContactActions {
   const { t } = useTranslation();
   const { showToast } = useToast();
+  const compose = useCompose();
   // It keeps its own person, as the sheet that started it may be gone by the end of the call.
   const [approach, setApproach] = useState<Approach>();
   const [step, setStep] = useState<'warning' | 'logging'>();
   const close = (): void => setStep(undefined);
 
-  async function goAhead({ channel, address }: Approach): Promise<void> {
+  async function goAhead({
+    channel,
+    address,
+    person: { id },
+  }: Approach): Promise<void> {
     close();
-    if (!(await channels[channel](address))) {
+    if (channel === 'email') {
+      compose(draftName('new', address), { to: [address], personId: id });
+    } else if (!(await phoneApps[channel](address))) {
       showToast({
         tone: 'error',
         message: t(`notes.contact.noApp.${channel}`),

@@ -32,13 +32,27 @@ async function findApplicant(
   return null;
 }
 
+/** Our own mail comes back when it is copied to an address that leads here. */
+async function isOwnCopy(
+  db: AgencyDb,
+  { providerId, from }: ReadMail['message'],
+): Promise<boolean> {
+  const sent = providerId
+    ? await db.list('emails', { providerId, direction: 'out' })
+    : [];
+  return sent.some(email => email.from === from);
+}
+
 /** Answers false for a repeat. */
 async function storeMail(
   tx: WriteTx,
   { fingerprint, message, bounce }: ReadMail,
   files: StoredFile[],
 ): Promise<boolean> {
-  if (await tx.find('emailFingerprints', fingerprint)) {
+  if (
+    (await tx.find('emailFingerprints', fingerprint)) ||
+    (await isOwnCopy(tx, message))
+  ) {
     return false;
   }
   await tx.insert('emailFingerprints', { id: fingerprint });

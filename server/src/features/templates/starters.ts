@@ -20,7 +20,7 @@ const starters = [
     subject: 'Time for a quick call?',
     paragraphs: [
       'Hi {{candidate.firstName}},',
-      "I'd like to hear what you're looking for in your next role. Do you have 15 minutes in the next few days? Send me a couple of times that suit you, and the best number to call.",
+      'Do you have 15 minutes for a call this week? Send me a few times that suit you, and the best number.',
     ],
   },
   {

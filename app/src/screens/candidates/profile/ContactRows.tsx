@@ -7,6 +7,7 @@ import { useAppSelector } from '../../../hooks';
 import { selectAgency } from '../../../redux/selectors';
 import { openWebLink } from '../../../services/contactLinks';
 import { copyText } from '../../../services/sharing';
+import { AddressRow } from '../../mail/AddressRow';
 import type { useContactActions } from '../../notes/useContactActions';
 
 export type ContactProps = {
@@ -46,11 +47,9 @@ export const ContactRows = ({
   return (
     <RowGroup>
       {emails.map(email => (
-        <Row
+        <AddressRow
           key={email}
-          icon="email-outline"
-          title={email}
-          titleVariant="body"
+          address={email}
           onPress={() => contact.email(email)}
           onLongPress={() => copy(email)}
         />

@@ -7,6 +7,7 @@ import { useAppSelector } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { selectAgency } from '../../../redux/selectors';
 import { spacing } from '../../../theme';
+import { AddressRow } from '../../mail/AddressRow';
 import { SameEmail, type SectionScroll } from '../../records';
 import { useClientJobs } from '../useClientJobs';
 import { JobRow } from './JobRow';
@@ -40,12 +41,7 @@ export const ContactProfile = ({
         <SectionLabel label={t('contacts.reach')} />
         <RowGroup>
           {email ? (
-            <Row
-              icon="email-outline"
-              title={email}
-              titleVariant="body"
-              onPress={() => onEmail()}
-            />
+            <AddressRow address={email} onPress={() => onEmail()} />
           ) : null}
           {phone ? (
             <Row

@@ -6,6 +6,9 @@ import { Banner, Card, Inline, MetaItem, Pill } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { selectOnline } from '../../../redux/selectors';
 import { spacing } from '../../../theme';
+import { MessageActions } from '../../mail/components/MessageActions';
+import { UnsentActions } from '../../mail/components/UnsentActions';
+import { selectUnsentEmails } from '../../mail/selectors';
 import { Attachment } from './Attachment';
 import { MessageHead } from './MessageHead';
 import { MessageText } from './MessageText';
@@ -25,6 +28,11 @@ export const MessageCard = ({ email, startsFolded }: Props): ReactElement => {
   const online = useAppSelector(selectOnline);
   const [folded, setFolded] = useState(startsFolded);
   const { automaticKind, decoded, cc, replyTo, from } = email;
+  const unsent = useAppSelector(state =>
+    selectUnsentEmails(state).find(({ id }) => id === email.id),
+  );
+  const redirectsReplies =
+    email.direction === 'in' && (replyTo ?? from) !== from;
 
   return (
     <Card style={styles.card}>
@@ -35,7 +43,7 @@ export const MessageCard = ({ email, startsFolded }: Props): ReactElement => {
       />
       {!folded && (
         <>
-          {(cc.length > 0 || (replyTo ?? from) !== from) && (
+          {(cc.length > 0 || redirectsReplies) && (
             <View>
               {cc.length > 0 && (
                 <MetaItem
@@ -44,7 +52,7 @@ export const MessageCard = ({ email, startsFolded }: Props): ReactElement => {
                   label={t('inbox.message.cc', { addresses: cc.join(', ') })}
                 />
               )}
-              {(replyTo ?? from) !== from && (
+              {redirectsReplies && (
                 <MetaItem
                   icon="reply-outline"
                   label={t('inbox.message.replyTo', { addresses: replyTo })}
@@ -79,6 +87,11 @@ export const MessageCard = ({ email, startsFolded }: Props): ReactElement => {
       {email.attachmentIds.map(fileId => (
         <Attachment key={fileId} fileId={fileId} email={email} />
       ))}
+      {unsent ? (
+        <UnsentActions email={unsent} />
+      ) : (
+        !folded && <MessageActions email={email} />
+      )}
     </Card>
   );
 };

@@ -1,5 +1,6 @@
 import type { EmailMessage } from '@deskhand/core';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Text, Touchable } from '../../../components';
 import { daysSince, formatShortTime, formatTime } from '../../../format';
@@ -13,12 +14,17 @@ export const MessageHead = ({
   folded,
   onPress,
 }: Props): ReactElement => {
-  const { from, fromName, bodyText, createdAt } = email;
+  const { t } = useTranslation();
+  const { direction, to, from, fromName, bodyText, createdAt } = email;
   const name = senderName(email);
+  const party =
+    direction === 'out'
+      ? t('mail.toLine', { addresses: to.join(', ') })
+      : fromName && from;
   const secondLine = folded
     ? bodyText.slice(0, 150).replace(/\s+/g, ' ')
     : // A long address may wrap before its @.
-      fromName && from.replace('@', '\u200b@');
+      party.replace('@', '\u200b@');
   const lines = folded ? 1 : undefined;
 
   return (

@@ -13,10 +13,11 @@ import {
   Touchable,
 } from '../../../components';
 import { formatShortTime, joinDetails } from '../../../format';
-import { useMemberName } from '../../../hooks';
+import { useAppSelector, useMemberName } from '../../../hooks';
 import { i18n } from '../../../i18n';
 import { useIdBesideList, useScreens } from '../../../navigation/useScreens';
 import { makeStyles, spacing } from '../../../theme';
+import { selectFailedEmails } from '../../mail/selectors';
 import { senderName } from '../senderName';
 
 type Props = { thread: Thread; hideLinks?: boolean };
@@ -40,6 +41,9 @@ export const ThreadRow = memo(({ thread, hideLinks }: Props): ReactElement => {
   const memberName = useMemberName();
   const { id, unread, messageCount, hasResume } = thread;
   const selected = useIdBesideList() === id;
+  const failed = useAppSelector(state =>
+    selectFailedEmails(state).some(email => email.threadId === id),
+  );
   const name = senderName(thread);
   const subject = thread.subject || t('inbox.noSubject');
   const time = formatShortTime(thread.lastAt);
@@ -56,6 +60,7 @@ export const ThreadRow = memo(({ thread, hideLinks }: Props): ReactElement => {
     name,
     subject,
     time,
+    failed && t('mail.outbox.failed'),
     hasResume && t('inbox.resume'),
     ...tags,
   ];
@@ -100,9 +105,16 @@ export const ThreadRow = memo(({ thread, hideLinks }: Props): ReactElement => {
           </Text>
           {unread && <Dot hue="brand" />}
         </View>
-        {(hasResume || tags.length > 0) && (
+        {(failed || hasResume || tags.length > 0) && (
           <View style={styles.tags}>
             <Inline>
+              {failed && (
+                <Pill
+                  hue="bad"
+                  icon="alert-circle"
+                  label={t('mail.outbox.failed')}
+                />
+              )}
               {hasResume && (
                 <Pill hue="brand" icon="paperclip" label={t('inbox.resume')} />
               )}

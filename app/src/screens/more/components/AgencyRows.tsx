@@ -34,6 +34,13 @@ export const AgencyRows = (): ReactElement => {
         />
         <Row
           chevron
+          icon="text-box-outline"
+          hue="teal"
+          title={t('templates.title')}
+          onPress={() => open('Templates')}
+        />
+        <Row
+          chevron
           icon="domain"
           hue="slate"
           title={t('agency.title')}

@@ -7,7 +7,8 @@ import { useJobList } from '../../jobs/useJobList';
 
 type Props = {
   job: Job | null;
-  isSuggested: boolean;
+  label?: string;
+  isSuggested?: boolean;
   onChange: (job: Job | null) => void;
 };
 
@@ -15,6 +16,7 @@ const statuses = jobStatusSchema.options.filter(takesCandidates);
 
 export const JobField = ({
   job,
+  label,
   isSuggested,
   onChange,
 }: Props): ReactElement => {
@@ -26,7 +28,7 @@ export const JobField = ({
 
   return (
     <SelectField
-      label={t('resumes.job')}
+      label={label ?? t('resumes.job')}
       hint={joinDetails(job?.clientName, isSuggested && t('resumes.suggested'))}
       value={job?.id ?? 'none'}
       options={[

@@ -1,0 +1,77 @@
+import { fullName, type EmailMessage } from '@deskhand/core';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Button, MetaItem, Row } from '../../../components';
+import { useAppSelector } from '../../../hooks';
+import { useIdBesideList, useScreens } from '../../../navigation/useScreens';
+import { selectRecords } from '../../../redux/selectors';
+import { withGaps, type NamedDraft } from '../drafts';
+import { selectPersonFinder } from '../selectors';
+import { useUnsentActions } from '../useUnsentActions';
+import { SendStatus } from './SendStatus';
+
+type Props = Omit<ComponentProps<typeof Row>, 'title'> & {
+  mail: Pick<NamedDraft, 'to' | 'cc' | 'subject' | 'threadId'>;
+};
+
+const OutboxRow = ({
+  mail: { to, cc, subject, threadId = '' },
+  ...row
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const [address = '', ...others] = [...to, ...cc];
+  const person = useAppSelector(selectPersonFinder)(address);
+  const thread = useAppSelector(state => selectRecords(state).thread[threadId]);
+  const name =
+    (person && fullName(person)) ||
+    (thread?.from === address && thread.fromName) ||
+    address ||
+    t('mail.draft.noRecipient');
+  return (
+    <Row
+      leading={<Avatar name={name} />}
+      title={others.length > 0 ? `${name} +${others.length}` : name}
+      subtitle={withGaps(subject) || t('inbox.noSubject')}
+      numberOfLines={1}
+      {...row}
+    />
+  );
+};
+
+export const UnsentRow = ({ email }: { email: EmailMessage }): ReactElement => {
+  const { t } = useTranslation();
+  const { open } = useScreens();
+  const { retry } = useUnsentActions();
+  const selected = useIdBesideList() === email.threadId;
+  return (
+    <OutboxRow
+      mail={email}
+      selected={selected}
+      onPress={() => open('Thread', { id: email.threadId })}
+      action={
+        email.status === 'failed' && (
+          <Button
+            variant="tint"
+            label={t('common.retry')}
+            onPress={() => retry(email.id)}
+          />
+        )
+      }
+    >
+      <SendStatus email={email} />
+    </OutboxRow>
+  );
+};
+
+export const DraftRow = ({ draft }: { draft: NamedDraft }): ReactElement => {
+  const { t } = useTranslation();
+  const { open } = useScreens();
+  return (
+    <OutboxRow
+      mail={draft}
+      onPress={() => open('Compose', { draft: draft.id })}
+    >
+      <MetaItem icon="pencil-outline" label={t('mail.draft.label')} />
+    </OutboxRow>
+  );
+};

@@ -1,0 +1,111 @@
+import {
+  errorsIn,
+  fillPlaceholders,
+  newEmailSchema,
+  type FieldErrors,
+  type Template,
+} from '@deskhand/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDesk } from '../../context/DeskContext';
+import { useToast } from '../../context/ToastContext';
+import { useDraft, useQueue } from '../../hooks';
+import { selectOnline } from '../../redux/selectors';
+import { newId } from '../../services/newId';
+import type { MailDraft } from './drafts';
+import { useMailSubjects, type DraftSubjects } from './useMailSubjects';
+import { useUnsentActions } from './useUnsentActions';
+
+export type Writing = {
+  /** With its placeholders filled, as it will be sent. */
+  draft: MailDraft;
+  subjects: DraftSubjects;
+  /** What is wrong with it, shown only once Send has been tried. */
+  errors: FieldErrors;
+  change(changes: Partial<MailDraft>): void;
+  /** Whether a template would replace words of the user's own. */
+  hasOwnText(templates: Template[]): boolean;
+  /** Answers with the way to bring it back. */
+  discard(): () => void;
+  /** Resolves true once the message is safe in the outbox. */
+  send(): Promise<boolean>;
+};
+
+/** A message being written, which survives a restart. */
+export function useMailDraft(name: string, start: MailDraft): Writing {
+  const { t } = useTranslation();
+  const { store } = useDesk();
+  const { showToast } = useToast();
+  const queue = useQueue();
+  const unsent = useUnsentActions();
+  const [stored = start, setStored] = useDraft<MailDraft>(name);
+  const [tried, setTried] = useState(false);
+  const subjects = useMailSubjects(stored);
+  const { person } = subjects;
+  const { to, cc, attachmentIds, threadId, replyToId, forwardId } = stored;
+  const wording = {
+    subject: fillPlaceholders(stored.subject, subjects),
+    bodyText: fillPlaceholders(stored.bodyText, subjects),
+  };
+  const message = {
+    ...wording,
+    to,
+    cc,
+    attachmentIds,
+    threadId,
+    replyToId,
+    forwardId,
+    about: person && { recordType: person.entity, recordId: person.id },
+  };
+  const check = (): FieldErrors => ({
+    ...(!wording.subject.trim() && { subject: t('mail.subjectMissing') }),
+    ...errorsIn(newEmailSchema, message),
+  });
+
+  function discard(): () => void {
+    setTried(false);
+    setStored(undefined);
+    return () => setStored(stored);
+  }
+
+  async function send(): Promise<boolean> {
+    if (Object.keys(check()).length > 0) {
+      setTried(true);
+      return false;
+    }
+    // The second tap of a double tap finds the draft gone.
+    if (!store.getState().outbox.drafts[name]) {
+      return false;
+    }
+    const restore = discard();
+    if (!(await queue('sendEmail', { body: { ...message, id: newId() } }))) {
+      restore();
+      return false;
+    }
+    if (stored.replacesId) {
+      unsent.discard(stored.replacesId);
+    }
+    showToast(
+      selectOnline(store.getState())
+        ? { message: t('mail.sending') }
+        : {
+            tone: 'info',
+            message: t('mail.queued'),
+            detail: t('mail.whenOnline'),
+          },
+    );
+    return true;
+  }
+
+  return {
+    draft: { ...stored, ...wording },
+    subjects,
+    errors: tried ? check() : {},
+    change: changes => setStored({ ...stored, ...changes }),
+    hasOwnText: templates =>
+      stored.bodyText.trim() !== '' &&
+      templates.every(({ body }) => body !== stored.bodyText),
+    discard,
+    send,
+  };
+}
