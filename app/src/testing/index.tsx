@@ -11,6 +11,7 @@ import type { Door, User } from '../../../dev/support/accounts';
 import { ApiClient } from '../../../dev/support/apiClient';
 import App from '../App';
 import { saveSession } from '../services/savedSession';
+import { BareTextWatch } from './BareTextWatch';
 
 export * from '../../../dev/support/accounts';
 export * from '../../../dev/support/records';
@@ -54,7 +55,7 @@ export async function renderApp(user?: User, path = 'search'): Promise<void> {
   jest
     .mocked(Linking.getInitialURL)
     .mockResolvedValue(`deskhand://app/${path}`);
-  render(<App />);
+  render(<App />, { wrapper: BareTextWatch });
   await act(async () => {});
 }
 

@@ -67,7 +67,6 @@ const JobSections = ({ job, menuItems, firstSection }: Props): ReactElement => {
       <AfterCards
         mode={[section, wide, folded, board.selectedIds?.size].join()}
       >
-        {' '}
         <JobBar
           job={job}
           board={shownBoard}
