@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import {
   addCandidate,
@@ -44,6 +45,15 @@ test('acceptance check 10: manager-only activity', async () => {
   await expectNoText(manager, 'Amara Osei moved to Offer');
 
   await tap(manager, 'Back');
+  await tap(manager, 'Export as CSV');
+  const [download] = await Promise.all([
+    manager.waitForEvent('download'),
+    tap(manager, 'Counts per recruiter'),
+  ]);
+  expect(await readFile(await download.path(), 'utf8')).toContain(
+    'Tom Lindqvist,0,1,1,0,0,0,0',
+  );
+
   await tap(manager, /^Hiring funnel/);
   await expectText(manager, '100% moved on');
 });
@@ -56,6 +66,7 @@ test('a teammate joins from a mailed invitation, and is later removed with a han
   await tap(manager, 'Invite a teammate');
   await fill(manager, 'Their work email', email);
   await tap(manager, 'Email the invitation');
+  await expectText(manager, 'The invitation is on its way');
   const [code] = (await server.mailbox.take(email)).text.match(
     /\b[A-Z\d]{4}-[A-Z\d]{4}\b/,
   );

@@ -15,7 +15,7 @@ const rangeEnd = z.union(
 
 const rangeFields = { from: rangeEnd.optional(), to: rangeEnd.optional() };
 
-const feedFilterSchema = z.object({
+export const feedFilterSchema = z.object({
   ...rangeFields,
   recruiter: idField().optional(),
   /** Lists only the entries behind this count. */

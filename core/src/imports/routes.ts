@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { feedFilterSchema } from '../activity/routes';
 import { listOf, pageQueryFields } from '../api/lists';
 import { defineRoutes } from '../api/route';
 import { idField } from '../records/fields';
@@ -93,6 +94,18 @@ export const exportRoutes = defineRoutes({
   exportContacts: { ...csvExport, path: '/exports/contacts.csv' },
   exportClients: { ...csvExport, path: '/exports/clients.csv' },
   exportJobs: { ...csvExport, path: '/exports/jobs.csv' },
+  exportActivity: {
+    ...csvExport,
+    summary: "The team's activity, as CSV",
+    path: '/exports/activity.csv',
+    query: feedFilterSchema,
+  },
+  exportActivityCounts: {
+    ...csvExport,
+    summary: 'The counts per recruiter, as CSV',
+    path: '/exports/activity-counts.csv',
+    query: feedFilterSchema.omit({ tally: true }),
+  },
   exportAgency: {
     summary: "The agency's records and files, as one ZIP",
     method: 'GET',

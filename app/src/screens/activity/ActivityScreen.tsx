@@ -18,6 +18,7 @@ import { spacing } from '../../theme';
 import type { ActivityFilter } from './activityFilter';
 import { ActivityFilters } from './components/ActivityFilters';
 import { CountsTable } from './components/CountsTable';
+import { ExportAction } from './components/ExportAction';
 import { Feed } from './components/Feed';
 import { FunnelRow } from './components/FunnelRow';
 import { MeasureCard } from './components/MeasureCard';
@@ -60,7 +61,9 @@ const ActivityScreen = (): ReactElement => {
 
   return (
     <Screen>
-      <TopBar tab title={t('tabs.Activity')} />
+      <TopBar tab title={t('tabs.Activity')}>
+        <ExportAction query={query} />
+      </TopBar>
       <ActivityFilters filter={filter} onChange={setFilter} />
       <SyncBanner hideOffline read={read.data && read} />
       {!online && loadedAt !== undefined && (

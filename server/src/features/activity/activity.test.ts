@@ -135,3 +135,18 @@ test('the previous period is as many days, ending the day before', async () => {
     days: [{ day: '2030-06-02' }, { day: '2030-06-03' }],
   });
 });
+
+test("the export gives the agency's local times, runs no formula and is logged", async () => {
+  setTime('2030-07-01T23:30:00Z');
+  const maya = await foundAgency(server);
+  await addCandidate(maya, { firstName: '=1+1', lastName: '' });
+
+  const { body } = await maya.attempt('exportActivity', {
+    query: { from: '2030-07-02' },
+  });
+  expect(String(body).trim().split('\r\n')).toEqual([
+    'Time,Recruiter,Activity,Record type,Record,Job,Stage',
+    '2030-07-02 00:30,Maya Okafor,records exported,,,,',
+    `2030-07-02 00:30,Maya Okafor,record created,candidate,"'=1+1",,`,
+  ]);
+});

@@ -5,8 +5,9 @@ import {
   type Tally,
 } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
-import { listDays, readPeriod } from './period';
-import { countTallies, marksOf, type TallyRow } from './queries';
+import { countTallies, type TallyRow } from '../../db/countTallies';
+import { listDays, readPeriod, type Period } from './period';
+import { marksOf } from './queries';
 
 function total(rows: TallyRow[]): Record<Tally, number> {
   const sumOf = (marks: (Tally | null)[]): number =>
@@ -25,16 +26,20 @@ export async function countActivity(
   { from, to, recruiter }: FeedFilter,
 ): Promise<ActivityTotals> {
   const { timeZone } = db.agency;
+  const countIn = async (period: Period): Promise<TallyRow[]> =>
+    (await countTallies(db, period)).filter(
+      ({ memberId }) => !recruiter || memberId === recruiter,
+    );
   const days = await Promise.all(
     listDays(from, to, timeZone).map(async day => ({
       day: day.day,
-      rows: await countTallies(db, day, recruiter),
+      rows: await countIn(day),
     })),
   );
   const rows =
     days.length > 0
       ? days.flatMap(day => day.rows)
-      : await countTallies(db, readPeriod(from, to, timeZone), recruiter);
+      : await countIn(readPeriod(from, to, timeZone));
   const members = await db.list('members', recruiter ? { id: recruiter } : {});
   return {
     counts: members.flatMap(({ id, status }) => {

@@ -1,14 +1,16 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { FunnelStep, QueryOf } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
-import { readPage } from '../../db/paging';
 import type { Rows } from '../../db/tables';
 import { getRecord } from '../records/lookup';
 import { listStages } from '../stages/service';
 import { readPeriod, type Period } from './period';
-import { activitiesIn, marksOf } from './queries';
+import { marksOf } from './queries';
 
-type CardEntry = Pick<Rows['activities'], 'kind' | 'at' | 'detail'>;
+type CardEntry = Pick<
+  Rows['activities'],
+  'position' | 'kind' | 'at' | 'detail'
+>;
 
 /** One card's way through the stages. */
 type Journey = {
@@ -22,28 +24,31 @@ const batchSize = 1_000;
 /** From the period's start until now, oldest first. An undone move has lost its tally, so it is left out. */
 async function* readCardEntries(
   db: AgencyDb,
-  { start }: Period,
+  { start = '' }: Period,
   jobId: string | undefined,
 ): AsyncGenerator<CardEntry> {
-  const entries = activitiesIn(db, { start }, undefined)
-    .select(['id', 'position', 'kind', 'at', 'detail'])
-    .where(eb => eb.and({ jobId }))
-    .where(eb =>
-      eb('tally', 'in', marksOf('stageMoves')).or('kind', 'in', [
-        'added_to_job',
-        'removed_from_job',
-      ]),
-    );
-  let cursor: string | undefined;
-  do {
-    const page = await readPage(entries, 'position', 'asc', {
-      cursor,
-      limit: batchSize,
-    });
-    yield* page.items;
-    cursor = page.nextCursor ?? undefined;
+  let after: string | undefined = start;
+  while (after !== undefined) {
+    const entries: CardEntry[] = await db
+      .selectFrom('activities')
+      .select(['position', 'kind', 'at', 'detail'])
+      .where('position', '>', after)
+      .where(eb => eb.and({ jobId }))
+      .where(eb =>
+        eb('tally', 'in', marksOf('stageMoves')).or(
+          eb('tally', 'is', null).and('kind', 'in', [
+            'added_to_job',
+            'removed_from_job',
+          ]),
+        ),
+      )
+      .orderBy('position')
+      .limit(batchSize)
+      .execute();
+    yield* entries;
+    after = entries[batchSize - 1]?.position;
     await nextTurn();
-  } while (cursor);
+  }
 }
 
 async function listJourneys(

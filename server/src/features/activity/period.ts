@@ -61,7 +61,7 @@ export function listDays(
   for (let day = from; day <= to; day = dayAfter(day)) {
     days.push({
       day,
-      start: startOf(day, timeZone),
+      start: days.at(-1)?.end ?? startOf(day, timeZone),
       end: startOf(dayAfter(day), timeZone),
     });
   }

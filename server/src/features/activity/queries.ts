@@ -4,12 +4,6 @@ import type { AgencyDb } from '../../db/agencyDb';
 import type { AgencySchema } from '../../db/tables';
 import type { Period } from './period';
 
-export type TallyRow = {
-  memberId: string | null;
-  tally: Tally | null;
-  count: number;
-};
-
 /** The marks of the entries behind a count: a placement is a stage move too. */
 export function marksOf(tally: Tally): Tally[] {
   return tally === 'stageMoves' ? ['stageMoves', 'placements'] : [tally];
@@ -28,16 +22,4 @@ export function activitiesIn(
     query = query.where('position', '<', end);
   }
   return memberId ? query.where('memberId', '=', memberId) : query;
-}
-
-export function countTallies(
-  db: AgencyDb,
-  period: Period,
-  memberId: string | undefined,
-): Promise<TallyRow[]> {
-  return activitiesIn(db, period, memberId)
-    .select(eb => ['memberId', 'tally', eb.fn.countAll<number>().as('count')])
-    .where('tally', 'is not', null)
-    .groupBy(['memberId', 'tally'])
-    .execute();
 }

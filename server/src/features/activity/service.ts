@@ -41,7 +41,9 @@ export async function readFeed(
   db: AgencyDb,
   query: FeedFilter & PageQuery,
 ): Promise<Page<Activity>> {
-  const period = readPeriod(query.from, query.to, db.agency.timeZone);
+  const { start, end } = readPeriod(query.from, query.to, db.agency.timeZone);
+  // Given both the end and a cursor, SQLite seeks to the end and reads every earlier page again.
+  const period = query.cursor ? { start } : { start, end };
   let entries = activitiesIn(db, period, query.recruiter).selectAll();
   if (query.tally) {
     entries = entries.where('tally', 'in', marksOf(query.tally));

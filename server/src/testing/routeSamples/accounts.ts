@@ -14,6 +14,10 @@ async function recruiter({
   return { id: (await addRecruiter(server, manager, marker)).member.id };
 }
 
+const ownActivity = async ({ manager }: SampleWorld) => ({
+  query: { recruiter: manager.member.id },
+});
+
 export const samples: RouteSamples = {
   listMembers: async () => ({}),
   inviteMember: async () => ({ body: { email: freshEmail() } }),
@@ -35,9 +39,9 @@ export const samples: RouteSamples = {
   getFunnel: async ({ manager, marker }) => ({
     query: { jobId: (await addOpenJob(manager, { title: marker })).id },
   }),
-  listActivity: async ({ manager }) => ({
-    query: { recruiter: manager.member.id },
-  }),
+  listActivity: ownActivity,
+  exportActivity: ownActivity,
+  exportActivityCounts: ownActivity,
   async getTimeline({ manager, marker }) {
     const job = await addOpenJob(manager, { title: marker });
     const card = await addCard(manager, job.id, { lastName: marker });

@@ -33,7 +33,9 @@ export const MeasureCard = ({
         <Touchable style={styles.measure} onPress={() => setChoosing(true)}>
           <Text variant="title">{now(measure)}</Text>
           <Text variant="strong" color="brandInk">
-            {t(`activity.tallies.${measure}`)}
+            {t(`activity.tallies.${measure}`, {
+              count: totalOf(totals, measure),
+            })}
           </Text>
           <Icon name="chevron-down" color="brandInk" />
         </Touchable>
