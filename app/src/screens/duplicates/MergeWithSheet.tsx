@@ -47,7 +47,9 @@ const OtherCandidates = ({
             chevron
             leading={<Avatar name={item.name} />}
             title={item.name}
-            subtitle={joinDetails(item.title, item.company, item.email)}
+            subtitle={[joinDetails(item.title, item.company), item.email]
+              .filter(Boolean)
+              .join('\n')}
             onPress={() => {
               onClose();
               open('Merge', { id: candidate.id, otherId: item.id });

@@ -1,4 +1,3 @@
-import { awaitsReading } from '@deskhand/core';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScrollBody, SkeletonRows, TopBar } from '../../components';
@@ -28,7 +27,7 @@ export const ResumeReview = ({
   const read = useReview(fileId, emailId);
   const review = held ? undefined : read.data;
 
-  return review && !awaitsReading(review.file) ? (
+  return review && !read.reading ? (
     <ReviewForm review={review} {...form} />
   ) : (
     <Screen maxWidth={sizes.form}>

@@ -1,5 +1,9 @@
-import { awaitsReading, type AnswerOf } from '@deskhand/core';
-import { useEffect } from 'react';
+import {
+  awaitsReading,
+  isUnreadableDocument,
+  type AnswerOf,
+} from '@deskhand/core';
+import { useEffect, useState } from 'react';
 import { useDesk } from '../../context/DeskContext';
 import { useRead, type Read } from '../../hooks';
 import { useFile } from '../files/useFile';
@@ -10,7 +14,7 @@ export type Review = AnswerOf<'getResumeReview'>;
 export function useReview(
   fileId: string,
   emailId: string | null,
-): Read<Review> {
+): Read<Review> & { reading: boolean } {
   const { call } = useDesk();
   const read = useRead('getResumeReview', {
     params: { id: fileId },
@@ -30,5 +34,17 @@ export function useReview(
     }
   }, [wasWaiting, isWaiting, fileId, call, reload]);
 
-  return read;
+  // A document may only have run out of time on a busy server, so it gets one more try.
+  const [retriedId, setRetriedId] = useState<string>();
+  const retrying =
+    data && isUnreadableDocument(data.file) && retriedId !== fileId;
+  useEffect(() => {
+    if (retrying) {
+      call('parseResume', { params: { id: fileId } })
+        .then(reload, () => undefined)
+        .then(() => setRetriedId(fileId));
+    }
+  }, [retrying, fileId, call, reload]);
+
+  return { ...read, reading: Boolean(wasWaiting || retrying) };
 }

@@ -1,5 +1,6 @@
 import { checkPerson } from '@deskhand/core';
 import { linkMailOf } from '../inbox/linking';
+import { cancelMailTo } from '../outgoing/outbox';
 import { refreshCards } from '../pipeline/cards';
 import { saveAddresses } from '../records/addresses';
 import { RecordKeeper } from '../records/recordKeeper';
@@ -9,6 +10,9 @@ import { recountTerms } from './terms';
 export const candidates = new RecordKeeper('candidate', {
   check: checkPerson,
   async afterSave(tx, candidate, before) {
+    if (candidate.deletedAt) {
+      await cancelMailTo(tx, candidate.id);
+    }
     await saveAddresses(tx, 'candidate', candidate);
     await linkMailOf(tx, 'candidate', candidate, before);
     await saveNameKey(tx, candidate, before);

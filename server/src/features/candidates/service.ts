@@ -1,7 +1,6 @@
 import {
   blankCandidate,
   checkPerson,
-  redirectEdit,
   type BodyOf,
   type ParamsOf,
 } from '@deskhand/core';
@@ -15,6 +14,7 @@ import { getRecord } from '../records/lookup';
 import type { Edited } from '../records/recordKeeper';
 import { refuseDuplicate } from './duplicates';
 import { candidates } from './keeper';
+import { allowForMerges } from './lateEdits';
 import { dropResumeVersion, keepResumeVersion } from './resumes';
 
 export async function createCandidate(
@@ -49,9 +49,12 @@ export async function updateCandidate(
   { allowDuplicate, sourceEmailId, ...typed }: BodyOf<'updateCandidate'>,
 ): Promise<Edited<'candidate'>> {
   const before = await getRecord(tx, 'candidate', id);
-  const given = withStoredPhones(tx, typed);
-  const patch =
-    before.id === id ? given : redirectEdit(before, given, tx.agency.country);
+  const patch = await allowForMerges(
+    tx,
+    before,
+    id,
+    withStoredPhones(tx, typed),
+  );
   if (!allowDuplicate) {
     await refuseDuplicate(tx, patch, before);
   }

@@ -1,5 +1,6 @@
 import { checkPerson } from '@deskhand/core';
 import { linkMailOf } from '../inbox/linking';
+import { cancelMailTo } from '../outgoing/outbox';
 import { saveAddresses } from '../records/addresses';
 import { deriveClientName } from '../records/clientName';
 import { RecordKeeper } from '../records/recordKeeper';
@@ -8,6 +9,9 @@ export const contacts = new RecordKeeper('contact', {
   check: checkPerson,
   derive: deriveClientName,
   async afterSave(tx, contact, before) {
+    if (contact.deletedAt) {
+      await cancelMailTo(tx, contact.id);
+    }
     await saveAddresses(tx, 'contact', contact);
     await linkMailOf(tx, 'contact', contact, before);
   },

@@ -117,6 +117,8 @@ export async function readDossier(
         cc: email.cc,
         subject: email.subject,
         text: email.bodyText,
+        status: email.status,
+        failure: email.failure,
         attachments: files
           .filter(({ id }) => email.attachmentIds.includes(id))
           .map(pathOf),

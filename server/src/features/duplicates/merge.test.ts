@@ -138,6 +138,17 @@ test('on a shared job the later-moved card stays, and takes moves meant for the 
   ).toEqual([[offer, 1]]);
 });
 
+test("an edit to the survivor queued before the merge removes none of the other's skills", async () => {
+  const { maya, amara, double } = await setUpPair();
+  await merge(maya, amara, double);
+  const request = { params: amara, body: { skills: ['Java', 'Go'] } };
+  const late = await maya.call('updateCandidate', request, madeAgo(minuteMs));
+  expect(late.skills).toEqual(['Java', 'Go', 'Kafka']);
+  expect(await maya.call('updateCandidate', request)).toMatchObject(
+    request.body,
+  );
+});
+
 describe('what names the merged-away record', () => {
   test('lands on the survivor, even after a second merge', async () => {
     const { maya, amara, double } = await setUpPair();

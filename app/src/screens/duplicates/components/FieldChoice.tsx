@@ -21,6 +21,7 @@ export const FieldChoice = ({
   onChoose,
 }: Props): ReactElement => {
   const styles = useStyles();
+  const isWide = field === 'email' || field === 'resumeFileId';
   const label = useFieldLabel()(field);
   return (
     <View role="radiogroup" aria-label={label}>
@@ -38,10 +39,7 @@ export const FieldChoice = ({
               color={side === chosen ? 'brandInk' : 'inkSoft'}
               size={18}
             />
-            <Text
-              variant={field === 'email' ? 'meta' : 'body'}
-              style={styles.value}
-            >
+            <Text variant={isWide ? 'meta' : 'body'} style={styles.value}>
               <FieldValue candidate={pair[side]} field={field} />
             </Text>
           </Touchable>

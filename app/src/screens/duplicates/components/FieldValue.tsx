@@ -7,6 +7,9 @@ import { useFieldText } from '../../timeline/useFieldText';
 
 type Props = { candidate: Candidate; field: ChoiceField };
 
+/** Lets an email or a file name wrap at its joints. */
+const breakable = (text: string): string => text.replace(/[@_]/g, '\u200b$&');
+
 export function useFieldLabel(): (field: string) => string {
   const { t } = useTranslation();
   const text = useFieldText();
@@ -26,9 +29,9 @@ export const FieldValue = ({ candidate, field }: Props): ReactNode => {
   );
   const [current] = resumes.data?.items ?? [];
   if (!isResume) {
-    return text.value(field, candidate[field]);
+    return breakable(text.value(field, candidate[field]));
   }
   return current
-    ? `${current.name}\n${formatDate(current.createdAt)}`
+    ? `${breakable(current.name)}\n${formatDate(current.createdAt)}`
     : t('timeline.fields.resume');
 };
