@@ -14,6 +14,7 @@ const timeoutMs = 15_000;
 type CallOptions = { headers?: Record<string, string>; signal?: AbortSignal };
 
 export type Api = {
+  serverUrl: string;
   /** Rejects with an `ApiError` for a refusal and an `UnreachableError` for no answer. */
   call<Name extends RouteName>(
     name: Name,
@@ -56,6 +57,7 @@ export function createApi({ serverUrl, token, onSignedOut }: Connection): Api {
 
   return {
     accept,
+    serverUrl,
     target: (name, request) => ({
       url: serverUrl + urlOf(name, request as AnyRequest),
       headers,

@@ -9,4 +9,5 @@ export { useRead } from './useRead';
 export { useRecord } from './useRecord';
 export { useRefusedBody } from './useRefusedBody';
 export { useServerAction } from './useServerAction';
+export { useSharing } from './useSharing';
 export { useSubmit } from './useSubmit';

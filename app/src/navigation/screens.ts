@@ -3,6 +3,7 @@ import { candidateScreens } from '../screens/candidates/screens';
 import { clientScreens } from '../screens/clients/screens';
 import { deletedScreens } from '../screens/deleted/screens';
 import { duplicateScreens } from '../screens/duplicates/screens';
+import { feedScreens } from '../screens/feeds/screens';
 import { inboxScreens } from '../screens/inbox/screens';
 import { jobScreens } from '../screens/jobs/screens';
 import { mailScreens } from '../screens/mail/screens';
@@ -17,6 +18,7 @@ export const screens: ScreenTable<ScreenParams> = {
   ...clientScreens,
   ...deletedScreens,
   ...duplicateScreens,
+  ...feedScreens,
   ...inboxScreens,
   ...jobScreens,
   ...mailScreens,

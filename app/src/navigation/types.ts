@@ -3,6 +3,7 @@ import type { CandidateParams } from '../screens/candidates/screens';
 import type { ClientParams } from '../screens/clients/screens';
 import type { DeletedParams } from '../screens/deleted/screens';
 import type { DuplicateParams } from '../screens/duplicates/screens';
+import type { FeedParams } from '../screens/feeds/screens';
 import type { InboxParams } from '../screens/inbox/screens';
 import type { JobParams } from '../screens/jobs/screens';
 import type { MailParams } from '../screens/mail/screens';
@@ -15,6 +16,7 @@ export type ScreenParams = ActivityParams &
   ClientParams &
   DeletedParams &
   DuplicateParams &
+  FeedParams &
   InboxParams &
   JobParams &
   MailParams &

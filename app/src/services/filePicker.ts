@@ -13,6 +13,7 @@ const systemTypes: Record<FileKind, string[]> = {
   resume: [types.pdf, types.docx, types.doc],
   sheet: [types.csv, types.xlsx].flat(),
   zip: [types.zip],
+  image: [types.images],
   any: [types.allFiles],
 };
 

@@ -4,6 +4,7 @@ const extensions: Record<FileKind, string[]> = {
   resume: ['.pdf', '.docx', '.doc'],
   sheet: ['.csv', '.xlsx'],
   zip: ['.zip'],
+  image: ['.png', '.jpg', '.jpeg', '.webp'],
   any: [],
 };
 

@@ -7,7 +7,7 @@ export type TokenVault = {
   clear(): Promise<void>;
 };
 
-export type FileKind = 'resume' | 'sheet' | 'zip' | 'any';
+export type FileKind = 'resume' | 'sheet' | 'zip' | 'image' | 'any';
 
 /** `Handle` is a path or content address on phones, and a `File` in browsers. */
 export type PickedFile<Handle = string> = {

@@ -134,7 +134,7 @@ export const agencyRoutes = defineRoutes({
     summary: 'The countries, time zones and currencies to choose from',
     method: 'GET',
     path: '/agency/choices',
-    access: 'manager',
+    access: 'member',
     response: z.object({
       country: choicesSchema,
       timeZone: choicesSchema,

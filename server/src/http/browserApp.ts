@@ -12,13 +12,14 @@ export async function browserApp(
   app: FastifyInstance,
   { apiUrl }: Pick<Settings, 'apiUrl'>,
 ): Promise<void> {
+  const servers = ["'self'", ...(apiUrl ? [new URL(apiUrl).origin] : [])];
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
-        connectSrc: ["'self'", ...(apiUrl ? [new URL(apiUrl).origin] : [])],
-        imgSrc: ["'self'", 'data:'],
+        connectSrc: servers,
+        imgSrc: [...servers, 'data:'],
         // react-native-web writes its styles at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         objectSrc: ["'none'"],

@@ -1,6 +1,7 @@
-const standardFeedCount = 3;
+import { useAppSelector } from '../../hooks';
+import { selectBoardsOn } from '../feeds/selectors';
 
 /** How many job board feeds carry a job that is posted to boards. */
 export function useBoardFeedCount(): number {
-  return standardFeedCount;
+  return useAppSelector(state => selectBoardsOn(state).length);
 }

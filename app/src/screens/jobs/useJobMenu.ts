@@ -5,6 +5,7 @@ import type { MenuItem } from '../../components';
 import { useAppSelector } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { selectIsManager } from '../../redux/selectors';
+import { useAdvertItems } from '../feeds/useAdvertItems';
 import { useDeleteRecord } from '../records';
 import { useCopyItem } from './useCopyItem';
 
@@ -19,6 +20,7 @@ export function useJobMenu(current: Job | undefined): JobMenu {
   const { t } = useTranslation();
   const { open } = useScreens();
   const isManager = useAppSelector(selectIsManager);
+  const advertItems = useAdvertItems();
   const copyItem = useCopyItem();
   const {
     record: job,

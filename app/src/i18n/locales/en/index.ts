@@ -7,6 +7,7 @@ import clients from './clients.json';
 import common from './common.json';
 import contacts from './contacts.json';
 import deleted from './deleted.json';
+import feeds from './feeds.json';
 import files from './files.json';
 import imports from './imports.json';
 import inbox from './inbox.json';
@@ -38,6 +39,7 @@ export const en = {
   common,
   contacts,
   deleted,
+  feeds,
   files,
   imports,
   inbox,

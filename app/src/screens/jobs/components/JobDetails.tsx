@@ -7,12 +7,16 @@ import {
   Divider,
   Inline,
   LinkButton,
+  Row,
+  RowGroup,
   Sheet,
   Tag,
   Text,
   useWideWindow,
 } from '../../../components';
 import { spacing } from '../../../theme';
+import { AdvertWarning } from '../../feeds/components/AdvertWarning';
+import { useAdvertItems } from '../../feeds/useAdvertItems';
 import { JobTerms } from './JobTerms';
 import { PublishSwitches } from './PublishSwitches';
 
@@ -66,16 +70,20 @@ const Summary = ({ job }: Props): ReactElement => {
 
 export const JobDetails = ({ job }: Props): ReactElement => {
   const { t } = useTranslation();
+  const advertItems = useAdvertItems();
   return useWideWindow() ? (
-    <View style={styles.row}>
-      <Card style={[styles.main, styles.compact]}>
-        <Summary job={job} />
-        <Divider />
-        <JobTerms job={job} />
-      </Card>
-      <View style={styles.side}>
-        <PublishSwitches job={job} />
+    <View style={styles.stack}>
+      <View style={styles.row}>
+        <Card style={[styles.main, styles.compact]}>
+          <Summary job={job} />
+          <Divider />
+          <JobTerms job={job} />
+        </Card>
+        <View style={styles.side}>
+          <PublishSwitches job={job} />
+        </View>
       </View>
+      <AdvertWarning job={job} />
     </View>
   ) : (
     <View style={styles.stack}>
@@ -88,6 +96,19 @@ export const JobDetails = ({ job }: Props): ReactElement => {
         <JobTerms job={job} />
       </Card>
       <PublishSwitches job={job} />
+      <AdvertWarning job={job} />
+      <RowGroup>
+        {advertItems(job).map(({ label, detail, icon, onPress }) => (
+          <Row
+            key={label}
+            icon={icon}
+            hue="slate"
+            title={label}
+            subtitle={detail}
+            onPress={onPress}
+          />
+        ))}
+      </RowGroup>
     </View>
   );
 };

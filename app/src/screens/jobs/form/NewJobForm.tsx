@@ -19,6 +19,7 @@ import {
 import { useScreens } from '../../../navigation/useScreens';
 import { selectAgency, selectMe, selectStages } from '../../../redux/selectors';
 import { newId } from '../../../services/newId';
+import { placeFieldsOf } from '../../feeds/placeFields';
 import { useChangeStatus } from '../useChangeStatus';
 import { useCopyItem } from '../useCopyItem';
 import { JobFormFields } from './JobFormFields';
@@ -63,7 +64,9 @@ export const NewJobForm = ({
     form.submit(async values => {
       const id = refused?.id ?? newId();
       const candidatesFrom = takeAlong ? original?.id : refused?.candidatesFrom;
-      const body = { ...toFields(values), id, candidatesFrom };
+      const place =
+        original?.location === values.location && placeFieldsOf(original);
+      const body = { ...toFields(values), ...place, id, candidatesFrom };
       const outcome = await submit('createJob', { body }, fix);
       if (outcome.status === 'refused') {
         return outcome.problem;

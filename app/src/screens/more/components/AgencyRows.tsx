@@ -41,6 +41,13 @@ export const AgencyRows = (): ReactElement => {
         />
         <Row
           chevron
+          icon="rss"
+          hue="teal"
+          title={t('feeds.title')}
+          onPress={() => open('Feeds')}
+        />
+        <Row
+          chevron
           icon="domain"
           hue="slate"
           title={t('agency.title')}

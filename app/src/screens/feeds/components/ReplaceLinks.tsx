@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog, Row, RowGroup } from '../../../components';
+import { useDesk } from '../../../context/DeskContext';
+import { useToast } from '../../../context/ToastContext';
+import { useAppSelector, useServerAction } from '../../../hooks';
+import { selectOnline } from '../../../redux/selectors';
+
+export const ReplaceLinks = (): ReactElement => {
+  const { t } = useTranslation();
+  const { call } = useDesk();
+  const { showToast } = useToast();
+  const { run, busy } = useServerAction();
+  const online = useAppSelector(selectOnline);
+  const [asking, setAsking] = useState(false);
+  const label = t('feeds.replace.label');
+
+  async function replace(): Promise<void> {
+    const replaced = await run(() => call('replaceFeedToken', {}));
+    setAsking(false);
+    if (replaced) {
+      showToast({ message: t('feeds.replace.done') });
+    }
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <Row
+          icon="link-variant-off"
+          hue="bad"
+          title={label}
+          titleColor="badInk"
+          subtitle={!online && t('common.needsConnection')}
+          disabled={!online}
+          onPress={() => setAsking(true)}
+        />
+      </RowGroup>
+      <Dialog
+        visible={asking}
+        onClose={() => setAsking(false)}
+        icon="link-variant-off"
+        hue="bad"
+        title={t('feeds.replace.question')}
+        message={t('feeds.replace.consequence')}
+        actions={[{ label, variant: 'danger', busy, onPress: replace }]}
+      />
+    </>
+  );
+};
