@@ -109,7 +109,15 @@ test('acceptance check 6: auto-fill, and one Undo for the placement and the fill
   const { maya, job, path } = await setUp('Amara');
   const status = async () =>
     (await maya.call('getJob', { params: job })).status;
-  const page = await openPhone(maya, path);
+  const { feedToken } = maya.agency;
+  const onWebsite = async () =>
+    (await maya.call('getFeed', { params: { feedToken } })).jobs.map(
+      ({ id }) => id,
+    );
+  const page = await openPhone(maya, `${path}?section=details`);
+  await tap(page, /^Publish to website/, 'switch');
+  await expect.poll(onWebsite, soon).toEqual([job.id]);
+  await tap(page, 'Pipeline', 'tab');
 
   await cardIn(page, 'Applied', 'Amara').click();
   await expectText(page, 'Fills this job');
@@ -121,11 +129,13 @@ test('acceptance check 6: auto-fill, and one Undo for the placement and the fill
 
   await expectText(page, /^Filled$/);
   await expect.poll(status, soon).toBe('filled');
+  expect(await onWebsite()).toEqual([]);
 
   await tap(page, 'Undo');
   await cardIn(page, 'Applied', 'Amara').waitFor();
   await expectText(page, /^Open$/);
   expect(await status()).toBe('open');
+  expect(await onWebsite()).toEqual([job.id]);
 });
 
 test('a placed card holds its pay and fee, and its Undo outlasts the toast', async () => {

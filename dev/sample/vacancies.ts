@@ -33,6 +33,8 @@ export const vacancies: Vacancy[] = [
     job: {
       title: 'Senior Java Developer',
       location: 'Leeds',
+      region: 'West Yorkshire',
+      workplace: 'hybrid',
       salaryMin: 70_000,
       salaryMax: 85_000,
       openings: 2,
@@ -76,6 +78,7 @@ export const vacancies: Vacancy[] = [
     job: {
       title: 'Finance Manager',
       location: 'York',
+      region: 'North Yorkshire',
       salaryMin: 52_000,
       salaryMax: 60_000,
       skills: ['ACCA', 'Budgeting', 'Month-end close'],

@@ -45,6 +45,7 @@ export function useJobMenu(current: Job | undefined): JobMenu {
     items: job
       ? [
           editItem,
+          ...advertItems(job),
           copyItem(job),
           ...(isManager ? [funnelItem] : []),
           deleteItem,

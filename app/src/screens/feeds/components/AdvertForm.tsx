@@ -88,35 +88,33 @@ export const AdvertForm = ({ job }: Props): ReactElement => {
         labelOf={workplace => t(`timeline.choices.workplace.${workplace}`)}
         {...form.control('workplace')}
       />
+      <Field
+        kind="name"
+        label={t('timeline.fields.city')}
+        placeholder={city}
+        {...form.text('city', 'region')}
+      />
       <Columns>
-        <Field
-          kind="name"
-          label={t('timeline.fields.city')}
-          placeholder={city}
-          {...form.text('city', 'region')}
-        />
         <Field
           kind="name"
           label={t('timeline.fields.region')}
           {...form.text('region', 'postcode')}
         />
-      </Columns>
-      <Columns>
         <Field
           kind="verbatim"
           autoCapitalize="characters"
           label={t('timeline.fields.postcode')}
           {...form.text('postcode')}
         />
-        <SelectField
-          label={t('timeline.fields.country')}
-          placeholder={country ?? undefined}
-          options={countries ?? []}
-          emptyText={countries ? undefined : t('common.needsConnection')}
-          {...form.control('country')}
-          value={country}
-        />
       </Columns>
+      <SelectField
+        label={t('timeline.fields.country')}
+        placeholder={country ?? undefined}
+        options={countries ?? []}
+        emptyText={countries ? undefined : t('common.needsConnection')}
+        {...form.control('country')}
+        value={country}
+      />
       <BoardNeeds job={edited} action={editJob} />
     </FormScreen>
   );

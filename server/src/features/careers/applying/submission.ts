@@ -11,9 +11,13 @@ export type Submission = {
 /** The visitor's own words and their consent, under an opening line. */
 export function describeSubmission(
   opening: string,
-  { applicant, agreedTo }: Submission,
+  { applicant: { message }, agreedTo }: Submission,
 ): string {
-  return [opening, applicant.message, `Consent given: “${agreedTo}”`]
+  return [
+    opening,
+    message && `Message: ${message}`,
+    `Consent given: “${agreedTo}”`,
+  ]
     .filter(Boolean)
-    .join('\n\n');
+    .join('\n');
 }

@@ -77,7 +77,10 @@ export function paletteFor(
   const greys = neutrals[scheme];
   const isLight = scheme === 'light';
   const wash = mix(greys.card, brand, isLight ? 0.1 : 0.2);
-  const accent = readable(readable(brand, greys.well), wash);
+  const accent = readable(
+    readable(brand, isLight ? greys.well : greys.line),
+    wash,
+  );
   const fill = isLight ? brand : accent;
   const hero = isLight ? brand : mix(greys.canvas, brand, 0.3);
   const onHero = textOn(hero);

@@ -30,7 +30,7 @@ footer.wrap { padding-block: 2rem; text-align: center; }
 .hero { padding-block: clamp(2rem, 6vw, 4rem) clamp(4rem, 9vw, 6rem); color: var(--onHero);
   background: radial-gradient(circle at 96% -10%, var(--heroDisc) max(8rem, 15vw), transparent calc(max(8rem, 15vw) + 1px)),
     radial-gradient(circle at 72% 118%, var(--heroDisc) 9vw, transparent calc(9vw + 1px)), var(--hero); }
-.hero p { max-width: 40rem; font-size: 1rem; }
+.hero p { max-width: 40rem; font-size: 1rem; text-wrap: balance; }
 .hero .facts { color: inherit; font-size: 0.9375rem; }
 .hero .button { justify-self: start; border-color: transparent; background: var(--onHero); color: var(--hero); outline-color: var(--onHero); }
 .hero + .wrap { margin-top: -2.25rem; }

@@ -1,6 +1,5 @@
 import http from 'node:http';
 import https from 'node:https';
-import { urlToHttpOptions } from 'node:url';
 import type { Webhook } from '@deskhand/core';
 import type { Services } from '../../../backend';
 import { guardHost, PrivateHostError } from '../../../network/guardHost';
@@ -17,7 +16,8 @@ export function guardUrl(
   settings: Settings,
   url: string,
 ): ReturnType<typeof guardHost> {
-  return guardHost(settings, urlToHttpOptions(new URL(url)).hostname ?? '');
+  // A URL puts an IPv6 address in brackets.
+  return guardHost(settings, new URL(url).hostname.replace(/[[\]]/g, ''));
 }
 
 /** Gives the status alone. No redirect is followed, and the answer's body is never read. */
