@@ -39,3 +39,8 @@ export function problemOf(error: unknown): Problem {
     ? { code: 'unreachable', message: error.message }
     : { code: 'unexpected', message: i18n.t('sync.unexpected') };
 }
+
+/** Whether the same request may well succeed later. */
+export function isServerFault(problem: Problem | undefined): boolean {
+  return problem?.code === 'server_error';
+}

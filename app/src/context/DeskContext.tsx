@@ -14,6 +14,7 @@ import { deviceStorage } from '../services/deviceStorage';
 import { clearDownloads } from '../services/fileTransfer';
 import { followDevice } from '../services/followDevice';
 import type { Wipe } from '../services/sync/accountStorage';
+import { deviceClock } from '../services/sync/clock';
 import { openDesk, type Desk } from '../services/sync/desk';
 import { useSession } from './SessionContext';
 
@@ -67,7 +68,8 @@ export const DeskProvider = ({
     const opening = openDesk({
       api,
       storage: deviceStorage,
-      clock: Date,
+      clock: deviceClock,
+      onSendFailed: () => undefined,
       serverUrl,
       membership,
     });

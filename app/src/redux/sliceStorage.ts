@@ -44,10 +44,14 @@ export class SliceStorage {
     const manifest: Manifest = JSON.parse(
       (await this.device.getItem(this.key)) ?? '{}',
     );
+    const fields = Object.entries(manifest).map(([field, count]) => ({
+      field,
+      keys: rowKeys(this.key, field, count),
+    }));
+    // One read, so that another tab's write cannot fall between two fields.
+    const rows = await this.device.getMany(fields.flatMap(({ keys }) => keys));
     const state: State = {};
-    for (const [field, count] of Object.entries(manifest)) {
-      const keys = rowKeys(this.key, field, count);
-      const rows = await this.device.getMany(keys);
+    for (const { field, keys } of fields) {
       const text = keys.map(key => rows[key] ?? '').join('');
       if (text) {
         state[field] = JSON.parse(text);
@@ -75,7 +79,8 @@ export class SliceStorage {
     getItem: async (): Promise<State> => this.stored,
     setItem: (_key: string, state: State): Promise<void> => {
       this.latest = { ...state };
-      return this.save();
+      // Whoever needs to know of a failure awaits `save`.
+      return this.save().catch(() => undefined);
     },
     removeItem: (key: string): Promise<void> => this.engine.setItem(key, {}),
   };

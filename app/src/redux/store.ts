@@ -44,28 +44,48 @@ function persisted<State extends object>(
     serialize: false,
     timeout: 0,
     throttle: 150,
-    // Whoever needs to know of a failure awaits `saveOutbox` or `saveCache`.
-    writeFailHandler: () => undefined,
   } as unknown as PersistConfig<State>;
   return persistReducer(config, slice.reducer) as unknown as Reducer<State>;
 }
 
-/** Rejects if the outbox cannot be read. A cache that cannot be read is simply fetched again. */
+/** The first copy that can be read. What the server said is simply fetched again if there is none. */
+async function loadAny(copies: SliceStorage[]): Promise<object> {
+  for (const copy of copies) {
+    const state = await copy.load().catch(() => ({}));
+    if (Object.keys(state).length > 0) {
+      return state;
+    }
+  }
+  return {};
+}
+
+/** Rejects if the outbox cannot be read. A new browser tab starts from the records under `otherPrefixes`. */
 export async function openStore(
   device: DeviceStorage,
   keyPrefix: string,
+  otherPrefixes: string[],
   membership: Membership,
 ): Promise<DeskStore> {
-  const outbox = new SliceStorage(device, `${keyPrefix}outbox`);
-  const cache = new SliceStorage(device, `${keyPrefix}cache`);
-  const [storedOutbox, storedCache] = await Promise.all([
+  const storageOf = (name: string, prefix = keyPrefix): SliceStorage =>
+    new SliceStorage(device, prefix + name);
+  const copiesOf = (name: string): SliceStorage[] =>
+    otherPrefixes.map(prefix => storageOf(name, prefix));
+  const outbox = storageOf('outbox');
+  const cache = storageOf('cache');
+  const account = storageOf('account');
+  const [storedOutbox, storedCache, storedAccount] = await Promise.all([
     outbox.load(),
-    cache.load().catch(() => ({})),
+    loadAny([cache, ...copiesOf('cache')]),
+    loadAny([account, ...copiesOf('account')]),
   ]);
 
   const store = configureStore<RootState>({
     reducer: {
-      account: createAccountReducer(membership),
+      account: persisted(
+        { name: 'account', reducer: createAccountReducer(membership) },
+        account,
+        storedAccount,
+      ),
       cache: persisted(cacheSlice, cache, storedCache),
       outbox: persisted(outboxSlice, outbox, resumeOutbox(storedOutbox)),
       connection: connectionSlice.reducer,
@@ -94,7 +114,7 @@ export async function openStore(
     async close() {
       await persistor.flush();
       persistor.pause();
-      await Promise.all([outbox.close(), cache.close()]);
+      await Promise.all([outbox.close(), cache.close(), account.close()]);
     },
   };
 }

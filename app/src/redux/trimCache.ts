@@ -1,4 +1,9 @@
-import { entityNames, recordTypes, type EntityName } from '@deskhand/core';
+import {
+  entityNames,
+  recordsConcerned,
+  recordTypes,
+  type EntityName,
+} from '@deskhand/core';
 import { createNextState } from '@reduxjs/toolkit';
 import { idsNamedBy } from './commands/order';
 import { maxCachedRecords, type CacheState } from './slice/cacheSlice';
@@ -30,12 +35,16 @@ export function trimCache(
   const needed = new Set<unknown>([
     ...cache.viewed,
     ...onScreen,
+    ...Object.keys(cache.member),
     ...[...outbox.commands, ...outbox.conflicts].flatMap(idsNamedBy),
   ]);
   const isSpare = (held: Held): boolean =>
     ![held.id, held.jobId, held.candidateId, held.recordId, held.threadId].some(
       id => needed.has(id),
     );
+  Object.values(cache.thread)
+    .filter(thread => recordsConcerned(thread).some(id => needed.has(id)))
+    .forEach(thread => needed.add(thread.id));
   Object.values(cache.email)
     .filter(email => !isSpare(email))
     .forEach(email => email.attachmentIds.forEach(id => needed.add(id)));

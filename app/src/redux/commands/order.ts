@@ -1,3 +1,4 @@
+import type { RouteName } from '@deskhand/core';
 import { isUnsent, type Command } from '../slice/outboxSlice';
 
 const uuid = '[\\da-f]{8}(?:-[\\da-f]{4}){3}-[\\da-f]{12}';
@@ -14,6 +15,17 @@ export function idsCreatedBy({ request }: Command): string[] {
   return JSON.stringify(request.body ?? {}).match(newId) ?? [];
 }
 
+/** These are addressed to a job, but change only its cards. */
+const cardRoutes: RouteName[] = [
+  'addCandidates',
+  'moveApplications',
+  'undoMoves',
+];
+
+function subjectOf({ route, request }: Command): string | undefined {
+  return cardRoutes.includes(route) ? undefined : request.params?.id;
+}
+
 /**
  * The unsent commands that may go now, in order. A refused command holds back later ones for the
  * same record, and any that need a record it was to create; the rest carry on.
@@ -22,7 +34,7 @@ export function* sendable(commands: Command[]): Generator<Command> {
   const stuck = new Set<string>();
   const missing = new Set<string>();
   for (const command of commands) {
-    const subject = command.request.params?.id;
+    const subject = subjectOf(command);
     const waits =
       isUnsent(command) &&
       ((subject && stuck.has(subject)) ||

@@ -1,6 +1,7 @@
 import {
   entityNames,
   isEntityName,
+  recordTypes,
   type Agency,
   type AnswerOf,
   type Change,
@@ -20,22 +21,34 @@ type ActivityLoad = {
   page: AnswerOf<'listActivity'>;
 };
 
+const viewedTypes = [...recordTypes, 'thread'] as const;
+
+export type Viewed = { type: (typeof viewedTypes)[number]; id: string };
+
 /** Only what the server said. What the user did since is in the outbox. */
 export type CacheState = Records & {
   /** The change feed's position that everything here is up to date with. */
   cursor: string | null;
+  /** The position at which this cache began. The feed tells it of nothing earlier. */
+  firstCursor: string | null;
   /** The version at which a record went, so that a slow answer cannot bring it back. */
   tombstones: Record<string, number>;
   /** Ids of the records opened or edited, latest first. */
   viewed: string[];
+  /** The viewed records that went when the cursor expired, and have yet to be read again. */
+  toRefill: Viewed[];
+  recentSearches: string[];
   lastActivity: ActivityLoad | null;
 };
 
 const emptyCache = {
   ...Object.fromEntries(entityNames.map(name => [name, {}])),
   cursor: null,
+  firstCursor: null,
   tombstones: {},
   viewed: [],
+  toRefill: [],
+  recentSearches: [],
   lastActivity: null,
 } as unknown as CacheState;
 
@@ -45,6 +58,14 @@ function forgetActivityOf({ lastActivity }: CacheState, id: string): void {
     const { page } = lastActivity;
     page.items = page.items.filter(({ recordId }) => recordId !== id);
   }
+}
+
+function listViewed(cache: CacheState): Viewed[] {
+  const awaited = new Map(cache.toRefill.map(({ id, type }) => [id, type]));
+  return cache.viewed.flatMap(id => {
+    const type = awaited.get(id) ?? viewedTypes.find(name => cache[name][id]);
+    return type ? { type, id } : [];
+  });
 }
 
 export const cacheSlice = createSlice({
@@ -82,6 +103,7 @@ export const cacheSlice = createSlice({
         }
       }
       state.cursor = payload.cursor ?? state.cursor;
+      state.firstCursor ??= state.cursor;
     },
     recordViewed(state, { payload: id }: PayloadAction<string>) {
       const { viewed } = original(state) ?? state;
@@ -96,7 +118,22 @@ export const cacheSlice = createSlice({
       state.lastActivity = payload;
     },
     cacheTrimmed: (_state, { payload }: PayloadAction<CacheState>) => payload,
-    cursorExpired: ({ viewed }) => ({ ...emptyCache, viewed }),
+    recentSearchesChanged(state, { payload }: PayloadAction<string[]>) {
+      state.recentSearches = payload;
+    },
+    cursorExpired(state) {
+      const cache = original(state) ?? state;
+      const { viewed, recentSearches } = cache;
+      return {
+        ...emptyCache,
+        viewed,
+        recentSearches,
+        toRefill: listViewed(cache),
+      };
+    },
+    recordRefilled(state, { payload }: PayloadAction<string>) {
+      state.toRefill = state.toRefill.filter(({ id }) => id !== payload);
+    },
   },
 });
 
@@ -105,5 +142,7 @@ export const {
   recordViewed,
   activityLoaded,
   cacheTrimmed,
+  recentSearchesChanged,
   cursorExpired,
+  recordRefilled,
 } = cacheSlice.actions;

@@ -15,6 +15,8 @@ export type Command = {
   madeAt: number;
   /** The outbox that it was made in. */
   source: string;
+  /** That of the cache which it was made over. */
+  firstCursor: string | null;
   /** Once `tried` it may have landed, so it is never altered. `accepted` waits for the cache to be stored. */
   status: 'queued' | 'tried' | 'accepted' | 'refused';
   problem?: Problem;
@@ -32,21 +34,16 @@ export type OutboxState = {
   drafts: Record<string, unknown>;
 };
 
-export const emptyOutbox: OutboxState = {
+const emptyOutbox: OutboxState = {
   source: '',
   commands: [],
   conflicts: [],
   drafts: {},
 };
 
-function indexOfCommand(
-  state: Draft<OutboxState>,
-  key: string | undefined,
-): number {
-  return (original(state) ?? state).commands.findIndex(
-    command => command.key === key,
-  );
-}
+/** Reads past the draft, which would wrap every command in a proxy. */
+const commandsIn = (state: Draft<OutboxState>): Command[] =>
+  (original(state) ?? state).commands;
 
 export const outboxSlice = createSlice({
   name: 'outbox',
@@ -60,24 +57,28 @@ export const outboxSlice = createSlice({
       state,
       { payload }: PayloadAction<{ command: Command; replaces?: string }>,
     ) {
-      const index = indexOfCommand(state, payload.replaces);
+      const index = commandsIn(state).findIndex(
+        ({ key }) => key === payload.replaces,
+      );
       state.commands[index < 0 ? state.commands.length : index] =
         payload.command;
     },
-    commandProgressed(
+    commandsProgressed(
       state,
-      { payload }: PayloadAction<Pick<Command, 'key' | 'status' | 'problem'>>,
+      {
+        payload: { keys, status, problem },
+      }: PayloadAction<
+        { keys: string[] } & Pick<Command, 'status' | 'problem'>
+      >,
     ) {
-      Object.assign(
-        state.commands[indexOfCommand(state, payload.key)] ?? {},
-        payload,
+      const progressed = new Set(keys);
+      state.commands = commandsIn(state).map(command =>
+        progressed.has(command.key) ? { ...command, status, problem } : command,
       );
     },
     commandsRemoved(state, { payload: keys }: PayloadAction<string[]>) {
       const removed = new Set(keys);
-      state.commands = (original(state) ?? state).commands.filter(
-        ({ key }) => !removed.has(key),
-      );
+      state.commands = commandsIn(state).filter(({ key }) => !removed.has(key));
     },
     /** The record that they were waiting for turned out to exist under another id. */
     commandsRepointed(
@@ -143,7 +144,7 @@ export const isUnsent = ({ status }: Command): boolean =>
 export const {
   sourceAssigned,
   commandQueued,
-  commandProgressed,
+  commandsProgressed,
   commandsRemoved,
   commandsRepointed,
   conflictFound,

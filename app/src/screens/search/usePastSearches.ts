@@ -1,8 +1,10 @@
 import type { SavedSearch } from '@deskhand/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { useCallback } from 'react';
-import { useAppSelector, useDraft, useRead } from '../../hooks';
+import { useDesk } from '../../context/DeskContext';
+import { useAppSelector, useRead } from '../../hooks';
 import { selectRecords } from '../../redux/selectors';
+import { recentSearchesChanged } from '../../redux/slice/cacheSlice';
 import type { RootState } from '../../redux/store';
 
 type RecentSearches = {
@@ -13,17 +15,24 @@ type RecentSearches = {
 
 const MOST_RECENT = 8;
 
-/** The queries last acted on, kept on this device. */
+/** The queries last acted on, kept on this device until the session ends. */
 export function useRecentSearches(): RecentSearches {
-  const [stored, store] = useDraft<string[]>('recentSearches');
+  const { dispatch } = useDesk().store;
+  const recent = useAppSelector(state => state.cache.recentSearches);
   const remember = useCallback(
     (typed: string) =>
-      store(
-        [...new Set([typed.trim(), ...(stored ?? [])])].slice(0, MOST_RECENT),
+      dispatch(
+        recentSearchesChanged(
+          [...new Set([typed.trim(), ...recent])].slice(0, MOST_RECENT),
+        ),
       ),
-    [stored, store],
+    [recent, dispatch],
   );
-  return { recent: stored ?? [], remember, forgetAll: () => store(undefined) };
+  return {
+    recent,
+    remember,
+    forgetAll: () => dispatch(recentSearchesChanged([])),
+  };
 }
 
 const selectSavedSearches = createSelector(

@@ -1,9 +1,8 @@
-import type { RequestOf, RouteName } from '@deskhand/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isServerFault } from '../../api/answers';
 import { useDesk } from '../../context/DeskContext';
 import { useToast } from '../../context/ToastContext';
-import { useQueue } from '../../hooks';
 import { madeOf, ruleOf } from '../../redux/commands';
 import { selectRecords } from '../../redux/selectors';
 
@@ -12,11 +11,10 @@ export function useRefusalToasts(): void {
   const { t } = useTranslation();
   const { outbox, store } = useDesk();
   const { showToast } = useToast();
-  const queue = useQueue();
 
   useEffect(
     () =>
-      outbox.onDropped((command, problem) => {
+      outbox.onSlidBack((command, problem) => {
         const state = store.getState();
         showToast({
           tone: 'error',
@@ -26,13 +24,14 @@ export function useRefusalToasts(): void {
               madeOf(command, state.account),
             ) ?? '',
           detail: problem.message,
-          action: {
-            label: t('common.retry'),
-            onPress: () =>
-              queue(command.route, command.request as RequestOf<RouteName>),
-          },
+          action: isServerFault(problem)
+            ? {
+                label: t('common.retry'),
+                onPress: () => outbox.retry(command.key),
+              }
+            : undefined,
         });
       }),
-    [outbox, store, showToast, queue, t],
+    [outbox, store, showToast, t],
   );
 }

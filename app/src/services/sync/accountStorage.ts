@@ -23,51 +23,55 @@ export async function openAccountStorage(
   const account = `v1|${serverUrl}|${membership.agency.id}|${membership.member.id}|`;
   const prefixOf = (slot: string): string => `${account}${slot}|`;
   const own = await storageSlots.claim(account);
-  const store = await openStore(device, prefixOf(own.name), membership).catch(
-    (error: unknown) => {
+
+  async function listOtherSlots(): Promise<string[]> {
+    const slots = (await device.getAllKeys())
+      .filter(key => key.startsWith(account))
+      .map(key => key.slice(account.length, key.indexOf('|', account.length)));
+    return [...new Set(slots)].filter(slot => slot !== own.name);
+  }
+
+  const store = await listOtherSlots()
+    .then(others =>
+      openStore(device, prefixOf(own.name), others.map(prefixOf), membership),
+    )
+    .catch((error: unknown) => {
       own.release();
       throw error;
-    },
-  );
+    });
 
   async function adopt(prefix: string): Promise<void> {
     const abandoned = await new SliceStorage(device, `${prefix}outbox`).load();
     store.dispatch(outboxAdopted(resumeOutbox(abandoned)));
-    await store.saveOutbox();
+    await Promise.all([store.saveOutbox(), store.saveCache()]);
     await removeStored(device, key => key.startsWith(prefix));
   }
 
   return {
     store,
     async adoptAbandoned() {
-      const keys = (await device.getAllKeys()).filter(key =>
-        key.startsWith(account),
-      );
-      const slots = new Set(
-        keys.map(key =>
-          key.slice(account.length, key.indexOf('|', account.length)),
-        ),
-      );
-      slots.delete(own.name);
-      for (const slot of slots) {
+      for (const slot of await listOtherSlots()) {
         await storageSlots.whileAbandoned(account, slot, () =>
           adopt(prefixOf(slot)),
         );
       }
     },
     async close(wipe) {
-      await store.close();
-      const isCache = (key: string): boolean =>
-        key.startsWith(account) && key.includes('|cache');
+      const isRecords = (key: string): boolean =>
+        key.startsWith(account) && !key.includes('|outbox');
       const isOwn = (key: string): boolean =>
         key.startsWith(prefixOf(own.name));
-      if (wipe !== 'nothing') {
-        await removeStored(
-          device,
-          key => isCache(key) || (wipe === 'everything' && isOwn(key)),
-        );
+      try {
+        await store.close();
+        if (wipe !== 'nothing') {
+          await removeStored(
+            device,
+            key => isRecords(key) || (wipe === 'everything' && isOwn(key)),
+          );
+        }
+      } finally {
+        own.release();
       }
-      own.release();
     },
   };
 }

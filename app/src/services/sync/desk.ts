@@ -1,13 +1,13 @@
 import type { Membership } from '@deskhand/core';
 import type { Api } from '../../api/createApi';
-import { selectOnline } from '../../redux/selectors';
 import type { DeskStore } from '../../redux/store';
 import type { DeviceStorage } from '../deviceStorage';
 import { openAccountStorage, type Wipe } from './accountStorage';
+import type { Clock } from './clock';
 import { FeedFollower } from './feedFollower';
-import { Outbox } from './outbox';
+import { Outbox, type ProblemListener } from './outbox';
 import { Reader } from './reader';
-import type { Clock } from './sender';
+import { Refiller } from './refiller';
 
 /** One member's data on this device, kept in step with the server. Each sign-in opens a new one. */
 export type Desk = Pick<Reader, 'call' | 'receive' | 'hold'> & {
@@ -17,6 +17,9 @@ export type Desk = Pick<Reader, 'call' | 'receive' | 'hold'> & {
   /** The app came to the front, or the network changed. */
   resume(): void;
   pause(): void;
+  /** One exchange with the server while paused, for a background check. */
+  checkOnce(): Promise<void>;
+  onNews: FeedFollower['onNews'];
   close(wipe: Wipe): Promise<void>;
 };
 
@@ -26,6 +29,7 @@ type Parts = {
   clock: Clock;
   serverUrl: string;
   membership: Membership;
+  onSendFailed: ProblemListener;
 };
 
 export async function openDesk({
@@ -34,12 +38,14 @@ export async function openDesk({
   clock,
   serverUrl,
   membership,
+  onSendFailed,
 }: Parts): Promise<Desk> {
   const account = await openAccountStorage(storage, serverUrl, membership);
   const { store } = account;
   const reader = new Reader(api, store);
-  const feed = new FeedFollower(reader, store);
-  const outbox = new Outbox(reader, store, clock);
+  const feed = new FeedFollower(reader, store, clock);
+  const refiller = new Refiller(reader, store, clock);
+  const outbox = new Outbox(reader, store, clock, onSendFailed);
 
   // Work that cannot be adopted now stays where it is, for the next try.
   const adoptAbandoned = (): Promise<void> =>
@@ -47,19 +53,25 @@ export async function openDesk({
       () => outbox.sender.wake(),
       () => undefined,
     );
-  adoptAbandoned();
 
-  let online = true;
+  let seen = store.getState().connection;
   store.subscribe(() => {
-    if (online !== selectOnline(store.getState())) {
-      online = !online;
-      if (online) {
-        outbox.sender.wake();
-      } else {
-        feed.probe();
-      }
+    const before = seen;
+    seen = store.getState().connection;
+    if (seen.freshStarts > before.freshStarts) {
+      outbox.sender.wake();
+      refiller.wake();
+    } else if (before.online && !seen.online) {
+      feed.probe();
     }
   });
+  await adoptAbandoned();
+
+  // The system may end a paused app without warning.
+  const saveProgress = (): Promise<void> =>
+    Promise.all([store.saveOutbox(), outbox.sender.sweep()])
+      .then(store.saveOutbox)
+      .catch(() => undefined);
 
   return {
     api,
@@ -74,10 +86,13 @@ export async function openDesk({
     },
     pause() {
       feed.setState('paused');
-      store.saveOutbox().catch(() => undefined);
+      saveProgress();
     },
+    checkOnce: () => feed.checkOnce().then(saveProgress),
+    onNews: feed.onNews,
     close(wipe) {
       feed.setState('stopped');
+      refiller.stop();
       outbox.sender.stop();
       return account.close(wipe);
     },

@@ -1,39 +1,67 @@
 import { ApiError } from '@deskhand/core';
 import { cursorExpired, recordsReceived } from '../../redux/slice/cacheSlice';
-import type { DeskStore } from '../../redux/store';
+import type { DeskStore, RootState } from '../../redux/store';
 import { Alarm } from './alarm';
+import type { Clock } from './clock';
 import type { Reader } from './reader';
 
 const probeGapMs = 2_000;
 // Lets a burst of changes arrive as one page, and keeps polling well inside the rate limit.
 const pollGapMs = 200;
 
+// Each page replays the outbox, so pages come less often while a long one drains.
+const gapPerCommandMs = 2;
+
+type NewsListener = (before: RootState) => void;
+
 /** Keeps the cache up to date while the app is in front, and finds the server again when it is lost. */
 export class FeedFollower {
   private state: 'following' | 'paused' | 'stopped' = 'following';
   private hasBasics = false;
   private poll = new AbortController();
-  private readonly alarm = new Alarm();
+  private lostAt = -Infinity;
+  private readonly alarm: Alarm;
+  private readonly listeners = new Set<NewsListener>();
 
   constructor(
     private readonly reader: Reader,
     private readonly store: DeskStore,
+    private readonly clock: Clock,
   ) {
+    this.alarm = new Alarm(clock);
     this.follow();
   }
 
   setState(state: FeedFollower['state']): void {
     if (this.state !== 'stopped') {
       this.state = state;
-      this.probe();
+      // The waiting poll's connection may have died unnoticed.
+      this.poll.abort();
+      this.alarm.ring();
     }
   }
 
-  /** Drops the waiting poll, whose connection may have died unnoticed, and asks whether the server is there. */
+  /** Asks whether the server is there: at once, unless one request keeps failing while the rest get through. */
   probe(): void {
     this.poll.abort();
-    this.alarm.ring();
+    if (this.clock.now() - this.lostAt > probeGapMs) {
+      this.alarm.ring();
+    }
+    this.lostAt = this.clock.now();
   }
+
+  /** Reads one page while paused. */
+  async checkOnce(): Promise<void> {
+    if (this.state === 'paused') {
+      await this.step().catch(error => this.recover(error));
+    }
+  }
+
+  /** Reports each page of changes with the state before it, until the returned function is called. */
+  readonly onNews = (listener: NewsListener): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
 
   private async follow(): Promise<void> {
     while (this.state !== 'stopped') {
@@ -58,13 +86,16 @@ export class FeedFollower {
       this.hasBasics = true;
     }
     const since = this.store.getState().cache.cursor ?? undefined;
-    this.store.dispatch(
-      recordsReceived(
-        await this.reader.reach('getChanges', { query: { since } }, { signal }),
-      ),
+    const page = await this.reader.reach(
+      'getChanges',
+      { query: { since } },
+      { signal },
     );
+    const before = this.store.getState();
+    this.store.dispatch(recordsReceived(page));
+    this.listeners.forEach(listener => listener(before));
     this.reader.trim();
-    return pollGapMs;
+    return pollGapMs + before.outbox.commands.length * gapPerCommandMs;
   }
 
   private recover(error: unknown): number {

@@ -9,12 +9,13 @@ import {
   type Route,
   type RouteName,
 } from '@deskhand/core';
+import { isServerFault } from '../../api/answers';
 import { i18n } from '../../i18n';
 import { ruleOf } from '../../redux/commands';
 import { idsCreatedBy } from '../../redux/commands/order';
 import {
-  commandProgressed,
   commandQueued,
+  commandsProgressed,
   commandsRemoved,
   commandsRepointed,
   conflictFound,
@@ -22,22 +23,23 @@ import {
 } from '../../redux/slice/outboxSlice';
 import type { DeskStore } from '../../redux/store';
 import { newId } from '../newId';
+import type { Clock } from './clock';
 import type { Reader } from './reader';
-import { Sender, type Clock } from './sender';
+import { Sender } from './sender';
 
-export type Stored =
+type Stored =
   { status: 'queued'; key: string } | { status: 'refused'; problem: Problem };
 export type Outcome<Name extends RouteName> =
   Stored | { status: 'accepted'; answer: AnswerOf<Name> };
 
-export type SubmitOptions = {
+type SubmitOptions = {
   /** The key of the refused command that this one corrects. */
   replaces?: string;
   /** Whether the form is still there to show a refusal. If not, the command is kept to be fixed later. */
   isWatched?(): boolean;
 };
 
-type DropListener = (command: Command, problem: Problem) => void;
+export type ProblemListener = (command: Command, problem: Problem) => void;
 
 type Waiter = {
   resolve(outcome: Outcome<RouteName>): void;
@@ -48,7 +50,7 @@ type Waiter = {
 /** Where everything the user does goes first: onto the device, then to the server. */
 export class Outbox {
   readonly sender: Sender;
-  private readonly dropListeners = new Set<DropListener>();
+  private readonly slideListeners = new Set<ProblemListener>();
   private readonly storing = new Set<string>();
   private readonly waiters = new Map<string, Waiter>();
 
@@ -56,10 +58,12 @@ export class Outbox {
     reader: Reader,
     private readonly store: DeskStore,
     private readonly clock: Clock,
+    onFailed: ProblemListener,
   ) {
     this.sender = new Sender(reader, store, clock, {
       isStored: ({ key }) => !this.storing.has(key),
       onAccepted: (command, answer) => this.accepted(command, answer),
+      onFailed,
       onRefused: (command, problem) => this.refused(command, problem),
       onStalled: () =>
         [...this.waiters.keys()].forEach(key =>
@@ -112,24 +116,31 @@ export class Outbox {
 
   /** Sends a refused command again, unchanged. */
   retry(key: string): void {
-    this.store.dispatch(
-      commandProgressed({ key, status: 'tried', problem: undefined }),
-    );
+    this.store.dispatch(commandsProgressed({ keys: [key], status: 'tried' }));
     this.sender.wake();
   }
 
   /** Drops a create in favour of the record that already exists, which gets the commands that waited for it. */
   redirect(command: Command, existingId: string): void {
     const [from = existingId] = idsCreatedBy(command);
+    // Whoever deleted their own new record did not mean a teammate's.
+    const deletes = this.store
+      .getState()
+      .outbox.commands.filter(
+        ({ route, request }) =>
+          routes[route].method === 'DELETE' && request.params?.id === from,
+      );
     this.store.dispatch(commandsRepointed({ from, to: existingId }));
-    this.store.dispatch(commandsRemoved([command.key]));
+    this.store.dispatch(
+      commandsRemoved([command, ...deletes].map(({ key }) => key)),
+    );
     this.sender.wake();
   }
 
-  /** Reports each command that is dropped on refusal, until the returned function is called. */
-  onDropped(listener: DropListener): () => void {
-    this.dropListeners.add(listener);
-    return () => this.dropListeners.delete(listener);
+  /** Reports each one-tap change that slides back, until the returned function is called. */
+  onSlidBack(listener: ProblemListener): () => void {
+    this.slideListeners.add(listener);
+    return () => this.slideListeners.delete(listener);
   }
 
   private find(key: string | undefined): Command | undefined {
@@ -167,6 +178,7 @@ export class Outbox {
       request: JSON.parse(JSON.stringify(request)),
       madeAt: this.clock.now(),
       source: this.store.getState().outbox.source,
+      firstCursor: this.store.getState().cache.firstCursor,
       status: 'queued',
     };
 
@@ -211,13 +223,17 @@ export class Outbox {
       this.redirect(command, problem.existingId);
     } else if (waiter?.isWatched()) {
       waiter.takeBack();
-    } else if (ruleOf(command)?.whenRefused) {
-      this.store.dispatch(commandsRemoved([key]));
-      this.dropListeners.forEach(listener => listener(command, problem));
     } else {
+      const slidesBack = ruleOf(command)?.whenRefused;
+      // A fault of the server's is no verdict on the change, so even a move is kept to be tried again.
       this.store.dispatch(
-        commandProgressed({ key, status: 'refused', problem }),
+        slidesBack && !isServerFault(problem)
+          ? commandsRemoved([key])
+          : commandsProgressed({ keys: [key], status: 'refused', problem }),
       );
+      if (slidesBack) {
+        this.slideListeners.forEach(listener => listener(command, problem));
+      }
     }
     this.answer(key, { status: 'refused', problem });
   }

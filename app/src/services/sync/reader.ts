@@ -1,9 +1,4 @@
-import {
-  maxPageSize,
-  type AnswerOf,
-  type RequestOf,
-  type RouteName,
-} from '@deskhand/core';
+import { ApiError, maxPageSize } from '@deskhand/core';
 import { UnreachableError } from '../../api/answers';
 import type { Api } from '../../api/createApi';
 import { entitiesIn } from '../../api/entitiesIn';
@@ -31,28 +26,31 @@ export class Reader {
       this.setOnline(true);
       return answer;
     } catch (error) {
-      if (error instanceof UnreachableError) {
-        this.setOnline(false);
+      if (error instanceof UnreachableError || error instanceof ApiError) {
+        this.setOnline(error instanceof ApiError);
       }
       throw error;
     }
   };
 
-  readonly call = async <Name extends RouteName>(
-    name: Name,
-    request: RequestOf<Name>,
-    options?: Parameters<Api['call']>[2],
-  ): Promise<AnswerOf<Name>> => {
+  readonly call: Api['call'] = (name, request, options) =>
+    this.fileAnswer(() => this.reach(name, request, options));
+
+  async fileAnswer<Answer>(ask: () => Promise<Answer>): Promise<Answer> {
     this.inFlight += 1;
     try {
       await this.ensureCursor();
-      const answer = await this.reach(name, request, options);
-      this.receive(answer);
+      const { firstCursor } = this.store.getState().cache;
+      const answer = await ask();
+      // A cache that began meanwhile would never hear what has changed since this answer.
+      if (firstCursor === this.store.getState().cache.firstCursor) {
+        this.receive(answer);
+      }
       return answer;
     } finally {
       this.inFlight -= 1;
     }
-  };
+  }
 
   readonly receive = (answer: unknown): void => {
     const changes = entitiesIn(answer);

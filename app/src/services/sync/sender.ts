@@ -5,22 +5,25 @@ import {
   type RequestOf,
   type RouteName,
 } from '@deskhand/core';
+import { problemOf } from '../../api/answers';
 import { sendable } from '../../redux/commands/order';
+import { holdUpChanged } from '../../redux/slice/connectionSlice';
 import {
-  commandProgressed,
+  commandsProgressed,
   commandsRemoved,
   type Command,
 } from '../../redux/slice/outboxSlice';
 import type { DeskStore } from '../../redux/store';
 import { Alarm } from './alarm';
+import type { Clock } from './clock';
 import type { Reader } from './reader';
 
-export type Clock = { now(): number };
-
-export type SenderEvents = {
+type SenderEvents = {
   /** Whether the command is on the device yet. None is sent before that. */
   isStored(command: Command): boolean;
   onAccepted(command: Command, answer: unknown): void;
+  /** Any try that did not succeed, whether or not there will be another. */
+  onFailed(command: Command, problem: Problem): void;
   onRefused(command: Command, problem: Problem): void;
   /** Nothing more can go out for now. */
   onStalled(): void;
@@ -29,28 +32,33 @@ export type SenderEvents = {
 const retryGapMs = 2_000;
 const maxServerErrors = 5;
 const sweepDelayMs = 500;
+// Each change to the store replays the whole outbox. Filing the answers to a fixed
+// share of a backlog together keeps the work of draining it linear.
+const batchShare = 1 / 8;
+
+const keysOf = (commands: Command[]): string[] =>
+  commands.map(({ key }) => key);
 
 /** Sends the outbox in order, one command at a time, for as long as it takes. */
 export class Sender {
   private stopped = false;
   private serverErrors = 0;
-  private sweep: ReturnType<typeof setTimeout> | undefined;
-  private readonly alarm = new Alarm();
+  private cancelSweep: (() => void) | undefined;
+  private readonly alarm: Alarm;
 
   constructor(
     private readonly reader: Reader,
     private readonly store: DeskStore,
     private readonly clock: Clock,
     private readonly events: SenderEvents,
-  ) {}
+  ) {
+    this.alarm = new Alarm(clock);
+  }
 
   async run(): Promise<void> {
     while (!this.stopped) {
-      const [command] = sendable(this.store.getState().outbox.commands);
-      const pauseMs =
-        command && this.events.isStored(command)
-          ? await this.send(command)
-          : undefined;
+      const batch = this.nextBatch();
+      const pauseMs = batch.length > 0 ? await this.send(batch) : undefined;
       if (pauseMs !== 0) {
         this.events.onStalled();
         await this.alarm.wait(pauseMs);
@@ -64,62 +72,106 @@ export class Sender {
 
   stop(): void {
     this.stopped = true;
-    clearTimeout(this.sweep);
+    this.cancelSweep?.();
     this.alarm.ring();
   }
 
-  /** Resolves with how long to pause before the next try. */
-  private async send(command: Command): Promise<number> {
-    const { key, route, request, madeAt, source } = command;
-    // Known to be offline, a command stays untried, so Undo can still take it back.
-    if (!this.store.getState().connection.online) {
-      return retryGapMs;
-    }
-    this.store.dispatch(commandProgressed({ key, status: 'tried' }));
-    try {
-      const answer = await this.reader.call(
-        route,
-        request as RequestOf<RouteName>,
-        {
-          headers: {
-            [writeHeaders.key]: key,
-            [writeHeaders.ageMs]: String(
-              Math.max(this.clock.now() - madeAt, 0),
-            ),
-            [writeHeaders.source]: source,
-          },
-        },
-      );
-      this.store.dispatch(commandProgressed({ key, status: 'accepted' }));
-      this.events.onAccepted(command, answer);
-      this.sweep ??= setTimeout(() => this.removeAccepted(), sweepDelayMs);
-    } catch (error) {
-      if (!(error instanceof ApiError) || error.status === 401) {
-        return retryGapMs;
-      }
-      if (error.status === 429 || error.status > 500) {
-        return error.retryAfterMs ?? retryGapMs;
-      }
-      if (error.status === 500 && ++this.serverErrors < maxServerErrors) {
-        return 250 * 2 ** this.serverErrors;
-      }
-      this.events.onRefused(command, error.problem);
-    }
-    this.serverErrors = 0;
-    return 0;
-  }
-
   /** A command leaves the device only once its result is stored there. */
-  private removeAccepted(): void {
-    this.sweep = undefined;
+  async sweep(): Promise<void> {
+    this.cancelSweep?.();
+    this.cancelSweep = undefined;
     const accepted = this.store
       .getState()
       .outbox.commands.filter(({ status }) => status === 'accepted');
-    this.store.saveCache().then(
-      () =>
-        this.store.dispatch(commandsRemoved(accepted.map(({ key }) => key))),
+    await this.store.saveCache().then(
+      () => this.store.dispatch(commandsRemoved(keysOf(accepted))),
       // They stay for the next sweep.
       () => undefined,
     );
+  }
+
+  private nextBatch(): Command[] {
+    const { outbox, connection } = this.store.getState();
+    // Known to be offline, a command stays untried, so Undo can still take it back.
+    const due = connection.online ? [...sendable(outbox.commands)] : [];
+    const batch = due.slice(0, Math.ceil(due.length * batchShare));
+    return batch.every(this.events.isStored) ? batch : [];
+  }
+
+  /** Stops at the first failure, and resolves with how long to pause before the next try. */
+  private async send(batch: Command[]): Promise<number> {
+    const answers = new Map<Command, unknown>();
+    let failure: unknown;
+    this.mark(batch, 'tried');
+    await this.reader
+      .fileAnswer(async () => {
+        await this.postInTurn(batch, answers).catch(error => (failure = error));
+        return batch.filter(this.isNews).map(command => answers.get(command));
+      })
+      .catch(error => (failure = error));
+    if (answers.size > 0) {
+      this.accept(answers);
+    }
+    const failed = batch[answers.size];
+    return failed && failure ? this.pauseAfter(failed, failure) : 0;
+  }
+
+  private async postInTurn(
+    batch: Command[],
+    answers: Map<Command, unknown>,
+  ): Promise<void> {
+    for (const command of batch) {
+      if (this.stopped) {
+        return;
+      }
+      const { key, route, request, madeAt, source } = command;
+      const headers = {
+        [writeHeaders.key]: key,
+        [writeHeaders.ageMs]: String(Math.max(this.clock.now() - madeAt, 0)),
+        [writeHeaders.source]: source,
+      };
+      answers.set(
+        command,
+        await this.reader.reach(route, request as RequestOf<RouteName>, {
+          headers,
+        }),
+      );
+    }
+  }
+
+  /** A resent command gets its first answer again. If that is older than the cache, the feed would never correct it. */
+  private readonly isNews = ({ status, firstCursor }: Command): boolean =>
+    status === 'queued' ||
+    firstCursor === this.store.getState().cache.firstCursor;
+
+  private mark(commands: Command[], status: Command['status']): void {
+    this.store.dispatch(commandsProgressed({ keys: keysOf(commands), status }));
+  }
+
+  private accept(answers: Map<Command, unknown>): void {
+    this.serverErrors = 0;
+    this.mark([...answers.keys()], 'accepted');
+    answers.forEach((answer, command) =>
+      this.events.onAccepted(command, answer),
+    );
+    this.cancelSweep ??= this.clock.after(sweepDelayMs, () => this.sweep());
+  }
+
+  private pauseAfter(command: Command, error: unknown): number {
+    this.events.onFailed(command, problemOf(error));
+    if (!(error instanceof ApiError) || error.status === 401) {
+      return retryGapMs;
+    }
+    const isHeldUp = error.status === 429 || error.status > 500;
+    this.store.dispatch(holdUpChanged(isHeldUp ? error.message : null));
+    if (isHeldUp) {
+      return error.retryAfterMs ?? retryGapMs;
+    }
+    if (error.status === 500 && ++this.serverErrors < maxServerErrors) {
+      return 250 * 2 ** this.serverErrors;
+    }
+    this.serverErrors = 0;
+    this.events.onRefused(command, error.problem);
+    return 0;
   }
 }

@@ -1,7 +1,15 @@
 import type { StorageSlots } from '../platformTypes';
 
-/** A phone runs one copy of the app, which always has the first slot. */
+const lastClaims = new Map<string, Promise<void>>();
+
+/** A phone has one slot. The app and a background check take turns with it, or each would overwrite the other's outbox. */
 export const storageSlots: StorageSlots = {
-  claim: async () => ({ name: '0', release: () => undefined }),
+  async claim(account) {
+    const released = lastClaims.get(account);
+    let release = (): void => undefined;
+    lastClaims.set(account, new Promise(resolve => (release = resolve)));
+    await released;
+    return { name: '0', release };
+  },
   whileAbandoned: (_account, _slot, work) => work(),
 };

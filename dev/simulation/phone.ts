@@ -1,0 +1,112 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { createApi } from '../../app/src/api/createApi';
+import { sendable } from '../../app/src/redux/commands/order';
+import { selectRecords } from '../../app/src/redux/selectors';
+import type { Records } from '../../app/src/redux/slice/cacheSlice';
+import type { RootState } from '../../app/src/redux/store';
+import type { Clock } from '../../app/src/services/sync/clock';
+import { openDesk, type Desk } from '../../app/src/services/sync/desk';
+import { signIn, type ApiClient, type TestServer, type User } from '../support';
+import { createDice } from './dice';
+import { MemoryStorage } from './memoryStorage';
+import { Network } from './network';
+
+/** How many times faster than life the app's waits pass. */
+const haste = 25;
+
+export async function until(
+  isMet: () => boolean | Promise<boolean>,
+): Promise<void> {
+  const signal = AbortSignal.timeout(30_000);
+  while (!(await isMet())) {
+    await pause(5, undefined, { signal });
+  }
+}
+
+/** The app's own store, outbox and feed, without its screens, on a device that can be mistreated. */
+export class Phone {
+  desk!: Desk;
+  client: ApiClient;
+  clockErrorMs = 0;
+  readonly user: User;
+  readonly storage = new MemoryStorage();
+  readonly network: Network;
+  /** The keys of the commands whose refusal the user was told of. */
+  readonly slidBack = new Set<string>();
+  /** The keys of the adds to a job that a teammate had made first. */
+  readonly metTwin = new Set<string>();
+  readonly #server: TestServer;
+
+  constructor(server: TestServer, user: User, dice = createDice(0)) {
+    this.#server = server;
+    this.user = this.client = user;
+    this.network = new Network(dice);
+  }
+
+  get state(): RootState {
+    return this.desk.store.getState();
+  }
+
+  get view(): Records {
+    return selectRecords(this.state);
+  }
+
+  async start(): Promise<void> {
+    const { url: serverUrl, clock: trueClock } = this.#server;
+    const { member, agency } = this.user;
+    const clock: Clock = {
+      now: () => Number(trueClock.now()) + this.clockErrorMs,
+      after(delayMs, run) {
+        const timer = setTimeout(run, delayMs / haste);
+        return () => clearTimeout(timer);
+      },
+    };
+    this.desk = await openDesk({
+      api: this.network.carry(
+        createApi({ serverUrl, token: this.client.token }),
+      ),
+      storage: this.storage,
+      clock,
+      serverUrl,
+      membership: { member, agency },
+      onSendFailed: ({ key }, { code }) =>
+        code === 'duplicate_application' && this.metTwin.add(key),
+    });
+    this.desk.outbox.onSlidBack(({ key }) => this.slidBack.add(key));
+  }
+
+  /** The app is killed, so whatever it had not yet stored is gone. */
+  async restart(): Promise<void> {
+    this.storage.failing = 'writes';
+    await this.desk.close('nothing');
+    this.storage.failing = undefined;
+    await this.start();
+  }
+
+  /** The session ends under the running app, and the same member signs in again. */
+  async loseSession(): Promise<void> {
+    await this.client.call('endSession');
+    this.client = await signIn(this.#server, this.user.member.email);
+    this.storage.failing = undefined;
+    await this.desk.close('records');
+    await this.start();
+  }
+
+  /** Mends the signal and the storage, and waits until all that can be sent has been. */
+  async drain(): Promise<void> {
+    this.network.signal = 'good';
+    this.storage.failing = undefined;
+    await until(() =>
+      Boolean(sendable(this.state.outbox.commands).next().done),
+    );
+  }
+
+  /** Waits until the feed has brought a change made now, and so all before it. */
+  async catchUp(): Promise<void> {
+    await until(() => this.state.cache.cursor !== null);
+    const { id } = await this.client.call('createClient', {
+      body: { name: 'Marker' },
+    });
+    await until(() => id in this.state.cache.client);
+  }
+}

@@ -1,0 +1,114 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import {
+  addCard,
+  addOpenJob,
+  addRecruiter,
+  foundAgency,
+  type TestServer,
+} from '../support';
+import { chooseDeed } from './deeds';
+import { createDice, type Dice } from './dice';
+import { signals } from './network';
+import { Phone, until } from './phone';
+import { checkPromises, type Saved } from './promises';
+
+const steps = 45;
+const minuteMs = 60_000;
+const clockErrorsMs = [0, -7, 60, -1_440, 525_600].map(
+  minutes => minutes * minuteMs,
+);
+
+async function staffAgency(server: TestServer, seed: number): Promise<Phone[]> {
+  const manager = await foundAgency(server);
+  const recruiters = await Promise.all([
+    addRecruiter(server, manager),
+    addRecruiter(server, manager),
+  ]);
+  const { candidateId: id } = await addCard(
+    manager,
+    (await addOpenJob(manager)).id,
+  );
+  return Promise.all(
+    [manager, ...recruiters].map(async (user, index) => {
+      const dice = createDice(-(seed * 3 + index));
+      const phone = new Phone(server, user, dice);
+      phone.clockErrorMs = dice.pick(clockErrorsMs) ?? 0;
+      await phone.start();
+      await phone.desk.call('getCandidate', { params: { id } });
+      await phone.desk.call('listCandidateApplications', { params: { id } });
+      phone.network.signal = dice.pick(signals) ?? 'good';
+      return phone;
+    }),
+  );
+}
+
+/** Sets edits far enough apart for their order to be beyond doubt. Time cannot jump under a request or a task. */
+async function passAMinute(server: TestServer, phones: Phone[]): Promise<void> {
+  const countTaken = (): number =>
+    phones.reduce((sum, { network }) => sum + network.taken.size, 0);
+  await until(async () => {
+    const taken = countTaken();
+    await server.tasks.settle();
+    const isQuiet =
+      taken === countTaken() &&
+      phones.every(({ network }) => network.writesUnderWay === 0);
+    if (isQuiet) {
+      server.clock.advance(minuteMs);
+    }
+    return isQuiet;
+  });
+}
+
+async function mistreat(phone: Phone, dice: Dice): Promise<void> {
+  if (dice.chance(0.2)) {
+    phone.network.signal = dice.pick(signals) ?? 'good';
+  }
+  phone.storage.failing = dice.chance(0.07) ? 'writes' : undefined;
+  if (dice.chance(0.08)) {
+    await phone.restart();
+  }
+}
+
+async function work(
+  server: TestServer,
+  phones: Phone[],
+  seed: number,
+): Promise<Saved[]> {
+  const dice = createDice(seed);
+  const saved: Saved[] = [];
+  for (let step = 0; step < steps; step += 1) {
+    const phone = dice.pick(phones) as Phone;
+    await (step === seed % steps ? phone.loseSession() : mistreat(phone, dice));
+    const deed = chooseDeed(phone.view, dice, `seed${seed}step${step}`);
+    if (deed?.route === 'updateCandidate') {
+      await passAMinute(server, phones);
+    }
+    const stored =
+      deed && (await phone.desk.outbox.queue(deed.route, deed.request));
+    if (deed && stored?.status === 'queued') {
+      saved.push({ ...deed, key: stored.key, phone });
+    }
+    await pause(dice.pick([0, 0, 2, 6]));
+  }
+  return saved;
+}
+
+/** Three phones work in a new agency while everything fails around them. Rejects if a promise was broken. */
+export async function simulate(
+  server: TestServer,
+  seed: number,
+): Promise<Saved[]> {
+  const phones = await staffAgency(server, seed);
+  try {
+    const saved = await work(server, phones, seed);
+    await Promise.all(phones.map(phone => phone.drain()));
+    await passAMinute(server, phones);
+    await server.tasks.settle();
+    await Promise.all(phones.map(phone => phone.catchUp()));
+    await checkPromises(server, phones, saved);
+    return saved;
+  } finally {
+    await Promise.all(phones.map(phone => phone.desk.close('nothing')));
+    server.mailbox.messages.length = 0;
+  }
+}
