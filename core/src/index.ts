@@ -20,3 +20,4 @@ export * from './resumes';
 export * from './search';
 export * from './stages';
 export * from './sync';
+export * from './triggers';

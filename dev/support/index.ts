@@ -6,3 +6,4 @@ export * from './movableClock';
 export * from './records';
 export * from './serverProcess';
 export * from './testServer';
+export * from './triggers';

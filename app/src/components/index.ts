@@ -73,7 +73,7 @@ export { FileRow } from './rows/FileRow';
 export { GroupItem } from './rows/GroupItem';
 export { Row } from './rows/Row';
 export { RowGroup } from './rows/RowGroup';
-export { SwitchRow } from './rows/SwitchRow';
+export { Switch, SwitchRow } from './rows/SwitchRow';
 export { TimelineItem } from './rows/TimelineItem';
 
 export { Banner } from './states/Banner';

@@ -9,6 +9,7 @@ import { selectIsManager } from '../redux/selectors';
 import { MoveNotices } from '../screens/pipeline/MoveNotices';
 import { useFailedMailToasts } from '../screens/mail/useFailedMailToasts';
 import { useRefusalToasts } from '../screens/sync/useRefusalToasts';
+import { PausedNotice } from '../screens/triggers/PausedNotice';
 import { HomeDock } from './HomeDock';
 import { tabNames, tabs } from './tabs';
 import { TabStack } from './TabStack';
@@ -43,6 +44,7 @@ export const HomeTabs = (): ReactElement => {
           ))}
       </Tabs.Navigator>
       <MoveNotices />
+      <PausedNotice />
     </>
   );
 };

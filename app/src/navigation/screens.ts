@@ -9,6 +9,7 @@ import { jobScreens } from '../screens/jobs/screens';
 import { mailScreens } from '../screens/mail/screens';
 import { moreScreens } from '../screens/more/screens';
 import { noteScreens } from '../screens/notes/screens';
+import { triggerScreens } from '../screens/triggers/screens';
 import type { ScreenTable } from './screenTable';
 import type { ScreenParams } from './types';
 
@@ -24,4 +25,5 @@ export const screens: ScreenTable<ScreenParams> = {
   ...mailScreens,
   ...moreScreens,
   ...noteScreens,
+  ...triggerScreens,
 };

@@ -9,6 +9,7 @@ import type { JobParams } from '../screens/jobs/screens';
 import type { MailParams } from '../screens/mail/screens';
 import type { MoreParams } from '../screens/more/screens';
 import type { NoteParams } from '../screens/notes/screens';
+import type { TriggerParams } from '../screens/triggers/screens';
 
 /** Every screen that any tab can open. */
 export type ScreenParams = ActivityParams &
@@ -21,7 +22,8 @@ export type ScreenParams = ActivityParams &
   JobParams &
   MailParams &
   MoreParams &
-  NoteParams;
+  NoteParams &
+  TriggerParams;
 
 export type ScreenName = keyof ScreenParams;
 

@@ -5,6 +5,7 @@ import { recordTypeSchema } from '../records/record';
 const activityKinds = [
   'email_sent',
   'email_received',
+  'email_skipped',
   'record_created',
   'record_updated',
   'record_deleted',

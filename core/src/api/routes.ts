@@ -23,6 +23,7 @@ import { pipelineRoutes } from '../pipeline/routes';
 import { searchRoutes } from '../search/routes';
 import { stageRoutes } from '../stages/routes';
 import { syncRoutes } from '../sync/routes';
+import { triggerRoutes } from '../triggers/routes';
 
 /** The whole API. Validation, the app's typed client and /openapi.json all come from this table. */
 export const routes = {
@@ -44,6 +45,7 @@ export const routes = {
   ...fileRoutes,
   ...inboxRoutes,
   ...mailRoutes,
+  ...triggerRoutes,
   ...searchRoutes,
   ...importRoutes,
   ...exportRoutes,

@@ -32,6 +32,9 @@ const bulkAnswerFields = {
   skippedIds: z.array(z.string()),
 };
 
+/** Whether an Undo stopped any trigger mail, and whether any had already gone. */
+const undoneMailFields = { mailStopped: z.boolean(), mailSent: z.boolean() };
+
 export const pipelineRoutes = defineRoutes({
   getPipeline: {
     summary: 'Every application of a job',
@@ -103,7 +106,7 @@ export const pipelineRoutes = defineRoutes({
     response: z.object({
       application: applicationSchema,
       job: jobSchema,
-      mailStopped: z.boolean(),
+      ...undoneMailFields,
     }),
   },
   moveApplications: {
@@ -120,6 +123,6 @@ export const pipelineRoutes = defineRoutes({
     path: '/jobs/:id/undo-moves',
     access: 'member',
     body: z.object({ moves: movesField }),
-    response: z.object({ ...bulkAnswerFields, mailStopped: z.boolean() }),
+    response: z.object({ ...bulkAnswerFields, ...undoneMailFields }),
   },
 });

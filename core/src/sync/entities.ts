@@ -12,6 +12,7 @@ import { noteEntities } from '../notes/entities';
 import { applicationSchema } from '../pipeline/application';
 import { searchEntities } from '../search/entities';
 import { stageSchema } from '../stages/stage';
+import { triggerEntities } from '../triggers/entities';
 
 /** Everything that the change feed reports and a phone keeps. */
 export const entitySchemas = {
@@ -27,6 +28,7 @@ export const entitySchemas = {
   ...fileEntities,
   ...inboxEntities,
   ...mailEntities,
+  ...triggerEntities,
   ...searchEntities,
 };
 

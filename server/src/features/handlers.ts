@@ -25,6 +25,7 @@ import { searchHandlers } from './search/routes';
 import { stageHandlers } from './stages/routes';
 import { syncHandlers } from './sync/routes';
 import { templateHandlers } from './templates/routes';
+import { triggerHandlers } from './triggers/routes';
 
 /** A route without a handler is a type error here. */
 export const handlers: Handlers<Routes> = {
@@ -53,4 +54,5 @@ export const handlers: Handlers<Routes> = {
   ...stageHandlers,
   ...syncHandlers,
   ...templateHandlers,
+  ...triggerHandlers,
 };

@@ -11,6 +11,7 @@ import { finishHandOver } from './leaving/handOver';
 import { mailInvite } from './members/mailInvite';
 import { noteTasks } from './notes/tasks';
 import { sendEmailTask } from './outgoing/sending';
+import { resumeTriggerMail } from './triggers/resuming';
 
 export const tasks: Task<object>[] = [
   housekeeping,
@@ -19,6 +20,7 @@ export const tasks: Task<object>[] = [
   finishHandOver,
   eraseAgency,
   sendEmailTask,
+  resumeTriggerMail,
   fileApplication,
   deliverWebhook,
   ...fileTasks,

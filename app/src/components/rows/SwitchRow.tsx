@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, View } from 'react-native';
-import { makeStyles, motion, radius } from '../../theme';
+import { makeStyles, motion, radius, spacing } from '../../theme';
 import { useReduceMotion } from '../hooks/useReduceMotion';
+import { Touchable } from '../Touchable';
 import { Row, type RowProps } from './Row';
 
 type Props = Omit<RowProps, 'onPress' | 'trailing'> & {
@@ -11,7 +12,7 @@ type Props = Omit<RowProps, 'onPress' | 'trailing'> & {
 
 const THUMB_TRAVEL = 20;
 
-// Only a picture: the whole row is the switch.
+// Only a picture: what holds it is the switch.
 const Track = ({ checked }: Pick<Props, 'checked'>): ReactElement => {
   const styles = useStyles();
   const duration = useReduceMotion() ? 0 : motion.exitMs;
@@ -49,7 +50,29 @@ export const SwitchRow = ({
   />
 );
 
+/** For the `action` of a row that opens something when pressed. */
+export const Switch = ({
+  label,
+  checked,
+  disabled,
+  onChange,
+}: Pick<Props, 'checked' | 'disabled' | 'onChange'> & {
+  label: string;
+}): ReactElement => (
+  <Touchable
+    role="switch"
+    aria-label={label}
+    aria-checked={checked}
+    disabled={disabled}
+    onPress={() => onChange(!checked)}
+    style={useStyles().alone}
+  >
+    <Track checked={checked} />
+  </Touchable>
+);
+
 const useStyles = makeStyles(colors => ({
+  alone: { justifyContent: 'center', paddingHorizontal: spacing.xs },
   track: {
     width: 48,
     padding: 3,

@@ -14,6 +14,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useScreens } from '../../navigation/useScreens';
 import { sizes } from '../../theme';
 import { RecordFallback } from '../records';
+import { AddingNote } from '../triggers/components/AddingNote';
 import { CandidateChoices } from './adding/CandidateChoices';
 
 const AddCandidatesScreen = ({
@@ -39,6 +40,7 @@ const AddCandidatesScreen = ({
         <>
           <CandidateChoices job={job} />
           <FooterBar>
+            <AddingNote />
             <Columns>
               <Button
                 variant="outline"

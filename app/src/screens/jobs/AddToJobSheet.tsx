@@ -2,7 +2,10 @@ import type { Job } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components';
+import { joinDetails } from '../../format';
+import { useAppSelector } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
+import { selectMailForAdding } from '../triggers/selectors';
 import { JobChoices } from './adding/JobChoices';
 import { useAddToJob } from './adding/useAddToJob';
 
@@ -26,6 +29,9 @@ export const AddToJobSheet = ({
     onAdded?.(job);
   });
   const count = candidateIds.length;
+  const mailCount = useAppSelector(state =>
+    visible ? selectMailForAdding(state, candidateIds) : 0,
+  );
 
   return (
     <>
@@ -35,7 +41,10 @@ export const AddToJobSheet = ({
         visible={visible}
         onClose={onClose}
         title={t('jobs.adding.toJob')}
-        subtitle={count > 1 ? t('jobs.adding.people', { count }) : undefined}
+        subtitle={joinDetails(
+          count > 1 && t('jobs.adding.people', { count }),
+          mailCount > 0 && t('triggers.sendsCount', { count: mailCount }),
+        )}
       >
         <JobChoices
           candidateIds={candidateIds}

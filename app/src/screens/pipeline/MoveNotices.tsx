@@ -6,6 +6,7 @@ import { useDesk } from '../../context/DeskContext';
 import { useAppSelector, useQueue } from '../../hooks';
 import { selectRecords, selectStages } from '../../redux/selectors';
 import type { RootState } from '../../redux/store';
+import { selectFillNote } from '../triggers/mailWords';
 import { useOvertakenToasts } from './useOvertakenToasts';
 import { useOwnMoves } from './useOwnMoves';
 
@@ -23,6 +24,7 @@ export const MoveNotices = (): ReactElement => {
   const queue = useQueue();
   const [jobId, setJobId] = useState<string>();
   const job = useAppSelector(state => selectFullJob(state, jobId));
+  const mailNote = useAppSelector(state => selectFillNote(state, jobId));
   const close = (): void => setJobId(undefined);
   if (jobId && !job) {
     close();
@@ -55,7 +57,7 @@ export const MoveNotices = (): ReactElement => {
       icon="flag-checkered"
       hue="good"
       title={t('pipeline.fill.title')}
-      message={t('pipeline.fill.afterwards', { job: job?.title })}
+      message={`${t('pipeline.fill.afterwards', { job: job?.title })} ${mailNote}`.trim()}
       cancelLabel={t('pipeline.fill.notNow')}
       actions={[
         {

@@ -10,7 +10,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components';
 import { useDesk } from '../../context/DeskContext';
+import { useAppSelector } from '../../hooks';
 import { selectRecords, selectStages } from '../../redux/selectors';
+import { selectFillNote } from '../triggers/mailWords';
 import type { MoveOptions } from './useMoves';
 
 type Move = (cards: Application[], stage: Stage, options: MoveOptions) => void;
@@ -47,6 +49,9 @@ export function useFillPrompt(move: Move): {
   const { store } = useDesk();
   const [question, setQuestion] = useState<Question>();
   const candidate = question?.cards[0]?.candidate;
+  const mailNote = useAppSelector(state =>
+    selectFillNote(state, question?.job.id, question?.cards),
+  );
 
   const answer = (fillJob: boolean) => (): void => {
     setQuestion(undefined);
@@ -75,10 +80,10 @@ export function useFillPrompt(move: Move): {
         title={t('pipeline.fill.title')}
         message={
           candidate &&
-          t('pipeline.fill.message', {
+          `${t('pipeline.fill.message', {
             count: question.cards.length,
             name: candidate.firstName || fullName(candidate),
-          })
+          })} ${mailNote}`.trim()
         }
         actions={[
           { label: t('pipeline.fill.placeAndFill'), onPress: answer(true) },

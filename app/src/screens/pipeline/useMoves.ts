@@ -3,8 +3,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDesk } from '../../context/DeskContext';
 import { useToast } from '../../context/ToastContext';
+import { joinDetails } from '../../format';
 import { useQueue } from '../../hooks';
 import { newId } from '../../services/newId';
+import { undoStops } from '../triggers/mailWords';
+import { selectMailForMove, selectMailForStatus } from '../triggers/selectors';
 
 export type MoveOptions = {
   reason?: string;
@@ -33,10 +36,12 @@ type Moves = {
     options?: MoveOptions,
     onToastPress?: () => void,
   ): Promise<void>;
-  undo(made: MadeMove): Promise<boolean>;
+  undo(made: MadeMove): Promise<void>;
   /** Takes back the move that brought a card to its stage, and says so. */
   undoLatest(card: Application): Promise<void>;
 };
+
+const unwatched = { isWatched: () => false };
 
 export function useMoves(): Moves {
   const { t } = useTranslation();
@@ -66,27 +71,50 @@ export function useMoves(): Moves {
       return key ? { key, jobId, moves } : undefined;
     };
 
+    // The card goes back at once; only the server's answer can say that its mail has gone.
     const undo: Moves['undo'] = async ({ key, jobId, moves }) => {
       if (key && outbox.withdraw(key)) {
-        return true;
+        return;
       }
       const [first] = moves;
-      const undoKey = await (first && moves.length === 1
-        ? queue('undoMove', {
-            params: { id: first.applicationId },
-            body: { moveId: first.moveId },
-          })
-        : queue('undoMoves', { params: { id: jobId }, body: { moves } }));
-      return undoKey !== undefined;
+      const outcome = await (first && moves.length === 1
+        ? outbox.submit(
+            'undoMove',
+            {
+              params: { id: first.applicationId },
+              body: { moveId: first.moveId },
+            },
+            unwatched,
+          )
+        : outbox.submit(
+            'undoMoves',
+            { params: { id: jobId }, body: { moves } },
+            unwatched,
+          ));
+      if (outcome.status === 'accepted' && outcome.answer.mailSent) {
+        showToast({
+          tone: 'error',
+          message: t('pipeline.undone', { count: moves.length }),
+          detail: t(
+            outcome.answer.mailStopped
+              ? 'triggers.someSent'
+              : 'triggers.alreadySent',
+          ),
+        });
+      } else if (
+        outcome.status === 'refused' &&
+        outcome.problem.code === 'not_stored'
+      ) {
+        showToast({ tone: 'error', message: outcome.problem.message });
+      }
     };
 
-    const undoAndTell = async (made: MadeMove): Promise<void> => {
-      if (await undo(made)) {
-        showToast({
-          tone: 'info',
-          message: t('pipeline.undone', { count: made.moves.length }),
-        });
-      }
+    const undoAndTell = (made: MadeMove): Promise<void> => {
+      showToast({
+        tone: 'info',
+        message: t('pipeline.undone', { count: made.moves.length }),
+      });
+      return undo(made);
     };
 
     return {
@@ -95,12 +123,21 @@ export function useMoves(): Moves {
       async moveAndTell(cards, stage, options, onToastPress) {
         const made = await move(cards, stage, options);
         if (made) {
+          const state = store.getState();
+          const mailCount =
+            selectMailForMove(state, cards, stage.id) +
+            (options?.fillJob
+              ? selectMailForStatus(state, made.jobId, 'filled', cards)
+              : 0);
           showToast({
             message: t('pipeline.moved', {
               count: made.moves.length,
               stage: stage.name,
             }),
-            detail: options?.fillJob ? t('pipeline.fill.done') : undefined,
+            detail: joinDetails(
+              options?.fillJob && t('pipeline.fill.done'),
+              undoStops(mailCount),
+            ),
             action: {
               label: t('common.undo'),
               onPress: () => undoAndTell(made),

@@ -7,6 +7,7 @@ type Look = { icon: IconName; hue: Hue };
 const looks: Record<Activity['kind'], Look> = {
   email_sent: { icon: 'email-fast-outline', hue: 'sky' },
   email_received: { icon: 'email-outline', hue: 'sky' },
+  email_skipped: { icon: 'email-off-outline', hue: 'amber' },
   record_created: { icon: 'plus', hue: 'teal' },
   record_updated: { icon: 'pencil-outline', hue: 'slate' },
   record_deleted: { icon: 'trash-can-outline', hue: 'bad' },

@@ -81,6 +81,7 @@ export class Reader {
     const [{ member, agency }] = await Promise.all([
       this.call('getMe', {}),
       this.call('listStages', {}),
+      this.call('listTriggers', {}),
       this.call('getFeedSettings', {}),
       this.readTeam(),
     ]);

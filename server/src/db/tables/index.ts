@@ -12,6 +12,7 @@ import { recordTables } from './records';
 import { searchTables } from './search';
 import type { Table } from './table';
 import { termTables } from './terms';
+import { triggerTables } from './triggers';
 
 /** Every table whose rows belong to one agency and have the key (agencyId, id). */
 export const tables = {
@@ -26,6 +27,7 @@ export const tables = {
   ...termTables,
   ...inboxTables,
   ...mailTables,
+  ...triggerTables,
   ...importTables,
   ...searchTables,
 };

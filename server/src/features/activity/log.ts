@@ -1,4 +1,4 @@
-import type { Rows } from '../../db/tables';
+import type { Rows, TableName } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { touchRecord } from '../search/indexing';
 
@@ -13,13 +13,18 @@ export type NewActivity = Pick<
 const padded = (count: number, digits: number): string =>
   count.toString(36).padStart(digits, '0');
 
+/** Text that sorts a table's next row after all before it, also within one write. */
+export function positionIn(tx: WriteTx, table: TableName): string {
+  const earlierInWrite = tx.touched.get(table)?.size ?? 0;
+  return padded(tx.agency.version, 7) + padded(earlierInWrite, 3);
+}
+
 /** Offline work is dated when it was done, not when it arrived. */
 export async function logActivity(
   tx: WriteTx,
   entry: NewActivity,
 ): Promise<ActivityRow> {
   const { at } = tx.edit;
-  const earlierInWrite = tx.touched.get('activities')?.size ?? 0;
   if (entry.recordType && entry.recordId) {
     await touchRecord(tx, entry.recordType, entry.recordId, at);
   }
@@ -30,6 +35,6 @@ export async function logActivity(
     ...entry,
     memberId: tx.memberId,
     at,
-    position: at + padded(tx.agency.version, 7) + padded(earlierInWrite, 3),
+    position: at + positionIn(tx, 'activities'),
   });
 }

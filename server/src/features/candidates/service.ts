@@ -12,6 +12,7 @@ import { linkSourceEmail } from '../inbox/linking';
 import { withStoredPhones } from '../records/addresses';
 import { getRecord } from '../records/lookup';
 import type { Edited } from '../records/recordKeeper';
+import { fireCandidateCreated } from '../triggers/events';
 import { refuseDuplicate } from './duplicates';
 import { candidates } from './keeper';
 import { allowForMerges } from './lateEdits';
@@ -40,6 +41,7 @@ export async function createCandidate(
     await logActivity(tx, added);
   }
   await linkSourceEmail(tx, sourceEmailId, 'candidate', candidate.id);
+  await fireCandidateCreated(tx, candidate);
   return candidate;
 }
 

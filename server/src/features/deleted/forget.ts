@@ -9,6 +9,7 @@ import { forgetCards } from '../pipeline/forgetting';
 import { saveAddresses } from '../records/addresses';
 import { removeDeletion } from '../records/deletions';
 import { tableOf } from '../records/lookup';
+import { forgetFirings } from '../triggers/log';
 import { leaveForScrub } from './scrub';
 
 async function forgetRecord(
@@ -23,6 +24,7 @@ async function forgetRecord(
   if (type === 'candidate') {
     await forgetDuplicatesOf(tx, id);
     await forgetFilesOf(tx, id);
+    await forgetFirings(tx, id);
     await forgetCards(tx, { candidateId: id });
   }
   if (type === 'job') {

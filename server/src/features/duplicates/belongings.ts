@@ -8,6 +8,7 @@ import { refreshNotes } from '../notes/recordNotes';
 const ownerColumns = {
   applications: 'candidateId',
   files: 'candidateId',
+  firings: 'candidateId',
   notes: 'recordId',
   activities: 'recordId',
 } as const satisfies { [Name in TableName]?: keyof Rows[Name] };

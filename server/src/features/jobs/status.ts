@@ -3,6 +3,7 @@ import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { conflict } from '../../errors';
 import type { Edited } from '../records/recordKeeper';
+import { fireJobStatusChanged } from '../triggers/events';
 import { jobs } from './keeper';
 
 const described: Record<JobStatus, string> = {
@@ -25,10 +26,14 @@ export async function changeJobStatus(
       `This job is ${described[job.status]}, so it can't be marked ${described[status]}.`,
     );
   }
-  return jobs.edit(
+  const edited = await jobs.edit(
     tx,
     job,
     { status },
     { kind: 'job_status_changed', detail: { status } },
   );
+  if (edited.status !== job.status) {
+    await fireJobStatusChanged(tx, edited);
+  }
+  return edited;
 }

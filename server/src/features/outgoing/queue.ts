@@ -14,7 +14,7 @@ import { sendEmailTask } from './sending';
 
 type EmailRow = Rows['emails'];
 
-type Outgoing = Pick<EmailRow, 'to' | 'subject' | 'bodyText'> &
+export type Outgoing = Pick<EmailRow, 'to' | 'subject' | 'bodyText'> &
   Partial<
     Pick<
       EmailRow,

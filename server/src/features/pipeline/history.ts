@@ -2,6 +2,8 @@ import type { JobStatus } from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { logActivity, type NewActivity } from '../activity/log';
+import { fireStageEntered } from '../triggers/events';
+import { stopTriggerMail, type MailFate } from '../triggers/stopping';
 import type { Card } from './cards';
 
 type Activity = Rows['activities'];
@@ -50,6 +52,7 @@ export async function enterStage(
         }
       : { kind: 'added_to_job', detail: destination },
   );
+  await fireStageEntered(tx, card);
 }
 
 /** Takes back what followed from a move, now that its card is back in `stage`. */
@@ -58,13 +61,13 @@ export async function undoEnterStage(
   card: Card,
   stage: Rows['stages'],
   move: Activity,
-): Promise<{ mailStopped: boolean }> {
+): Promise<MailFate> {
   await tx.update('activities', move, { tally: null });
   await logCardActivity(tx, card, {
     kind: 'move_undone',
     detail: { stageId: stage.id, stageName: stage.name },
   });
-  return { mailStopped: false };
+  return stopTriggerMail(tx, { cause: move.id }, 'The move was undone');
 }
 
 /** The move that brought a card to its stage, if the acting member made it. */

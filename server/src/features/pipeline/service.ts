@@ -11,6 +11,7 @@ import { conflict, notFound } from '../../errors';
 import type { Result } from '../../http/handlers';
 import { getRecord } from '../records/lookup';
 import { listStages } from '../stages/service';
+import { stopTriggerMail } from '../triggers/stopping';
 import { getCardInJob, shiftJobCount } from './cards';
 import { enterStage, logCardActivity } from './history';
 
@@ -79,6 +80,11 @@ export async function removeFromJob(
   const { card, job } = await getCardInJob(tx, id);
   await tx.remove('applications', card.id);
   await logCardActivity(tx, card, { kind: 'removed_from_job' });
+  await stopTriggerMail(
+    tx,
+    { candidateId: card.candidateId, applicationId: card.id },
+    'Removed from the job',
+  );
   return {
     application: { ...card, version: tx.agency.version, deletedAt: tx.now },
     job: await shiftJobCount(tx, job, card.stageId, null),

@@ -11,6 +11,8 @@ import type { Result } from '../../http/handlers';
 import { jobs } from '../jobs/keeper';
 import { getRecord } from '../records/lookup';
 import { getStage } from '../stages/service';
+import { statusCause } from '../triggers/causes';
+import { stopTriggerMail, type MailFate } from '../triggers/stopping';
 import {
   getCardInJob,
   getNamedMoves,
@@ -19,11 +21,7 @@ import {
 } from './cards';
 import { findOwnMove, undoEnterStage } from './history';
 
-type Undone = {
-  card: Card;
-  mailStopped: boolean;
-  statusBeforeFill?: JobStatus;
-};
+type Undone = MailFate & { card: Card; statusBeforeFill?: JobStatus };
 
 /** As if the undone move had never been made, so that it cannot overtake a teammate's. */
 function stampsAfterUndo(
@@ -95,7 +93,15 @@ async function undoCards(
   const status = undone.find(
     outcome => outcome.statusBeforeFill,
   )?.statusBeforeFill;
+  const fates: MailFate[] = [...undone];
   if (status && job.status === 'filled') {
+    fates.push(
+      await stopTriggerMail(
+        tx,
+        { cause: statusCause(job) },
+        'The fill was undone',
+      ),
+    );
     // Undo is the one way back from filled, so it goes round the table of status moves.
     job = await jobs.edit(
       tx,
@@ -108,7 +114,8 @@ async function undoCards(
     applications: undone.map(outcome => outcome.card),
     job,
     skippedIds,
-    mailStopped: undone.some(outcome => outcome.mailStopped),
+    mailStopped: fates.some(fate => fate.mailStopped),
+    mailSent: fates.some(fate => fate.mailSent),
   };
 }
 

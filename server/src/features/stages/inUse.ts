@@ -11,5 +11,6 @@ export async function isStageInUse(
     .where('stageId', '=', stageId)
     .limit(1)
     .executeTakeFirst();
-  return card !== undefined;
+  const triggers = await db.list('triggers', { targetValue: stageId });
+  return card !== undefined || triggers.length > 0;
 }

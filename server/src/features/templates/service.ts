@@ -1,8 +1,8 @@
-import type { BodyOf } from '@deskhand/core';
+import { findUnfillable, type BodyOf } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
-import { conflict, notFound } from '../../errors';
+import { conflict, invalid, notFound } from '../../errors';
 
 type TemplateRow = Rows['templates'];
 
@@ -42,7 +42,20 @@ export async function updateTemplate(
   id: string,
   changes: BodyOf<'updateTemplate'>,
 ): Promise<TemplateRow> {
-  return tx.update('templates', await getTemplate(tx, id), changes);
+  const template = await getTemplate(tx, id);
+  for (const { event } of await tx.list('triggers', { templateId: id })) {
+    const unfillable = findUnfillable(
+      { ...template, ...changes },
+      { hasJob: event !== 'candidate_created' },
+    );
+    if (unfillable) {
+      throw invalid(
+        changes.subject?.includes(unfillable) ? 'subject' : 'body',
+        `A trigger sends this template, and can't fill in {{${unfillable}}}`,
+      );
+    }
+  }
+  return tx.update('templates', template, changes);
 }
 
 export async function deleteTemplate(
@@ -50,6 +63,12 @@ export async function deleteTemplate(
   id: string,
 ): Promise<Record<string, never>> {
   await getTemplate(tx, id);
+  if ((await tx.list('triggers', { templateId: id })).length > 0) {
+    throw conflict(
+      'template_in_use',
+      'A trigger sends this template. Change or delete that trigger first.',
+    );
+  }
   await tx.remove('templates', id);
   return {};
 }

@@ -1,4 +1,4 @@
-import type { AutomaticKind } from '@deskhand/core';
+import { isNoReplyAddress, type AutomaticKind } from '@deskhand/core';
 import type { ParsedMail } from 'mailparser';
 import { headerOf, senderOf } from './headers';
 
@@ -24,8 +24,6 @@ const noticeSigns: Signs = {
 const awaySubject =
   /^(automatic reply|auto[ -]?(reply|response)|out of office auto ?reply|automatische antwort|réponse automatique|respuesta automática|automatisch antwoord|risposta automatica) ?:/i;
 
-const noReplyAddress = /(^|[._+-])(no|do[._-]?not)[._-]?reply([._+-][^@]*)?@/;
-
 /** What the headers say of a message that is no delivery report. Null if a person wrote it. */
 export function automaticKindOf(mail: ParsedMail): AutomaticKind | null {
   const shows = (signs: Signs): boolean =>
@@ -36,7 +34,7 @@ export function automaticKindOf(mail: ParsedMail): AutomaticKind | null {
   if (shows(autoReplySigns) || awaySubject.test(mail.subject ?? '')) {
     return 'auto_reply';
   }
-  if (shows(noticeSigns) || noReplyAddress.test(senderOf(mail).email)) {
+  if (shows(noticeSigns) || isNoReplyAddress(senderOf(mail).email)) {
     return 'notice';
   }
   return shows({ 'return-path': /^< ?>$/ }) ? 'auto_reply' : null;

@@ -28,6 +28,7 @@ import tabs from './tabs.json';
 import team from './team.json';
 import templates from './templates.json';
 import timeline from './timeline.json';
+import triggers from './triggers.json';
 
 export const en = {
   activity,
@@ -60,4 +61,5 @@ export const en = {
   team,
   templates,
   timeline,
+  triggers,
 };

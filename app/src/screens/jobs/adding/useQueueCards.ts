@@ -4,6 +4,8 @@ import { useDesk } from '../../../context/DeskContext';
 import { useToast } from '../../../context/ToastContext';
 import { useQueue } from '../../../hooks';
 import { newId } from '../../../services/newId';
+import { undoStops } from '../../triggers/mailWords';
+import { selectMailForAdding } from '../../triggers/selectors';
 
 /** Queues a card for each person and offers Undo. Resolves with whether they are on the device. */
 export function useQueueCards(): (
@@ -11,7 +13,7 @@ export function useQueueCards(): (
   candidateIds: string[],
 ) => Promise<boolean> {
   const { t } = useTranslation();
-  const { outbox } = useDesk();
+  const { outbox, store } = useDesk();
   const { showToast } = useToast();
   const queue = useQueue();
 
@@ -36,6 +38,7 @@ export function useQueueCards(): (
     };
     showToast({
       message: t('jobs.adding.done', { count: cards.length, title }),
+      detail: undoStops(selectMailForAdding(store.getState(), candidateIds)),
       action: { label: t('common.undo'), onPress: undo },
     });
     return true;

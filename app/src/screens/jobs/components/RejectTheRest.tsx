@@ -8,6 +8,7 @@ import { selectStages } from '../../../redux/selectors';
 import { spacing } from '../../../theme';
 import { useJobCards } from '../../pipeline/useJobCards';
 import { useMoves } from '../../pipeline/useMoves';
+import { selectMailForMove } from '../../triggers/selectors';
 
 type Props = {
   /** Filled or closed. */
@@ -29,11 +30,14 @@ export const RejectTheRest = ({
   const waiting = useJobCards(job.id).filter(card =>
     stages.some(({ id, kind }) => id === card.stageId && kind === 'active'),
   );
+  const cards = waiting.slice(0, maxCardsPerMove);
+  const mailCount = useAppSelector(state =>
+    selectMailForMove(state, cards, rejected?.id ?? ''),
+  );
   if (!rejected || waiting.length === 0) {
     return null;
   }
 
-  const cards = waiting.slice(0, maxCardsPerMove);
   const reject = (): void => {
     onAskingChange(false);
     const reason = t(
@@ -74,7 +78,15 @@ export const RejectTheRest = ({
             onPress: reject,
           },
         ]}
-      />
+      >
+        {mailCount > 0 && (
+          <Banner
+            hue="amber"
+            icon="email-outline"
+            message={t('triggers.sendsCount', { count: mailCount })}
+          />
+        )}
+      </Dialog>
     </>
   );
 };

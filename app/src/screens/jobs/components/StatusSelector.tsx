@@ -6,7 +6,11 @@ import {
 } from '@deskhand/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { MenuSheet, type IconName, type MenuItem } from '../../../components';
+import { joinDetails } from '../../../format';
+import { useAppSelector } from '../../../hooks';
+import { selectMailForStatus } from '../../triggers/selectors';
 import { useChangeStatus } from '../useChangeStatus';
 import { useCopyItem } from '../useCopyItem';
 import { FillJobDialog } from './FillJobDialog';
@@ -32,6 +36,14 @@ export const StatusSelector = ({ job, onEnded }: Props): ReactElement => {
   const [asking, setAsking] = useState<'status' | 'fill'>();
   const close = (): void => setAsking(undefined);
   const unlisted = !job.publishToWebsite && !job.postToBoards;
+  const mailNotes = useAppSelector(
+    state =>
+      nextStatuses[job.status].map(status => {
+        const count = selectMailForStatus(state, job.id, status);
+        return count > 0 && t('triggers.sendsCount', { count });
+      }),
+    shallowEqual,
+  );
 
   async function moveTo(status: NextStatus): Promise<void> {
     close();
@@ -40,12 +52,14 @@ export const StatusSelector = ({ job, onEnded }: Props): ReactElement => {
     }
   }
 
-  const moves = nextStatuses[job.status].map((status): MenuItem => ({
+  const moves = nextStatuses[job.status].map((status, index): MenuItem => ({
     label: t(`timeline.choices.status.${status}`),
-    detail:
+    detail: joinDetails(
       status === 'open' && unlisted
         ? t('jobs.status.openUnlisted')
         : t(`jobs.status.effect.${status}`),
+      mailNotes[index],
+    ),
     icon: icons[status],
     hue: statusHues[status],
     // Filling is the one move with no way back.
@@ -63,6 +77,7 @@ export const StatusSelector = ({ job, onEnded }: Props): ReactElement => {
         items={job.status === 'filled' ? [copyItem(job)] : moves}
       />
       <FillJobDialog
+        jobId={job.id}
         visible={asking === 'fill'}
         onClose={close}
         onFill={() => moveTo('filled')}

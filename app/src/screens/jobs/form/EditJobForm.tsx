@@ -76,6 +76,7 @@ export const EditJobForm = ({ job, fix }: Props): ReactElement => {
         <JobFormFields form={form} clientName={job.clientName} onSave={save} />
       </FormScreen>
       <FillJobDialog
+        jobId={job.id}
         visible={question !== undefined}
         cause={t('jobs.fill.noOpeningLeft')}
         onFill={() => question?.answer(true)}

@@ -34,6 +34,13 @@ export const AgencyRows = (): ReactElement => {
         />
         <Row
           chevron
+          icon="email-fast-outline"
+          hue="pink"
+          title={t('triggers.title')}
+          onPress={() => open('Triggers')}
+        />
+        <Row
+          chevron
           icon="text-box-outline"
           hue="teal"
           title={t('templates.title')}

@@ -6,8 +6,9 @@ import { WaitingMark } from '../../../components/connected';
 import { daysSince } from '../../../format';
 import { makeStyles, radius, spacing } from '../../../theme';
 import { avatarSize, nameLines, outcomeOf, type CardShape } from '../cardSize';
-import { cardActionLabels, formatAge, formatStart } from '../cardWords';
+import { formatAge, formatStart } from '../cardWords';
 import { isStale } from '../lanes';
+import { CardPrompt } from './CardPrompt';
 
 type Props = {
   card: Application;
@@ -115,15 +116,7 @@ export const CardFace = ({
               {outcomeLabel}
             </Text>
           ) : (
-            selected === undefined && (
-              <MetaItem
-                bold
-                icon="swap-horizontal"
-                color="brandInk"
-                label={cardActionLabels.move}
-                numberOfLines={1}
-              />
-            )
+            selected === undefined && <CardPrompt card={card} />
           )}
         </View>
       </View>

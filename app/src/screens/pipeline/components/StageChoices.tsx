@@ -1,24 +1,17 @@
 import type { Application, Job, Stage } from '@deskhand/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import {
-  ChipRow,
-  Dot,
-  MetaItem,
-  Pill,
-  RowGroup,
-  Text,
-  Touchable,
-} from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import { ChipRow, MetaItem, RowGroup, Text } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { selectStages } from '../../../redux/selectors';
-import { makeStyles, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { arrowKeyProps } from '../platformProps';
 import { nextStage } from '../lanes';
 import { stageHue } from '../stageHue';
 import { wouldFill } from '../useFillPrompt';
 import { ReasonChips } from './ReasonChips';
+import { StageChoice } from './StageChoice';
 
 type Props = {
   job: Job;
@@ -35,7 +28,6 @@ export const StageChoices = ({
   onChoose,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const styles = useStyles();
   const stages = useAppSelector(selectStages);
   const next = current && nextStage(current, stages);
   const rejected = stages.find(({ kind }) => kind === 'rejected');
@@ -62,36 +54,15 @@ export const StageChoices = ({
     <RowGroup {...arrowKeyProps}>
       {stages.map(stage => (
         <View key={stage.id}>
-          <Touchable
-            feedback="tint"
-            aria-label={
-              stage === current
-                ? undefined
-                : t('pipeline.moveTo', { stage: stage.name })
-            }
-            disabled={stage === current}
+          <StageChoice
+            stage={stage}
+            hue={stageHue(stage, stages)}
+            cards={cards}
+            isCurrent={stage === current}
+            isNext={stage === next}
+            note={noteOn(stage)}
             onPress={() => onChoose(stage)}
-            style={[
-              styles.row,
-              stage === current && styles.current,
-              stage === next && styles.next,
-            ]}
-          >
-            <Dot hue={stageHue(stage, stages)} />
-            <View style={styles.name}>
-              <Text
-                variant="lead"
-                color={stage === current ? 'inkSoft' : 'ink'}
-                style={styles.shrinks}
-              >
-                {stage.name}
-              </Text>
-              {stage === next && (
-                <Pill solid hue="brand" label={t('pipeline.sheet.next')} />
-              )}
-            </View>
-            {noteOn(stage)}
-          </Touchable>
+          />
           {stage === rejected && stage !== current && (
             <View style={styles.reasons}>
               <ChipRow wrap>
@@ -105,27 +76,11 @@ export const StageChoices = ({
   );
 };
 
-const useStyles = makeStyles(colors => ({
-  row: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.cardX,
-    paddingVertical: spacing.xs,
-  },
-  current: { backgroundColor: colors.well },
-  next: { backgroundColor: colors.brandWash },
-  name: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
+const styles = StyleSheet.create({
   shrinks: { flexShrink: 1 },
   reasons: {
     marginTop: -spacing.xs,
     paddingHorizontal: spacing.cardX,
     paddingBottom: spacing.sm,
   },
-}));
+});

@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import { useRead } from '../../../hooks';
 import { spacing } from '../../../theme';
+import { StageMailNote } from '../../triggers/components/StageMailNote';
 import { ReasonChips } from '../components/ReasonChips';
 import { ReviewProfile } from './ReviewProfile';
 import { SwipeCard } from './SwipeCard';
@@ -60,6 +61,8 @@ export const ReviewDeck = ({
         </SwipeCard>
       </View>
       <FooterBar style={styles.footer}>
+        <StageMailNote card={card} stage={next} />
+        <StageMailNote card={card} stage={rejected} />
         <View style={styles.reasons}>
           <ChipRow>
             <Text variant="meta" color="inkSoft">

@@ -1,0 +1,99 @@
+import type { Application, Stage } from '@deskhand/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { Dot, MetaItem, Pill, Text, Touchable } from '../../../components';
+import { useAppSelector } from '../../../hooks';
+import { makeStyles, spacing, type Hue } from '../../../theme';
+import { selectMoveNote } from '../../triggers/mailWords';
+
+type Props = {
+  stage: Stage;
+  hue: Hue;
+  cards: Application[];
+  isCurrent: boolean;
+  isNext: boolean;
+  /** What else to know of this move, besides its mail. */
+  note: ReactNode;
+  onPress(): void;
+};
+
+export const StageChoice = ({
+  stage,
+  hue,
+  cards,
+  isCurrent,
+  isNext,
+  note,
+  onPress,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const mail = useAppSelector(
+    state => (isCurrent ? undefined : selectMoveNote(state, cards, stage.id)),
+    shallowEqual,
+  );
+  const label = [t('pipeline.moveTo', { stage: stage.name }), mail?.spoken];
+  const mailColor = isNext ? 'brandInk' : 'inkSoft';
+
+  return (
+    <Touchable
+      feedback="tint"
+      aria-label={isCurrent ? undefined : label.filter(Boolean).join(', ')}
+      disabled={isCurrent}
+      onPress={onPress}
+      style={[styles.row, isCurrent && styles.current, isNext && styles.next]}
+    >
+      <Dot hue={hue} />
+      <View style={styles.name}>
+        <Text
+          variant="lead"
+          color={isCurrent ? 'inkSoft' : 'ink'}
+          style={styles.shrinks}
+        >
+          {stage.name}
+        </Text>
+        {isNext && <Pill solid hue="brand" label={t('pipeline.sheet.next')} />}
+      </View>
+      <View style={styles.notes}>
+        {mail && (
+          <MetaItem
+            icon={mail.sends ? 'email-outline' : 'email-off-outline'}
+            color={mail.sends ? mailColor : 'amberInk'}
+            label={mail.shown}
+            numberOfLines={2}
+          />
+        )}
+        {note}
+      </View>
+    </Touchable>
+  );
+};
+
+const useStyles = makeStyles(colors => ({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.cardX,
+    paddingVertical: spacing.xs,
+  },
+  current: { backgroundColor: colors.well },
+  next: { backgroundColor: colors.brandWash },
+  name: {
+    maxWidth: '60%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  shrinks: { flexShrink: 1 },
+  notes: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+}));

@@ -1,0 +1,4 @@
+export * from './firing';
+export * from './obstacle';
+export * from './routes';
+export * from './trigger';
