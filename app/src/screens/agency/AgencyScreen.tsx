@@ -11,12 +11,10 @@ import {
 } from '../../components';
 import { FormScreen, SyncBanner } from '../../components/connected';
 import { useDesk } from '../../context/DeskContext';
-import { useToast } from '../../context/ToastContext';
-import { useAppSelector, useFields, useRead } from '../../hooks';
+import { useAppSelector, useFields, useRead, useSharing } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { selectAgency, selectOnline } from '../../redux/selectors';
 import { accountReceived } from '../../redux/slice/accountSlice';
-import { copyText } from '../../services/sharing';
 import { ConnectionNeeded } from '../more/components/ConnectionNeeded';
 
 const choiceFields = ['country', 'timeZone', 'currency'] as const;
@@ -32,7 +30,7 @@ const AgencyScreen = (): ReactElement => {
   const { t } = useTranslation();
   const { call, store } = useDesk();
   const { back } = useScreens();
-  const { showToast } = useToast();
+  const { copy } = useSharing();
   const online = useAppSelector(selectOnline);
   const { name, country, timeZone, currency, inboundAddress } =
     useAppSelector(selectAgency);
@@ -48,11 +46,6 @@ const AgencyScreen = (): ReactElement => {
       );
       back();
     });
-
-  const copyAddress = async (): Promise<void> => {
-    await copyText(inboundAddress);
-    showToast({ message: t('common.copied') });
-  };
 
   return (
     <FormScreen
@@ -93,7 +86,7 @@ const AgencyScreen = (): ReactElement => {
               size={20}
               color="brandInk"
               label={t('inbox.address.copy')}
-              onPress={copyAddress}
+              onPress={() => copy(inboundAddress)}
             />
           }
         />

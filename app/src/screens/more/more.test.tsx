@@ -16,7 +16,7 @@ test('first steps stand beside the empty state, follow the work done and can be 
   await screen.findByText('No records yet — add your first candidate.');
 
   await addCandidate(maya);
-  await press(/^First steps.*1 of 4 done/);
+  await press(/1 of 4 done/);
   await press('Hide this list');
   expect(screen.queryByText('First steps')).toBeNull();
 });

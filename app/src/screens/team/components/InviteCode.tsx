@@ -5,11 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Columns, Text } from '../../../components';
 import { useSession } from '../../../context/SessionContext';
-import { useToast } from '../../../context/ToastContext';
 import { formatDate } from '../../../format';
-import { useAppSelector } from '../../../hooks';
+import { useAppSelector, useSharing } from '../../../hooks';
 import { selectAgency } from '../../../redux/selectors';
-import { copyText, shareText } from '../../../services/sharing';
 import { makeStyles, radius, spacing } from '../../../theme';
 
 type Props = { invitee: Member; onShare: () => void };
@@ -20,7 +18,7 @@ export const InviteCode = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { showToast } = useToast();
+  const { copy, share } = useSharing();
   const { serverUrl } = useSession().session;
   const agency = useAppSelector(selectAgency);
 
@@ -28,18 +26,16 @@ export const InviteCode = ({
     return <Text color="inkSoft">{t('team.expired')}</Text>;
   }
 
-  const sayCopied = (): void => showToast({ message: t('common.copied') });
-  const share = async (): Promise<void> => {
+  const shareInvitation = (): Promise<void> => {
     onShare();
-    const invitation = t('team.invitation', {
-      agency: agency.name,
-      serverUrl,
-      email,
-      inviteCode,
-    });
-    if ((await shareText(invitation)) === 'copied') {
-      sayCopied();
-    }
+    return share(
+      t('team.invitation', {
+        agency: agency.name,
+        serverUrl,
+        email,
+        inviteCode,
+      }),
+    );
   };
 
   return (
@@ -63,12 +59,12 @@ export const InviteCode = ({
           variant="outline"
           icon="content-copy"
           label={t('team.copyCode')}
-          onPress={() => copyText(inviteCode).then(sayCopied)}
+          onPress={() => copy(inviteCode)}
         />
         <Button
           icon="share-variant-outline"
           label={t('common.share')}
-          onPress={share}
+          onPress={shareInvitation}
         />
       </Columns>
     </>
