@@ -52,8 +52,7 @@ test("switches a board's feed off, and shows the new address after the links are
   await screen.findByText('Off');
 
   await press('Replace links');
-  await screen.findByText('Replace every public link?');
-  await press('Replace links');
+  await press('Replace every link');
   await screen.findByText('Links replaced');
   const { agency } = await maya.call('getMe');
   expect(agency.feedToken).not.toBe(maya.agency.feedToken);

@@ -13,7 +13,6 @@ export const ReplaceLinks = (): ReactElement => {
   const { run, busy } = useServerAction();
   const online = useAppSelector(selectOnline);
   const [asking, setAsking] = useState(false);
-  const label = t('feeds.replace.label');
 
   async function replace(): Promise<void> {
     const replaced = await run(() => call('replaceFeedToken', {}));
@@ -29,7 +28,7 @@ export const ReplaceLinks = (): ReactElement => {
         <Row
           icon="link-variant-off"
           hue="bad"
-          title={label}
+          title={t('feeds.replace.label')}
           titleColor="badInk"
           subtitle={!online && t('common.needsConnection')}
           disabled={!online}
@@ -43,7 +42,14 @@ export const ReplaceLinks = (): ReactElement => {
         hue="bad"
         title={t('feeds.replace.question')}
         message={t('feeds.replace.consequence')}
-        actions={[{ label, variant: 'danger', busy, onPress: replace }]}
+        actions={[
+          {
+            label: t('feeds.replace.confirm'),
+            variant: 'danger',
+            busy,
+            onPress: replace,
+          },
+        ]}
       />
     </>
   );
