@@ -4,6 +4,7 @@ import { clientScreens } from '../screens/clients/screens';
 import { deletedScreens } from '../screens/deleted/screens';
 import { duplicateScreens } from '../screens/duplicates/screens';
 import { feedScreens } from '../screens/feeds/screens';
+import { importScreens } from '../screens/imports/screens';
 import { inboxScreens } from '../screens/inbox/screens';
 import { jobScreens } from '../screens/jobs/screens';
 import { mailScreens } from '../screens/mail/screens';
@@ -20,6 +21,7 @@ export const screens: ScreenTable<ScreenParams> = {
   ...deletedScreens,
   ...duplicateScreens,
   ...feedScreens,
+  ...importScreens,
   ...inboxScreens,
   ...jobScreens,
   ...mailScreens,

@@ -4,6 +4,7 @@ import type { ClientParams } from '../screens/clients/screens';
 import type { DeletedParams } from '../screens/deleted/screens';
 import type { DuplicateParams } from '../screens/duplicates/screens';
 import type { FeedParams } from '../screens/feeds/screens';
+import type { ImportParams } from '../screens/imports/screens';
 import type { InboxParams } from '../screens/inbox/screens';
 import type { JobParams } from '../screens/jobs/screens';
 import type { MailParams } from '../screens/mail/screens';
@@ -18,6 +19,7 @@ export type ScreenParams = ActivityParams &
   DeletedParams &
   DuplicateParams &
   FeedParams &
+  ImportParams &
   InboxParams &
   JobParams &
   MailParams &

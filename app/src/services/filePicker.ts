@@ -11,7 +11,7 @@ export type { FileKind, PickedFile };
 
 const systemTypes: Record<FileKind, string[]> = {
   resume: [types.pdf, types.docx, types.doc],
-  sheet: [types.csv, types.xlsx].flat(),
+  sheet: [types.csv, types.xlsx, types.plainText].flat(),
   zip: [types.zip],
   image: [types.images],
   any: [types.allFiles],

@@ -2,7 +2,7 @@ import type { FileKind, PickedFile, PickFiles } from './platformTypes';
 
 const extensions: Record<FileKind, string[]> = {
   resume: ['.pdf', '.docx', '.doc'],
-  sheet: ['.csv', '.xlsx'],
+  sheet: ['.csv', '.tsv', '.txt', '.xlsx'],
   zip: ['.zip'],
   image: ['.png', '.jpg', '.jpeg', '.webp'],
   any: [],

@@ -55,6 +55,8 @@ export const sheetPreviewSchema = sheetChoicesSchema.extend({
       row: z.number(),
       name: z.string(),
       details: z.array(z.string()),
+      email: z.string().nullable(),
+      phone: z.string().nullable(),
       duplicate: z.boolean(),
     }),
   ),

@@ -1,4 +1,4 @@
-import { emailField, phoneField, storedPhone } from '@deskhand/core';
+import { emailField, phoneField, phoneKey, storedPhone } from '@deskhand/core';
 
 const fewestDigits = 6;
 
@@ -49,4 +49,14 @@ export function findPhones(text: string, country: string | null): string[] {
     .flatMap(part => phoneField.safeParse(part).data ?? [])
     .filter(phone => countDigits(phone) >= fewestDigits && !phone.includes('@'))
     .map(phone => restorePhone(phone, country));
+}
+
+/** Parsing a number is the dearest part of reading a row, so one in international form is not parsed again. */
+export function storedPhoneKey(
+  stored: string,
+  country: string | null,
+): string | undefined {
+  return /^\+\d{6,}$/.test(stored)
+    ? stored.slice(1)
+    : phoneKey(stored, country);
 }

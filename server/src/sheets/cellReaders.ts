@@ -2,6 +2,7 @@ import {
   candidatePatchSchema,
   clientPatchSchema,
   line,
+  storedPhone,
   validate,
   type ColumnTarget,
 } from '@deskhand/core';
@@ -115,13 +116,16 @@ export function createCellReader(
     }
     case 'email':
     case 'phone':
-      return verbatim
-        ? text =>
+      if (!verbatim) {
+        return text => readAddresses(text, target, country);
+      }
+      return target === 'email'
+        ? text => asField('otherEmails', splitList(text))
+        : text =>
             asField(
-              target === 'email' ? 'otherEmails' : 'otherPhones',
-              splitList(text),
-            )
-        : text => readAddresses(text, target, country);
+              'otherPhones',
+              splitList(text).map(phone => storedPhone(phone, country)),
+            );
     case 'skills':
     case 'tags':
     case 'links':

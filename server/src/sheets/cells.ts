@@ -1,6 +1,9 @@
 /** A cell's text, without what spreadsheets wrap around it to keep it as text or make it a link. */
 export function cleanCell(typed: string): string {
-  const text = typed.replace(/[\u200b\u200e\u202a-\u202e\ufeff]/g, '').trim();
+  const text = typed
+    .replace(/^ "(.*)"$/s, '$1')
+    .replace(/[\0\u200b\u200e\u202a-\u202e\ufeff]/g, '')
+    .trim();
   if (text.startsWith('=')) {
     const [, quoted, link] =
       /^=(?:"(.*)"|HYPERLINK\("(?:mailto:|tel:)?([^"]*)".*\))$/is.exec(text) ??

@@ -3,22 +3,29 @@ import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
 import { listEntries, unpackEntry } from './archive';
 import { FileRefusal } from './fileRefusal';
+import { withoutTitle } from './table';
 import type { Grid } from './types';
 import { readWorkbook } from './workbook';
 
 /** All that a spreadsheet can hold, so nothing real lies beyond it. */
 const mostLines = 2 ** 20;
 
+const mostStrayNulls = 8;
+
 const notASheet =
   "This isn't a CSV or XLSX file. Save it as one of those, without a password.";
 
 function readText(bytes: Uint8Array): Grid {
-  const text = ensureString(bytes);
-  if (text.slice(0, 1024).includes('\0') || text.startsWith('%PDF-')) {
+  // Papa takes one kind of line ending for the whole file, and lists pasted together have several.
+  const text = ensureString(bytes).replace(/\r\n?/g, '\n');
+  if (
+    text.slice(0, 1024).split('\0').length > mostStrayNulls ||
+    text.startsWith('%PDF-')
+  ) {
     throw new FileRefusal(notASheet);
   }
-  // Papa guesses well only without empty lines, but rows are numbered with them.
-  const { delimiter } = Papa.parse(text, {
+  // Titles and empty lines spoil Papa's guess, but rows are numbered with them.
+  const { delimiter } = Papa.parse(withoutTitle(text), {
     preview: 1,
     skipEmptyLines: 'greedy',
     fastMode: false,

@@ -4,6 +4,7 @@ import {
   fillerWords,
   headingPhrases,
   lesserPhrases,
+  otherPartyWords,
   secondaryWords,
 } from './headingWords';
 
@@ -27,9 +28,12 @@ const meanings = new Map(
   ),
 );
 
+const headingWords = (heading: string): string[] =>
+  wordsOf(heading.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'));
+
 /** Every word must be accounted for, so "Referee email" and "Email type" are not taken for the email. */
 function lookUp(phrase: string): Meaning | undefined {
-  const words = wordsOf(phrase.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'));
+  const words = headingWords(phrase);
   const main = words.filter(word => !secondaryWords.has(word));
   const meaning = [words, main, main.filter(word => !fillerWords.has(word))]
     .map(kept => meanings.get(kept.join('')))
@@ -41,9 +45,17 @@ function lookUp(phrase: string): Meaning | undefined {
 
 /** Tries the whole heading, then what comes before a remark or an alternative: "Phone (day)", "Town/County". */
 export function readHeading(heading: string): Meaning | undefined {
-  return heading.length > maxLineLength
-    ? undefined
-    : (lookUp(heading) ?? lookUp(heading.split(/[(/[&]| or | and /i)[0] ?? ''));
+  if (heading.length > maxLineLength) {
+    return undefined;
+  }
+  const [opening = ''] = heading.split(/[(/[&]| or | and /i);
+  return (
+    lookUp(heading) ?? (namesOtherParty(heading) ? undefined : lookUp(opening))
+  );
+}
+
+export function namesOtherParty(heading: string): boolean {
+  return headingWords(heading).some(word => otherPartyWords.has(word));
 }
 
 export function isSurnameFirst(heading: string): boolean {

@@ -3,10 +3,10 @@ import {
   checkPerson,
   distinct,
   fullName,
-  phoneKey,
   type ColumnTarget,
   type SheetType,
 } from '@deskhand/core';
+import { storedPhoneKey } from './addresses';
 import { createCellReader, type CellReader } from './cellReaders';
 import { isPlaceholder } from './cells';
 import { exportColumns } from './exportColumns';
@@ -105,10 +105,15 @@ export function createRowReader(
         warnings.push(`${heading} “${text.slice(0, quotedLength)}” ${problem}`);
       }
     }
+    if (cells.length > table.mostCells) {
+      warnings.push(
+        'This row has more cells than there are headings, so its values may have shifted',
+      );
+    }
     const addresses = [
       ...(fields.otherEmails ?? []).map(email => email.toLowerCase()),
       ...(fields.otherPhones ?? []).flatMap(
-        phone => phoneKey(phone, country) ?? [],
+        phone => storedPhoneKey(phone, country) ?? [],
       ),
     ];
     fields.email = fields.otherEmails?.shift() ?? null;

@@ -3,8 +3,7 @@ import { wordsOf } from '../resumes/text';
 import { givenNames, honorifics } from '../resumes/words/names';
 import { kindOfValue } from './cells';
 import { rejectionHeadings } from './exportColumns';
-import { readHeading } from './headings';
-import { otherPartyWords } from './headingWords';
+import { namesOtherParty, readHeading } from './headings';
 import { sampleColumn } from './table';
 import type { Table } from './types';
 
@@ -45,9 +44,7 @@ function matchAddressesByValue(columns: Column[], type: SheetType): void {
     const target = kind === 'link' ? link : kind;
     const column = columns.find(
       other =>
-        !other.target &&
-        holds(other, kind) &&
-        !wordsOf(other.heading).some(word => otherPartyWords.has(word)),
+        !other.target && holds(other, kind) && !namesOtherParty(other.heading),
     );
     if (column && !withTarget(columns, target)) {
       column.target = target;
@@ -71,7 +68,7 @@ function matchNamesByValue(columns: Column[]): void {
   const index = columns.findIndex(
     column =>
       !column.target &&
-      !wordsOf(column.heading).some(word => otherPartyWords.has(word)) &&
+      !namesOtherParty(column.heading) &&
       mostly(column, value => givenNames.has(wordsOf(value)[0] ?? '')),
   );
   const [column, next] = [columns[index], columns[index + 1]];

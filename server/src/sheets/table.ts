@@ -6,15 +6,16 @@ import { readHeading } from './headings';
 import type { Grid, SheetRow, Table } from './types';
 
 const rowsAboveHeader = 50;
+const openingLength = 100_000;
 const sampleSize = 100;
 
 const countFilled = (cells: string[]): number => cells.filter(Boolean).length;
 
-const holdsAddress = ({ cells }: SheetRow): boolean => cells.some(kindOfValue);
+const holdsAddress = ({ cells }: Pick<SheetRow, 'cells'>): boolean =>
+  cells.some(kindOfValue);
 
-function countKnownHeadings(row: SheetRow): number {
-  const targets = row.cells.flatMap(cell => readHeading(cell)?.target ?? []);
-  return holdsAddress(row) ? 0 : new Set(targets).size;
+function countKnownHeadings(row: Pick<SheetRow, 'cells'>): number {
+  return holdsAddress(row) ? 0 : new Set(row.cells.filter(readHeading)).size;
 }
 
 /** The row with the most headings that we know; in another language, the fullest row above the first person. */
@@ -33,10 +34,20 @@ function findHeader(rows: SheetRow[]): SheetRow | undefined {
   return wide[0] && holdsAddress(wide[0]) ? undefined : wide[0];
 }
 
-/** A header repeated on each printed page, a line of totals, or a remark on the file. */
+/** The opening of a text file, from its headings on. */
+export function withoutTitle(text: string): string {
+  const lines = text.slice(0, openingLength).split('\n', rowsAboveHeader);
+  const header = lines.findIndex(
+    line => countKnownHeadings({ cells: line.split(/[^\p{L} -]+/u) }) > 1,
+  );
+  return lines.slice(Math.max(header, 0)).join('\n');
+}
+
+/** A header repeated on each printed page, a rule, a line of totals, or a remark on the file. */
 function isFurniture(row: SheetRow, header: SheetRow | undefined): boolean {
   return (
     row.cells.every((cell, column) => cell === header?.cells[column]) ||
+    !row.cells.some(cell => /[\p{L}\p{N}]/u.test(cell)) ||
     (/^(#\s|((grand |sub)?totals?|count)[\s:]*($|\d)|(generated|exported|printed) (on|by|at)\b)/i.test(
       row.cells.find(Boolean) ?? '',
     ) &&
@@ -92,6 +103,11 @@ export function findTable(grid: Grid): Table {
         header?.cells[column]?.slice(0, maxLineLength).replace(/\s+/g, ' ') ||
         `Column ${column + 1}`,
     ),
+    // In a workbook, a cell cannot slip into the wrong column.
+    mostCells:
+      header && !grid.name
+        ? (grid.rows[header.number - 1]?.length ?? 0)
+        : Infinity,
     rows: filled.filter(
       row => row.number > (header?.number ?? 0) && !isFurniture(row, header),
     ),

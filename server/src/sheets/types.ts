@@ -7,7 +7,7 @@ import type {
   SheetType,
 } from '@deskhand/core';
 
-/** One sheet as text. `links` holds the addresses behind cells, by column and then by row. */
+/** One sheet as text; that of a text file has no name. `links` holds the addresses behind cells, by column and then by row. */
 export type Grid = {
   name: string;
   rows: string[][];
@@ -17,7 +17,12 @@ export type Grid = {
 /** `number` is the row's number as a spreadsheet shows it. */
 export type SheetRow = { number: number; cells: string[] };
 
-export type Table = { headings: string[]; rows: SheetRow[] };
+export type Table = {
+  headings: string[];
+  rows: SheetRow[];
+  /** A row with more than this holds a separator that was not quoted. */
+  mostCells: number;
+};
 
 export type SheetOptions = {
   type: SheetType;

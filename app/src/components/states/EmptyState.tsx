@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing, type Hue } from '../../theme';
 import type { Action } from '../action';
@@ -18,6 +18,8 @@ type Props = {
   secondaryAction?: Action;
   /** For one section of a screen, rather than all of it. */
   compact?: boolean;
+  /** Further buttons, under the actions. */
+  children?: ReactNode;
 };
 
 export const EmptyState = ({
@@ -28,6 +30,7 @@ export const EmptyState = ({
   action,
   secondaryAction,
   compact,
+  children,
 }: Props): ReactElement => (
   <View style={[styles.state, !compact && styles.filling]}>
     {icon ? (
@@ -55,6 +58,7 @@ export const EmptyState = ({
       <View style={[styles.actions, !compact && !icon && styles.broad]}>
         <Button variant={compact ? 'tint' : 'solid'} {...action} />
         {secondaryAction && <Button variant="quiet" {...secondaryAction} />}
+        {children}
       </View>
     )}
   </View>

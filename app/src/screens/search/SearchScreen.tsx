@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { Screen } from '../../components';
 import { SyncBanner } from '../../components/connected';
 import { useScreens } from '../../navigation/useScreens';
+import { ExportSearchButton } from '../imports/components/ExportSearchButton';
 import { FilterBar } from './components/FilterBar';
 import { NoResults } from './components/NoResults';
 import { OfflineBanner } from './components/OfflineBanner';
@@ -40,7 +41,11 @@ const SearchScreen = (): ReactElement => {
 
   return (
     <Screen>
-      <SearchTopBar selection={selection} />
+      <SearchTopBar selection={selection}>
+        {results.rows.length > 0 && (
+          <ExportSearchButton criteria={search.criteria} />
+        )}
+      </SearchTopBar>
       <QueryBox
         typed={criteria.q}
         parsed={parsed}

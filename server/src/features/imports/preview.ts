@@ -57,11 +57,23 @@ function problemsOf(read: ReadRow): SheetPreview['problems'] {
   }));
 }
 
-function detailsOf({ name, fields }: AcceptedRow): string[] {
-  const { title, company, location, industry, website, email, phone } = fields;
-  return [title, company, location, industry, website, email, phone].flatMap(
+function summarise(
+  { number, name, fields }: AcceptedRow,
+  duplicate: boolean,
+): SheetPreview['preview'][number] {
+  const {
+    title,
+    company,
+    location,
+    industry,
+    website,
+    email = null,
+    phone = null,
+  } = fields;
+  const details = [title, company, location, industry, website].flatMap(
     detail => (detail && detail !== name ? detail : []),
   );
+  return { row: number, name, details, email, phone, duplicate };
 }
 
 async function foresee(
@@ -86,12 +98,7 @@ async function foresee(
       const outcome = duplicate ? 'duplicate' : 'new';
       forecast[outcome] += 1;
       if (forecast[outcome] <= shownOfEach) {
-        preview.push({
-          row: row.number,
-          name: row.name,
-          details: detailsOf(row),
-          duplicate,
-        });
+        preview.push(summarise(row, duplicate));
       }
     }
   }

@@ -6,6 +6,7 @@ import { useAppSelector } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import {
   selectAttentionCount,
+  selectIsManager,
   selectUnsyncedCount,
 } from '../../../redux/selectors';
 import { AppearanceRow } from '../../profile/components/AppearanceRow';
@@ -13,6 +14,7 @@ import { AppearanceRow } from '../../profile/components/AppearanceRow';
 export const AppRows = (): ReactElement => {
   const { t } = useTranslation();
   const { open } = useScreens();
+  const isManager = useAppSelector(selectIsManager);
   const unsynced = useAppSelector(selectUnsyncedCount);
   const needsAttention = useAppSelector(selectAttentionCount) > 0;
 
@@ -32,6 +34,13 @@ export const AppRows = (): ReactElement => {
               : t('more.unsynced', { count: unsynced })
           }
           onPress={() => open('Sync')}
+        />
+        <Row
+          chevron
+          icon="swap-vertical"
+          hue="slate"
+          title={t(isManager ? 'imports.title' : 'imports.import')}
+          onPress={() => open('ImportExport')}
         />
         <Row
           chevron

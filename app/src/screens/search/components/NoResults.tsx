@@ -1,7 +1,7 @@
 import { SEARCH_TYPES } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components';
+import { Button, EmptyState } from '../../../components';
 import { ReadFallback } from '../../../components/connected';
 import { useScreens } from '../../../navigation/useScreens';
 import { listActiveFilters } from '../filters';
@@ -74,6 +74,14 @@ export const NoResults = ({
             }
           : undefined
       }
-    />
+    >
+      {type !== 'job' && (
+        <Button
+          variant="quiet"
+          label={t('imports.offer')}
+          onPress={() => open('ImportExport')}
+        />
+      )}
+    </EmptyState>
   );
 };

@@ -1,5 +1,5 @@
 import { recordTypes } from '@deskhand/core';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MenuSheet, RoundAction, TopBar } from '../../../components';
@@ -9,10 +9,11 @@ import { spacing } from '../../../theme';
 import { newRecords } from '../newRecords';
 import type { Selection } from '../useSelection';
 
-type Props = { selection: Selection };
+type Props = { selection: Selection; children: ReactNode };
 
 export const SearchTopBar = ({
   selection: { picked, stop },
+  children,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { open } = useScreens();
@@ -37,6 +38,7 @@ export const SearchTopBar = ({
   return (
     <>
       <TopBar tab title={t('tabs.Search')}>
+        {children}
         <RoundAction
           icon="plus"
           label={t('common.add')}

@@ -1,0 +1,56 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Screen, ScrollBody, TopBar } from '../../components';
+import { ReadFallback, SyncBanner } from '../../components/connected';
+import { useRead } from '../../hooks';
+import type { ScreenProps } from '../../navigation/types';
+import { useScreens } from '../../navigation/useScreens';
+import { sizes } from '../../theme';
+import { ImportOutcomes } from './components/ImportOutcomes';
+import { ImportStatus } from './components/ImportStatus';
+import { UndoImport } from './components/UndoImport';
+
+const pollMs = 700;
+
+const ImportScreen = ({
+  route: { params },
+}: ScreenProps<'Import'>): ReactElement => {
+  const { t } = useTranslation();
+  const { back } = useScreens();
+  const read = useRead('getImport', { params });
+  const { data: run, reload } = read;
+  const isUndone = run?.status === 'undoing' || run?.status === 'undone';
+
+  useEffect(() => {
+    if (run?.status !== 'running' && run?.status !== 'undoing') {
+      return undefined;
+    }
+    const timer = setTimeout(reload, pollMs);
+    return () => clearTimeout(timer);
+  }, [run, reload]);
+
+  return (
+    <Screen maxWidth={sizes.form}>
+      <TopBar title={t('imports.import')} onBack={back} />
+      <SyncBanner read={run && read} />
+      <ScrollBody>
+        {run ? (
+          <>
+            <ImportStatus run={run} />
+            {run.status === 'failed' && (
+              <Banner hue="bad" message={run.failure ?? ''} />
+            )}
+            <ImportOutcomes run={run} isUndone={isUndone} />
+            {!isUndone && run.created + run.updated + run.waiting > 0 && (
+              <UndoImport run={run} onStarted={reload} />
+            )}
+          </>
+        ) : (
+          <ReadFallback read={read} errorTitle={t('imports.loadFailed')} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+};
+
+export default ImportScreen;
