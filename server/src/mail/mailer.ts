@@ -19,7 +19,8 @@ const connectTimeoutMs = 6_000;
 
 async function openPool(smtpUrl: string): Promise<Mail<Receipt>> {
   const { createTransport } = await import('nodemailer');
-  return createTransport({
+  const { encodeWord } = await import('nodemailer/lib/mime-funcs');
+  const pool = createTransport({
     url: smtpUrl,
     pool: true,
     // Well over what background tasks have slots for, so a sign-in code never waits behind them.
@@ -30,7 +31,15 @@ async function openPool(smtpUrl: string): Promise<Mail<Receipt>> {
     socketTimeout: 120_000,
     disableFileAccess: true,
     disableUrlAccess: true,
-  }).use('stream', ({ data, message }, done) => {
+  });
+  pool.use('compile', ({ data }, done) => {
+    // Left as it is, text that looks MIME-encoded would be decoded by the reader.
+    if (data.subject?.includes('=?')) {
+      data.subject = encodeWord(data.subject, 'B', 52);
+    }
+    done();
+  });
+  return pool.use('stream', ({ data, message }, done) => {
     const { onWritten }: Message = data;
     message?.processFunc(stream => stream.once('end', () => onWritten?.()));
     done();

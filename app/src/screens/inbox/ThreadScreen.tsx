@@ -51,6 +51,17 @@ const ThreadScreen = ({
     }
   }, [focused, emails.length, thread?.lastAt]);
 
+  // A reply comes into view once it is sent and the thread is in front again.
+  const justSent = emails.at(-1)?.version === 0;
+  const owesScroll = useRef(false);
+  useEffect(() => {
+    owesScroll.current ||= justSent;
+    if (focused && owesScroll.current) {
+      owesScroll.current = false;
+      body.current?.scrollToEnd();
+    }
+  }, [focused, justSent, emails.length]);
+
   return (
     <Screen maxWidth={sizes.form}>
       <TopBar onBack={back}>
@@ -95,12 +106,7 @@ const ThreadScreen = ({
           <ReadFallback read={read} errorTitle={t('inbox.loadFailed')} />
         )}
       </ScrollBody>
-      {replyTarget && (
-        <ReplyBox
-          email={replyTarget}
-          onSent={() => body.current?.scrollToEnd()}
-        />
-      )}
+      {replyTarget && <ReplyBox email={replyTarget} />}
       {thread && (
         <ThreadMenu
           visible={sheet === 'menu'}

@@ -21,15 +21,15 @@ import { useAddress } from './useAddress';
 import { useCompose } from './useCompose';
 import { useMailDraft } from './useMailDraft';
 
-type Props = { email: EmailMessage; onSent: () => void };
+type Props = { email: EmailMessage };
 
 /** Pinned at the foot of a thread. From the first letter typed, newer mail no longer changes whom it answers. */
-export const ReplyBox = ({ email, onSent }: Props): ReactElement => {
+export const ReplyBox = ({ email }: Props): ReactElement => {
   const { t } = useTranslation();
   const compose = useCompose();
   const name = draftName('reply', email.threadId);
   const writing = useMailDraft(name, replyDraft(email));
-  const { draft, subjects } = writing;
+  const { draft, subjects, send } = writing;
   const recipients = [...new Set([...draft.to, ...draft.cc])];
   const [address = ''] = recipients;
   useAddress(address);
@@ -47,12 +47,6 @@ export const ReplyBox = ({ email, onSent }: Props): ReactElement => {
       writing.change({ bodyText });
     } else {
       writing.discard();
-    }
-  }
-
-  async function send(): Promise<void> {
-    if (await writing.send()) {
-      onSent();
     }
   }
 

@@ -26,8 +26,7 @@ export function useFailedMailToasts(): void {
     if (fresh.length > 0) {
       showToast({
         tone: 'error',
-        message: t('mail.outbox.failures', { count: fresh.length }),
-        detail: t('mail.outbox.whereToLook'),
+        message: t('mail.outbox.alert', { count: fresh.length }),
       });
     }
   }, [failed, showToast, t]);

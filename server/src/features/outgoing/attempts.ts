@@ -15,28 +15,29 @@ type Attempt = {
 };
 
 /** Each reason once, after the recipients that it concerns. */
-function describe(setbacks: Setback[]): string {
+function describe({ setbacks, isLast }: Attempt): string {
   const lines = distinct(setbacks.map(({ reason }) => reason)).map(reason => {
     const addresses = setbacks
       .filter(setback => setback.reason === reason)
       .flatMap(({ address }) => address ?? []);
     return addresses.length > 0
-      ? `Not delivered to ${addresses.join(', ')}. ${reason}`
+      ? `${isLast ? 'Not' : 'Not yet'} delivered to ${addresses.join(', ')}. ${reason}`
       : reason;
   });
   return lines.join('\n');
 }
 
 function standingAfter(
-  { setbacks, isLast }: Attempt,
+  attempt: Attempt,
   someAccepted: boolean,
 ): Partial<EmailRow> {
+  const { setbacks, isLast } = attempt;
   if (setbacks.length === 0) {
     return { status: 'sent', failure: null, reached: null };
   }
   return {
     status: isLast ? 'failed' : 'queued',
-    failure: describe(setbacks),
+    failure: describe(attempt),
     ...(someAccepted && { reached: 'some' }),
     ...(setbacks[0]?.kind === 'unsure' && { reached: 'unknown' }),
   };

@@ -86,6 +86,19 @@ test('a reply follows and quotes its parent, and a forward starts a thread of it
   expect(forward.text).toMatch(/Forwarded message.*\n\nNights\?\nOr days\?/s);
 });
 
+test('a reply shows on the linked record, and our own copy coming back is dropped', async () => {
+  const maya = await foundAgency(server);
+  const { id, threadId } = await addMail(server, maya, { from: ida });
+  const candidate = await addCandidate(maya, { sourceEmailId: id });
+  expect((await send(maya, { threadId })).linkedRecordId).toBe(candidate.id);
+
+  const { messageId } = await server.mailbox.take(ida);
+  await addMail(server, maya, { from: MAIL_FROM, messageId });
+  expect((await maya.call('listThreads')).items).toMatchObject([
+    { messageCount: 2 },
+  ]);
+});
+
 test('names and subjects stay text in the headers', async () => {
   const maya = await foundAgency(server);
   const name = 'Zoë "Z" <x@example.com>, Bcc: y@example.com';

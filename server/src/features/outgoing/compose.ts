@@ -2,6 +2,7 @@ import type { BodyOf } from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { MemberRow } from '../../db/tables/accounts';
 import type { WriteTx } from '../../db/writeTx';
+import { addLink } from '../inbox/links';
 import { getEmail, getThread, listEmails } from '../inbox/threads';
 import { getRecord } from '../records/lookup';
 import { checkAttachments } from './attachments';
@@ -18,17 +19,28 @@ async function findLatestIn(
 ): Promise<EmailRow | undefined> {
   await getThread(tx, threadId);
   const emails = await listEmails(tx, threadId);
-  const exchanged = emails.findLast(
-    ({ status, automatic }) =>
-      status === 'sent' || (status === 'received' && !automatic),
+  return emails.findLast(
+    ({ status, automaticKind }) =>
+      status !== 'failed' && automaticKind !== 'bounce',
   );
-  return exchanged ?? emails.at(-1);
 }
 
 /** The first of the chain and its latest, which are what mail programs thread by. */
 function referencesAfter({ references, providerId }: EmailRow): string[] {
   const chain = references.concat(providerId ?? []);
   return chain.filter((_, at) => at === 0 || at > chain.length - maxReferences);
+}
+
+/** A reply shows on the same record as what it answers, even if that came from an address the record lacks. */
+async function linkLike(
+  tx: WriteTx,
+  reply: EmailRow,
+  parent: EmailRow,
+): Promise<EmailRow> {
+  const { linkedRecordType: recordType, linkedRecordId: recordId } = parent;
+  return recordType && recordId
+    ? addLink(tx, reply, { recordType, recordId }, 'matched')
+    : reply;
 }
 
 /** Queues a message that a member typed. */
@@ -43,7 +55,7 @@ export async function composeEmail(
   const answered = replyToId ? await getEmail(tx, replyToId) : undefined;
   const forwarded = forwardId ? await getEmail(tx, forwardId) : undefined;
   const parent = answered ?? latest;
-  return queueEmail(tx, {
+  const email = await queueEmail(tx, {
     ...typed,
     ...sender,
     // A candidate who has been merged since is found under another id.
@@ -51,10 +63,11 @@ export async function composeEmail(
       ...about,
       recordId: (await getRecord(tx, about.recordType, about.recordId)).id,
     },
-    threadId: parent?.threadId,
+    threadId: parent?.threadId ?? threadId ?? undefined,
     references: parent && referencesAfter(parent),
     quotation: forwarded
       ? quoteForForward(forwarded, timeZone)
       : answered && quoteForReply(answered, timeZone),
   });
+  return parent ? linkLike(tx, email, parent) : email;
 }

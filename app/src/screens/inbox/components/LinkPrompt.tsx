@@ -115,4 +115,4 @@ export const LinkPrompt = ({
   );
 };
 
-const styles = StyleSheet.create({ quiet: { marginVertical: -spacing.xs } });
+const styles = StyleSheet.create({ quiet: { marginBottom: -spacing.xs } });

@@ -50,7 +50,7 @@ export const ThreadRow = memo(({ thread, hideLinks }: Props): ReactElement => {
   const tags = [
     ...new Set(hideLinks ? [] : linkLabels(thread)),
     ...thread.authorIds
-      .slice(0, 1)
+      .slice(0, failed ? 0 : 1)
       .map(author =>
         t('inbox.repliedBy', { name: memberName(author, 'first') }),
       ),

@@ -1,6 +1,7 @@
 import { distinct, fullName } from '@deskhand/core';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { LinkButton, TagField } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { selectPersonFinder } from '../selectors';
@@ -49,12 +50,12 @@ export const RecipientFields = ({
       <TagField
         {...fieldFor('to')}
         autoFocus={draft.to.length === 0}
-        action={
+        labelSide={
           !ccShown && (
             <LinkButton
               small
-              label={t('mail.cc')}
-              aria-label={t('mail.addCc')}
+              label={t('mail.addCc')}
+              style={styles.addCc}
               onPress={() => setCcAskedFor(true)}
             />
           )
@@ -67,3 +68,6 @@ export const RecipientFields = ({
     </>
   );
 };
+
+// Its touch target is taller than the label's line.
+const styles = StyleSheet.create({ addCc: { marginVertical: -14 } });

@@ -78,13 +78,17 @@ export const UnsentActions = ({ email }: Props): ReactElement => {
             {giveUp}
             {!reached && (
               <Button
-                variant="tint"
+                variant="quiet"
                 label={t('common.edit')}
                 disabled={email.shortened}
                 onPress={edit}
               />
             )}
-            <Button label={t('common.retry')} onPress={() => retry(id)} />
+            <Button
+              variant="tint"
+              label={t('common.retry')}
+              onPress={() => retry(id)}
+            />
           </Columns>
         </>
       ) : (
