@@ -13,6 +13,7 @@ export * from './imports';
 export * from './inbox';
 export * from './jobs';
 export * from './mail';
+export * from './mailbox';
 export * from './notes';
 export * from './pipeline';
 export * from './records';

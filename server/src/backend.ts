@@ -1,8 +1,10 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Clock } from './clock';
 import type { Database } from './db/database';
+import type { MailboxWatchers } from './features/mailbox/watchers';
 import type { FileStore } from './files/fileStore';
 import type { Mailer } from './mail/mailer';
+import type { MailReader } from './mail/reading/mailReader';
 import type { ResumeReader } from './resumes';
 import type { Settings } from './settings';
 
@@ -15,6 +17,8 @@ export type Services = {
   log: FastifyBaseLogger;
   files: FileStore;
   resumes: ResumeReader;
+  mailReader: MailReader;
+  mailboxes: MailboxWatchers;
   /** Undefined without `SMTP_URL`. */
   mailer: Mailer | undefined;
 };

@@ -49,6 +49,7 @@ const environmentSchema = z.object({
     .optional(),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
   API_URL: webAddress.optional(),
+  SECRET_KEY: z.string().min(32, 'Use 32 or more random characters').optional(),
   ALLOW_PRIVATE_HOSTS: z.stringbool('Use true or false').default(false),
 });
 
@@ -71,6 +72,8 @@ export type Settings = {
   apiUrl: string | undefined;
   /** Whether webhooks and mailboxes may be on this server's own network. */
   allowPrivateHosts: boolean;
+  /** Encrypts saved passwords. Without it, a key is kept in the data folder. */
+  secretKey: string | undefined;
 };
 
 const isLoopback = (address: string): boolean =>
@@ -115,6 +118,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     requestsPerMinute: env.RATE_LIMIT_PER_MINUTE,
     apiUrl: env.API_URL,
     allowPrivateHosts: env.ALLOW_PRIVATE_HOSTS,
+    secretKey: env.SECRET_KEY,
   };
 }
 

@@ -4,12 +4,14 @@ import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { Backend } from './backend';
 import { systemClock, type Clock } from './clock';
 import { openDatabase, type Database } from './db/database';
+import { createMailboxWatchers } from './features/mailbox/watchers';
 import { tasks } from './features/tasks';
 import { createDiskStore } from './files/fileStore';
 import { buildServer } from './http/buildServer';
 import { createLog } from './log';
 import { startInboundMail } from './mail/inboundListener';
 import { createMailer } from './mail/mailer';
+import { createMailReader } from './mail/reading/mailReader';
 import { createResumeReader } from './resumes';
 import { SetupError, type Settings } from './settings';
 import { startTaskRunner, type TaskRunner } from './tasks/runner';
@@ -60,6 +62,8 @@ export async function startServer(
     log: parts.log ?? createLog(),
     files: createDiskStore(filesDir),
     resumes: createResumeReader(),
+    mailReader: createMailReader(),
+    mailboxes: createMailboxWatchers(() => backend),
     mailer: settings.smtpUrl ? createMailer(settings.smtpUrl) : undefined,
   };
 
@@ -71,6 +75,7 @@ export async function startServer(
     .listen({ port: settings.port, host: settings.bindAddress })
     .catch(explainListenFailure('PORT and BIND_ADDRESS'));
   const runner = startTaskRunner(backend, tasks);
+  await backend.mailboxes.start();
 
   return {
     url,
@@ -81,9 +86,15 @@ export async function startServer(
       database.closing.abort();
       // A connection that falls idle after closing began would stay open until its keep-alive ran out.
       const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
-      await Promise.all([app.close(), inbound.stop(), runner.stop()]);
+      await Promise.all([
+        app.close(),
+        inbound.stop(),
+        backend.mailboxes.stop(),
+        runner.stop(),
+      ]);
       clearInterval(sweep);
       backend.mailer?.close();
+      await backend.mailReader.close();
       await backend.resumes.close();
       await database.root.destroy();
     },

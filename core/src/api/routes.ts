@@ -18,6 +18,7 @@ import { exportRoutes, importRoutes } from '../imports/routes';
 import { inboxRoutes } from '../inbox/routes';
 import { jobRoutes } from '../jobs/routes';
 import { mailRoutes } from '../mail/routes';
+import { mailboxRoutes } from '../mailbox/routes';
 import { noteRoutes } from '../notes/routes';
 import { pipelineRoutes } from '../pipeline/routes';
 import { searchRoutes } from '../search/routes';
@@ -46,6 +47,7 @@ export const routes = {
   ...inboxRoutes,
   ...mailRoutes,
   ...triggerRoutes,
+  ...mailboxRoutes,
   ...searchRoutes,
   ...importRoutes,
   ...exportRoutes,

@@ -17,6 +17,7 @@ import { importHandlers } from './imports/routes';
 import { inboxHandlers } from './inbox/routes';
 import { jobHandlers } from './jobs/routes';
 import { leavingHandlers } from './leaving/routes';
+import { mailboxHandlers } from './mailbox/routes';
 import { memberHandlers } from './members/routes';
 import { noteHandlers } from './notes/routes';
 import { outgoingHandlers } from './outgoing/routes';
@@ -46,6 +47,7 @@ export const handlers: Handlers<Routes> = {
   ...inboxHandlers,
   ...jobHandlers,
   ...leavingHandlers,
+  ...mailboxHandlers,
   ...memberHandlers,
   ...noteHandlers,
   ...outgoingHandlers,

@@ -5,7 +5,6 @@ import type { Backend } from '../backend';
 import { receiveMail } from '../features/inbox/receiving';
 import { createIntake, Refusal, tryLater } from './intake';
 import { limits } from './reading/limits';
-import { createMailReader } from './reading/mailReader';
 import { findRecipient, keepForPostmaster, type Recipient } from './recipients';
 
 export type InboundListener = { port: number; stop(): Promise<void> };
@@ -16,7 +15,6 @@ export async function startInboundMail(
   backend: Backend,
 ): Promise<InboundListener> {
   const { settings, log } = backend;
-  const mailReader = createMailReader();
   const intake = createIntake();
 
   async function getRecipient(address: string): Promise<Recipient> {
@@ -41,7 +39,7 @@ export async function startInboundMail(
       const recipient = await getRecipient(address);
       await (recipient === 'postmaster'
         ? keepForPostmaster(backend, raw)
-        : receiveMail({ ...backend, mailReader }, recipient, raw));
+        : receiveMail(backend, recipient, raw));
     }
   }
 
@@ -89,7 +87,6 @@ export async function startInboundMail(
     port: (smtp.server.address() as AddressInfo).port,
     async stop() {
       await new Promise<void>(resolve => smtp.close(resolve));
-      await mailReader.close();
       await intake.settle();
     },
   };

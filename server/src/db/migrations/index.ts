@@ -10,6 +10,7 @@ import * as files from './007-files';
 import * as inbox from './008-inbox';
 import * as mail from './009-mail';
 import * as triggers from './010-triggers';
+import * as mailbox from './011-mailbox';
 import * as imports from './012-imports';
 import * as duplicates from './013-duplicates';
 import * as feeds from './014-feeds';
@@ -26,6 +27,7 @@ const migrations: Record<string, Migration> = {
   '008-inbox': inbox,
   '009-mail': mail,
   '010-triggers': triggers,
+  '011-mailbox': mailbox,
   '012-imports': imports,
   '013-duplicates': duplicates,
   '014-feeds': feeds,

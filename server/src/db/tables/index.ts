@@ -6,6 +6,7 @@ import { importTables } from './imports';
 import { inboxTables } from './inbox';
 import { journalTables, type ChangeRow } from './journal';
 import { mailTables } from './mail';
+import { mailboxTables } from './mailbox';
 import { noteTables } from './notes';
 import { pipelineTables } from './pipeline';
 import { recordTables } from './records';
@@ -28,6 +29,7 @@ export const tables = {
   ...inboxTables,
   ...mailTables,
   ...triggerTables,
+  ...mailboxTables,
   ...importTables,
   ...searchTables,
 };

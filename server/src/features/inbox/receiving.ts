@@ -3,7 +3,6 @@ import { AgencyDb } from '../../db/agencyDb';
 import type { AgencyRow } from '../../db/tables/accounts';
 import { write } from '../../db/write';
 import type { WriteTx } from '../../db/writeTx';
-import type { MailReader } from '../../mail/reading/mailReader';
 import type { Author, ReadMail } from '../../mail/reading/types';
 import { scheduleTask } from '../../tasks/task';
 import { logActivity } from '../activity/log';
@@ -86,7 +85,7 @@ async function storeMail(
 
 /** The one way in for mail. Resolves once the message would survive a power cut, or is known to be stored already. */
 export async function receiveMail(
-  backend: Backend & { mailReader: MailReader },
+  backend: Backend,
   agency: AgencyRow,
   raw: Buffer,
 ): Promise<void> {

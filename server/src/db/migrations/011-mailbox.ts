@@ -1,0 +1,25 @@
+import { createAgencyTable, type MigrationDb } from './columns';
+
+export async function up(db: MigrationDb): Promise<void> {
+  await createAgencyTable(db, 'mailboxes', {
+    columns: {
+      address: 'text',
+      host: 'text',
+      port: 'integer',
+      security: 'text',
+      username: 'text?',
+      sealedPassword: 'text',
+      folder: 'text',
+      since: 'text',
+      revision: 'integer',
+      uidValidity: 'text',
+      lastUid: 'integer',
+      firstNewUid: 'integer',
+      status: 'text',
+      failure: 'text?',
+      checkedAt: 'text',
+      waiting: 'integer',
+      missed: 'text',
+    },
+  });
+}
