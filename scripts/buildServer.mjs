@@ -11,23 +11,29 @@ export default async function buildServer() {
   const { dependencies } = JSON.parse(
     readFileSync(join(root, 'package.json'), 'utf8'),
   );
-  const entries = readdirSync(sourceDir, { recursive: true }).filter(
-    file => file === 'cli.ts' || file.endsWith('.worker.ts'),
+  const bundle = (entries, options) =>
+    build({
+      entryPoints: entries.map(file => ({
+        in: join(sourceDir, file),
+        out: basename(file, '.ts'),
+      })),
+      outdir: join(root, 'dist/server'),
+      outExtension: { '.js': '.mjs' },
+      external: Object.keys(dependencies),
+      absWorkingDir: root,
+      bundle: true,
+      platform: 'node',
+      format: 'esm',
+      target: 'node20',
+      ...options,
+    });
+  // Split, so that `--help` or a backup does not load the whole server first.
+  await bundle(['cli.ts'], { splitting: true });
+  await bundle(
+    readdirSync(sourceDir, { recursive: true }).filter(file =>
+      file.endsWith('.worker.ts'),
+    ),
   );
-  await build({
-    entryPoints: entries.map(file => ({
-      in: join(sourceDir, file),
-      out: basename(file, '.ts'),
-    })),
-    outdir: join(root, 'dist/server'),
-    outExtension: { '.js': '.mjs' },
-    external: Object.keys(dependencies),
-    absWorkingDir: root,
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-  });
 }
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) {

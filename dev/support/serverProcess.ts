@@ -1,5 +1,6 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 
 const builtCommand = fileURLToPath(
@@ -16,11 +17,14 @@ export type ServerProcess = {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 };
 
-/** Runs the built `deskhand serve` with only these settings, as an operator would. */
-export async function startServerProcess(
-  settings: NodeJS.ProcessEnv & { DATA_DIR: string },
-): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [builtCommand, 'serve'], {
+export type CommandSettings = NodeJS.ProcessEnv & { DATA_DIR: string };
+
+/** Starts the built `deskhand` with only these settings, as an operator would. */
+export function spawnCommand(
+  words: string[],
+  settings: CommandSettings,
+): ChildProcessWithoutNullStreams {
+  return spawn(process.execPath, [builtCommand, ...words], {
     // Away from any .env file in the checkout.
     cwd: settings.DATA_DIR,
     env: {
@@ -30,6 +34,30 @@ export async function startServerProcess(
       ...settings,
     },
   });
+}
+
+export async function runCommand(
+  words: string[],
+  settings: CommandSettings,
+): Promise<{ exitCode: number | null; output: string }> {
+  const child = spawnCommand(words, settings);
+  const [printed, complaints] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'close'),
+  ]);
+  return { exitCode: child.exitCode, output: printed + complaints };
+}
+
+export function startServerProcess(
+  settings: CommandSettings,
+): Promise<ServerProcess> {
+  return untilServing(spawnCommand(['serve'], settings));
+}
+
+export async function untilServing(
+  child: ChildProcessWithoutNullStreams,
+): Promise<ServerProcess> {
   const exited = once(child, 'close');
   let output = '';
   const [, url = '', inboundPort] = await new Promise<RegExpMatchArray>(
@@ -37,7 +65,7 @@ export async function startServerProcess(
       const collect = (chunk: Buffer): void => {
         output += chunk;
         const ready = output.match(
-          /running at (\S+)\/app\/.*mail on port (\d+)\n/s,
+          /^.* at (\S+)\/app\/.*mail on port (\d+)\n/s,
         );
         if (ready) {
           resolve(ready);

@@ -1,28 +1,38 @@
 #!/usr/bin/env node
-import { existsSync, readFileSync } from 'node:fs';
-import { parseEnv } from 'node:util';
 import { program } from 'commander';
 import { description, version } from '../../package.json';
-import { serve } from './commands/serve';
-import { readSettings, SetupError } from './settings';
+import { readEnvironment } from './commands/environment';
+import { readSettings, SetupError, type Settings } from './settings';
 
-// TextDecoder drops the byte order mark that Windows editors put before the first name.
-const envFile = existsSync('.env')
-  ? new TextDecoder().decode(readFileSync('.env'))
-  : '';
-const environment = { ...parseEnv(envFile), ...process.env };
+const settingsHelp = `
+Settings come from environment variables, or a .env file in the current folder:
+  PORT, BIND_ADDRESS   where it listens (4280 on 127.0.0.1)
+  DATA_DIR             its database and files (./deskhand-data)
+  SMTP_URL, MAIL_FROM  the outgoing mail server, and the sender
+  PUBLIC_URL           the address that phones and website visitors use
+  AGENCY_CREATORS      who may create an agency: addresses, @domains or *
+docs/settings.md lists them all.`;
+
+const settings = (): Settings => readSettings(readEnvironment());
 
 // Whatever Deskhand writes holds people's data, so only its own user may read it.
 process.umask(0o077);
 
-program.name('deskhand').description(description).version(version);
 program
-  .command('serve', { isDefault: true })
-  .description('run the server')
-  .action(() => serve(readSettings(environment)));
+  .name('deskhand')
+  .description(description)
+  .version(version)
+  .addHelpText('after', settingsHelp);
+program
+  .command('serve')
+  .description('run the server, as "deskhand" alone does')
+  .action(async () => (await import('./commands/serve')).serve(settings()));
 
 try {
-  await program.parseAsync();
+  const words = process.argv.slice(2);
+  await program.parseAsync(words.length > 0 ? words : ['serve'], {
+    from: 'user',
+  });
   process.exit(0);
 } catch (error) {
   console.error(error instanceof SetupError ? error.message : error);

@@ -1,9 +1,18 @@
 import { resolve } from 'node:path';
 import { validate } from '@deskhand/core';
 import { z } from 'zod';
+import type { S3Settings } from './files/s3Requests';
+import type { CertificateFiles } from './mail/inboundCertificate';
 
 /** Something the operator has to put right before the server can run. */
-export class SetupError extends Error {}
+export class SetupError extends Error {
+  static because(sentence: string, cause: unknown): SetupError {
+    const { message, code } = cause as NodeJS.ErrnoException;
+    return new SetupError(`${sentence} (${message.trim() || code}).`, {
+      cause,
+    });
+  }
+}
 
 const port = z.coerce.number('Enter a port number').int().min(0).max(65_535);
 const webAddress = z
@@ -12,11 +21,31 @@ const webAddress = z
     error: 'Enter an address that starts with https://',
   })
   .overwrite(url => url.replace(/\/$/, ''));
+const list = z.string().transform(text =>
+  text
+    .toLowerCase()
+    .split(/[\s,;]+/)
+    .filter(Boolean),
+);
+const proxy = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.union([z.cidrv4(), z.cidrv6()]).refine(range => !range.endsWith('/0')),
+]);
 
 const environmentSchema = z.object({
   PORT: port.default(4280),
   BIND_ADDRESS: z.string().default('127.0.0.1'),
-  PUBLIC_URL: webAddress.optional(),
+  PUBLIC_URL: webAddress
+    .regex(/^\w+:\/\/[^/?#@]+$/, 'Leave out everything but the host and port')
+    .optional(),
+  TRUSTED_PROXIES: list
+    .refine(
+      entries => entries.every(entry => proxy.safeParse(entry).success),
+      'List IP addresses, ranges such as 10.0.0.0/8, loopback or uniquelocal',
+    )
+    .default(['loopback']),
   DATA_DIR: z.string().default('./deskhand-data'),
   DATABASE_URL: z
     .undefined('PostgreSQL is not supported yet; leave this unset')
@@ -34,14 +63,15 @@ const environmentSchema = z.object({
   INBOUND_SMTP_PORT: port.default(2525),
   INBOUND_BIND_ADDRESS: z.string().default('127.0.0.1'),
   INBOUND_DOMAIN: z.hostname('Enter a domain name').toLowerCase().optional(),
-  AGENCY_CREATORS: z
-    .string()
-    .transform(list =>
-      list
-        .toLowerCase()
-        .split(/[\s,;]+/)
-        .filter(Boolean),
-    )
+  INBOUND_TLS_CERT_FILE: z.string().optional(),
+  INBOUND_TLS_KEY_FILE: z.string().optional(),
+  S3_BUCKET_URL: webAddress
+    .regex(/^[^?#@]+$/, "Enter only the bucket's address")
+    .optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  AGENCY_CREATORS: list
     .refine(
       entries => entries.every(entry => entry === '*' || entry.includes('@')),
       'List email addresses or @domains, or use *',
@@ -59,6 +89,8 @@ export type Settings = {
   publicUrl: string | undefined;
   /** Whether people other than this machine's user can reach the server. */
   exposed: boolean;
+  /** Whose word is taken for a visitor's address. */
+  trustedProxies: string[];
   dataDir: string;
   smtpUrl: string | undefined;
   mailFrom: string;
@@ -67,6 +99,10 @@ export type Settings = {
   inboundDomain: string;
   /** Whether mail from the internet can reach the inbound addresses. */
   inboundDomainIsSet: boolean;
+  /** Undefined if inbound mail is not offered STARTTLS. */
+  inboundTls: CertificateFiles | undefined;
+  /** Undefined if files are kept in the data folder. */
+  s3: S3Settings | undefined;
   agencyCreators: string[];
   requestsPerMinute: number;
   apiUrl: string | undefined;
@@ -78,6 +114,49 @@ export type Settings = {
 
 const isLoopback = (address: string): boolean =>
   /^(127(\.\d+){3}|::1|localhost)$/.test(address);
+
+type Environment = z.output<typeof environmentSchema>;
+
+/** The values of settings that only make sense together, or nothing if none is set. */
+function together<Name extends keyof Environment>(
+  env: Environment,
+  names: Name[],
+): Record<Name, string> | undefined {
+  const given = names.find(name => env[name]);
+  const missing = names.filter(name => !env[name]);
+  if (given && missing.length > 0) {
+    throw new SetupError(
+      `${given} is set, so set ${missing.join(' and ')} too.`,
+    );
+  }
+  return given && (env as Record<Name, string>);
+}
+
+function readS3(env: Environment): S3Settings | undefined {
+  const s3 = together(env, [
+    'S3_BUCKET_URL',
+    'S3_ACCESS_KEY_ID',
+    'S3_SECRET_ACCESS_KEY',
+  ]);
+  return (
+    s3 && {
+      bucketUrl: s3.S3_BUCKET_URL,
+      region: env.S3_REGION,
+      accessKeyId: s3.S3_ACCESS_KEY_ID,
+      secretAccessKey: s3.S3_SECRET_ACCESS_KEY,
+    }
+  );
+}
+
+function readInboundTls(env: Environment): CertificateFiles | undefined {
+  const tls = together(env, ['INBOUND_TLS_CERT_FILE', 'INBOUND_TLS_KEY_FILE']);
+  return (
+    tls && {
+      certFile: tls.INBOUND_TLS_CERT_FILE,
+      keyFile: tls.INBOUND_TLS_KEY_FILE,
+    }
+  );
+}
 
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const given = Object.entries(environment)
@@ -107,6 +186,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     bindAddress: env.BIND_ADDRESS,
     publicUrl: env.PUBLIC_URL,
     exposed,
+    trustedProxies: env.PUBLIC_URL ? env.TRUSTED_PROXIES : [],
     dataDir: resolve(env.DATA_DIR),
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? `Deskhand <no-reply@${inboundDomain}>`,
@@ -114,6 +194,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     inboundBindAddress: env.INBOUND_BIND_ADDRESS,
     inboundDomain,
     inboundDomainIsSet: Boolean(env.INBOUND_DOMAIN),
+    inboundTls: readInboundTls(env),
+    s3: readS3(env),
     agencyCreators: env.AGENCY_CREATORS ?? ['*'],
     requestsPerMinute: env.RATE_LIMIT_PER_MINUTE,
     apiUrl: env.API_URL,

@@ -1,12 +1,13 @@
-import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { Backend } from './backend';
 import { systemClock, type Clock } from './clock';
+import { prepareDataDir } from './dataDir';
 import { openDatabase, type Database } from './db/database';
 import { createMailboxWatchers } from './features/mailbox/watchers';
 import { tasks } from './features/tasks';
-import { createDiskStore } from './files/fileStore';
+import { checkFileStore } from './files/checkFileStore';
+import { openFileStore } from './files/fileStore';
 import { buildServer } from './http/buildServer';
 import { createLog } from './log';
 import { startInboundMail } from './mail/inboundListener';
@@ -49,8 +50,10 @@ export async function startServer(
   settings: Settings,
   parts: ServerParts = {},
 ): Promise<RunningServer> {
-  const filesDir = join(settings.dataDir, 'files');
-  mkdirSync(filesDir, { recursive: true, mode: 0o700 });
+  prepareDataDir(settings.dataDir);
+  if (settings.s3) {
+    await checkFileStore(settings);
+  }
   const database =
     parts.database ??
     (await openDatabase(join(settings.dataDir, 'deskhand.sqlite')));
@@ -60,7 +63,7 @@ export async function startServer(
     database,
     clock: parts.clock ?? systemClock,
     log: parts.log ?? createLog(),
-    files: createDiskStore(filesDir),
+    files: openFileStore(settings),
     resumes: createResumeReader(),
     mailReader: createMailReader(),
     mailboxes: createMailboxWatchers(() => backend),

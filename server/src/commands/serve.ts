@@ -1,13 +1,17 @@
+import { holdingDataDir } from '../dataDir';
 import type { Settings } from '../settings';
 import { startServer } from '../startServer';
 
 const shutdownGraceMs = 10_000;
 
-export async function serve(settings: Settings): Promise<void> {
+async function serveUntilStopped(settings: Settings): Promise<void> {
   const server = await startServer(settings);
   console.log(
     `Deskhand is running at ${settings.publicUrl ?? server.url}/app/`,
   );
+  if (settings.publicUrl) {
+    console.log(`It listens at ${server.url}/app/`);
+  }
   console.log(`Its data is in ${settings.dataDir}`);
   console.log(`It receives mail on port ${server.inboundPort}`);
   if (!settings.smtpUrl) {
@@ -19,4 +23,8 @@ export async function serve(settings: Settings): Promise<void> {
   // Everything acknowledged is already on disk, so a stuck connection is not worth waiting for.
   setTimeout(() => process.exit(1), shutdownGraceMs).unref();
   await server.stop();
+}
+
+export function serve(settings: Settings): Promise<void> {
+  return holdingDataDir(settings, () => serveUntilStopped(settings));
 }

@@ -1,42 +1,50 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
+import { filesDirIn } from '../dataDir';
+import type { Settings } from '../settings';
+import { createDiskStore } from './diskStore';
+import { createS3Store } from './s3Store';
 
-export type FileStore = {
-  /** Resolves, with the storage key, once the bytes would survive a power cut. */
-  put(agencyId: string, bytes: Uint8Array): Promise<string>;
+/** Bytes under keys. Reading a key that holds nothing fails with the code ENOENT. */
+export type ByteStore = {
+  /** The folder or bucket, for the operator. */
+  place: string;
+  /** All or nothing. Resolves once the bytes would survive a power cut. */
+  write(storageKey: string, bytes: Uint8Array): Promise<void>;
   read(storageKey: string): Promise<Buffer>;
   stream(storageKey: string): Promise<Readable>;
   remove(storageKey: string): Promise<void>;
   removeAllOf(agencyId: string): Promise<void>;
 };
 
-async function syncFolder(path: string): Promise<void> {
-  // Windows cannot sync a folder, and journals new entries by itself.
-  if (process.platform !== 'win32') {
-    const folder = await open(path);
-    await folder.sync().finally(() => folder.close());
-  }
-}
+export type FileStore = ByteStore & {
+  /** Writes the bytes under a new storage key, and gives it. */
+  put(agencyId: string, bytes: Uint8Array): Promise<string>;
+};
 
-export function createDiskStore(root: string): FileStore {
+export function openFileStore({
+  s3,
+  dataDir,
+}: Pick<Settings, 's3' | 'dataDir'>): FileStore {
+  const store = s3 ? createS3Store(s3) : createDiskStore(filesDirIn(dataDir));
   return {
+    ...store,
     async put(agencyId, bytes) {
       const storageKey = `${agencyId}/${randomUUID()}`;
-      const path = join(root, storageKey);
-      if (await mkdir(dirname(path), { recursive: true, mode: 0o700 })) {
-        await syncFolder(root);
-      }
-      await writeFile(path, bytes, { flush: true, mode: 0o600 });
-      await syncFolder(dirname(path));
+      await store.write(storageKey, bytes);
       return storageKey;
     },
-    read: storageKey => readFile(join(root, storageKey)),
-    stream: async storageKey =>
-      (await open(join(root, storageKey))).createReadStream(),
-    remove: storageKey => rm(join(root, storageKey), { force: true }),
-    removeAllOf: agencyId =>
-      rm(join(root, agencyId), { recursive: true, force: true }),
   };
+}
+
+export function findBytes(
+  files: ByteStore,
+  storageKey: string,
+): Promise<Buffer | undefined> {
+  return files.read(storageKey).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'ENOENT') {
+      throw error;
+    }
+    return undefined;
+  });
 }

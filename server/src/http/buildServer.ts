@@ -60,7 +60,7 @@ export async function buildServer(
   const app = Fastify({
     loggerInstance: backend.log,
     bodyLimit: maxJsonMegabytes * megabyte,
-    trustProxy: backend.settings.publicUrl ? 'loopback' : false,
+    trustProxy: backend.settings.trustedProxies,
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler<z.ZodType>(({ schema }) => input => ({

@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { SMTPServer, type SMTPServerEnvelope } from 'smtp-server';
 import type { Backend } from '../backend';
 import { receiveMail } from '../features/inbox/receiving';
+import { followCertificate } from './inboundCertificate';
 import { createIntake, Refusal, tryLater } from './intake';
 import { limits } from './reading/limits';
 import { findRecipient, keepForPostmaster, type Recipient } from './recipients';
@@ -52,16 +53,23 @@ export async function startInboundMail(
     return tryLater();
   }
 
-  const smtp = new SMTPServer({
+  const certificate =
+    settings.inboundTls && followCertificate(settings.inboundTls, log);
+  const smtp: SMTPServer = new SMTPServer({
+    ...certificate?.first,
     name: settings.inboundDomain,
     // The library's built-in certificate is public, so its STARTTLS would only pretend.
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    disabledCommands: certificate ? ['AUTH'] : ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     lenientAddressParsing: true,
     size: limits.messageBytes,
     maxClients: 1_000,
     maxRecipients: 100,
     closeTimeout: 1_000,
+    onConnect(_session, done) {
+      certificate?.ifRenewed(pair => smtp.updateSecureContext(pair));
+      done();
+    },
     onRcptTo({ address }, _session, done) {
       getRecipient(address).then(
         () => done(),
