@@ -6,10 +6,12 @@ import type { Records } from '../../app/src/redux/slice/cacheSlice';
 import type { RootState } from '../../app/src/redux/store';
 import type { Clock } from '../../app/src/services/sync/clock';
 import { openDesk, type Desk } from '../../app/src/services/sync/desk';
-import { signIn, type ApiClient, type TestServer, type User } from '../support';
+import { signIn, type ApiClient, type Door, type User } from '../support';
 import { createDice } from './dice';
 import { MemoryStorage } from './memoryStorage';
 import { Network } from './network';
+
+type Server = Door & { clock: { now(): Date } };
 
 /** How many times faster than life the app's waits pass. */
 const haste = 25;
@@ -35,9 +37,9 @@ export class Phone {
   readonly slidBack = new Set<string>();
   /** The keys of the adds to a job that a teammate had made first. */
   readonly metTwin = new Set<string>();
-  readonly #server: TestServer;
+  readonly #server: Server;
 
-  constructor(server: TestServer, user: User, dice = createDice(0)) {
+  constructor(server: Server, user: User, dice = createDice(0)) {
     this.#server = server;
     this.user = this.client = user;
     this.network = new Network(dice);

@@ -6,6 +6,7 @@ import { useToast } from '../context/ToastContext';
 type Queue = <Name extends RouteName>(
   route: Name,
   request: RequestOf<Name>,
+  replaces?: string,
 ) => Promise<string | undefined>;
 
 /** For one-tap changes. Resolves with the command's key once it is on the device; otherwise says why not. */
@@ -13,8 +14,8 @@ export function useQueue(): Queue {
   const { outbox } = useDesk();
   const { showToast } = useToast();
   return useCallback<Queue>(
-    async (route, request) => {
-      const stored = await outbox.queue(route, request);
+    async (route, request, replaces) => {
+      const stored = await outbox.queue(route, request, replaces);
       if (stored.status === 'queued') {
         return stored.key;
       }

@@ -55,6 +55,13 @@ export const selectWaitingIds: (state: RootState) => ReadonlySet<string> =
 export const selectOnline = (state: RootState): boolean =>
   state.connection.online;
 
+/** Why the server is not taking the changes that wait, if it has said. */
+export const selectHoldUp = ({
+  connection,
+  outbox,
+}: RootState): string | null =>
+  outbox.commands.some(isUnsent) ? connection.holdUp : null;
+
 export const selectAgency = (state: RootState): Agency => state.account.agency;
 
 export const selectMe = ({ account, cache }: RootState): Member =>

@@ -4,7 +4,11 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '..';
 import { useAppSelector, type Read } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
-import { selectAttentionCount, selectOnline } from '../../redux/selectors';
+import {
+  selectAttentionCount,
+  selectHoldUp,
+  selectOnline,
+} from '../../redux/selectors';
 import { spacing } from '../../theme';
 
 type Props = {
@@ -23,6 +27,10 @@ export const SyncBanner = ({
   const { open } = useScreens();
   const online = useAppSelector(selectOnline);
   const count = useAppSelector(selectAttentionCount);
+  const hasConflict = useAppSelector(
+    ({ outbox }) => outbox.conflicts.length > 0,
+  );
+  const holdUp = useAppSelector(selectHoldUp);
 
   if (count > 0) {
     const action = { label: t('sync.review'), onPress: () => open('Sync') };
@@ -31,7 +39,11 @@ export const SyncBanner = ({
         style={styles.banner}
         hue="amber"
         icon="sync-alert"
-        message={t('sync.needsAttention', { count })}
+        message={
+          hasConflict && count === 1
+            ? t('sync.conflict.title')
+            : t('sync.needsAttention', { count })
+        }
         action={action}
       />
     );
@@ -42,6 +54,17 @@ export const SyncBanner = ({
         style={styles.banner}
         icon="cloud-off-outline"
         message={t('sync.offline')}
+      />
+    );
+  }
+  if (online && holdUp) {
+    return (
+      <Banner
+        style={styles.banner}
+        hue="amber"
+        icon="cloud-alert-outline"
+        message={holdUp}
+        detail={t('sync.heldUp')}
       />
     );
   }

@@ -13,7 +13,7 @@ import {
 import { formatRelativeTime } from '../../format';
 import { useAppSelector } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
-import { selectOnline } from '../../redux/selectors';
+import { selectHoldUp, selectOnline } from '../../redux/selectors';
 import { isUnsent, type Command } from '../../redux/slice/outboxSlice';
 import { sizes, spacing } from '../../theme';
 import { ConflictCard } from './components/ConflictCard';
@@ -33,6 +33,7 @@ const SyncScreen = (): ReactElement => {
   const { t } = useTranslation();
   const { back } = useScreens();
   const online = useAppSelector(selectOnline);
+  const holdUp = useAppSelector(selectHoldUp);
   const { commands, conflicts } = useAppSelector(state => state.outbox);
   const refused = commands.filter(({ status }) => status === 'refused');
   const waiting = commands.filter(isUnsent);
@@ -50,6 +51,9 @@ const SyncScreen = (): ReactElement => {
             {!online && (
               <Banner icon="cloud-off-outline" message={t('sync.offline')} />
             )}
+            {online && holdUp ? (
+              <Banner hue="amber" icon="cloud-alert-outline" message={holdUp} />
+            ) : null}
             {conflicts.map(conflict => (
               <ConflictCard key={conflict.key} conflict={conflict} />
             ))}

@@ -1,14 +1,7 @@
 import { entityNames, type RequestOf, type RouteName } from '@deskhand/core';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  Button,
-  Card,
-  Columns,
-  Divider,
-  Text,
-} from '../../../components';
+import { Banner, Button, Card, Columns, Divider } from '../../../components';
 import { useDesk } from '../../../context/DeskContext';
 import { useAppSelector, useQueue } from '../../../hooks';
 import {
@@ -16,7 +9,7 @@ import {
   type Conflict,
 } from '../../../redux/slice/outboxSlice';
 import { useFieldText } from '../../timeline/useFieldText';
-import { useCommandTitle } from '../useCommandTitle';
+import { CommandHead } from './CommandHead';
 import { LabelledValue } from './LabelledValue';
 
 type Values = Record<string, unknown>;
@@ -30,7 +23,6 @@ export const ConflictCard = ({
   const { store } = useDesk();
   const queue = useQueue();
   const text = useFieldText();
-  const title = useCommandTitle(conflict);
   const {
     route,
     fields,
@@ -52,23 +44,25 @@ export const ConflictCard = ({
 
   return (
     <Card>
+      <CommandHead command={conflict} />
       <Banner
         hue="amber"
         icon="sync-alert"
         message={t('sync.conflict.title')}
         detail={t('sync.conflict.detail')}
       />
-      <Text variant="strong">{title}</Text>
-      {fields.map(field => (
+      {fields.map((field, index) => (
         <Fragment key={field}>
-          <Divider />
-          <LabelledValue
-            bold
-            label={t('sync.conflict.now', {
-              field: text.label(field) ?? field,
-            })}
-            value={text.value(field, theirs?.[field])}
-          />
+          {index > 0 && <Divider />}
+          {theirs && (
+            <LabelledValue
+              bold
+              label={t('sync.conflict.now', {
+                field: text.label(field) ?? field,
+              })}
+              value={text.value(field, theirs[field])}
+            />
+          )}
           <LabelledValue
             label={t('sync.conflict.mine')}
             value={text.value(field, mine[field])}
