@@ -1,13 +1,13 @@
-const inlineApiUrl = [
+const inlineSettings = [
   'transform-inline-environment-variables',
-  { include: ['API_URL'] },
+  { include: ['API_URL', 'SENTRY_DSN'] },
 ];
 
 module.exports = api => ({
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    // Tests read the setting as they run; Jest's cache would keep an old value.
-    ...(api.env('test') ? [] : [inlineApiUrl]),
+    // Tests read the settings as they run; Jest's cache would keep an old value.
+    ...(api.env('test') ? [] : [inlineSettings]),
     // zod uses `export * as`, which the preset does not compile.
     '@babel/plugin-transform-export-namespace-from',
     // Must stay last.

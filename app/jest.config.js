@@ -1,7 +1,9 @@
 const untranspiledPackages = [
   '@?react-native[^/]*',
+  '@notifee',
   '@react-navigation',
   '@reduxjs/toolkit',
+  '@sentry/react-native',
   'immer',
   'react-redux',
 ];

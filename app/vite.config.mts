@@ -2,6 +2,7 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { precompress } from './web/plugins/precompress.mts';
+import { serviceWorker } from './web/plugins/serviceWorker.mts';
 import { subsetFonts } from './web/plugins/subsetFonts.mts';
 import { worklets } from './web/plugins/worklets.mts';
 
@@ -31,12 +32,14 @@ export default defineConfig(({ mode }) => ({
       sourceDir: fromApp('src'),
       cacheDir: fromApp('../.cache/fonts'),
     }),
+    serviceWorker(fromApp('web/serviceWorker.js')),
     precompress(),
   ],
   define: {
     global: 'globalThis',
     __DEV__: String(mode !== 'production'),
     'process.env.API_URL': JSON.stringify(process.env.API_URL) ?? 'undefined',
+    'process.env.SENTRY_DSN': JSON.stringify(process.env.SENTRY_DSN ?? ''),
   },
   resolve: {
     extensions,

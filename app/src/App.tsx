@@ -5,6 +5,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { CrashBoundary } from './components/states/CrashBoundary';
 import { SessionProvider } from './context/SessionContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { ToastProvider } from './context/ToastContext';
@@ -14,11 +15,13 @@ const App = (): ReactElement => (
   <GestureHandlerRootView>
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ThemeProvider>
-        <ToastProvider>
-          <SessionProvider>
-            <Root />
-          </SessionProvider>
-        </ToastProvider>
+        <CrashBoundary>
+          <ToastProvider>
+            <SessionProvider>
+              <Root />
+            </SessionProvider>
+          </ToastProvider>
+        </CrashBoundary>
       </ThemeProvider>
     </SafeAreaProvider>
   </GestureHandlerRootView>

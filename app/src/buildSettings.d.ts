@@ -1,2 +1,2 @@
 /** Babel and Vite write these into the bundle. */
-declare const process: { env: { API_URL?: string } };
+declare const process: { env: { API_URL?: string; SENTRY_DSN?: string } };

@@ -40,7 +40,7 @@ describe('the Android project', () => {
     expect(read(`${main}/res/values/strings.xml`)).toContain('>Deskhand<');
   });
 
-  it("asks only for the network, once the libraries' manifests are merged", () => {
+  it("asks only for the network and for notifying, once the libraries' manifests are merged", () => {
     const requests = Object.keys(dependencies)
       .map(
         library =>
@@ -57,6 +57,10 @@ describe('the Android project', () => {
     expect([...merged].sort()).toEqual([
       'android.permission.ACCESS_NETWORK_STATE',
       'android.permission.INTERNET',
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.VIBRATE',
+      'android.permission.WAKE_LOCK',
     ]);
   });
 
@@ -98,6 +102,7 @@ describe('the Android project', () => {
     );
 
     expect(wanted).toContain('mipmap/ic_launcher_monochrome');
+    expect(present).toContain('drawable/ic_notification');
     expect(present).toEqual(expect.arrayContaining(wanted));
   });
 
@@ -157,6 +162,13 @@ describe('the iOS project', () => {
     ).toEqual([
       'NSLocalNetworkUsageDescription',
       'NSPhotoLibraryAddUsageDescription',
+    ]);
+  });
+
+  it('may be woken for background checks, and for nothing else', () => {
+    expect(info.UIBackgroundModes).toEqual(['fetch']);
+    expect(info.BGTaskSchedulerPermittedIdentifiers).toEqual([
+      'com.transistorsoft.fetch',
     ]);
   });
 

@@ -80,6 +80,7 @@ const environmentSchema = z.object({
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
   API_URL: webAddress.optional(),
   SECRET_KEY: z.string().min(32, 'Use 32 or more random characters').optional(),
+  SENTRY_DSN: webAddress.optional(),
   ALLOW_PRIVATE_HOSTS: z.stringbool('Use true or false').default(false),
 });
 
@@ -106,6 +107,7 @@ export type Settings = {
   agencyCreators: string[];
   requestsPerMinute: number;
   apiUrl: string | undefined;
+  sentryDsn: string | undefined;
   /** Whether webhooks and mailboxes may be on this server's own network. */
   allowPrivateHosts: boolean;
   /** Encrypts saved passwords. Without it, a key is kept in the data folder. */
@@ -199,6 +201,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     agencyCreators: env.AGENCY_CREATORS ?? ['*'],
     requestsPerMinute: env.RATE_LIMIT_PER_MINUTE,
     apiUrl: env.API_URL,
+    sentryDsn: env.SENTRY_DSN,
     allowPrivateHosts: env.ALLOW_PRIVATE_HOSTS,
     secretKey: env.SECRET_KEY,
   };

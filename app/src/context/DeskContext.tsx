@@ -10,12 +10,11 @@ import {
 import { Provider } from 'react-redux';
 import { createApi } from '../api/createApi';
 import { StartUp } from '../components/states/StartUp';
-import { deviceStorage } from '../services/deviceStorage';
+import { openDeviceDesk } from '../services/deviceDesk';
 import { clearDownloads } from '../services/fileTransfer';
 import { followDevice } from '../services/followDevice';
 import type { Wipe } from '../services/sync/accountStorage';
-import { deviceClock } from '../services/sync/clock';
-import { openDesk, type Desk } from '../services/sync/desk';
+import type { Desk } from '../services/sync/desk';
 import { useSession } from './SessionContext';
 
 type Props = PropsWithChildren<{
@@ -65,14 +64,7 @@ export const DeskProvider = ({
       api.call('endSession', {}).catch(() => undefined);
     };
 
-    const opening = openDesk({
-      api,
-      storage: deviceStorage,
-      clock: deviceClock,
-      onSendFailed: () => undefined,
-      serverUrl,
-      membership,
-    });
+    const opening = openDeviceDesk(api, serverUrl, membership);
     opening.then(
       opened => current && setDesk({ ...opened, signOut }),
       () => current && setDesk('failed'),

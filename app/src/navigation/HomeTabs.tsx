@@ -14,6 +14,7 @@ import { HomeDock } from './HomeDock';
 import { tabNames, tabs } from './tabs';
 import { TabStack } from './TabStack';
 import type { TabName } from './types';
+import { useNoticeTaps } from './useNoticeTaps';
 
 const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
 
@@ -24,6 +25,7 @@ const renderDock = (props: BottomTabBarProps): ReactElement => (
 export const HomeTabs = (): ReactElement => {
   const wide = useWideWindow();
   const isManager = useAppSelector(selectIsManager);
+  useNoticeTaps();
   useRefusalToasts();
   useFailedMailToasts();
 

@@ -7,6 +7,9 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Tells the desk when the app comes and goes and when the network changes. Returns a function that stops. */
 export function followDevice(desk: Desk): () => void {
+  if (AppState.currentState === 'background') {
+    desk.pause();
+  }
   const appState = AppState.addEventListener('change', state =>
     state === 'background' ? desk.pause() : desk.resume(),
   );

@@ -68,3 +68,30 @@ export type StorageSlots = {
 
 /** The server from the `API_URL` build setting, and whether Sign-in lets the user name another. */
 export type ServerAddress = { builtIn: string; changeable: boolean };
+
+/** Something to tell the user outside the app. `path` is the address that a tap opens. */
+export type Notice = { id: string; title: string; body: string; path: string };
+export type Reminder = Notice & { at: number };
+
+export type NoticePermission = 'granted' | 'denied' | 'unasked';
+
+export type Notifier = {
+  permission(): Promise<NoticePermission>;
+  askPermission(): Promise<void>;
+  /** Absent where an app cannot open the system's settings. */
+  openSettings?(): Promise<void>;
+  show(notice: Notice): Promise<void>;
+  dismiss(id: string): Promise<void>;
+  /** Replaces the reminders that were set before. */
+  setReminders(reminders: Reminder[]): Promise<void>;
+  setBadge(count: number): Promise<void>;
+  clear(): Promise<void>;
+  /** Also reports the tap that started the app. Returns a function that stops. */
+  onTap(open: (path: string) => void): () => void;
+};
+
+/** Runs `check` now and then while the app is not in front. */
+export type ScheduleChecks = (check: () => Promise<void>) => void;
+
+/** Starts the app again at its first screen. */
+export type StartAfresh = (remount: () => void) => void;

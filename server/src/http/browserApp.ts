@@ -10,9 +10,12 @@ import type { Settings } from '../settings';
 /** The phone app's browser build. Register it under the prefix /app. */
 export async function browserApp(
   app: FastifyInstance,
-  { apiUrl }: Pick<Settings, 'apiUrl'>,
+  { apiUrl, sentryDsn }: Pick<Settings, 'apiUrl' | 'sentryDsn'>,
 ): Promise<void> {
-  const servers = ["'self'", ...(apiUrl ? [new URL(apiUrl).origin] : [])];
+  const servers = [
+    "'self'",
+    ...[apiUrl, sentryDsn].flatMap(url => (url ? new URL(url).origin : [])),
+  ];
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,

@@ -90,6 +90,7 @@ export async function buildServer(
   await app.register(browserApp, {
     prefix: '/app',
     apiUrl: backend.settings.apiUrl,
+    sentryDsn: backend.settings.sentryDsn,
   });
   app.get('/', (_request, reply) => reply.redirect('/app/'));
   return app;

@@ -16,6 +16,7 @@ import mail from './mail.json';
 import merge from './merge.json';
 import more from './more.json';
 import notes from './notes.json';
+import notifications from './notifications.json';
 import pipeline from './pipeline.json';
 import privacy from './privacy.json';
 import profile from './profile.json';
@@ -49,6 +50,7 @@ export const en = {
   merge,
   more,
   notes,
+  notifications,
   pipeline,
   privacy,
   profile,

@@ -10,6 +10,7 @@ import {
   selectUnsyncedCount,
 } from '../../../redux/selectors';
 import { AppearanceRow } from '../../profile/components/AppearanceRow';
+import { NotificationsRow } from './NotificationsRow';
 
 export const AppRows = (): ReactElement => {
   const { t } = useTranslation();
@@ -23,6 +24,7 @@ export const AppRows = (): ReactElement => {
       <SectionLabel label={t('more.app')} />
       <RowGroup>
         <AppearanceRow />
+        <NotificationsRow />
         <Row
           chevron
           icon={needsAttention ? 'sync-alert' : 'sync'}

@@ -1,0 +1,3 @@
+import type { StartAfresh } from './platformTypes';
+
+export const startAfresh: StartAfresh = remount => remount();

@@ -1,0 +1,9 @@
+import { startCrashReports } from './crashReports';
+import { checkInBackground } from './deviceDesk';
+import { scheduleChecks } from './notifications/scheduleChecks';
+
+/** What runs whether or not a screen is on show. */
+export function startServices(): void {
+  startCrashReports();
+  scheduleChecks(checkInBackground);
+}
