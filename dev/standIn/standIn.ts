@@ -10,7 +10,7 @@ export async function startStandIn(
   environment: NodeJS.ProcessEnv = {},
 ): Promise<TestServer> {
   const standIn: TestServer = await startTestServer(environment, {
-    database: await openDatabase(undefined),
+    database: await openDatabase(),
     async extend(app) {
       await app.register(cors, {
         origin: loopbackPages,

@@ -3,6 +3,7 @@ export * from './apiClient';
 export * from './inboundMail';
 export * from './mailbox';
 export * from './movableClock';
+export * from './postgres';
 export * from './records';
 export * from './serverProcess';
 export * from './testServer';

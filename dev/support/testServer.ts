@@ -9,6 +9,7 @@ import {
 } from '../../server/src/startServer';
 import { startMailbox, type Mailbox } from './mailbox';
 import { createMovableClock, type MovableClock } from './movableClock';
+import { createDatabaseAt } from './postgres';
 
 export type TestServer = RunningServer & {
   mailbox: Mailbox;
@@ -17,7 +18,7 @@ export type TestServer = RunningServer & {
   restart(): Promise<void>;
 };
 
-/** The real server in this process, on a SQLite file of its own and a real SMTP server. */
+/** The real server in this process, on a database of its own and a real SMTP server. */
 export async function startTestServer(
   environment: NodeJS.ProcessEnv = {},
   parts: ServerParts = {},
@@ -25,6 +26,8 @@ export async function startTestServer(
   const dataDir = mkdtempSync(join(tmpdir(), 'deskhand-'));
   const mailbox = await startMailbox();
   const clock = createMovableClock();
+  const cluster = process.env.DESKHAND_TEST_POSTGRES;
+  const DATABASE_URL = cluster && (await createDatabaseAt(cluster));
   const start = (
     PORT: string,
     INBOUND_SMTP_PORT: string,
@@ -34,6 +37,7 @@ export async function startTestServer(
         PORT,
         INBOUND_SMTP_PORT,
         DATA_DIR: dataDir,
+        DATABASE_URL,
         SMTP_URL: mailbox.smtpUrl,
         RATE_LIMIT_PER_MINUTE: '1000000',
         ...environment,

@@ -30,10 +30,13 @@ function takeLock(dataDir: string): Sqlite.Database {
 
 /** Runs `work` as the only server or restore on this SQLite folder. A second would not hear of its changes. */
 export async function holdingDataDir<Result>(
-  { dataDir }: Settings,
+  { dataDir, databaseUrl }: Settings,
   work: () => Promise<Result>,
 ): Promise<Result> {
   prepareDataDir(dataDir);
+  if (databaseUrl) {
+    return work();
+  }
   const lock = takeLock(dataDir);
   return work().finally(() => lock.close());
 }

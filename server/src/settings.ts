@@ -48,7 +48,10 @@ const environmentSchema = z.object({
     .default(['loopback']),
   DATA_DIR: z.string().default('./deskhand-data'),
   DATABASE_URL: z
-    .undefined('PostgreSQL is not supported yet; leave this unset')
+    .url({
+      protocol: /^postgres(ql)?$/,
+      error: 'Enter an address such as postgres://user:password@host/deskhand',
+    })
     .optional(),
   SMTP_URL: z
     .url({
@@ -93,6 +96,8 @@ export type Settings = {
   /** Whose word is taken for a visitor's address. */
   trustedProxies: string[];
   dataDir: string;
+  /** Undefined for SQLite. */
+  databaseUrl: string | undefined;
   smtpUrl: string | undefined;
   mailFrom: string;
   inboundPort: number;
@@ -190,6 +195,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     exposed,
     trustedProxies: env.PUBLIC_URL ? env.TRUSTED_PROXIES : [],
     dataDir: resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? `Deskhand <no-reply@${inboundDomain}>`,
     inboundPort: env.INBOUND_SMTP_PORT,

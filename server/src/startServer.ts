@@ -1,9 +1,9 @@
-import { join } from 'node:path';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { Backend } from './backend';
 import { systemClock, type Clock } from './clock';
 import { prepareDataDir } from './dataDir';
 import { openDatabase, type Database } from './db/database';
+import { relaySignals } from './db/postgres/relay';
 import { createMailboxWatchers } from './features/mailbox/watchers';
 import { tasks } from './features/tasks';
 import { checkFileStore } from './files/checkFileStore';
@@ -54,9 +54,7 @@ export async function startServer(
   if (settings.s3) {
     await checkFileStore(settings);
   }
-  const database =
-    parts.database ??
-    (await openDatabase(join(settings.dataDir, 'deskhand.sqlite')));
+  const database = parts.database ?? (await openDatabase(settings));
   const backend: Backend = {
     settings,
     ownUrl: () => settings.publicUrl ?? url,
@@ -78,6 +76,7 @@ export async function startServer(
     .listen({ port: settings.port, host: settings.bindAddress })
     .catch(explainListenFailure('PORT and BIND_ADDRESS'));
   const runner = startTaskRunner(backend, tasks);
+  const relaying = relaySignals(database);
   await backend.mailboxes.start();
 
   return {
@@ -94,6 +93,7 @@ export async function startServer(
         inbound.stop(),
         backend.mailboxes.stop(),
         runner.stop(),
+        relaying,
       ]);
       clearInterval(sweep);
       backend.mailer?.close();

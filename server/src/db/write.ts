@@ -1,7 +1,8 @@
 import { timeAfter, type Clock } from '../clock';
 import { notFound } from '../errors';
-import { taskSignal, type Database, type Unscoped } from './database';
+import type { Database, Unscoped } from './database';
 import { prepared } from './prepared';
+import { announce, taskSignal } from './signals';
 import { tables } from './tables';
 import type { ChangeRow } from './tables/journal';
 import { WriteTx } from './writeTx';
@@ -84,10 +85,10 @@ export async function write<Result>(
     };
   });
   if (done.published) {
-    database.signals.emit(actor.agencyId);
+    announce(database, actor.agencyId);
   }
   if (done.scheduled) {
-    database.signals.emit(taskSignal);
+    announce(database, taskSignal);
   }
   return done.result;
 }

@@ -5,7 +5,7 @@ import { AgencyDb } from './agencyDb';
 import type { Database, Unscoped } from './database';
 import { internals } from './internals';
 import { deleteRow, insertRow, updateRow } from './rowQueries';
-import { isRepeatedKey } from './sqlite';
+import { engineOf } from './statement';
 import { tables, type Rows, type TableName } from './tables';
 import type { AgencyRow } from './tables/accounts';
 
@@ -53,7 +53,7 @@ export class WriteTx extends AgencyDb {
     try {
       await insertRow(this[internals].executor, table, row);
     } catch (error) {
-      throw isRepeatedKey(error)
+      throw engineOf(this).isRepeatedKey(error)
         ? conflict('duplicate_id', 'This has already been saved.')
         : error;
     }

@@ -4,6 +4,8 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 export const maxJsonMegabytes = 1;
 export const maxUploadMegabytes = 50;
 
+const postgresDiskFull = '53100';
+
 const refusal = (status: number, code: string, message: string): ApiError =>
   new ApiError(status, { code, message });
 
@@ -28,6 +30,13 @@ function asApiError(error: FastifyError): ApiError | undefined {
     case 'FST_ERR_CTP_INVALID_MEDIA_TYPE':
     case 'FST_ERR_CTP_INVALID_JSON_BODY':
       return refusal(422, 'invalid', 'Send the request as valid JSON.');
+    case 'DATABASE_UNAVAILABLE':
+      return refusal(
+        503,
+        'database_unavailable',
+        "The server can't reach its database. Try again in a moment.",
+      );
+    case postgresDiskFull:
     case 'SQLITE_FULL':
     case 'ENOSPC':
       return refusal(

@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Backend } from '../backend';
 import { hourMs } from '../clock';
 import { AgencyDb } from '../db/agencyDb';
-import { taskSignal } from '../db/database';
+import { taskSignal } from '../db/signals';
 import type { Rows } from '../db/tables';
 import { write } from '../db/write';
 import { claimDue, finish, leaseMs, postpone } from './leases';

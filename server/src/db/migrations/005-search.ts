@@ -1,8 +1,7 @@
-import { createSearchIndex } from '../search/schema';
 import { createAgencyTable, type MigrationDb } from './columns';
 
 export async function up(db: MigrationDb): Promise<void> {
-  await createSearchIndex(db);
+  await db.engine.search.createTables(db.trx);
   await createAgencyTable(db, 'savedSearches', {
     columns: {
       memberId: 'text',

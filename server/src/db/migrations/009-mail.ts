@@ -3,7 +3,9 @@ import { createAgencyTable, type MigrationDb } from './columns';
 export async function up(db: MigrationDb): Promise<void> {
   await db.schema
     .alterTable('members')
-    .addColumn('signature', 'text', column => column.notNull().defaultTo(''))
+    .addColumn('signature', db.engine.textType, column =>
+      column.notNull().defaultTo(''),
+    )
     .execute();
 
   await createAgencyTable(db, 'templates', {

@@ -5,10 +5,12 @@ async function addAdvertColumns(db: MigrationDb): Promise<void> {
   const texts = { workplace: 'on_site', city: '', region: '', postcode: '' };
   for (const [name, blank] of Object.entries(texts)) {
     await jobs
-      .addColumn(name, 'text', column => column.notNull().defaultTo(blank))
+      .addColumn(name, db.engine.textType, column =>
+        column.notNull().defaultTo(blank),
+      )
       .execute();
   }
-  await jobs.addColumn('country', 'text').execute();
+  await jobs.addColumn('country', db.engine.textType).execute();
   await jobs
     .addColumn('namesClient', 'bigint', column => column.notNull().defaultTo(0))
     .execute();

@@ -1,8 +1,14 @@
-import type { CreateTableBuilder, Kysely } from 'kysely';
+import type { CreateTableBuilder, Kysely, SchemaModule } from 'kysely';
+import type { Engine } from '../engine';
 
 // Released migrations are built from these, so what they produce must never change.
 
-export type MigrationDb = Kysely<unknown>;
+export type MigrationDb = {
+  schema: SchemaModule;
+  /** Text columns take its `textType`, so that they sort alike on both engines. */
+  engine: Engine;
+  trx: Kysely<unknown>;
+};
 
 /** A `?` allows null. */
 type Columns = Record<string, 'text' | 'text?' | 'integer' | 'integer?'>;
@@ -16,7 +22,7 @@ export function table(
     (builder, [column, type]) =>
       builder.addColumn(
         column,
-        type.startsWith('text') ? 'text' : 'bigint',
+        type.startsWith('text') ? db.engine.textType : 'bigint',
         definition => (type.endsWith('?') ? definition : definition.notNull()),
       ),
     db.schema.createTable(name),

@@ -1,5 +1,5 @@
 import { Migrator, type Migration } from 'kysely';
-import type { Unscoped } from '../database';
+import type { Database } from '../database';
 import * as accounts from './001-accounts';
 import * as journal from './002-journal';
 import * as records from './003-records';
@@ -14,9 +14,10 @@ import * as mailbox from './011-mailbox';
 import * as imports from './012-imports';
 import * as duplicates from './013-duplicates';
 import * as feeds from './014-feeds';
+import type { MigrationDb } from './columns';
 
 /** Forward only. A released migration is never edited. */
-const migrations: Record<string, Migration> = {
+const migrations: Record<string, { up(db: MigrationDb): Promise<void> }> = {
   '001-accounts': accounts,
   '002-journal': journal,
   '003-records': records,
@@ -33,10 +34,17 @@ const migrations: Record<string, Migration> = {
   '014-feeds': feeds,
 };
 
-export async function migrate(db: Unscoped): Promise<void> {
+/** Processes that start together take turns, and the later ones find nothing left to do. */
+export async function migrate({ root, engine }: Database): Promise<void> {
+  const forEngine = Object.entries(migrations).map(
+    ([name, { up }]): [string, Migration] => [
+      name,
+      { up: trx => up({ schema: trx.schema, engine, trx }) },
+    ],
+  );
   const migrator = new Migrator({
-    db,
-    provider: { getMigrations: async () => migrations },
+    db: root,
+    provider: { getMigrations: async () => Object.fromEntries(forEngine) },
   });
   const { error } = await migrator.migrateToLatest();
   if (error) {

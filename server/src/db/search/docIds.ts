@@ -2,8 +2,8 @@ import type { RecordType } from '@deskhand/core';
 
 // Each agency owns a range of rowids, and each type a quarter of that, so FTS5
 // seeks straight to them instead of filtering everybody's matches.
-const IDS_PER_TYPE = 2n ** 30n;
-const IDS_PER_AGENCY = 4n * IDS_PER_TYPE;
+export const IDS_PER_TYPE = 2n ** 30n;
+export const IDS_PER_AGENCY = 4n * IDS_PER_TYPE;
 const QUARTERS: Record<RecordType, bigint> = {
   candidate: 0n,
   contact: 1n,

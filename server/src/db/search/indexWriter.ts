@@ -1,12 +1,12 @@
 import type { RecordType, SearchDocument } from '@deskhand/core';
+import { engineOf, readValue, run } from '../statement';
 import type { WriteTx } from '../writeTx';
 import { docIdRange } from './docIds';
-import { readValue, run } from './statement';
 import { indexTokens } from './tokens';
 
 export type RecordKey = { type: RecordType; id: string };
 
-const IS_RECORD = 'agencyNumber = ? and recordId = ? and type = ?';
+const IS_RECORD = '"agencyNumber" = ? and "recordId" = ? and type = ?';
 
 const keyValues = (tx: WriteTx, { type, id }: RecordKey): unknown[] => [
   tx.agency.number,
@@ -18,9 +18,9 @@ function addDocument(tx: WriteTx, key: RecordKey): Promise<number> {
   const { first, last } = docIdRange(tx.agency.number, key.type);
   return readValue(
     tx,
-    `insert into searchDocs (docId, agencyNumber, recordId, type, lastActivityMs)
-     values (coalesce((select max(docId) from searchDocs where docId between ? and ?) + 1, ?), ?, ?, ?, ?)
-     returning docId`,
+    `insert into "searchDocs" ("docId", "agencyNumber", "recordId", type, "lastActivityMs")
+     values (coalesce((select max("docId") from "searchDocs" where "docId" between ? and ?) + 1, ?), ?, ?, ?, ?)
+     returning "docId"`,
     [first, last, first, ...keyValues(tx, key), Date.parse(tx.edit.at)],
   );
 }
@@ -34,14 +34,13 @@ export async function writeDocument(
   const docId =
     (await readValue<number | undefined>(
       tx,
-      `select docId from searchDocs where ${IS_RECORD}`,
+      `select "docId" from "searchDocs" where ${IS_RECORD}`,
       keyValues(tx, key),
     )) ?? (await addDocument(tx, key));
-  // A plain insert would keep the old tokens beside the new ones.
-  await run(
+  await engineOf(tx).search.writeTokens(
     tx,
-    'insert or replace into searchTokens (rowid, tokens) values (?, ?)',
-    [BigInt(docId), indexTokens(document, ownerId)],
+    BigInt(docId),
+    indexTokens(document, ownerId),
   );
 }
 
@@ -51,12 +50,26 @@ export async function removeDocument(
 ): Promise<void> {
   const docId = await readValue<number | undefined>(
     tx,
-    `delete from searchDocs where ${IS_RECORD} returning docId`,
+    `delete from "searchDocs" where ${IS_RECORD} returning "docId"`,
     keyValues(tx, key),
   );
   if (docId !== undefined) {
-    await run(tx, 'delete from searchTokens where rowid = ?', [BigInt(docId)]);
+    await engineOf(tx).search.removeTokens(tx, BigInt(docId));
   }
+}
+
+export function listDocumentsAfter(
+  tx: WriteTx,
+  afterDocId: number,
+  limit: number,
+): Promise<(RecordKey & { docId: number })[]> {
+  const { first, last } = docIdRange(tx.agency.number);
+  return run(
+    tx,
+    `select "docId", type, "recordId" as id from "searchDocs"
+     where "docId" between ? and ? order by "docId" limit ?`,
+    [afterDocId < first ? first : afterDocId + 1, last, limit],
+  );
 }
 
 /** Removes up to `limit` of the agency's entries, and says how many there were. */
@@ -64,11 +77,7 @@ export async function removeSomeDocuments(
   tx: WriteTx,
   limit: number,
 ): Promise<number> {
-  const keys = await run<RecordKey>(
-    tx,
-    'select type, recordId as id from searchDocs where agencyNumber = ? limit ?',
-    [tx.agency.number, limit],
-  );
+  const keys = await listDocumentsAfter(tx, 0, limit);
   for (const key of keys) {
     await removeDocument(tx, key);
   }
@@ -84,7 +93,7 @@ export async function touchDocument(
   const atMs = Date.parse(at);
   await run(
     tx,
-    `update searchDocs set lastActivityMs = ? where ${IS_RECORD} and lastActivityMs < ?`,
+    `update "searchDocs" set "lastActivityMs" = ? where ${IS_RECORD} and "lastActivityMs" < ?`,
     [atMs, ...keyValues(tx, key), atMs],
   );
 }

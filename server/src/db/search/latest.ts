@@ -1,9 +1,9 @@
 import type { RecordType } from '@deskhand/core';
 import type { AgencyDb } from '../agencyDb';
+import { engineOf, readValue, run } from '../statement';
 import { docIdRange } from './docIds';
 import type { RecordKey } from './indexWriter';
 import { includes, type Offsets } from './offsets';
-import { readValue, run } from './statement';
 
 /** A place in the order of latest activity. `offset` settles ties. */
 export type Position = { lastActivityMs: number; offset: number };
@@ -15,9 +15,10 @@ const TOP: Position = { lastActivityMs: Number.MAX_SAFE_INTEGER, offset: 0 };
 const MOST_TO_SORT = 1500;
 const FIRST_STRIDE = 500;
 
-const COLUMNS = 'type, recordId as id, lastActivityMs, docId - ? as offset';
-const LATEST_AFTER = `(lastActivityMs, docId) < (?, ?)
-  order by lastActivityMs desc, docId desc limit ?`;
+const COLUMNS =
+  'type, "recordId" as id, "lastActivityMs", "docId" - ? as "offset"';
+const LATEST_AFTER = `("lastActivityMs", "docId") < (?, ?)
+  order by "lastActivityMs" desc, "docId" desc limit ?`;
 
 function windowValues(
   first: bigint,
@@ -42,8 +43,9 @@ async function walkActivity(
     const passed: number[] = JSON.parse(
       await readValue(
         db,
-        `select json_group_array(docId - ?) from (
-           select docId from searchDocs where agencyNumber = ? and ${LATEST_AFTER} offset ?)`,
+        engineOf(db).search.gatherInOrder(
+          `select "docId" from "searchDocs" where "agencyNumber" = ? and ${LATEST_AFTER} offset ?`,
+        ),
         [
           first,
           db.agency.number,
@@ -73,8 +75,7 @@ export async function listLatestOf(
       : offsets;
   return run(
     db,
-    `select ${COLUMNS} from searchDocs not indexed
-     where docId in (select value + ? from json_each(?)) and ${LATEST_AFTER}`,
+    `select ${COLUMNS} from ${engineOf(db).search.docsAtOffsets} and ${LATEST_AFTER}`,
     [first, first, JSON.stringify(shortlist), ...windowValues(first, window)],
   );
 }
@@ -89,8 +90,8 @@ export function listLatest(
   const range = docIdRange(db.agency.number, type);
   return run(
     db,
-    `select ${COLUMNS} from searchDocs indexed by searchDocs_by_activity
-     where agencyNumber = ? and docId between ? and ? and ${LATEST_AFTER}`,
+    `select ${COLUMNS} from ${engineOf(db).search.docsByActivity}
+     where "agencyNumber" = ? and +"docId" between ? and ? and ${LATEST_AFTER}`,
     [
       first,
       db.agency.number,

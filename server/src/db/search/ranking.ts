@@ -1,13 +1,14 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   SEARCH_TIERS,
   type SearchQuery,
   type SearchTier,
 } from '@deskhand/core';
 import type { AgencyDb } from '../agencyDb';
-import { MATCH_EVERYTHING, matchExpression } from './expression';
 import { listLatest, listLatestOf, type Listed, type Position } from './latest';
 import { countMatches, listMatches, type Scope } from './matches';
 import { withoutSubset, type Offsets } from './offsets';
+import { MATCH_EVERYTHING, toPattern, type Pattern } from './pattern';
 
 export type Rank = Position & { tier: SearchTier };
 export type Hit = Listed & Rank;
@@ -26,7 +27,7 @@ export async function rankMatches(
   request: RankingRequest,
 ): Promise<{ hits: Hit[]; total: number }> {
   const { after, limit } = request;
-  const whole = matchExpression(query.tiers.longText, request);
+  const whole = toPattern(query.tiers.longText, request);
   if (whole === null) {
     return { hits: [], total: 0 };
   }
@@ -40,22 +41,22 @@ export async function rankMatches(
 
   const firstTier = after ? SEARCH_TIERS.indexOf(after.tier) : 0;
   let hits: Hit[] = [];
-  let read: { expression: string | null; offsets: Offsets } = {
-    expression: null,
+  let read: { pattern: Pattern | null; offsets: Offsets } = {
+    pattern: null,
     offsets: [],
   };
   // Each tier takes in those before it, so a page reads only from the one above its first.
   for (const tier of SEARCH_TIERS.slice(Math.max(firstTier - 1, 0))) {
-    const expression = matchExpression(query.tiers[tier], request);
+    const pattern = toPattern(query.tiers[tier], request);
     if (
       hits.length === limit ||
-      expression === null ||
-      expression === read.expression
+      pattern === null ||
+      isDeepStrictEqual(pattern, read.pattern)
     ) {
       continue;
     }
     const above = read.offsets;
-    read = { expression, offsets: await listMatches(db, expression, request) };
+    read = { pattern, offsets: await listMatches(db, pattern, request) };
     if (SEARCH_TIERS.indexOf(tier) >= firstTier) {
       const latest = await listLatestOf(
         db,
@@ -68,9 +69,8 @@ export async function rankMatches(
       hits = hits.concat(latest.map(listed => ({ ...listed, tier })));
     }
   }
-  const total =
-    read.expression === whole
-      ? read.offsets.length
-      : await countMatches(db, whole, request);
+  const total = isDeepStrictEqual(read.pattern, whole)
+    ? read.offsets.length
+    : await countMatches(db, whole, request);
   return { hits, total };
 }

@@ -1,19 +1,10 @@
-import { EventEmitter } from 'node:events';
-import { Kysely, sql } from 'kysely';
+import { sql } from 'kysely';
 import { workerData } from 'piscina';
 import { AgencyDb } from '../agencyDb';
-import type { Database } from '../database';
-import { sqliteDialect } from '../sqlite';
+import { connectSqlite } from '../database';
 import type { AgencyRow } from '../tables/accounts';
 
-const file: string = workerData;
-
-const database: Database = {
-  root: new Kysely({ dialect: sqliteDialect(file) }),
-  file,
-  signals: new EventEmitter(),
-  closing: new AbortController(),
-};
+const database = connectSqlite(workerData);
 await sql`pragma query_only = on`.execute(database.root);
 
 /** The worker's end of `readOffThread`. A transaction gives the read one steady view. */

@@ -1,6 +1,6 @@
 import { Piscina } from 'piscina';
 import { workerPath } from '../../builtFiles';
-import type { AgencyDb } from '../agencyDb';
+import { AgencyDb } from '../agencyDb';
 import type { Database } from '../database';
 import { internals } from '../internals';
 
@@ -35,13 +35,14 @@ export function readOffThread<Input, Output>(
   input: Input,
 ): Promise<Output> {
   const { database, executor } = db[internals];
-  // No other connection can see a database in memory, or an open transaction.
-  if (
-    !database.file ||
-    executor.isTransaction ||
-    database.closing.signal.aborted
-  ) {
+  if (executor.isTransaction) {
     return read(db, input);
+  }
+  // PostgreSQL works in processes of its own, and no other connection can see a database in memory.
+  if (!database.file || database.closing.signal.aborted) {
+    return database.engine.readSteadily(database.root, trx =>
+      read(new AgencyDb(database, db.agency, trx), input),
+    );
   }
   return poolOf(database).run({ agency: db.agency, input }, { name });
 }

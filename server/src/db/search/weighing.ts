@@ -1,9 +1,9 @@
 import type { Condition } from '@deskhand/core';
 import type { AgencyDb } from '../agencyDb';
-import { MATCH_EVERYTHING, matchExpression } from './expression';
 import { listLatestOf } from './latest';
 import { countMatches, listMatches, type Scope } from './matches';
 import { includes, type Offsets } from './offsets';
+import { MATCH_EVERYTHING, toPattern } from './pattern';
 
 /** One thing to look for, and the ways to have it, best first. Each earns a share of its worth. */
 export type Wish = {
@@ -55,12 +55,10 @@ async function findWishes(
   for (const wish of criterion.wishes) {
     const ways: Holders[] = [];
     for (const { condition, share } of wish.ways) {
-      const expression = matchExpression(condition, {});
+      const pattern = toPattern(condition, {});
       ways.push({
         share,
-        offsets: expression
-          ? await listMatches(db, expression, candidates)
-          : [],
+        offsets: pattern ? await listMatches(db, pattern, candidates) : [],
       });
     }
     found.push({

@@ -4,6 +4,7 @@ import countryToCurrency from 'country-to-currency';
 import type { Backend } from '../../backend';
 import { AgencyDb } from '../../db/agencyDb';
 import type { Unscoped } from '../../db/database';
+import { lockAddress } from '../../db/locks';
 import type { MemberRow } from '../../db/tables/accounts';
 import { write, type Work } from '../../db/write';
 import { conflict } from '../../errors';
@@ -69,6 +70,7 @@ function admit(
       }),
     ),
     async trx => {
+      await lockAddress(backend.database, trx, session.email);
       if (await findActiveMember(trx, session.email)) {
         throw alreadyInAgency();
       }
@@ -90,11 +92,12 @@ function inboundNameFor(agencyName: string): string {
 }
 
 async function insertAgency(
+  { database, clock }: Backend,
   trx: Unscoped,
   id: string,
   fields: BodyOf<'createAgency'>,
-  now: Date,
 ): Promise<void> {
+  await database.engine.lock(trx, 'agency numbers');
   const { last } = await trx
     .selectFrom('agencies')
     .select(eb => eb.fn.max<number | null>('number').as('last'))
@@ -113,7 +116,7 @@ async function insertAgency(
       currency: currencies[fields.country ?? ''] ?? 'USD',
       version: 0,
       epoch: randomCode(8),
-      createdAt: now.toISOString(),
+      createdAt: clock.now().toISOString(),
     })
     .execute();
 }
@@ -143,7 +146,7 @@ export async function createAgency(
       await scheduleHousekeeping(tx);
       return addFounder(tx, seat.memberId, caller.session, fields.memberName);
     },
-    trx => insertAgency(trx, seat.agencyId, fields, backend.clock.now()),
+    trx => insertAgency(backend, trx, seat.agencyId, fields),
   );
 }
 

@@ -3,6 +3,7 @@ import { signInCodeLength, type ApiError } from '@deskhand/core';
 import type { Backend } from '../../backend';
 import { dayMs, hourMs, minuteMs, timeAfter } from '../../clock';
 import type { Unscoped } from '../../db/database';
+import { writeForAddress } from '../../db/locks';
 import type { AccountRows } from '../../db/tables/accounts';
 import { invalid, tooMany } from '../../errors';
 
@@ -31,12 +32,16 @@ function listCodesSince(
 }
 
 /** Makes the address's one valid code. */
-export function issueCode(
+export async function issueCode(
   { database, clock }: Backend,
   email: string,
 ): Promise<IssuedCode> {
   const now = clock.now();
-  return database.root.transaction().execute(async trx => {
+  await database.root
+    .deleteFrom('signInCodes')
+    .where('createdAt', '<', timeAfter(now, -dayMs))
+    .execute();
+  return writeForAddress(database, email, async trx => {
     const recent = await listCodesSince(trx, email, timeAfter(now, -hourMs));
     if (recent[0] && recent.length >= codesPerHour) {
       const waitMs = Date.parse(recent[0].createdAt) + hourMs - now.getTime();
@@ -46,10 +51,6 @@ export function issueCode(
         waitMs,
       );
     }
-    await trx
-      .deleteFrom('signInCodes')
-      .where('createdAt', '<', timeAfter(now, -dayMs))
-      .execute();
     await trx
       .updateTable('signInCodes')
       .set({ codeHash: null })
@@ -131,9 +132,9 @@ export async function redeemCode(
   typed: string,
 ): Promise<void> {
   // Thrown after the commit, because a rollback would erase the wrong try.
-  const refusal = await database.root
-    .transaction()
-    .execute(trx => tryCode(trx, clock.now(), email, typed));
+  const refusal = await writeForAddress(database, email, trx =>
+    tryCode(trx, clock.now(), email, typed),
+  );
   if (refusal) {
     throw refusal;
   }

@@ -1,6 +1,7 @@
 import type { AnswerOf } from '@deskhand/core';
 import type { Backend } from '../../backend';
 import { timeAfter } from '../../clock';
+import { announce } from '../../db/signals';
 import type { SessionRow } from '../../db/tables/accounts';
 import { idleLimitMs } from './sessions';
 
@@ -37,6 +38,6 @@ export async function endOtherSessions(
     .execute();
   if (agencyId) {
     // A device that is waiting for changes learns of it at once.
-    database.signals.emit(agencyId);
+    announce(database, agencyId);
   }
 }

@@ -3,6 +3,7 @@ import { ApiError } from '@deskhand/core';
 import type { Backend } from '../../backend';
 import { dayMs, hourMs, timeAfter } from '../../clock';
 import type { Unscoped } from '../../db/database';
+import { writeForAddress } from '../../db/locks';
 import { prepared } from '../../db/prepared';
 import { selectRows } from '../../db/rowQueries';
 import type {
@@ -105,7 +106,7 @@ export async function startSession(
 ): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   const now = clock.now().toISOString();
-  await database.root.transaction().execute(async trx => {
+  await writeForAddress(database, email, async trx => {
     const user = await trx
       .insertInto('users')
       .values({ id: randomUUID(), email, createdAt: now })

@@ -1,6 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { emptyWriteAheadLog } from '../../db/checkpoint';
-import { eraseRemovedWords } from '../../db/search/compaction';
+import { eraseRemains } from '../../db/eraseRemains';
 import type { WriteTx } from '../../db/writeTx';
 import { idsIn } from '../../idsIn';
 import type { Task, TaskContext } from '../../tasks/task';
@@ -60,8 +59,7 @@ export async function scrubTraces(context: TaskContext): Promise<void> {
     return;
   }
   await blankReceipts(context, new Set(ids));
-  await eraseRemovedWords(write);
-  await emptyWriteAheadLog(db);
+  await eraseRemains(db);
   while (ids.length > 0) {
     await write(async tx => {
       for (const id of ids.splice(-batchSize)) {

@@ -1,6 +1,7 @@
 import type { BodyOf } from '@deskhand/core';
 import type { Backend } from '../../backend';
 import type { Unscoped } from '../../db/database';
+import { lockAddress } from '../../db/locks';
 import type { MemberRow } from '../../db/tables/accounts';
 import { write, type Actor } from '../../db/write';
 import type { WriteTx } from '../../db/writeTx';
@@ -39,6 +40,7 @@ export async function deleteAccount(
 ): Promise<void> {
   const { root } = backend.database;
   const removeSignIn = async (trx: Unscoped): Promise<void> => {
+    await lockAddress(backend.database, trx, session.email);
     await trx
       .deleteFrom('sessions')
       .where('userId', '=', session.userId)

@@ -15,10 +15,7 @@ import {
 import { listSearchMatches } from './service';
 
 const server = await serverForFile();
-const inMemory = await serverForFile(
-  {},
-  { database: await openDatabase(undefined) },
-);
+const inMemory = await serverForFile({}, { database: await openDatabase() });
 
 const names = async (user, query) =>
   (await user.call('search', { query })).items.map(row => row.name);

@@ -1,9 +1,15 @@
 import { CompiledQuery } from 'kysely';
-import type { AgencyDb } from '../agencyDb';
-import { internals } from '../internals';
+import type { AgencyDb } from './agencyDb';
+import type { Engine } from './engine';
+import { internals } from './internals';
+
+/** Some SQL, and a value for each `?` in it. */
+export type Fragment = { sql: string; values: unknown[] };
+
+export const engineOf = (db: AgencyDb): Engine => db[internals].database.engine;
 
 /**
- * Runs SQLite's own SQL, outside the agency scope: each statement has to bound
+ * Runs handwritten SQL, outside the agency scope: each statement has to bound
  * itself by the agency's number or its range of document ids.
  */
 export async function run<Row>(

@@ -1,8 +1,7 @@
-import { sql } from 'kysely';
-import type { MigrationDb } from '../migrations/columns';
+import { sql, type Kysely } from 'kysely';
 
 /** Part of a released migration, so what it creates must never change. */
-export async function createSearchIndex(db: MigrationDb): Promise<void> {
+export async function createSearchTables(db: Kysely<unknown>): Promise<void> {
   await sql`
     create table searchDocs (
       docId integer primary key,

@@ -7,7 +7,7 @@ import {
   type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { encodeValue } from './encoding';
+import { encodeValue } from '../encoding';
 
 /** Rows built here share one shape, which makes them half again as quick to read as the driver's own. */
 function rowBuilder(statement: Sqlite.Statement): (cells: unknown) => object {
@@ -81,11 +81,4 @@ export function sqliteDialect(file: string | undefined): Dialect {
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');
   return new TransactionalDialect({ database: withStatementCache(connection) });
-}
-
-export function isRepeatedKey(error: unknown): boolean {
-  return (
-    error instanceof Sqlite.SqliteError &&
-    error.code === 'SQLITE_CONSTRAINT_PRIMARYKEY'
-  );
 }

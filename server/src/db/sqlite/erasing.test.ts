@@ -2,8 +2,7 @@ import { readFileSync } from 'node:fs';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { addCandidate, foundAgency, serverForFile } from '../../testing';
-import { write } from '../write';
-import { eraseRemovedWords } from './compaction';
+import { eraseRemains } from './erasing';
 
 const server = await serverForFile();
 
@@ -15,7 +14,6 @@ async function fileHolds(text) {
 
 test("erases a deleted record's words from the file and keeps the others", async () => {
   const maya = await foundAgency(server);
-  const actor = { agencyId: maya.agency.id, memberId: null };
   await addCandidate(maya);
   // Only the index holds these names in small letters.
   const doomed = [
@@ -25,7 +23,7 @@ test("erases a deleted record's words from the file and keeps the others", async
   for (const { id, lastName } of doomed) {
     await maya.call('deleteCandidate', { params: { id } });
     expect(await fileHolds(lastName.toLowerCase())).toBe(true);
-    await eraseRemovedWords(work => write(server.backend, actor, work));
+    await eraseRemains(server.backend.database.root);
     expect(await fileHolds(lastName.toLowerCase())).toBe(false);
   }
   expect((await maya.call('search', { query: { q: 'amara' } })).total).toBe(1);

@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+import pg from 'pg';
+import type { Engine } from '../engine';
+import { textSearch } from './search';
+
+const uniqueViolation = '23505';
+
+export const postgres: Engine = {
+  name: 'PostgreSQL',
+  search: textSearch,
+  textType: sql`text collate "C"`,
+  rowAddress: sql`ctid`,
+  tableLinks: sql`
+    select t.relname as name, target.relname as target
+    from pg_class t
+    left join pg_constraint k on k.conrelid = t.oid and k.contype = 'f' and k.confrelid != t.oid
+    left join pg_class target on target.oid = k.confrelid
+    where t.relkind = 'r' and t.relnamespace = quote_ident(current_schema())::regnamespace`,
+  // Migrations name each primary key after its table.
+  isRepeatedKey: error =>
+    error instanceof pg.DatabaseError &&
+    error.code === uniqueViolation &&
+    error.constraint === `${error.table}_key`,
+  lock: (trx, name) =>
+    sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(
+      trx,
+    ),
+  readSteadily: (root, read) =>
+    root
+      .transaction()
+      .setIsolationLevel('repeatable read')
+      .setAccessMode('read only')
+      .execute(async trx => {
+        // It holds up no writer, and a backup can pause for long between reads.
+        await sql`set local idle_in_transaction_session_timeout = 0`.execute(
+          trx,
+        );
+        return read(trx);
+      }),
+  // Autovacuum frees removed rows, and no client can have them overwritten sooner.
+  eraseRemains: async () => {},
+};

@@ -1,0 +1,24 @@
+import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
+import type { Engine } from '../engine';
+import { eraseRemains } from './erasing';
+import { fts5 } from './search';
+
+export const sqlite: Engine = {
+  name: 'SQLite',
+  search: fts5,
+  textType: sql`text`,
+  rowAddress: sql`rowid`,
+  tableLinks: sql`
+    select t.name, k."table" as target
+    from sqlite_schema t
+    left join pragma_foreign_key_list(t.name) k on k."table" != t.name
+    where t.type = 'table'`,
+  isRepeatedKey: error =>
+    error instanceof Sqlite.SqliteError &&
+    error.code === 'SQLITE_CONSTRAINT_PRIMARYKEY',
+  // The one connection already runs one transaction at a time.
+  lock: async () => {},
+  readSteadily: (root, read) => root.transaction().execute(read),
+  eraseRemains,
+};
