@@ -217,6 +217,7 @@ test('merges are undone latest first, for 30 days, and old links outlast that', 
   });
 
   server.clock.advance(29 * dayMs);
+  await server.tasks.settle();
   await undoMerge(maya, amara, second);
   expect(await latest()).toMatchObject({ otherId: first.id, daysLeft: 1 });
 
