@@ -10,10 +10,10 @@ const namespaces = { '@xmlns': main, '@xmlns:r': related };
 
 const part = (content: object): Uint8Array => strToU8(create(content).end());
 
-function relationships(type: string, targets: string[]): Uint8Array {
+function relationships(targets: string[]): Uint8Array {
   const Relationship = targets.map((target, index) => ({
     '@Id': `r${index}`,
-    '@Type': `${related}/${type}`,
+    '@Type': `${related}/${/^(\w+sheet)s\//.exec(target)?.[1] ?? 'hyperlink'}`,
     '@Target': target,
   }));
   return part({ Relationships: { Relationship } });
@@ -31,9 +31,14 @@ function contentOf(cell: Cell): object {
 }
 
 /** An XLSX file with these sheets, of up to 26 columns each. */
-export function workbook(sheets: Record<string, Cell[][]>): Uint8Array {
+export function workbook(
+  sheets: Record<string, Cell[][] | 'chart'>,
+): Uint8Array {
   const parts: Record<string, Uint8Array> = {};
   const paths = Object.values(sheets).map((rows, number) => {
+    if (rows === 'chart') {
+      return `chartsheets/${number}.xml`;
+    }
     const links: string[] = [];
     const hyperlink: object[] = [];
     const row = rows.map((cells, index) => ({
@@ -56,10 +61,7 @@ export function workbook(sheets: Record<string, Cell[][]>): Uint8Array {
         ...(links.length > 0 && { hyperlinks: { hyperlink } }),
       },
     });
-    parts[`xl/worksheets/_rels/${number}.xml.rels`] = relationships(
-      'hyperlink',
-      links,
-    );
+    parts[`xl/worksheets/_rels/${number}.xml.rels`] = relationships(links);
     return `worksheets/${number}.xml`;
   });
   const sheet = Object.keys(sheets).map((name, index) => ({
@@ -70,6 +72,6 @@ export function workbook(sheets: Record<string, Cell[][]>): Uint8Array {
   return zipSync({
     ...parts,
     'xl/workbook.xml': part({ workbook: { ...namespaces, sheets: { sheet } } }),
-    'xl/_rels/workbook.xml.rels': relationships('worksheet', paths),
+    'xl/_rels/workbook.xml.rels': relationships(paths),
   });
 }

@@ -13,7 +13,11 @@ function readPhone(
 ): PhoneNumber | undefined {
   const defaultCountry =
     country && isSupportedCountry(country) ? country : undefined;
-  const phone = parsePhoneNumberFromString(text, { defaultCountry, extract });
+  // The library takes no bracket before the plus, as in "(+44) 113".
+  const phone = parsePhoneNumberFromString(text.replace(/^\(\+/, '+('), {
+    defaultCountry,
+    extract,
+  });
   return phone?.isPossible() ? phone : undefined;
 }
 

@@ -1,6 +1,11 @@
 import { emailField, phoneField, phoneKey, storedPhone } from '@deskhand/core';
+import { isDate } from './cells';
 
 const fewestDigits = 6;
+const mostDigits = 17;
+
+const numberWithExtension =
+  /(\(?\+ ?)?\(?\p{Nd}([ ()./\p{Pd}]{0,3}\p{Nd})*(,? ?(x|ext\.?|extension|#) ?\d{1,5}\b)?/giu;
 
 const countDigits = (text: string): number =>
   text.replace(/\P{Nd}/gu, '').length;
@@ -40,15 +45,47 @@ function restorePhone(typed: string, country: string | null): string {
   return abroad.includes(' ') ? stored : abroad;
 }
 
-/** The numbers in a cell, in the form in which they are stored. */
+/** Two numbers with only a space between them are too long to be one. */
+function partAtSpaces(run: string): string[] {
+  if (countDigits(run) <= mostDigits) {
+    return [run];
+  }
+  const numbers = [''];
+  for (const group of run.split(' ')) {
+    const last = numbers.pop() ?? '';
+    const startsAnother =
+      countDigits(last) >= 9 && /^(\(?[+0]\d{2}|\(|[\d.-]{9})/.test(group);
+    numbers.push(...(startsAnother ? [last, group] : [`${last} ${group}`]));
+  }
+  return numbers.every(number => countDigits(number) >= 9) ? numbers : [run];
+}
+
+/** The numbers in a cell, in the form in which they are stored, without labels such as "M:" or "(home)". */
 export function findPhones(text: string, country: string | null): string[] {
-  const typed = withoutNumberFormat(text.replace(/^('|tel:)/i, '')) ?? '';
-  const parts = typed.split(/[\n;,|/]|:::| or /);
-  const areSeveral = parts.every(part => countDigits(part) > fewestDigits);
-  return (areSeveral ? parts : [typed])
-    .flatMap(part => phoneField.safeParse(part).data ?? [])
-    .filter(phone => countDigits(phone) >= fewestDigits && !phone.includes('@'))
+  const typed =
+    withoutNumberFormat(text.normalize('NFKC').replace(/^'/, '')) ?? '';
+  if (isDate(typed)) {
+    return [];
+  }
+  return (typed.match(numberWithExtension) ?? [])
+    .flatMap(run => {
+      // A slash also stands after an area code.
+      const parts = run.split('/');
+      return parts.every(part => countDigits(part) > fewestDigits + 2)
+        ? parts
+        : run;
+    })
+    .flatMap(partAtSpaces)
+    .filter(phone => countDigits(phone) >= fewestDigits)
+    .flatMap(phone => phoneField.safeParse(phone).data ?? [])
     .map(phone => restorePhone(phone, country));
+}
+
+/** Whether words stand beside the addresses: "07700 900123 (after five)". */
+export function hasRemark(text: string): boolean {
+  return text
+    .split(/\s/)
+    .some(word => /^(?!tel:|ext)[^@]*$/i.test(word) && /\p{L}{3}/u.test(word));
 }
 
 /** Parsing a number is the dearest part of reading a row, so one in international form is not parsed again. */

@@ -8,15 +8,32 @@ import {
 } from '@deskhand/core';
 import type { z } from 'zod';
 import { fold } from '../resumes/text';
-import { findEmails, findPhones, isRoundedNumber } from './addresses';
+import {
+  findEmails,
+  findPhones,
+  hasRemark,
+  isRoundedNumber,
+} from './addresses';
 import { kindOfValue, readJson, splitList } from './cells';
 import { createDayReader } from './days';
 import { isSurnameFirst } from './headings';
-import { splitName, tidyName, tidySurname } from './names';
+import {
+  looksGarbled,
+  plainName,
+  splitName,
+  tidyFirstName,
+  tidySurname,
+} from './names';
 import type { RowFields, SheetOptions } from './types';
 
-/** A cell that gives no fields goes into the note. A `problem` follows the quoted value in a sentence. */
-type Reading = { fields?: RowFields; problem?: string };
+type Reading = {
+  /** A cell that gives none goes into the note. */
+  fields?: RowFields;
+  /** So does one that says more than its fields hold. */
+  saysMore?: boolean;
+  /** Follows the quoted value in a sentence. */
+  problem?: string;
+};
 
 export type CellReader = (text: string) => Reading;
 
@@ -65,12 +82,24 @@ function readAddresses(
           .filter(part => kindOfValue(part) === 'phone')
           .flatMap(part => findPhones(part, country));
   if (otherEmails.length + otherPhones.length > 0) {
-    return { fields: { otherEmails, otherPhones } };
+    return { fields: { otherEmails, otherPhones }, saysMore: hasRemark(text) };
   }
   return {
     problem: isRoundedNumber(text)
       ? 'lost digits when the spreadsheet rounded it; format the column as text'
       : `isn't a valid ${target === 'email' ? 'email' : 'phone number'}`,
+  };
+}
+
+function readName(
+  text: string,
+  toFields: (name: string) => RowFields,
+): Reading {
+  return {
+    problem: looksGarbled(text)
+      ? 'looks garbled; save the file as “CSV UTF-8” or XLSX'
+      : undefined,
+    ...checked(schemas.lastName, text, toFields),
   };
 }
 
@@ -103,16 +132,20 @@ export function createCellReader(
       return () => ({});
     case 'firstName':
     case 'lastName': {
-      const tidy = target === 'firstName' ? tidyName : tidySurname;
-      return text =>
-        checked(schemas[target], text, name => ({
-          [target]: verbatim ? name : tidy(name),
-        }));
+      if (verbatim) {
+        return text => asField(target, text);
+      }
+      const tidy = target === 'firstName' ? tidyFirstName : tidySurname;
+      return text => {
+        const plain = plainName(text);
+        const reading = readName(plain, name => ({ [target]: tidy(name) }));
+        return { ...reading, saysMore: plain !== text };
+      };
     }
     case 'fullName': {
       const surnameFirst = isSurnameFirst(heading);
       return text =>
-        checked(schemas.lastName, text, name => splitName(name, surnameFirst));
+        readName(plainName(text), name => splitName(name, surnameFirst));
     }
     case 'email':
     case 'phone':

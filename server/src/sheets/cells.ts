@@ -16,9 +16,15 @@ export function cleanCell(typed: string): string {
 /** What people and databases write where they have nothing. */
 export function isPlaceholder(text: string): boolean {
   return (
-    /^(#?n\/a|n\.a\.|none|unknown|tb[acd]|not (given|provided|known|available)|[-–—?.]+)$/i.test(
+    /^(#?n\/a|n\.a\.|-?none-?|\(blank\)|unknown|tb[acd]|not (given|provided|known|available)|no (e-?mail|phone|number)|[-–—?.]+|0[0 ./-]*)$/i.test(
       text,
     ) || /^(NULL|null|NaN|\\N)$/.test(text)
+  );
+}
+
+export function isDate(text: string): boolean {
+  return /^(\d\d?([./-])\d\d?\2\d{2,4}|\d{4}([./-])\d\d?\3\d\d?)([ T]|$)/.test(
+    text,
   );
 }
 
@@ -31,8 +37,7 @@ export function kindOfValue(
   if (/[^\s@]@[\p{L}\p{N}-]+\.[\p{L}\p{N}]/u.test(text)) {
     return 'email';
   }
-  const isDate = /^\d{1,4}([./-])\d\d?\1\d{1,4}( |$)/.test(text);
-  return !isDate && /^[+(]{0,2}(\d[\s()./-]{0,3}){9,15}$/.test(text)
+  return !isDate(text) && /^[+(]{0,2}(\d[\s()./-]{0,3}){9,15}$/.test(text)
     ? 'phone'
     : undefined;
 }
@@ -51,7 +56,13 @@ export function splitList(text: string): string[] {
   if (Array.isArray(listed) && listed.every(item => typeof item === 'string')) {
     return listed;
   }
-  const parts = text.split(/[\n\r;|•]|:::/);
+  // As Python and PostgreSQL print a list.
+  if (/^(\[(['"].*)?\]|\{.*\})$/.test(text)) {
+    return [
+      ...text.slice(1, -1).matchAll(/"([^"]*)"|'([^']*)'|[^,\s][^,]*/g),
+    ].map(([bare, double, single]) => double ?? single ?? bare);
+  }
+  const parts = text.split(/[\n\r;|•·]|:::/);
   const items =
     parts.length > 1 ? parts : (text.match(/(\([^()]*\)|[^,])+/g) ?? []);
   return items

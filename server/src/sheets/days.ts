@@ -23,8 +23,10 @@ export function createDayReader(column: string[]): (text: string) => string[] {
     column.some(
       text => readAs(order, text).length > readAs(other, text).length,
     );
-  const isDayFirst = shows(dayFirst, monthFirst);
   const isMonthFirst = shows(monthFirst, dayFirst);
+  // Where dates are written with full stops, the day comes first.
+  const isDotted = column.some(text => /^\d\d?\.\d\d?\.\d/.test(text));
+  const isDayFirst = shows(dayFirst, monthFirst) || (isDotted && !isMonthFirst);
   const patterns = [
     ...unambiguous,
     ...(isDayFirst || !isMonthFirst ? dayFirst : []),

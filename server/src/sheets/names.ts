@@ -1,11 +1,22 @@
+import {
+  isGivenName,
+  isPostNominal,
+  isShouted,
+} from '../resumes/phrases/nameWords';
 import { readPersonName } from '../resumes/phrases/personName';
 import { capitalise, fold } from '../resumes/text';
-import { surnameParticles } from '../resumes/words/names';
+import { honorifics, surnameParticles } from '../resumes/words/names';
 
-/** Gives capitals to a name typed all in one case. Initials such as "JP" stay. */
-export function tidyName(name: string): string {
-  const isShouted = name.length > 2 && name === name.toUpperCase();
-  if (!isShouted && name !== name.toLowerCase()) {
+const ornaments =
+  /\p{Extended_Pictographic}|\p{Regional_Indicator}|\p{Emoji_Modifier}|\ufe0f|(?<![\p{L}\p{M}])\u200d|\((s?he|they)\/[a-z/]+\)/giu;
+
+/** Signs that no name holds, but that letters turn into when read in the wrong character set. */
+export const looksGarbled = (name: string): boolean =>
+  /[¡-¨¯±-³¹¼-¿\ufffd]/.test(name);
+
+/** Gives capitals to a name typed all in one case. */
+function tidyCase(name: string): string {
+  if (name !== name.toUpperCase() && name !== name.toLowerCase()) {
     return name;
   }
   return capitalise(name).replace(/(?<=\bMc)\p{L}/gu, letter =>
@@ -13,12 +24,35 @@ export function tidyName(name: string): string {
   );
 }
 
+/** Leaves out what people add to their name in a profile: a title, letters after it, pronouns and emoji. */
+export function plainName(typed: string): string {
+  const name = typed
+    .replace(ornaments, '')
+    .replace(/^(\p{L}+)\. /u, (title, word: string) =>
+      honorifics.has(fold(word)) ? '' : title,
+    )
+    .replace(
+      /, *(?![js]n?r\b|i[iv]+\b)([^\s,]+).*/i,
+      (letters, first: string) => (isPostNominal(first) ? '' : letters),
+    );
+  return name.trim() || typed;
+}
+
+/** Initials such as "JP" stay. */
+export function tidyFirstName(name: string): string {
+  return /^\p{Lu}{2}$/u.test(name) && !(isShouted(name) && isGivenName(name))
+    ? name
+    : tidyCase(name);
+}
+
 export function tidySurname(name: string): string {
-  const tidied = tidyName(name);
+  const tidied = tidyCase(name);
   return tidied === name
     ? name
     : tidied.replace(/\S+(?= )/g, word =>
-        surnameParticles.has(fold(word)) ? word.toLowerCase() : word,
+        surnameParticles.has(fold(word)) && !/^(S|Ma?c|Ó|Ní)/.test(word)
+          ? word.toLowerCase()
+          : word,
       );
 }
 

@@ -71,12 +71,29 @@ describe('finds the same person', () => {
       `Name, Email, Tel\n"Eva de Wit", "${email}", "0113 496 0001"`,
     ],
     [
+      'in Dutch, with the start of the surname in a column of its own',
+      `Voornaam;Achternaam;Tussenvoegsel;E-mail;Tel. mobiel\nEva;Wit;de;${email};${phone}`,
+    ],
+    [
+      'under a header of two rows',
+      `Name,,Email,Phone,,Referee,\nFirst,Last,,Home,Mobile,Name,Email\nEva,de Wit,${email},0113 496 0009,0113 496 0001,Al,al@example.com`,
+    ],
+    [
+      'as she decorates her name in a profile',
+      `First Name,Last Name,Email,Phone\nDr. Eva 🚀,"de Wit, MBA (she/her)",${email},${phone}`,
+    ],
+    [
+      'with each line saved in one cell',
+      `"Name,Email,Tel"\n"""de Wit, Eva"",${email},${phone}"`,
+    ],
+    [
       'on a later sheet, behind links',
       workbook({
         Rates: [
           ['Role', 'Pay'],
           ['Chef', 14],
         ],
+        Chart: 'chart',
         People: [
           [],
           ['Name', 'Email', 'Phone'],
@@ -112,6 +129,51 @@ test('reads a plain list of companies', async () => {
   expect(
     await fieldsOf('Company\nQuayside\nHart & Sons', 'clients'),
   ).toMatchObject([{ company: 'Quayside' }, { company: 'Hart & Sons' }]);
+});
+
+test("doesn't take a client's number for its name, or a vacancy's title for the person's", async () => {
+  expect(
+    await fieldsOf('Account No,Trading name\nQ001,Quayside', 'clients'),
+  ).toMatchObject([{ company: 'Quayside' }]);
+  expect(
+    await fieldsOf(
+      `Job title,Name,Email,Curr. designation\nHead Chef,Eva,${email},Cook`,
+    ),
+  ).toMatchObject([{ title: 'Cook' }]);
+});
+
+test.each([
+  ['M: 0113 496 0001 H: 0113 496 0002', [phone, '+441134960002']],
+  ['0113 496 0001 0113 496 0002', [phone, '+441134960002']],
+  ['0113/4960001', [phone]],
+  ['(+44) 113 496 0001 (mobile)', [phone]],
+  ['+44 (0)113 496 0001', [phone]],
+  ['0113 496 0001 ext. 12', ['0113 496 0001 ext. 12']],
+  ['12/03/2026', [null]],
+  ['000-000-0000', [null]],
+])('reads the phone cell "%s"', async (cell, phones) => {
+  const [fields] = await fieldsOf(`Name,Email,Phone\nEva,${email},${cell}`);
+  expect([fields.phone, ...fields.otherPhones]).toEqual(phones);
+});
+
+test('keeps a remark on a phone in the note', async () => {
+  expect(await read('Name,Tel\nEva,0113 496 0001 after five')).toMatchObject([
+    { fields: { phone }, note: 'Tel: 0113 496 0001 after five' },
+  ]);
+});
+
+test.each(["['Go', 'Rope access']", '{Go,"Rope access"}'])(
+  'reads the list %s from a database dump',
+  text => {
+    expect(splitList(text)).toEqual(['Go', 'Rope access']);
+  },
+);
+
+test('says when a name was saved in a character set that it cannot read', async () => {
+  const [row] = await read(
+    Buffer.from(`Name,Email\n\xa3ukasz,${email}`, 'latin1'),
+  );
+  expect(row.warnings).toEqual([expect.stringContaining('CSV UTF-8')]);
 });
 
 test('gives a record to its owner if they are on the team, and notes anyone else', async () => {
@@ -153,6 +215,7 @@ test.each([
     `Name,Email\nEva,${email}\n"Bo,bo@example.com\nCy,cy@example.com`,
   ],
   ["isn't a CSV or XLSX file", '%PDF-1.7'],
+  ["isn't a CSV or XLSX file", '<html><table><tr><td>Name'],
   ['at most 200,000 rows', `Name,Email\n${'a,b\n'.repeat(200_001)}`],
   ['at most 500 columns', 'a,'.repeat(501)],
 ])('refuses with "%s"', async (message, sheet) => {

@@ -97,9 +97,9 @@ export function createRowReader(
       if (!text || (!verbatim && isPlaceholder(text))) {
         continue;
       }
-      const { fields: found, problem } = read(text);
-      if (!found || !absorb(fields, found)) {
-        noted.push(`${heading}: ${text}`);
+      const { fields: found, saysMore, problem } = read(text);
+      if (!found || !absorb(fields, found) || saysMore) {
+        noted[index] = `${heading}: ${text}`;
       }
       if (problem) {
         warnings.push(`${heading} “${text.slice(0, quotedLength)}” ${problem}`);
@@ -125,6 +125,13 @@ export function createRowReader(
     const gaps = findGaps(type, fields);
     return gaps.length > 0
       ? { number, name, cells, reason: [...gaps, ...warnings].join('. ') }
-      : { number, name, fields, addresses, warnings, note: noted.join('\n') };
+      : {
+          number,
+          name,
+          fields,
+          addresses,
+          warnings,
+          note: noted.filter(Boolean).join('\n'),
+        };
   };
 }

@@ -1,7 +1,7 @@
 import { isTargetOf, type ColumnTarget, type SheetType } from '@deskhand/core';
 import { wordsOf } from '../resumes/text';
 import { givenNames, honorifics } from '../resumes/words/names';
-import { kindOfValue } from './cells';
+import { isPlaceholder, kindOfValue } from './cells';
 import { rejectionHeadings } from './exportColumns';
 import { namesOtherParty, readHeading } from './headings';
 import { sampleColumn } from './table';
@@ -9,10 +9,10 @@ import type { Table } from './types';
 
 type Column = { heading: string; values: string[]; target?: ColumnTarget };
 
-const mostly = (
-  { values }: Column,
-  test: (value: string) => unknown,
-): boolean => values.filter(test).length > values.length / 2;
+function mostly({ values }: Column, test: (value: string) => unknown): boolean {
+  const given = values.filter(value => !isPlaceholder(value));
+  return given.filter(test).length > given.length / 2;
+}
 
 const holds = (column: Column, kind: ReturnType<typeof kindOfValue>): boolean =>
   mostly(column, value => kindOfValue(value) === kind);
@@ -64,12 +64,14 @@ function matchLesserHeadings(columns: Column[]): void {
   }
 }
 
-function matchNamesByValue(columns: Column[]): void {
+function matchNamesByValue(columns: Column[], type: SheetType): void {
   const index = columns.findIndex(
     column =>
       !column.target &&
-      !namesOtherParty(column.heading) &&
-      mostly(column, value => givenNames.has(wordsOf(value)[0] ?? '')),
+      (namesOtherParty(column.heading)
+        ? type === 'contacts' &&
+          /^hiring manager( name)?$/i.test(column.heading)
+        : mostly(column, value => givenNames.has(wordsOf(value)[0] ?? ''))),
   );
   const [column, next] = [columns[index], columns[index + 1]];
   if (column) {
@@ -127,7 +129,7 @@ export function suggestMapping(table: Table, type: SheetType): ColumnTarget[] {
   if (type === 'clients') {
     standIn(columns, 'fullName', 'company');
   } else if (!withTarget(columns, 'firstName', 'lastName', 'fullName')) {
-    matchNamesByValue(columns);
+    matchNamesByValue(columns, type);
   }
   settleNames(columns);
 

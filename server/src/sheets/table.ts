@@ -1,54 +1,21 @@
 import { unescape } from 'node:querystring';
 import { importLimits, maxLineLength } from '@deskhand/core';
-import { cleanCell, kindOfValue } from './cells';
+import { fold } from '../resumes/text';
+import { cleanCell, isPlaceholder, kindOfValue } from './cells';
 import { refuseOver } from './fileRefusal';
+import { findHeader, holdsAddress } from './header';
 import { readHeading } from './headings';
+import { surnameEndings, surnameOpenings } from './headingWords';
 import type { Grid, SheetRow, Table } from './types';
 
-const rowsAboveHeader = 50;
-const openingLength = 100_000;
 const sampleSize = 100;
-
-const countFilled = (cells: string[]): number => cells.filter(Boolean).length;
-
-const holdsAddress = ({ cells }: Pick<SheetRow, 'cells'>): boolean =>
-  cells.some(kindOfValue);
-
-function countKnownHeadings(row: Pick<SheetRow, 'cells'>): number {
-  return holdsAddress(row) ? 0 : new Set(row.cells.filter(readHeading)).size;
-}
-
-/** The row with the most headings that we know; in another language, the fullest row above the first person. */
-function findHeader(rows: SheetRow[]): SheetRow | undefined {
-  const opening = rows.slice(0, rowsAboveHeader);
-  const known = opening.map(countKnownHeadings);
-  const most = Math.max(...known);
-  if (most > 1) {
-    return opening[known.indexOf(most)];
-  }
-  const widest = Math.max(...opening.map(row => countFilled(row.cells)));
-  const wide = opening.filter(row => countFilled(row.cells) > widest / 2);
-  if (widest === 1) {
-    return wide.find(countKnownHeadings);
-  }
-  return wide[0] && holdsAddress(wide[0]) ? undefined : wide[0];
-}
-
-/** The opening of a text file, from its headings on. */
-export function withoutTitle(text: string): string {
-  const lines = text.slice(0, openingLength).split('\n', rowsAboveHeader);
-  const header = lines.findIndex(
-    line => countKnownHeadings({ cells: line.split(/[^\p{L} -]+/u) }) > 1,
-  );
-  return lines.slice(Math.max(header, 0)).join('\n');
-}
 
 /** A header repeated on each printed page, a rule, a line of totals, or a remark on the file. */
 function isFurniture(row: SheetRow, header: SheetRow | undefined): boolean {
   return (
     row.cells.every((cell, column) => cell === header?.cells[column]) ||
     !row.cells.some(cell => /[\p{L}\p{N}]/u.test(cell)) ||
-    (/^(#\s|((grand |sub)?totals?|count)[\s:]*($|\d)|(generated|exported|printed) (on|by|at)\b)/i.test(
+    (/^(#\s|((grand |sub)?totals?|count)[\s:]*($|\d)|(generated|exported|printed) (on|by|at)\b|page \d+ of|copyright |©|confidential information)/i.test(
       row.cells.find(Boolean) ?? '',
     ) &&
       !holdsAddress(row))
@@ -79,6 +46,29 @@ function revealLinks({ headings, rows }: Table, links: Grid['links']): void {
     for (const row of hiding) {
       row.cells[into] = addressIn(byRow.get(row.number - 1) ?? '');
     }
+  }
+}
+
+/** Dutch lists keep "van der" in a column of its own, and Spanish ones the second surname. */
+function joinSurnames({ headings, rows }: Table): void {
+  const [opening = -1, ending = -1] = [surnameOpenings, surnameEndings].map(
+    part => headings.findIndex(heading => part.test(fold(heading))),
+  );
+  const main = headings.findIndex(
+    (heading, column) =>
+      column !== ending && readHeading(heading)?.target === 'lastName',
+  );
+  const parts = [opening, main, ending].filter(column => column >= 0);
+  if (main < 0 || parts.length === 1) {
+    return;
+  }
+  for (const { cells } of rows) {
+    const surname = parts
+      .flatMap(column => cells[column] || [])
+      .filter(part => !isPlaceholder(part))
+      .join(' ');
+    parts.forEach(column => cells.fill('', column, column + 1));
+    cells[main] = surname;
   }
 }
 
@@ -113,6 +103,7 @@ export function findTable(grid: Grid): Table {
     ),
   };
   revealLinks(table, grid.links);
+  joinSurnames(table);
   return table;
 }
 
