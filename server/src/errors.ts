@@ -32,6 +32,10 @@ export function invalid(
   return new ApiError(422, { code, message, fields: { [field]: message } });
 }
 
+export function tooLarge(message: string): ApiError {
+  return new ApiError(413, { code: 'too_large', message });
+}
+
 export function tooMany(
   code: string,
   message: string,

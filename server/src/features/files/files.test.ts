@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { maxResumeBytes } from '@deskhand/core';
 import { expect, test } from 'vitest';
 import { sampleResume, wordFile } from '../../../../dev/support/wordFile';
@@ -6,6 +8,7 @@ import { scheduleTask } from '../../tasks/task';
 import {
   addCandidate,
   addMail,
+  fileForm,
   foundAgency,
   serverForFile,
 } from '../../testing';
@@ -178,4 +181,20 @@ test('parsing tries again with a file that once ran out of time', async () => {
     unreadable: false,
     isResume: true,
   });
+});
+
+test('a repeated or refused upload leaves no bytes behind', async () => {
+  const ines = await foundAgency(server);
+  const statuses = [];
+  for (const text of ['first', 'first', 'another']) {
+    const reply = await ines.attempt(
+      'uploadFile',
+      { body: fileForm('a.txt', text) },
+      { 'idempotency-key': 'one' },
+    );
+    statuses.push(reply.status);
+  }
+  expect(statuses).toEqual([201, 201, 422]);
+  const { dataDir } = server.backend.settings;
+  expect(readdirSync(join(dataDir, 'files', ines.agency.id))).toHaveLength(1);
 });

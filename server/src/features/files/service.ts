@@ -1,9 +1,10 @@
-import { ApiError, maxResumeBytes, resumeTooLarge } from '@deskhand/core';
+import { maxResumeBytes, resumeTooLarge } from '@deskhand/core';
 import type { Services } from '../../backend';
 import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
-import { notFound } from '../../errors';
+import { notFound, tooLarge } from '../../errors';
+import { mayHaveCommitted } from '../../outages';
 import { detectResumeFormat } from '../../resumes';
 import { detectMime, resumeMimes } from './mime';
 
@@ -34,6 +35,27 @@ export async function storeBytes(
   };
 }
 
+/** Waits for the write that gives files their rows, and removes their bytes if it surely gave them none. */
+export async function discardUnlessSaved<Result>(
+  { files }: Services,
+  stored: StoredFile[],
+  writing: Promise<Result>,
+  wereSaved: (result: Result) => boolean = () => true,
+): Promise<Result> {
+  const discard = (): Promise<unknown> =>
+    Promise.all(stored.map(file => files.remove(file.storageKey)));
+  const result = await writing.catch(async (error: unknown) => {
+    if (!mayHaveCommitted(error)) {
+      await discard();
+    }
+    throw error;
+  });
+  if (!wereSaved(result)) {
+    await discard();
+  }
+  return result;
+}
+
 export function addFile(tx: WriteTx, stored: StoredFile): Promise<FileRow> {
   return tx.insert('files', {
     ...stored,
@@ -59,7 +81,7 @@ export async function getResumeFile(
 ): Promise<FileRow> {
   const file = await getFile(db, id);
   if (file.size > maxResumeBytes) {
-    throw new ApiError(413, { code: 'too_large', message: resumeTooLarge });
+    throw tooLarge(resumeTooLarge);
   }
   return file;
 }

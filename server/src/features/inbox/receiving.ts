@@ -6,7 +6,12 @@ import type { WriteTx } from '../../db/writeTx';
 import type { Author, ReadMail } from '../../mail/reading/types';
 import { scheduleTask } from '../../tasks/task';
 import { logActivity } from '../activity/log';
-import { addFile, storeBytes, type StoredFile } from '../files/service';
+import {
+  addFile,
+  discardUnlessSaved,
+  storeBytes,
+  type StoredFile,
+} from '../files/service';
 import { failBouncedEmail } from './bounces';
 import { addEmail } from './emails';
 import { listPeopleAt } from './people';
@@ -94,20 +99,14 @@ export async function receiveMail(
   backend.resumes.warm();
   const mail = await backend.mailReader.read(raw);
   const files: StoredFile[] = [];
-  let stored = false;
-  try {
+  async function store(): Promise<boolean> {
     for (const { authors, ...file } of mail.attachments) {
       const sender = await findApplicant(db, authors);
       files.push(await storeBytes(backend, agency.id, { ...file, sender }));
     }
-    stored = await write(backend, { agencyId: agency.id, memberId: null }, tx =>
+    return write(backend, { agencyId: agency.id, memberId: null }, tx =>
       storeMail(tx, mail, files),
     );
-  } finally {
-    if (!stored) {
-      await Promise.all(
-        files.map(file => backend.files.remove(file.storageKey)),
-      );
-    }
   }
+  await discardUnlessSaved(backend, files, store(), isNew => isNew);
 }

@@ -16,7 +16,7 @@ import type { Form } from '../../../http/transfers';
 import { detectResumeFormat } from '../../../resumes';
 import { scheduleTask } from '../../../tasks/task';
 import type { Site } from '../../feeds/site';
-import { addFile, storeBytes } from '../../files/service';
+import { addFile, discardUnlessSaved, storeBytes } from '../../files/service';
 import { consentSentence, jobPage } from '../pages/jobPage';
 import { pathOf } from '../pages/render';
 import { fileApplication } from './tasks';
@@ -65,7 +65,7 @@ export async function receiveApplication(
       relayed: false,
     },
   });
-  await write(backend, { agencyId, memberId: null }, async tx =>
+  const writing = write(backend, { agencyId, memberId: null }, async tx =>
     scheduleTask(tx, fileApplication, {
       applicant,
       agreedTo: consentSentence(site),
@@ -73,5 +73,6 @@ export async function receiveApplication(
       fileId: (await addFile(tx, stored)).id,
     }),
   );
+  await discardUnlessSaved(backend, [stored], writing);
   return seeOther(pathOf(site.urlTo('getThanksPage')));
 }
