@@ -7,6 +7,12 @@ export const pageQueryFields = {
   limit: z.coerce.number<number>().int().min(1).max(maxPageSize).default(50),
 };
 
+/** For a list that is short enough to come whole, unless the caller asks for less. */
+export const shortListQuerySchema = z.object({
+  ...pageQueryFields,
+  limit: pageQueryFields.limit.unwrap().default(maxPageSize),
+});
+
 export type PageQuery = { cursor?: string; limit: number };
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 

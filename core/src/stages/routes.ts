@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { listOf } from '../api/lists';
+import { listOf, shortListQuerySchema } from '../api/lists';
 import { defineRoutes } from '../api/route';
 import { newStageSchema, stagePatchSchema, stageSchema } from './stage';
 
@@ -12,6 +12,7 @@ export const stageRoutes = defineRoutes({
     method: 'GET',
     path: '/stages',
     access: 'member',
+    query: shortListQuerySchema,
     response: listOf(stageSchema),
   },
   createStage: {

@@ -8,15 +8,15 @@ type TextColumn<Row> = {
   [Column in keyof Row & string]: Row[Column] extends string ? Column : never;
 }[keyof Row & string];
 
+const badCursor = (): Error =>
+  invalid('cursor', "This page marker isn't valid. Load the list again.");
+
 function readCursor(cursor: string): { position: string; id: string } {
   const [position, id, ...rest] = Buffer.from(cursor, 'base64url')
     .toString()
     .split(separator);
   if (position === undefined || !id || rest.length > 0) {
-    throw invalid(
-      'cursor',
-      "This page marker isn't valid. Load the list again.",
-    );
+    throw badCursor();
   }
   return { position, id };
 }
@@ -52,5 +52,20 @@ export async function readPage<
           'base64url',
         )
       : null,
+  };
+}
+
+/** One page of a short list that has been read whole. */
+export function pageOf<Row extends { id: string }>(
+  rows: Row[],
+  { cursor, limit }: PageQuery,
+): Page<Row> {
+  const start = cursor ? rows.findIndex(({ id }) => id === cursor) : 0;
+  if (start < 0) {
+    throw badCursor();
+  }
+  return {
+    items: rows.slice(start, start + limit),
+    nextCursor: rows[start + limit]?.id ?? null,
   };
 }
