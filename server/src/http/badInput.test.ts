@@ -39,21 +39,41 @@ const nasty = fc.oneof(
   fc.jsonValue({ maxDepth: 3 }),
 );
 
+// Text that a database can choke on is tried in every place, not left to chance.
+const everywhere = [
+  'a\u0000b\ud800',
+  Buffer.from('a\u0000\nb').toString('base64url'),
+];
+
+/** The paths to the entries of lists and objects, at any depth. */
+const pathsIn = value =>
+  Object.entries(typeof value === 'object' ? (value ?? {}) : {}).flatMap(
+    ([key, inner]) => [[key], ...pathsIn(inner).map(path => [key, ...path])],
+  );
+
 /** Every place in a route's request that takes a value. */
-function placesIn(route) {
+function placesIn(route, sample = {}) {
   const fieldsOf = part =>
     Object.keys(route[part]?.shape ?? {}).map(field => [part, field]);
   const params = [...route.path.matchAll(/:(\w+)/g)].map(([, name]) => [
     'params',
     name,
   ]);
-  return [
+  const places = [
     ...params,
     ...fieldsOf('query'),
     ...fieldsOf('body'),
-    ...(route.body ? [['body']] : []),
+    ...(route.body ? pathsIn({ body: sample.body }) : []),
   ];
+  return [...new Map(places.map(path => [path.join(), path])).values()];
 }
+
+const withValue = (whole, [key, ...rest], value) =>
+  key === undefined
+    ? value
+    : Object.assign(Array.isArray(whole) ? [] : {}, whole, {
+        [key]: withValue(whole?.[key], rest, value),
+      });
 
 const inAddress = value =>
   (typeof value === 'string' ? value : JSON.stringify(value))
@@ -72,16 +92,20 @@ test.each(
     const sample =
       (await samples[name]?.({ server, manager: caller, marker: 'Marker' })) ??
       {};
+    const places = placesIn(routes[name], sample);
+    const examples = places.flatMap(place =>
+      everywhere.map(value => [place, value]),
+    );
     await fc.assert(
       fc.asyncProperty(
-        fc.constantFrom(...placesIn(routes[name])),
+        fc.constantFrom(...places),
         nasty,
-        async ([part, field], value) => {
-          const placed = part === 'body' ? value : inAddress(value);
-          const reply = await caller.attempt(name, {
-            ...sample,
-            [part]: field ? { ...sample[part], [field]: placed } : placed,
-          });
+        async (place, value) => {
+          const placed = place[0] === 'body' ? value : inAddress(value);
+          const reply = await caller.attempt(
+            name,
+            withValue(sample, place, placed),
+          );
           expect(reply.status).toBeLessThan(500);
           expect(
             reply.status < 400 ||
@@ -89,7 +113,7 @@ test.each(
           ).toBeTruthy();
         },
       ),
-      { seed: 7, numRuns: 40 },
+      { seed: 7, examples, numRuns: examples.length + 32 },
     );
   },
 );

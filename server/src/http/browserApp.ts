@@ -16,7 +16,13 @@ export async function browserApp(
     "'self'",
     ...[apiUrl, sentryDsn].flatMap(url => (url ? new URL(url).origin : [])),
   ];
+  // Helmet sets its headers on the raw answer, where Fastify's own would override them.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.removeHeader('content-security-policy');
+  });
   await app.register(helmet, {
+    // The agency's other subdomains are not ours to bind to HTTPS.
+    strictTransportSecurity: { includeSubDomains: false },
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {

@@ -1,4 +1,3 @@
-import { ApiError } from '@deskhand/core';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { errorCodes, type FastifyInstance } from 'fastify';
@@ -6,37 +5,11 @@ import type { z } from 'zod';
 import type { Backend } from '../backend';
 import { notFound, parseOrRefuse } from '../errors';
 import { browserApp } from './browserApp';
-import {
-  maxJsonMegabytes,
-  maxUploadMegabytes,
-  sendError,
-} from './errorAnswers';
+import { sendError } from './errorAnswers';
+import { guardEntrance } from './entrance';
+import { limits, megabyte } from './limits';
 import { serveOpenApi } from './openApi';
 import { registerRoutes } from './registerRoutes';
-
-const megabyte = 1024 * 1024;
-const proxyHeaders = [
-  'forwarded',
-  'x-forwarded-for',
-  'x-forwarded-host',
-  'x-real-ip',
-];
-
-/** Behind a proxy, a loopback server is public without the safeguards that `PUBLIC_URL` demands. */
-function refuseForwardedRequests(app: FastifyInstance): void {
-  app.addHook('onRequest', (request, _reply, done) => {
-    const forwarded = proxyHeaders.some(name => name in request.headers);
-    done(
-      forwarded
-        ? new ApiError(403, {
-            code: 'proxy_not_expected',
-            message:
-              'This request came through a proxy. Set PUBLIC_URL on the server to allow that.',
-          })
-        : undefined,
-    );
-  });
-}
 
 /** Many HTTP clients announce a content type and then send nothing. */
 function acceptEmptyBodies(app: FastifyInstance): void {
@@ -53,18 +26,29 @@ function acceptEmptyBodies(app: FastifyInstance): void {
   );
 }
 
+/** In `?q=java&type=`, the type is not given. */
+function withoutBlanks(query: object): object {
+  return Object.fromEntries(
+    Object.entries(query).filter(([, value]) => value !== ''),
+  );
+}
+
 export async function buildServer(
   backend: Backend,
   extend?: (app: FastifyInstance) => Promise<void>,
 ): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: backend.log,
-    bodyLimit: maxJsonMegabytes * megabyte,
+    bodyLimit: limits.jsonMegabytes * megabyte,
+    requestTimeout: limits.arrivalMs,
     trustProxy: backend.settings.trustedProxies,
     frameworkErrors: sendError,
   });
-  app.setValidatorCompiler<z.ZodType>(({ schema }) => input => ({
-    value: parseOrRefuse(schema, input ?? {}),
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => input => ({
+    value: parseOrRefuse(
+      schema,
+      httpPart === 'querystring' ? withoutBlanks(input) : (input ?? {}),
+    ),
   }));
   app.setSerializerCompiler<z.ZodType>(
     ({ schema }) =>
@@ -76,14 +60,17 @@ export async function buildServer(
     throw notFound('There is nothing at this address.');
   });
   acceptEmptyBodies(app);
-  if (!backend.settings.publicUrl) {
-    refuseForwardedRequests(app);
-  }
 
   await extend?.(app);
   await app.register(rateLimit, { global: false });
+  guardEntrance(app, backend);
   await app.register(multipart, {
-    limits: { fileSize: maxUploadMegabytes * megabyte, files: 1, fields: 10 },
+    limits: {
+      fileSize: limits.uploadMegabytes * megabyte,
+      files: 1,
+      fields: 10,
+      fieldSize: limits.formFieldBytes,
+    },
   });
   await serveOpenApi(app);
   registerRoutes(app, backend);

@@ -1,10 +1,15 @@
 import { ApiError } from '@deskhand/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { notFound, tooLarge } from '../errors';
+import { outageBehind, type Outage } from '../outages';
+import { limits } from './limits';
 
-export const maxJsonMegabytes = 1;
-export const maxUploadMegabytes = 50;
-
-const postgresDiskFull = '53100';
+const outageMessages: Record<Outage, string> = {
+  disk_full: "The server's disk is full, so nothing was saved.",
+  disk_failing: "The server can't use its disk, which may be full. Try again.",
+  database_unavailable: "The server can't reach its database. Try again in a moment.",
+  files_unavailable: "The server can't reach its file store. Try again in a moment.",
+};
 
 const refusal = (status: number, code: string, message: string): ApiError =>
   new ApiError(status, { code, message });
@@ -15,35 +20,17 @@ function asApiError(error: FastifyError): ApiError | undefined {
     return error;
   }
   switch (error.code) {
-    case 'FST_REQ_FILE_TOO_LARGE':
-      return refusal(
-        413,
-        'too_large',
-        `Choose a file up to ${maxUploadMegabytes} MB.`,
-      );
     case 'FST_ERR_CTP_BODY_TOO_LARGE':
-      return refusal(
-        413,
-        'too_large',
-        `A request can hold up to ${maxJsonMegabytes} MB.`,
-      );
+      return tooLarge(`A request can hold up to ${limits.jsonMegabytes} MB.`);
     case 'FST_ERR_CTP_INVALID_MEDIA_TYPE':
     case 'FST_ERR_CTP_INVALID_JSON_BODY':
       return refusal(422, 'invalid', 'Send the request as valid JSON.');
-    case 'DATABASE_UNAVAILABLE':
-      return refusal(
-        503,
-        'database_unavailable',
-        "The server can't reach its database. Try again in a moment.",
-      );
-    case postgresDiskFull:
-    case 'SQLITE_FULL':
-    case 'ENOSPC':
-      return refusal(
-        503,
-        'disk_full',
-        "The server's disk is full, so nothing was saved.",
-      );
+    case 'FST_ERR_MAX_PARAM_LENGTH':
+      return notFound();
+  }
+  const outage = outageBehind(error);
+  if (outage) {
+    return refusal(503, outage, outageMessages[outage]);
   }
   return (error.statusCode ?? 500) < 500
     ? refusal(422, 'invalid', "This request couldn't be read.")

@@ -1,7 +1,14 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
 import { routes } from '@deskhand/core';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createLog } from '../log';
-import { ApiClient, foundAgency, serverForFile } from '../testing';
+import {
+  ApiClient,
+  foundAgency,
+  serverForFile,
+  startTestServer,
+} from '../testing';
 
 const logged = [];
 const server = await serverForFile(
@@ -100,6 +107,64 @@ test('a forwarded request is refused until PUBLIC_URL is set', async () => {
   expect(status).toBe(403);
   expect(body.error.message).toContain('PUBLIC_URL');
 });
+
+test.each([
+  ['localhost:4280', 200],
+  ['[::1]:4280', 200],
+  ['rebound.example.com', 403],
+  ['localhost.example.com', 403],
+])('a server on loopback answers the name %s with %i', async (host, status) => {
+  const request = get(`${server.url}/health`, { headers: { host } });
+  const [response] = await once(request, 'response');
+  expect(response.resume().statusCode).toBe(status);
+});
+
+test.each(['/health', '/me', '/openapi.json', '/nothing'])(
+  '%s can neither run scripts nor be framed or kept',
+  async path => {
+    const { headers } = await visitor.send('GET', path);
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'cache-control': 'no-store',
+      'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+      'x-content-type-options': 'nosniff',
+    });
+  },
+);
+
+test('the browser app may run only its own scripts', async () => {
+  const { headers } = await visitor.send('GET', '/app/');
+  expect(headers.get('content-security-policy')).toMatch(
+    /^default-src 'self';(?!.*script-src)/,
+  );
+});
+
+test.each([
+  ['requests without a session', '2', 'getMe', 20],
+  ['sign-in codes', '1200', 'requestCode', 1_200],
+])(
+  '%s are limited for each address behind the proxy',
+  async (_what, RATE_LIMIT_PER_MINUTE, name, allowed) => {
+    const proxied = await startTestServer({
+      PUBLIC_URL: 'https://desk.example.com',
+      AGENCY_CREATORS: '*',
+      RATE_LIMIT_PER_MINUTE,
+    });
+    onTestFinished(() => proxied.stop());
+    const isLimited = async address => {
+      const reply = await new ApiClient(proxied.url).attempt(
+        name,
+        {},
+        { 'x-forwarded-for': address },
+      );
+      return reply.status === 429;
+    };
+    for (let count = 0; count < allowed; count += 1) {
+      expect(await isLimited(`2001:db8::${count}`)).toBe(false);
+    }
+    expect(await isLimited('2001:db8::ffff')).toBe(true);
+    expect(await isLimited('203.0.113.9')).toBe(false);
+  },
+);
 
 test('the rate limit stops one member and no other', async () => {
   const [busy, calm] = [await foundAgency(server), await foundAgency(server)];

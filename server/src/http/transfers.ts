@@ -1,24 +1,36 @@
-import { line } from '@deskhand/core';
+import { ApiError, line } from '@deskhand/core';
 import type { MultipartFile } from '@fastify/multipart';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { invalid } from '../errors';
+import { createByteBudget } from '../byteBudget';
+import { invalid, tooLarge, tooMany } from '../errors';
 import type { Download, Upload } from './handlers';
+import { limits, megabyte } from './limits';
 
 const maxFileNameLength = 255;
-const maxFieldBytes = 64 * 1024;
 
-export type Form = {
-  typed: Record<string, string>;
-  file?: Upload & { tooLarge: boolean };
-};
+type FormFile = Upload & { tooLarge: boolean };
+export type Form = { typed: Record<string, string>; file?: FormFile };
 
-async function toUpload(part: MultipartFile): Promise<Upload> {
-  const { filename = '' } = part;
+const hold = createByteBudget(limits.heldUploadMegabytes * megabyte);
+
+function readFile({ file, filename = '' }: MultipartFile): Promise<FormFile> {
   const name = line(maxFileNameLength).parse(
     filename.slice(-maxFileNameLength),
   );
-  return { name: name || 'file', bytes: await part.toBuffer() };
+  return hold(file, async chunks => {
+    if (!chunks) {
+      throw tooMany(
+        'too_many_uploads',
+        'Too many files are arriving at once. Try again.',
+      );
+    }
+    return {
+      name: name || 'file',
+      bytes: Buffer.concat(chunks),
+      tooLarge: file.truncated,
+    };
+  });
 }
 
 export async function readUpload(request: FastifyRequest): Promise<Upload> {
@@ -27,16 +39,17 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
     'Send one file, as multipart form data in the field "file".',
   );
   try {
-    const part = await request.file();
+    const part = await request.file({ throwFileSizeLimit: false });
     if (part?.fieldname !== 'file') {
       throw noFile;
     }
-    return await toUpload(part);
+    const file = await readFile(part);
+    if (file.tooLarge) {
+      throw tooLarge(`Choose a file up to ${limits.uploadMegabytes} MB.`);
+    }
+    return file;
   } catch (error) {
-    throw error instanceof
-      request.server.multipartErrors.RequestFileTooLargeError
-      ? error
-      : noFile;
+    throw error instanceof ApiError ? error : noFile;
   }
 }
 
@@ -47,7 +60,7 @@ export async function readForm(
 ): Promise<Form> {
   const form: Form = { typed: {} };
   const options = {
-    limits: { fileSize: maxFileBytes, fieldSize: maxFieldBytes },
+    limits: { fileSize: maxFileBytes },
     throwFileSizeLimit: false,
   };
   try {
@@ -55,17 +68,13 @@ export async function readForm(
       if (part.type === 'field') {
         form.typed[part.fieldname] = String(part.value);
       } else {
-        form.file = {
-          ...(await toUpload(part)),
-          tooLarge: part.file.truncated,
-        };
+        form.file = await readFile(part);
       }
     }
-  } catch {
-    throw invalid(
-      'request',
-      'Send this as multipart form data, with one file.',
-    );
+  } catch (error) {
+    throw error instanceof ApiError
+      ? error
+      : invalid('request', 'Send this as multipart form data, with one file.');
   }
   return form;
 }

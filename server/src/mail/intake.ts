@@ -1,4 +1,5 @@
 import type { SMTPServerDataStream } from 'smtp-server';
+import { createByteBudget } from '../byteBudget';
 import { limits } from './reading/limits';
 
 export class Refusal extends Error {
@@ -27,38 +28,22 @@ const tooLarge = `A message can be at most ${limits.messageBytes / 2 ** 20} MB`;
 /** Holds arriving messages in memory, within one budget for all connections. */
 export function createIntake(): Intake {
   const underWay = new Set<Promise<void>>();
-  let heldBytes = 0;
+  const hold = createByteBudget(maxHeldBytes);
 
-  async function collect(
-    stream: SMTPServerDataStream,
-    store: Store,
-  ): Promise<void> {
-    const chunks: Buffer[] = [];
-    const release = (): void =>
-      chunks.splice(0).forEach(chunk => (heldBytes -= chunk.length));
-    let fits = true;
-    try {
-      // The sender hears nothing until it has finished, so even a refused message is read to its end.
-      for await (const chunk of stream as AsyncIterable<Buffer>) {
-        fits &&= !stream.sizeExceeded && heldBytes < maxHeldBytes;
-        if (fits) {
-          chunks.push(chunk);
-          heldBytes += chunk.length;
-        } else {
-          release();
+  const collect = (stream: SMTPServerDataStream, store: Store): Promise<void> =>
+    hold(
+      stream,
+      async chunks => {
+        if (stream.sizeExceeded) {
+          throw new Refusal(552, tooLarge);
         }
-      }
-      if (stream.sizeExceeded) {
-        throw new Refusal(552, tooLarge);
-      }
-      if (!fits) {
-        throw tryLater();
-      }
-      await store(chunks);
-    } finally {
-      release();
-    }
-  }
+        if (!chunks) {
+          throw tryLater();
+        }
+        await store(chunks);
+      },
+      () => !stream.sizeExceeded,
+    );
 
   return {
     take(stream, store) {

@@ -34,6 +34,11 @@ export async function up(db: MigrationDb): Promise<void> {
     .on('sessions')
     .column('userId')
     .execute();
+  await db.schema
+    .createIndex('sessions_by_lastSeenAt')
+    .on('sessions')
+    .column('lastSeenAt')
+    .execute();
 
   await table(db, 'agencies', {
     id: 'text',

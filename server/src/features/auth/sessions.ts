@@ -53,7 +53,7 @@ async function membershipOf(
 
 /** Read afresh for every request, so that a removed member's next one fails. */
 export async function identify(
-  { database, clock }: Backend,
+  { database, clock, log }: Backend,
   authorization = '',
 ): Promise<Caller> {
   const tokenHash = hashToken(authorization.replace(/^Bearer /i, ''));
@@ -71,7 +71,9 @@ export async function identify(
       .updateTable('sessions')
       .set({ lastSeenAt: now.toISOString() })
       .where('tokenHash', '=', tokenHash)
-      .execute();
+      .execute()
+      // Records can still be read while the disk is full.
+      .catch(err => log.error({ err }, 'A session could not be extended'));
   }
   return { session, membership };
 }
@@ -116,7 +118,6 @@ export async function startSession(
     const member = await findActiveMember(trx, email);
     await trx
       .deleteFrom('sessions')
-      .where('userId', '=', user.id)
       .where('lastSeenAt', '<', timeAfter(now, -idleLimitMs))
       .execute();
     await trx
