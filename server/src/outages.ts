@@ -1,7 +1,8 @@
 import { S3Error } from './files/s3Requests';
 
 /** Trouble that passes: the same request is worth sending again. */
-export type Outage = 'disk_full' | 'disk_failing' | 'database_unavailable' | 'files_unavailable';
+export type Outage =
+  'disk_full' | 'disk_failing' | 'database_unavailable' | 'files_unavailable';
 
 // Codes of the system, SQLite and PostgreSQL.
 const outagesByCode: [RegExp, Outage][] = [

@@ -66,7 +66,9 @@ export class WriteTx extends AgencyDb {
     changes: Partial<Rows[Name]>,
   ): Promise<Rows[Name]> {
     const stamped = { ...changes, ...this.#stamp(table, row.id) };
-    await updateRow(this[internals].executor, table, stamped);
+    if (stamped.version || Object.keys(changes).length > 0) {
+      await updateRow(this[internals].executor, table, stamped);
+    }
     return { ...row, ...stamped };
   }
 

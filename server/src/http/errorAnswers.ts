@@ -7,8 +7,10 @@ import { limits } from './limits';
 const outageMessages: Record<Outage, string> = {
   disk_full: "The server's disk is full, so nothing was saved.",
   disk_failing: "The server can't use its disk, which may be full. Try again.",
-  database_unavailable: "The server can't reach its database. Try again in a moment.",
-  files_unavailable: "The server can't reach its file store. Try again in a moment.",
+  database_unavailable:
+    "The server can't reach its database. Try again in a moment.",
+  files_unavailable:
+    "The server can't reach its file store. Try again in a moment.",
 };
 
 const refusal = (status: number, code: string, message: string): ApiError =>

@@ -17,7 +17,8 @@ export function receiptFor(
 ): Receipt {
   return {
     id: digest(`${userId} ${key}`),
-    requestHash: digest(JSON.stringify(request)),
+    // The key is not stored, so it keeps a password in the request from being guessed.
+    requestHash: digest(JSON.stringify([key, request])),
   };
 }
 
