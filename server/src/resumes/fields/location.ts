@@ -68,7 +68,7 @@ function namesWorkplace({ text }: Piece): boolean {
 function scoreSetting(group: Piece[], piece: Piece, anchors: Piece[]): number {
   const label = group[0]?.label;
   if (label === 'location' || label === 'secondAddress') {
-    return label === 'location' ? 5 : 2;
+    return label === 'location' ? 6 : 2;
   }
   const isNear =
     distance(piece, anchors) <= 5 || piece.line.section === 'contact';
@@ -102,8 +102,9 @@ export function findLocation(
     if (!address || !piece) {
       return [];
     }
+    // Of two labelled addresses the first is where they live now, however full the second.
     const score =
-      Math.min(address.signs, 3) +
+      Math.min(address.signs, group[0]?.label === 'location' ? 1 : 3) +
       (address.isKnown ? 0.5 : 0) +
       scoreSetting(group, piece, anchors);
     return { address, line: piece.line, score };

@@ -1,7 +1,10 @@
 import { maxBy } from '../lists';
 import type { Piece } from '../outline/pieces';
+import { isPlace } from '../phrases/address';
+import { isGivenName } from '../phrases/nameWords';
 import { isPeriod } from '../phrases/periods';
 import { readPersonName, type PersonName } from '../phrases/personName';
+import { namesRole } from '../phrases/wording';
 import { countWords, keyOf, wordsOf } from '../text';
 
 /** Text shaped like a name. `piece` is the largest of the `pieces` that it is written in. */
@@ -27,6 +30,17 @@ function restoreSpace(text: string, addresses: string[]): string {
     : text;
 }
 
+/** "Ruiz Vega, Ana" is one name, where "Ann Lee, Florence" is a name and a town. */
+function isInverted(text: string): boolean {
+  const [, given = ''] = text.split(', ');
+  return (
+    isGivenName(given) &&
+    !/[\d@]/.test(text) &&
+    !namesRole(given) &&
+    !isPlace(given)
+  );
+}
+
 /** The name may share its piece with a title or an address: "Ann Lee - Welder", "Ann Lee, Welder". */
 function readMentions(piece: Piece, addresses: string[]): Mention[] {
   const isLabelled = ['name', 'reversedName', 'firstName', 'lastName'].includes(
@@ -43,14 +57,16 @@ function readMentions(piece: Piece, addresses: string[]): Mention[] {
   const texts = new Set(
     parts.flatMap(part => [
       part,
-      part.split(/,| and | (?=[+(]?\d|\S+@)/, 1)[0] ?? '',
+      isInverted(part)
+        ? part
+        : (part.split(/,| and | (?=[+(]?\d|\S+@)/, 1)[0] ?? ''),
     ]),
   );
   return [...texts].flatMap(text => {
-    const name = readPersonName(
-      restoreSpace(text, addresses),
-      piece.label === 'reversedName',
-    );
+    const name = readPersonName(restoreSpace(text, addresses), {
+      isReversed: piece.label === 'reversedName',
+      addresses,
+    });
     return name ? [{ name, piece, pieces: [piece], isLabelled }] : [];
   });
 }

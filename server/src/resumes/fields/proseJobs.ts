@@ -3,11 +3,12 @@ import { findPeriod } from '../phrases/periods';
 import { isProse, roleLeaning } from '../phrases/wording';
 import type { Job } from './employments';
 
-const sentenceEnd = /(?<=[\p{Ll}\d]{2}[.!]) (?=\p{Lu})/u;
+const sentenceEnd =
+  /(?<=[\p{Ll}\d]{2}[.!])(?<!\b(?:Pvt|Pte|Pty|Asst|Govt)\.) (?=\p{Lu})/u;
 const titlePattern =
   /\b(?:as|(?:position|role|post) of|I am|I was|I have been|became) (?:an? |the )?(?!with |at |employed|work)((?:[\p{L}\d/&'-]+ ){0,5}?[\p{L}\d/&'-]+)(?= (?:at|with|for|in|from|since|where|until|between)\b|[,.;\t]|$)/giu;
 const employerPattern =
-  /\b(?:[Aa]t|with|for|joined|by|(?<!\b(?:at|with|for) \p{Lu}.{0,80})in) (?:the )?(\p{Lu}[\p{L}\d.'’/-]*(?: (?:(?:&|and|of|de) )?(?!I\b)\p{Lu}[\p{L}\d.'’/-]*){0,6})/u;
+  /\b(?:[Aa]t|with|for|joined|by|(?<!\b(?:at|with|for) \p{Lu}.{0,80})in) (?:the |M\/[Ss]\.? ?)?(\p{Lu}[\p{L}\d.'’/-]*(?: (?:(?:&|and|of|de) )?(?!I\b)\p{Lu}[\p{L}\d.'’/-]*){0,6})/u;
 
 /** Jobs told in sentences: "Since 2019 I have been a welder at Acme." */
 export function findProseJobs(lines: SectionLine[]): Job[] {

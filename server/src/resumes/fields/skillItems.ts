@@ -28,7 +28,8 @@ function splitPair(item: string): string[] {
   const isPair =
     !isKnownSkill(item) &&
     (halves.every(isKnownSkill) ||
-      (halves.some(isTool) && halves.every(half => /^\P{Ll}/u.test(half))));
+      (halves.some(isTool) &&
+        halves.every(half => /^\P{Ll}(?!.* \p{Ll})/u.test(half))));
   return isPair ? halves : [item];
 }
 

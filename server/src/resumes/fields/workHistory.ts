@@ -9,6 +9,9 @@ function isClear({ title, employer, start }: Job): boolean {
     title &&
     employer &&
     start &&
+    (employer.line.section === 'experience' ||
+      employer.line === title.line ||
+      roleLeaning(employer.text) < 0) &&
     roleLeaning(title.text) - roleLeaning(employer.text) >= 1,
   );
 }

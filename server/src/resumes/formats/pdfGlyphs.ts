@@ -26,6 +26,16 @@ const spellings = new Map([
   [0x1a9, 'tt'],
 ]);
 
+/** Word on a Mac spells one space as tab, return, space and no-break space, and one hyphen as three kinds. */
+function isSameGlyph(previous: number, code: number): boolean {
+  return (
+    (code === 0x20 && previous === 0xd) ||
+    (code === 0xa0 && previous === 0x20) ||
+    (code === 0xad && previous === 0x2d) ||
+    (code === 0x2010 && previous === 0xad)
+  );
+}
+
 function readExtent(
   textPage: number,
   index: number,
@@ -61,8 +71,13 @@ export function readGlyphs(textPage: number, maxCharacters: number): Glyph[] {
   let spacesBefore = 0;
   let guessedSpace = false;
 
+  let code = 0;
   for (let index = 0; index < count; index++) {
-    const code = pdfium.FPDFText_GetUnicode(textPage, index);
+    const previousCode = code;
+    code = pdfium.FPDFText_GetUnicode(textPage, index);
+    if (isSameGlyph(previousCode, code)) {
+      continue;
+    }
     const spelling = spellings.get(code);
     if ((code <= 0x20 && !spelling) || code === 0xa0 || code > 0x10ffff) {
       if ([0x9, 0x20, 0xa0].includes(code)) {

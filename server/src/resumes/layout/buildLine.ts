@@ -84,7 +84,8 @@ export function isSameStyle(one: TextStyle, other: TextStyle): boolean {
 }
 
 function toCell(runs: Run[]): Cell[] {
-  const tidy = (text: string): string => text.replace(/\s+/g, ' ').trim();
+  const tidy = (text: string): string =>
+    text.replace(/\s+/g, ' ').replace(':-', ':').trim();
   const [first] = runs;
   const text = tidy(runs.map(run => run.text).join(''));
   return first && /[\p{L}\d]/u.test(text)

@@ -6,13 +6,17 @@ import { regionCodes } from '../words/regions';
 import { contractTerms } from '../words/roles';
 import type { Piece } from './pieces';
 
-const dividers = / [-–—@] | ?: |—| (?:at|bei|chez|presso) (?=\p{Lu})/u;
+/** The last is how Indeed joins an employer to its town: "Acme-Dayton, OH". */
+const dividers =
+  / [-–—@] | ?: |—| (?:at|bei|chez|presso) (?=\p{Lu})|(?<=[\p{L}.])-(?=\p{Lu}[\p{L} .]{2,25}, [A-Z]{2}$)/u;
 const commaOutsideBrackets = /, (?![^()]{0,80}\))/;
 
 const duration = /^(?:\d+ (?:years?|yrs?|months?|mos?) ?)+$/i;
 
 const isAside = (text: string): boolean =>
-  contractTerms.has(keyOf(text)) || isPlace(text);
+  contractTerms.has(keyOf(text)) ||
+  /^\W?\d.* \p{L}/u.test(text) ||
+  isPlace(text);
 
 /** "Acme, Inc." stays whole, and a town before its state goes with the state. */
 function splitAtCommas(text: string): string[] {
@@ -48,7 +52,7 @@ function splitAtLead({ text, line }: Piece): string[] {
     : [text];
 }
 
-/** Brackets hold a place, terms of contract, or the role after an employer's name. */
+/** Brackets hold a place, a size, terms of contract, or the role after an employer's name. */
 function openBrackets(text: string): string {
   return text.replace(/ ?\(([^()]*)\)/g, (whole, inside: string) =>
     isAside(inside)

@@ -1,3 +1,4 @@
+import { isAddress } from '../phrases/address';
 import { findPeriod, isPeriod, type Period } from '../phrases/periods';
 import { isProse, namesRole } from '../phrases/wording';
 import type { LabelKind } from '../words/labels';
@@ -69,7 +70,8 @@ function readRow(
   linePieces: Piece[],
   isBulletedList: boolean,
 ): Row {
-  const isDuty = line.bullet && !line.bold && !isBulletedList;
+  const isDuty =
+    line.bullet && !line.bold && !isBulletedList && !linePieces[0]?.label;
   const parts = joinDateCells(linePieces.slice(0, 12)).map(piece =>
     readPiece(piece, isDuty),
   );
@@ -122,10 +124,19 @@ function dropStrayDates(rows: Row[]): Row[] {
   });
 }
 
+/** An employer's address, or a row such as "Salary: …", neither heads an entry nor ends its header. */
+function isAside(pieces: Piece[]): boolean {
+  return pieces.every(({ text, label, line }) =>
+    label
+      ? !headerLabels.includes(label) && !findPeriod(text) && !isProse(text)
+      : !line.bold && !line.bullet && isAddress(text),
+  );
+}
+
 /** The lines of one kind of section, each with its dates and whatever in it could head an entry. */
 export function readRows(outline: Outline, section: SectionKind): Row[] {
   const indexes = outline.lines.flatMap((line, index) =>
-    line.section === section && !line.isHeading && outline.pieces[index]?.length
+    line.section === section && !isAside(outline.pieces[index] ?? [])
       ? [index]
       : [],
   );

@@ -72,6 +72,7 @@ export function findOthersPieces(
 ): Set<Piece> {
   const others = new Set<Piece>();
   let areRefereesListed = true;
+  let previous: Piece | undefined;
   for (const piece of pieces.flat()) {
     const { line, label, text, lineIndex } = piece;
     if (line.section === 'references') {
@@ -81,6 +82,9 @@ export function findOthersPieces(
     }
     if (
       label === 'relative' ||
+      (label === 'title' &&
+        previous?.label === 'relative' &&
+        /occupation/i.test(line.text)) ||
       (line.section === 'references' && areRefereesListed) ||
       /^[sdw]\/o\b/i.test(text)
     ) {
@@ -88,6 +92,7 @@ export function findOthersPieces(
     } else if (!others.has(piece) && opensBlock(piece)) {
       readBlock(piece, lines, pieces).forEach(member => others.add(member));
     }
+    previous = piece;
   }
   return others;
 }

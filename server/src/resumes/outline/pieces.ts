@@ -12,6 +12,8 @@ export type Piece = {
   lineIndex: number;
 };
 
+type Labels = (LabelKind | undefined)[];
+
 const separators =
   /[|•·∙⋅¦]|; | [—/~*]+ |(?<=[^\s:]) (?=(?:e-?mail|tel|telephone|phone|mobile|mob|cell|fax|nationality|dob|age|location)\.? ?:)/i;
 
@@ -51,49 +53,59 @@ function readBareLabel({ text, label, line }: Piece): LabelKind | undefined {
     : kind;
 }
 
-/** A label may stand before its value, in the cell before it, on the line above, or at the head of its column. */
-export function splitIntoPieces(lines: SectionLine[]): Piece[][] {
-  let pending: LabelKind | undefined;
-  let columnLabels: (LabelKind | undefined)[] = [];
+/** In a table's heading row two labels stand side by side, while in a form's row a value follows each. */
+function headsColumns(line: SectionLine, labels: Labels): boolean {
+  return (
+    line.cells.length === labels.length &&
+    labels.some((label, index) => label && labels[index + 1]) &&
+    new Set(labels).size > 1 &&
+    !/\d\d|@/.test(line.text)
+  );
+}
 
-  return lines.map((line, lineIndex) => {
-    const pieces = splitLine(line, lineIndex);
+/** A label may stand before its value, in the cell before it, on the line above, or at either end of its column. */
+export function splitIntoPieces(lines: SectionLine[]): Piece[][] {
+  const values: Piece[][] = [];
+  let pending: LabelKind | undefined;
+  let columnLabels: Labels = [];
+  lines.forEach((line, lineIndex) => {
+    const pieces = line.isHeading ? [] : splitLine(line, lineIndex);
     const labels = pieces.map(readBareLabel);
-    if (
-      new Set(labels).size > 1 &&
-      !/\d\d|@/.test(line.text) &&
-      labels.every((label, index) => label ?? index > 1) &&
-      line.cells.length === labels.length
-    ) {
-      columnLabels = labels;
+    const above = values.at(-1) ?? [];
+    const onLine: Piece[] = [];
+    values.push(onLine);
+    if (headsColumns(line, labels)) {
       pending = undefined;
-      return [];
+      if (line.text.startsWith('(') && above.length === labels.length) {
+        above.forEach((piece, index) => (piece.label = labels[index]));
+      } else {
+        columnLabels = labels;
+      }
+      return;
     }
     if (line.isHeading || line.bullet) {
       columnLabels = [];
     }
-    if (line.isHeading) {
-      pending = undefined;
-      return [];
-    }
-    const values = pieces.flatMap((piece, index) => {
+    pieces.forEach((piece, index) => {
       // A lone "Email" may be a link, with no value after it.
       const carried =
         pending === 'email' && !piece.text.includes('@') ? undefined : pending;
-      const label =
-        piece.label ??
+      piece.label ??=
         carried ??
         (pieces.length === columnLabels.length
           ? columnLabels[index]
           : undefined);
-
-      const announces = carried && index > 0 ? undefined : labels[index];
-      pending = announces;
-      return announces || !piece.text ? [] : [{ ...piece, label }];
+      pending = carried && index > 0 ? undefined : labels[index];
+      if (!pending && piece.text) {
+        onLine.push(piece);
+      }
     });
-    if (pieces.length > 1 || (pending === 'link' && !pieces[0]?.label)) {
+    if (
+      pieces.length !== 1 ||
+      (pending === 'link' && !line.text.includes(':'))
+    ) {
       pending = undefined;
     }
-    return values;
   });
+  return values;
 }

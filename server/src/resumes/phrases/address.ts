@@ -1,6 +1,7 @@
 import { capitalise, isUpperCase } from '../text';
 import { regionCodes } from '../words/regions';
 import { findTown, readParts, type Part } from './addressParts';
+import { roleLeaning } from './wording';
 
 /** `place` is the town and region without street or postcode. `signs` counts the marks of an address. */
 export type Address = {
@@ -87,6 +88,28 @@ export function isPlace(text: string): boolean {
         (kind === 'unknown' &&
           text.includes(',') &&
           kinds[index + 1] === 'region'),
+    )
+  );
+}
+
+/** Whether the text is a numbered street, or a town with its region, and so cannot be a firm named after a place. */
+export function isAddress(text: string): boolean {
+  if (text.length > 80 || !/^\d+\w? \p{L}|, /u.test(text)) {
+    return false;
+  }
+  const [first, ...rest] = readParts(text);
+  const opensAddress =
+    first?.kind === 'town' ||
+    (first?.kind === 'street' &&
+      /^(?!(?:19|20)\d\d )\d/.test(text) &&
+      roleLeaning(text) === 0);
+  return (
+    opensAddress &&
+    rest.every(
+      ({ kind, text: part }) =>
+        kind === 'town' ||
+        kind === 'region' ||
+        (kind === 'postcode' && part.length > 4),
     )
   );
 }

@@ -27,7 +27,7 @@ export function findTown(text: string): string[] | undefined {
     towns.get(key) ??
     towns.get(
       key.replace(
-        /^(?:(?:greater|central|north|south|east|west|near) )+| (?:metropolitan area|metro area|area|region|city|cedex|based)$/g,
+        /^(?:(?:greater|central|north|south|east|west|near|al) )+| (?:metropolitan area|metro area|area|region|city|cedex|based)$/g,
         '',
       ),
     )

@@ -8,6 +8,7 @@ import {
 } from '../words/headings';
 
 const longestHeading = 60;
+const numbering = /^\(?(?:[A-H]|[IVX]{1,4})[.)] /;
 
 function indexByKind(
   lists: Partial<Record<HeadingKind, Set<string>>>,
@@ -33,7 +34,9 @@ export function findHeadingKind(text: string): HeadingKind | undefined {
   ) {
     return undefined;
   }
-  const words = wordsOf(text).filter(word => word !== 'and');
+  const words = wordsOf(text.replace(numbering, '')).filter(
+    word => word !== 'and',
+  );
   const joined = words.join('');
   // "Skills and interests" is a heading, and "Toolbox talks" is not.
   const subjects = new Set(

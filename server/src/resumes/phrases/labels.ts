@@ -8,12 +8,22 @@ const kindOfLabel = new Map(
     [...phrases].map(phrase => [phrase, kind as LabelKind] as const),
   ),
 );
+const qualifier =
+  /^(?:my|your|current|present|primary|personal|alternat\w+|day|daytime|evening|name of(?: the)?) /;
+/** "Cellphone No.", "Email Add" */
+const contactSuffix =
+  /(?<=mail|phone|mobile|cell|gsm|whatsapp|skype|\bph) (?:nos?|numbers?|id|add|address)$/;
 
 /** What this text announces, if it is nothing but a label. */
 export function findLabelKind(text: string): LabelKind | undefined {
-  return text.length > longestLabel || /\d\d|@/.test(text)
-    ? undefined
-    : kindOfLabel.get(keyOf(text));
+  if (text.length > longestLabel || /\d\d|@/.test(text)) {
+    return undefined;
+  }
+  const key = keyOf(text);
+  return (
+    kindOfLabel.get(key) ??
+    kindOfLabel.get(key.replace(qualifier, '').replace(contactSuffix, ''))
+  );
 }
 
 /** Reads "Label: value", where the label is a known one. */

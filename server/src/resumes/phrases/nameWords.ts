@@ -1,5 +1,13 @@
 import { fold, isUpperCase, wordsOf } from '../text';
-import { givenNames, postNominals, surnameParticles } from '../words/names';
+import {
+  givenNames,
+  postNominals,
+  surnameParticles,
+  surnames,
+} from '../words/names';
+
+/** Maria and Mohammed, as they are often shortened. */
+const shortGivenName = /^(?:ma\.|mo?h?d\b)/i;
 
 const bare = (word: string): string => fold(word).replaceAll('.', '');
 export const isInitial = (word: string): boolean =>
@@ -15,5 +23,9 @@ export const isShouted = (word: string): boolean =>
   /[aeiouy]|[^\0-~]/i.test(word);
 
 export function isGivenName(word: string): boolean {
-  return givenNames.has(wordsOf(word)[0] ?? '');
+  return givenNames.has(wordsOf(word)[0] ?? '') || shortGivenName.test(word);
+}
+
+export function isSurname(word: string): boolean {
+  return surnames.has(wordsOf(word)[0] ?? '');
 }

@@ -8,12 +8,24 @@ import {
 import { resumeTitle } from '../words/headings';
 import { honorifics } from '../words/names';
 import { divideName } from './nameOrder';
-import { isGivenName, isInitial, isPostNominal, isShouted } from './nameWords';
+import {
+  isGivenName,
+  isInitial,
+  isPostNominal,
+  isShouted,
+  isSurname,
+} from './nameWords';
 
 /** `isClear` is false where the words could be divided another way. */
 export type PersonName = { first: string; last: string; isClear: boolean };
 
-const nameWord = /^(?:\p{L}[\p{L}\p{M}'’-]*\.?|(?:\p{L}\.)+\p{L}?)$/u;
+/** `addresses` are mailboxes and profile names that may repeat the name. */
+type NameClues = { isReversed?: boolean; addresses?: string[] };
+
+const nameWord = /^(?:['’][st]|\p{L}[\p{L}\p{M}'’-]*\.?|(?:\p{L}\.)+\p{L}?)$/u;
+/** Degrees, and grades of membership: "MRCVS", "FCIPS", "GradIOSH", "MInstLM". */
+const unlistedLetters =
+  /^(?:[BM][AS]|(?!SCH)[B-DF-HJ-NP-TV-Z]{3}[A-Z]{0,3}|(?:[AC]?M|[AF])C?I[A-Z]{1,3}|(?:Dip|Cert|Grad|Tech|Assoc|Eng|A?M|F|PG)[A-Z]+[a-z]+[A-Z]*|(?:Dip|Cert|Grad|Tech|Assoc)[A-Z]+)$/;
 const titleBeforeName = new RegExp(
   `${resumeTitle.source}(?: (?:of|for|de|von|di)\\b)?|^(?:hi|hello)[,!]? i(?:['’]m| am)|^my name is`,
   'giu',
@@ -52,7 +64,8 @@ function toWords(text: string): string[] {
   const isInMixedCase = words.slice(0, 2).every(word => /\p{Ll}/u.test(word));
   const isUnlistedLetters = (word: string): boolean =>
     isInMixedCase &&
-    /^(?:[BM][AS]|[B-DF-HJ-NP-TV-Z]{3}[A-Z]{0,3}(?<!^SCH.*))$/.test(word);
+    unlistedLetters.test(word) &&
+    !(word.length > 2 && isSurname(word));
   while (
     words.length > 2 &&
     [isPostNominal, isUnlistedLetters].some(test => test(words.at(-1) ?? ''))
@@ -65,7 +78,7 @@ function toWords(text: string): string[] {
 /** Reads text that has the shape of a person's name, leaving out titles, letters after it and nicknames. */
 export function readPersonName(
   text: string,
-  isReversed = false,
+  { isReversed = false, addresses = [] }: NameClues = {},
 ): PersonName | undefined {
   const stripped = trimSeparators(
     text
@@ -111,7 +124,7 @@ export function readPersonName(
         !hasCapitalSurname &&
         (!isGivenName(words[0] ?? '') || isGivenName(words.at(-1) ?? ''))
       ? [words.slice(1), words.slice(0, 1), words.length === 2]
-      : divideName(words);
+      : divideName(words, addresses);
   const isAllLowerCase = !/\p{Lu}/u.test(stripped);
   const spoken = first.filter(word => !isInitial(word));
   return {

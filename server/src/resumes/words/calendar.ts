@@ -22,7 +22,9 @@ export const presentWords =
   );
 
 export const untilWords =
-  'to,till,until,through,thru,and,bis,à,au,a,al,hasta,até,tot,do'.split(',');
+  'to till,up to,upto,to the,to,till,til,until,through,thru,and,bis,à,au,ad,a,al,hasta,até,tot,do'.split(
+    ',',
+  );
 
 export const sinceWords =
   'since,from,between,seit,von,ab,depuis,desde,dal,sinds,od'.split(',');

@@ -18,7 +18,7 @@ export const headingNouns = {
     `education qualifications qualification academics schooling studies ausbildung bildung bildungsweg schulbildung berufsausbildung studium formation formations études diplômes educación formación estudios educação formação escolaridade istruzione formazione opleiding opleidingen wykształcenie edukacja eğitim utbildning uddannelse utdanning educație образование`,
   ),
   skills: wordSet(
-    `skills skill skillset competencies competences competence competency expertise strengths abilities proficiencies proficiency capabilities specialties specialities specialisms specialisations specializations technologies tools toolkit toolbox stack knowledge attributes kenntnisse qualifikationen fähigkeiten kompetenzen fachkenntnisse stärken aptitudes habilidades competencias conocimientos conhecimentos competenze vaardigheden competenties umiejętności beceriler yetenekler yetkinlikler färdigheter kompetenser kompetencer ferdigheter competențe abilități навыки`,
+    `skills skill skillset competencies competences competence competency expertise strengths abilities proficiencies proficiency capabilities specialties specialities specialisms specialisations specializations technologies tools toolkit toolbox stack knowledge attributes kenntnisse qualifikationen fähigkeiten kompetenzen fachkenntnisse stärken aptitudes habilidades competencias conocimientos conhecimentos competenze capacità conoscenze capacidades vaardigheden competenties umiejętności beceriler yetenekler yetkinlikler färdigheter kompetenser kompetencer ferdigheter competențe abilități навыки`,
   ),
   languages: wordSet(
     `languages language sprachen sprachkenntnisse langues idiomas línguas lingue talen talenkennis języki diller språk sprog limbi языки`,
@@ -48,7 +48,7 @@ export const headingModifiers = wordSet(`
   foreign known spoken character licence license development leadership management communication organisational
   organizational social business legal culinary military international current earlier notable major continued cont held recognition
   sales kitchen care office systems equipment engineering accounting financial medical hospitality laboratory
-  extracurricular extra curricular community vocational site design programming
+  extracurricular extra curricular community vocational site design programming gulf overseas abroad local past prior present
   und berufliche beruflicher persönliche weitere besondere edv technische fachliche schulische
   et de d informations información centres professionnel professionnelle professionnelles techniques informatiques personnelles clés
   y e laboral profesional profesionales profissional profissionais académica técnicas personales
@@ -61,10 +61,10 @@ export const headingPhrases: Partial<Record<HeadingKind, Set<string>>> = {
     `personal details, personal information, personal info, personal data, personal, details, basic information, candidate details, candidate information, applicant details, get in touch, reach me, find me, how to reach me, links, profiles, social, online, persönliche daten, persönliche angaben, zur person, informations personnelles, état civil, datos personales, información personal, información de contacto, datos de contacto, dados pessoais, informazioni personali, dati personali, persoonlijke gegevens, dane osobowe, dane kontaktowe, kişisel bilgiler`,
   ),
   summary: phraseSet(
-    `who i am, summary of qualifications, qualifications summary, experience summary, highlights, career highlights, über mich, à propos, à propos de moi, sobre mí, sobre mim, acerca de mí, chi sono, over mij, o mnie, hakkımda`,
+    `who i am, summary of qualifications, qualifications summary, highlights of qualifications, experience summary, highlights, career highlights, über mich, à propos, à propos de moi, sobre mí, sobre mim, acerca de mí, chi sono, over mij, o mnie, hakkımda`,
   ),
   experience: phraseSet(
-    `work history, career history, job history, professional history, professional background, work background, career to date, career path, career record, work record, driving history, where i have worked, where i've worked, current role, previous roles, earlier career, sea service, internships, military service, historial laboral, trayectoria profesional, histórico profissional, berufliche laufbahn`,
+    `career, work history, career history, job history, professional history, professional background, work background, career to date, career path, career record, work record, driving history, where i have worked, where i've worked, current role, previous roles, earlier career, sea service, internships, military service, historial laboral, trayectoria profesional, histórico profissional, berufliche laufbahn`,
   ),
   education: phraseSet(
     `academic background, educational background, academic history, academic record, academic details, academic profile, educational details, educational attainment, educational history`,

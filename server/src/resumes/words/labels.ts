@@ -31,22 +31,22 @@ export const labelPhrases = {
     `permanent address, provincial address, term address`,
   ),
   title: phraseSet(
-    `title, job title, current title, current job title, position, position held, position title, current position, present position, post, post held, role, current role, designation, current designation, occupation, current occupation, occupation or position held, profession, trade, rank, job, beruf, tätigkeit, poste, fonction, puesto, cargo, profesión, profissão, qualifica, functie, stanowisko, pozisyon`,
+    `title, job title, current title, current job title, position, position held, position title, current position, present position, post, post held, role, current role, designation, current designation, occupation, current occupation, occupation or position held, profession, trade, rank, job, beruf, tätigkeit, poste, fonction, puesto, cargo, profesión, profissão, qualifica, functie, stanowisko, pozisyon, tipo di impiego, lavoro o posizione ricoperti, mansione, puesto o cargo ocupados, função ou cargo ocupado, fonction ou poste occupé, beruf oder funktion, funcția sau postul ocupat`,
   ),
   wantedTitle: phraseSet(
     `position applied for, post applied for, job applied for, applying for, position desired, desired position, desired job title, desired employment, desired employment / occupational field, preferred job, target role, submitted for, role applied for`,
   ),
   employer: phraseSet(
-    `employer, employer name, current employer, name of employer, name and address of employer, company, company name, current company, name of company, organisation, organization, name of organisation, name of organization, firm, arbeitgeber, firma, unternehmen, employeur, entreprise, empresa, azienda, werkgever`,
+    `employer, employer name, current employer, name of employer, name and address of employer, company, company name, current company, name of company, organisation, organization, name of organisation, name of organization, firm, name of hospital, name of the hospital, hospital name, workplace, place of work, datore di lavoro, nome e indirizzo del datore di lavoro, nombre y dirección del empleador, nome e morada do empregador, nom et adresse de l'employeur, name und adresse des arbeitgebers, numele și adresa angajatorului, arbeitgeber, firma, unternehmen, employeur, entreprise, empresa, azienda, werkgever`,
   ),
   period: phraseSet(
-    `date, dates, period, duration, from, to, from - to, year, years, tenure, when, dates employed, employment dates, dates of employment, start date, end date, year of passing, zeitraum, période, periodo, fechas`,
+    `date, dates, period, duration, from, to, from - to, year, years, tenure, when, dates employed, employment dates, dates of employment, start date, end date, year of passing, zeitraum, période, periodo, fechas, datas, datum, perioada, dates (from - to), date (da - a), fechas (de - a), datum (von - bis)`,
   ),
   institution: phraseSet(
     `institution, institute, university, college, board / university, university / board, school / college, name and type of organisation providing education and training`,
   ),
   qualification: phraseSet(
-    `qualification, degree, course, examination, title of qualification awarded`,
+    `qualification, degree, course, examination, title of qualification awarded, qualifica conseguita, titolo della qualifica rilasciata`,
   ),
   relative: phraseSet(
     `father, father's name, fathers name, father name, name of father, mother, mother's name, mothers name, mother name, spouse, spouse's name, spouse name, husband's name, wife's name, guardian, father's occupation, mother's occupation`,
@@ -58,7 +58,7 @@ export const labelPhrases = {
     `linkedin, github, website, web, home page, skype, twitter, portfolio`,
   ),
   detail: phraseSet(
-    `date of birth, birth date, birthdate, birthday, dob, d.o.b, born, place of birth, birthplace, birth place, home town, hometown, native place, state of origin, age, sex, gender, nationality, citizenship, marital status, civil status, religion, height, weight, passport, passport no, passport number, visa, visa status, id number, driving licence, driver's license, notice period, notice, salary, current salary, expected salary, willing to relocate, willing to relocate to, preferred location, duties, responsibilities, key responsibilities, main activities and responsibilities, type of business or sector, business or sector, reason for leaving, client, project, geburtsdatum, geburtsort, geboren, familienstand, staatsangehörigkeit, nationalität, date de naissance, lieu de naissance, nationalité, fecha de nacimiento, lugar de nacimiento, nacionalidad, estado civil, data di nascita, data urodzenia`,
+    `date of birth, birth date, birthdate, birthday, dob, d.o.b, born, place of birth, birthplace, birth place, home town, hometown, native place, state of origin, age, sex, gender, nationality, citizenship, marital status, civil status, religion, height, weight, passport, passport no, passport number, visa, visa status, id number, driving licence, driver's license, notice period, notice, salary, current salary, expected salary, willing to relocate, willing to relocate to, preferred location, duties, responsibilities, key responsibilities, main activities and responsibilities, type of business or sector, business or sector, reason for leaving, middle name, area, area of assignment, bed capacity, hours per week, tipo di azienda o settore, principali mansioni e responsabilità, client, project, geburtsdatum, geburtsort, geboren, familienstand, staatsangehörigkeit, nationalität, date de naissance, lieu de naissance, nationalité, fecha de nacimiento, lugar de nacimiento, nacionalidad, estado civil, data di nascita, data urodzenia`,
   ),
 };
 

@@ -1,7 +1,9 @@
 import { wordSet } from '../text';
 import givenNameList from './givenNames.json';
+import surnameList from './surnames.json';
 
 export const givenNames = new Set(givenNameList.split(' '));
+export const surnames = new Set(surnameList.split(' '));
 
 export const honorifics = wordSet(
   `mr mrs ms miss mx dr prof professor sir dame rev engr eng ing dipl er ca adv atty capt sgt cpl lt col maj med herr frau mme mlle sr sra srta lic dott shri smt mgr inż`,
