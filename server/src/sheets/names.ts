@@ -60,7 +60,7 @@ export function splitName(
   text: string,
   surnameFirst: boolean,
 ): { firstName: string; lastName: string } {
-  const name = readPersonName(text, surnameFirst);
+  const name = readPersonName(text, { isReversed: surnameFirst });
   if (name) {
     return { firstName: name.first, lastName: name.last };
   }
