@@ -86,10 +86,10 @@ export class ApiClient {
     name: Name,
     fileName: string,
     bytes: Uint8Array | string,
+    headers?: HeaderValues,
   ): Promise<AnswerOf<Name>> {
-    return this.call(name, {
-      body: fileForm(fileName, bytes),
-    } as unknown as RequestOf<Name>);
+    const request = { body: fileForm(fileName, bytes) };
+    return this.call(name, request as unknown as RequestOf<Name>, headers);
   }
 }
 

@@ -75,6 +75,8 @@ export async function startMailbox(): Promise<Mailbox> {
       }, done);
     },
   });
+  // A killed client causes ECONNRESET, which would otherwise be an uncaught exception.
+  smtp.on('error', () => {});
   smtp.server.on('connection', socket =>
     sockets.set(socket.remotePort, socket),
   );

@@ -84,6 +84,12 @@ export async function createDatabaseAt(
   return new URL(name, clusterUrl).href;
 }
 
+/** Returns a new `DATABASE_URL` if `DESKHAND_TEST_POSTGRES` is set, otherwise undefined. */
+export async function createTestDatabase(): Promise<string | undefined> {
+  const cluster = process.env.DESKHAND_TEST_POSTGRES;
+  return cluster && createDatabaseAt(cluster);
+}
+
 /** A throwaway cluster of Debian's PostgreSQL on a free loopback port. It syncs to disk only if `durable`. */
 export async function startPostgres({
   durable = false,

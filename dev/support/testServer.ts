@@ -9,7 +9,7 @@ import {
 } from '../../server/src/startServer';
 import { startMailbox, type Mailbox } from './mailbox';
 import { createMovableClock, type MovableClock } from './movableClock';
-import { createDatabaseAt } from './postgres';
+import { createTestDatabase } from './postgres';
 
 export type TestServer = RunningServer & {
   mailbox: Mailbox;
@@ -26,8 +26,7 @@ export async function startTestServer(
   const dataDir = mkdtempSync(join(tmpdir(), 'deskhand-'));
   const mailbox = await startMailbox();
   const clock = createMovableClock();
-  const cluster = process.env.DESKHAND_TEST_POSTGRES;
-  const DATABASE_URL = cluster && (await createDatabaseAt(cluster));
+  const DATABASE_URL = await createTestDatabase();
   const start = (
     PORT: string,
     INBOUND_SMTP_PORT: string,
