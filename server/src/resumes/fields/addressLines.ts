@@ -19,7 +19,7 @@ export function holdsContactDetail(text: string): boolean {
   return text.search(contactDetail) >= 0;
 }
 
-const withoutContacts = (text: string): string =>
+const removeContactDetails = (text: string): string =>
   text
     .replace(contactDetail, ',')
     .replace(/\b(?:(?:open|willing|happy|able|ready) to|relocat).*/i, '')
@@ -33,16 +33,20 @@ export function groupAddressLines(pieces: Piece[]): Piece[][] {
   const groups: Piece[][] = [];
   let previous: Piece | undefined;
   for (const piece of pieces) {
-    const text = withoutContacts(piece.text);
+    const text = removeContactDetails(piece.text);
     const isAddress =
       piece.label === 'location' || piece.label === 'secondAddress';
+    // A contact line can be long enough to look like prose, so only its piece is tested.
+    const isInSentence = isProse(
+      holdsContactDetail(piece.line.text) ? text : piece.line.text,
+    );
     const isOtherDetail =
       (piece.label && text === piece.text) ||
       /:|\b(?:born|geboren|née?|citizen\w*)\b/i.test(
         text.replace(/\(.*/, ''),
       ) ||
       findPeriod(text)?.start ||
-      isProse(text);
+      isInSentence;
     if (!/[\p{L}\d]{2}/u.test(text) || (!isAddress && isOtherDetail)) {
       // A phone or email may stand to the right of each line of an address.
       previous =

@@ -84,6 +84,12 @@ test.each([
     '### Paralegal\t2019 - 2024\nOrlan, Brixley & Vane LLP, Leeds',
     ['Paralegal @ Orlan, Brixley & Vane LLP'],
   ],
+  ['### Orlan Ltd Site Manager\t2019 - 2024', ['Site Manager @ Orlan Ltd']],
+  [
+    '### Cocinero en Restaurante Sol\t2019 - 2024',
+    ['Cocinero @ Restaurante Sol'],
+  ],
+  ['### Orlan as a Site Manager\t2019 - 2024', ['Site Manager @ Orlan']],
   ['### Halifax\t2019 - 2024\nCashier', ['Cashier @ Halifax']],
 ])('reads the jobs in %j', (history, jobs) => {
   const { employments } = parseTyped(
@@ -110,9 +116,14 @@ test.each([
   ['4 Pilot Road, York', 'Porter'],
   ['Car owner and driver', 'Porter'],
   ['Member of the Royal College of Nursing', 'Porter'],
+  ['A RELIABLE AND CAREFUL DRIVER.', 'Porter'],
   ['Making every day count', 'Porter'],
 ])('under the headline %j the title is %s', (headline, title) => {
   expect(parseTop(`# Gemma Hartley\n${headline}`).title).toBe(title);
+});
+
+test('does not take a repeated name for the title', () => {
+  expect(parseTop('# Minnie Driver\nMinnie Driver').title).toBe('Porter');
 });
 
 test('reads courses with and without dates', () => {

@@ -43,8 +43,10 @@ function opensWithCaption(
   );
 }
 
-/** Bold opening words are a caption even without their colon. */
-function withColon({ text, lead, bold }: Cell): string {
+const dashBeforeSentence = /(?<=^[\p{L} ]{3,30}) [-–—] (?=[^:]*\.$)/u;
+
+/** Inserts the colon after a caption that is marked only by bold type or by a dash. */
+function insertCaptionColon({ text, lead, bold }: Cell): string {
   const needsColon =
     lead &&
     bold &&
@@ -52,7 +54,7 @@ function withColon({ text, lead, bold }: Cell): string {
     !isTool(lead);
   return needsColon
     ? `${trimSeparators(lead)}:${text.slice(lead.length)}`
-    : text;
+    : text.replace(dashBeforeSentence, ': ');
 }
 
 /** The skills on one line of a skills section. */
@@ -65,5 +67,5 @@ export function readListedSkills(line: Line, next: Line | undefined): string[] {
   }
   return line.cells
     .slice(opensWithCaption(line, next) ? 1 : 0)
-    .flatMap(cell => readSkillItems(withColon(cell)));
+    .flatMap(cell => readSkillItems(insertCaptionColon(cell)));
 }

@@ -10,9 +10,9 @@ import type { FoundName } from './name';
 const livesIn =
   /\b(?:[Bb]ased|[Ll]iving|[Ll]ives?|[Ll]ocated|[Rr]esiding|[Rr]esident) (?:in|near|of) ((?:\p{Lu}[\p{L}'-]+(?:,? |\b)){1,4})|\b(\p{Lu}\p{L}+)-based\b/u;
 const historySections = ['experience', 'education', 'projects', 'references'];
-const mostPiecesTried = 120;
-const leastScore = 2;
-const sureScore = 2.5;
+const maxPieceCount = 120;
+const minScore = 2;
+const confidentScore = 2.5;
 
 function findInSummary({ lines }: Outline): Found<Address> | undefined {
   for (const line of lines.filter(
@@ -64,19 +64,40 @@ function namesWorkplace({ text }: Piece): boolean {
     );
 }
 
-/** What the label or the neighbours of the piece with the town say about whose address it is. */
-function scoreSetting(group: Piece[], piece: Piece, anchors: Piece[]): number {
+/** Scores `address` by its label or, without one, by its completeness and its distance from `anchors`. */
+function scoreAddress(
+  address: Address,
+  group: Piece[],
+  piece: Piece,
+  anchors: Piece[],
+): number {
   const label = group[0]?.label;
-  if (label === 'location' || label === 'secondAddress') {
-    return label === 'location' ? 6 : 2;
+  if (label === 'secondAddress') {
+    return confidentScore;
+  }
+  const knownTownScore = address.isKnown ? 0.5 : 0;
+  if (label === 'location') {
+    // The low cap makes the first labelled address win over a later, more complete one.
+    return 6 + knownTownScore + Math.min(address.signs, 1);
+  }
+  const isWorkplace = group
+    .slice(0, group.indexOf(piece) + 1)
+    .some(namesWorkplace);
+  return (
+    knownTownScore +
+    Math.min(address.signs, 3) +
+    scoreProximity(piece, anchors) -
+    (isWorkplace ? 2 : 0)
+  );
+}
+
+function scoreProximity(piece: Piece, anchors: Piece[]): number {
+  if (holdsContactDetail(piece.line.text)) {
+    return 2;
   }
   const isNear =
     distance(piece, anchors) <= 5 || piece.line.section === 'contact';
-  const nearness = holdsContactDetail(piece.line.text) ? 2 : isNear ? 1 : -1.25;
-  return (
-    nearness -
-    (group.slice(0, group.indexOf(piece) + 1).some(namesWorkplace) ? 2 : 0)
-  );
+  return isNear ? 1 : -1.25;
 }
 
 /** Where the candidate lives. The towns of employers, schools and birth are left aside. */
@@ -91,7 +112,7 @@ export function findLocation(
   const anchors = [...(name?.pieces ?? []), ...emailPieces.slice(0, 3)];
   const pieces = outline.ownPieces
     .filter(piece => mayHoldAddress(piece, anchors))
-    .slice(0, mostPiecesTried)
+    .slice(0, maxPieceCount)
     .map(piece => withoutName(piece, name));
 
   const scored = groupAddressLines(pieces).flatMap(group => {
@@ -102,20 +123,18 @@ export function findLocation(
     if (!address || !piece) {
       return [];
     }
-    // Of two labelled addresses the first is where they live now, however full the second.
-    const score =
-      Math.min(address.signs, group[0]?.label === 'location' ? 1 : 3) +
-      (address.isKnown ? 0.5 : 0) +
-      scoreSetting(group, piece, anchors);
+    const score = scoreAddress(address, group, piece, anchors);
     return { address, line: piece.line, score };
   });
   const best = maxBy(scored, ({ score }) => score);
-  if (!best || best.score < leastScore) {
+  if (!best || best.score < minScore) {
     return findInSummary(outline);
   }
   return foundIn(
     best.line,
     best.address,
-    best.score >= sureScore ? Math.min(0.95, 0.5 + best.score / 12) : doubtful,
+    best.score >= confidentScore
+      ? Math.min(0.95, 0.5 + best.score / 12)
+      : doubtful,
   );
 }

@@ -48,6 +48,8 @@ test.each([
     'Gemma',
     'Hartley',
   ],
+  ["# Hey there, I'm Gemma Hartley", 'Gemma', 'Hartley'],
+  ['# Anouk te Velde', 'Anouk', 'te Velde'],
   ['Name - Gemma Hartley', 'Gemma', 'Hartley'],
   ['1. Name :- Ravindra Patil', 'Ravindra', 'Patil'],
   ['Name: Vogt\nVorname: Henrike', 'Henrike', 'Vogt'],
@@ -78,4 +80,11 @@ test('asks for review where a name could be divided another way', () => {
     confidence: expect.toSatisfy(value => value >= 0.5),
     source: 'Helena Carver',
   });
+});
+
+test('asks for review of a name with two middle names', () => {
+  const { fields } = parseTop(
+    '# Omar Ali Hassan Saleh\nomar.saleh@example.com',
+  );
+  expect(fields.lastName.confidence).toBeLessThan(0.5);
 });

@@ -33,6 +33,25 @@ function splitPair(item: string): string[] {
   return isPair ? halves : [item];
 }
 
+/** Replaces the final "and" of `list` with a comma, unless it joins one skill such as "Tube and fitting". */
+function splitFinalPair(list: string): string {
+  return list.replace(
+    /(?<=, )([^,()]{1,40}) and ([^,()]{1,40})$/,
+    (pair, left: string, right: string) => {
+      const isTwoSkills =
+        right.includes(' ') &&
+        (left.includes(' ') || isKnownSkill(left)) &&
+        !isKnownSkill(pair);
+      return isTwoSkills ? `${left}, ${right}` : pair;
+    },
+  );
+}
+
+/** Whether `text` is one clause that ends with a full stop. */
+function isShortSentence(text: string): boolean {
+  return !/[,;]/.test(text) && countWords(text) >= 3 && /\p{Ll}\.$/u.test(text);
+}
+
 function readItem(text: string): string[] {
   const item = trimSeparators(
     trimSeparators(text)
@@ -76,15 +95,16 @@ export function readSkillItems(text: string): string[] {
   if (isAboutSomethingElse(caption)) {
     return [];
   }
-  const longest = Math.max(
+  const maxItemWordCount = Math.max(
     ...list
       .split(separators)
       .slice(0, 100)
       .map(item => countWords(item.trim().replace(leadIn, ''))),
   );
   if (
-    longest > (opensWithVerb.test(list.trim()) ? 4 : 7) ||
-    sentenceWords.test(list)
+    maxItemWordCount > (opensWithVerb.test(list.trim()) ? 4 : 7) ||
+    sentenceWords.test(list) ||
+    (caption && isShortSentence(list))
   ) {
     // In "Budgeting: ran a budget of…" the caption is the skill.
     return [
@@ -95,7 +115,7 @@ export function readSkillItems(text: string): string[] {
   }
   return [
     ...(isKnownSkill(caption) ? [caption] : []),
-    ...list.split(separators).flatMap(readItem),
+    ...splitFinalPair(list).split(separators).flatMap(readItem),
   ];
 }
 

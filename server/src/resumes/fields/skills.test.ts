@@ -24,6 +24,12 @@ test.each([
     '• I am able to keep calm under pressure and have a good grasp of credit control',
     ['Credit control'],
   ],
+  [
+    'Lambing, Hedge laying and tractor driving',
+    ['Lambing', 'Hedge laying', 'Tractor driving'],
+  ],
+  ['Hoists, Tube and fitting', ['Hoists', 'Tube and fitting']],
+  ['Lambing - Five seasons on hill farms.', ['Lambing']],
   ['Welding, French (fluent)\nHobbies: chess, darts', ['Welding']],
   [
     'Lambing, Shearing\nReferences available on request',
@@ -68,6 +74,14 @@ test.each([
   ],
 ])('finds only real skills in %j', (profile, skills) => {
   expect(parse(`## Profile\n${profile}`).skills).toEqual(skills);
+});
+
+test('reads known skills under an ambiguous heading', () => {
+  expect(parse('## Qualifications\nXero, Payroll, Lambing').skills).toEqual([
+    'Xero',
+    'Payroll',
+    'Lambing',
+  ]);
 });
 
 test('names languages in English, and tells them from programming languages', () => {

@@ -19,14 +19,21 @@ function readLists(lines: SectionLine[]): Skill[] {
   );
 }
 
-/** A section under an unfamiliar heading is about skills if a fair share of its items are known ones. */
+/** Headings that introduce skills in some resumes, and education or a summary in others. */
+const ambiguousHeading = /qualifications|highlights/i;
+
+/** Reads sections under an unknown or ambiguous heading in which at least 20% of the items are known skills. */
 function readUnheadedLists(lines: SectionLine[]): Skill[] {
   const sections: SectionLine[][] = [];
-  for (const line of lines.filter(({ section }) => section === 'unknown')) {
-    if (line.isHeading) {
-      sections.push([]);
-    } else {
-      sections.at(-1)?.push(line);
+  let currentSection: SectionLine[] = [];
+  for (const line of lines) {
+    if (!line.isHeading) {
+      currentSection.push(line);
+      continue;
+    }
+    currentSection = [];
+    if (line.section === 'unknown' || ambiguousHeading.test(line.text)) {
+      sections.push(currentSection);
     }
   }
   return sections

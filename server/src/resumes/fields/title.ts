@@ -5,6 +5,7 @@ import { isContactLine, type Outline } from '../outline/outline';
 import type { Piece } from '../outline/pieces';
 import { isPlace } from '../phrases/address';
 import { readRole, tidyTitle } from '../phrases/jobTitles';
+import { echoOfName } from '../phrases/personName';
 import { isProse, roleLeaning } from '../phrases/wording';
 import { countWords, keyOf } from '../text';
 import { resumeTitle } from '../words/headings';
@@ -57,7 +58,8 @@ function findHeadline(
           offset(piece) === 2 ? lines[piece.lineIndex - 1] : undefined,
         );
     const role = !isProse(text) && readRole(text, 2);
-    if (role) {
+    // A surname such as "Cook" makes a repeated name look like a role.
+    if (role && echoOfName(name.value, role) < 2) {
       // A role cut out of a slogan is worth less than the latest job's title.
       const isWhole =
         text.startsWith(role) &&

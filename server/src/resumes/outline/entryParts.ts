@@ -8,7 +8,7 @@ import type { Piece } from './pieces';
 
 /** The last is how Indeed joins an employer to its town: "Acme-Dayton, OH". */
 const dividers =
-  / [-–—@] | ?: |—| (?:at|bei|chez|presso) (?=\p{Lu})|(?<=[\p{L}.])-(?=\p{Lu}[\p{L} .]{2,25}, [A-Z]{2}$)/u;
+  / [-–—@] | ?: |—| (?:at|as(?: an?)?|bei|bij|chez|presso|hos) (?=\p{Lu})|(?<=[\p{L}.])-(?=\p{Lu}[\p{L} .]{2,25}, [A-Z]{2}$)/u;
 const commaOutsideBrackets = /, (?![^()]{0,80}\))/;
 
 const duration = /^(?:\d+ (?:years?|yrs?|months?|mos?) ?)+$/i;
@@ -47,9 +47,7 @@ function splitAtLead({ text, line }: Piece): string[] {
   const lead = line.cells.find(
     cell => cell.lead && text.startsWith(`${cell.lead} `),
   )?.lead;
-  return lead
-    ? [lead, text.slice(lead.length).replace(/^ (?:at|with|for) /, '')]
-    : [text];
+  return lead ? [lead, text.slice(lead.length)] : [text];
 }
 
 /** Brackets hold a place, a size, terms of contract, or the role after an employer's name. */
@@ -63,8 +61,20 @@ function openBrackets(text: string): string {
   );
 }
 
-/** Where nothing parts them, "Site Manager Acme Ltd" divides after its last word for a role. */
+/** Splits "Acme Ltd Site Manager" into employer and role. */
+function splitAfterLegalForm(text: string): string[] {
+  const [, employer, role] =
+    /^(.* (?:ltd|limited|llc|plc|inc|gmbh)\.?) (.*)/i.exec(text) ?? [];
+  return employer && role && roleLeaning(role) > 2 ? [employer, role] : [text];
+}
+
+/** Splits `text` that has no separator: "Chef in Hotel Sol" at the preposition, "Site Manager Acme Ltd" after the role. */
 function splitAfterRole(text: string): string[] {
+  const [, role, employer] =
+    /^(.*) (?:for|with|in|en|em|n[ao]|à|w) (\p{Lu}.*)/u.exec(text) ?? [];
+  if (role && employer && roleLeaning(role) > 0 && roleLeaning(employer) < 0) {
+    return [role, employer];
+  }
   const words = text.split(' ');
   const end = words.findLastIndex(word => isRoleWord(keyOf(word))) + 1;
   return end > 0 && words.length - end > 1 && legalForm.test(text)
@@ -72,10 +82,18 @@ function splitAfterRole(text: string): string[] {
     : [text];
 }
 
-const tidy = (text: string): string =>
-  trimSeparators(text)
-    .replace(/^\d{1,2}[.)] |(?<=\p{Ll}{4})\.$|^\((?=[^)]*$)| ?\([^)]*$/gu, '')
+const listNumberOrPreposition =
+  /^(?:\d{1,2}[.)] |(?:at|with|for|as(?: an?)?|bei|chez) (?=\p{Lu}))/u;
+const finalFullStop = /(?<=\p{Ll}{4})\.$/u;
+const unclosedBracket = /^\((?=[^)]*$)| ?\([^)]*$/g;
+
+function cleanPart(text: string): string {
+  return trimSeparators(text)
+    .replace(listNumberOrPreposition, '')
+    .replace(finalFullStop, '')
+    .replace(unclosedBracket, '')
     .replace(/^\(([^()]*)\)$/, '$1');
+}
 
 /** Cuts an entry's header into the names that it holds, leaving out places and terms of contract. */
 export function splitIntoParts(pieces: Piece[]): Piece[] {
@@ -83,7 +101,8 @@ export function splitIntoParts(pieces: Piece[]): Piece[] {
     splitAtLead(piece)
       .flatMap(text => openBrackets(text).split(dividers))
       .flatMap(text => splitAtCommas(trimSeparators(text)))
-      .map(text => ({ ...piece, text: tidy(text) }))
+      .flatMap(splitAfterLegalForm)
+      .map(text => ({ ...piece, text: cleanPart(text) }))
       .filter(
         ({ text }) =>
           /\p{L}.|.\p{L}/u.test(text) &&

@@ -69,12 +69,15 @@ export function findHouseStyle(
       (heading?.kind === 'experience' || heading?.kind === 'education') &&
       lines
         .slice(index + 1, index + 3)
-        .some(
-          ({ cells: [cell] }, offset) =>
+        .some(({ cells: [cell], spaceAbove }, offset) => {
+          const isInFirstEntry = offset === 0 || !spaceAbove;
+          return (
             cell &&
+            isInFirstEntry &&
             !headings[index + 1 + offset] &&
-            looksLikeHeading(cell, { models }),
-        ),
+            looksLikeHeading(cell, { models })
+          );
+        }),
   );
   return { bodySize, models, entriesLookAlike };
 }

@@ -5,7 +5,8 @@ import type { SectionLine } from './sections';
 const introducesSomeone =
   /\b(?:(?:presented|submitted|prepared|represented|introduced|supplied) by|your (?:consultant|recruiter)|(?:arrange|book) an interview|all (?:enquiries|inquiries)|(?:contact|approach) the candidate|terms of business|next of kin|emergency contact)\b|^refer(?:ee|ence)s?(?: \d)? ?[:–-](?!.*request)/i;
 const agencyName =
-  /\p{L} (?:recruitment|recruiting|staffing|personnel|resourcing|talent (?:partners|solutions|group)|search (?:partners|group)|employment agency)\b/iu;
+  /\p{L} (?:recruitment|recruiting|staffing|personnel|resourcing|talent (?:partners|solutions|group)|search (?:partners|group)|employment agency|manpower)\b/iu;
+const agencyMailbox = /^(?:cvs|resumes|jobs|careers|recruit\w*|candidates)@/i;
 const contactLabels = ['email', 'phone', 'mobile', 'fax', 'link'];
 const longestBlock = 5;
 
@@ -13,7 +14,7 @@ function opensBlock({ text, label, line }: Piece): boolean {
   const isLetterhead =
     line.section === 'top' &&
     !label &&
-    agencyName.test(text) &&
+    (agencyName.test(text) || agencyMailbox.test(text)) &&
     !namesRole(line.text) &&
     !isProse(text);
   return (

@@ -14,8 +14,17 @@ export type Piece = {
 
 type Labels = (LabelKind | undefined)[];
 
-const separators =
-  /[|•·∙⋅¦]|; | [—/~*]+ |(?<=[^\s:]) (?=(?:e-?mail|tel|telephone|phone|mobile|mob|cell|fax|nationality|dob|age|location)\.? ?:)/i;
+const punctuationSeparator = /[|•·∙⋅¦]|; /;
+/** Excludes a slash after a short number, as in "0561 / 555 01 23" and "03 / 2019". */
+const spacedSeparator = / (?!(?<=\d )(?<![\d ()+.-]{12})\/ \d)[—/~*]+ /;
+const spaceBeforeLabel =
+  /(?<=[^\s:]) (?=(?:e-?mail|tel|telephone|phone|mobile|mob|cell|fax|nationality|dob|age|location)\.? ?:)/;
+const separators = new RegExp(
+  [punctuationSeparator, spacedSeparator, spaceBeforeLabel]
+    .map(pattern => pattern.source)
+    .join('|'),
+  'i',
+);
 
 function splitLine(line: SectionLine, lineIndex: number): Piece[] {
   return line.cells.flatMap(({ text, size }) => {
@@ -39,18 +48,34 @@ function splitLine(line: SectionLine, lineIndex: number): Piece[] {
   });
 }
 
-/** Without a colon, "Manager" is somebody's title and "E" somebody's initial. */
-function readBareLabel({ text, label, line }: Piece): LabelKind | undefined {
+/** Reads a label that has no value in its piece. "E" alone is an initial, and "Manager" is a job title unless `isInForm`. */
+function readBareLabel(
+  { text, label, line }: Piece,
+  isInForm: boolean,
+): LabelKind | undefined {
   if (label) {
     return text ? undefined : label;
   }
   const kind = line.cells.some(cell => trimSeparators(cell.text) === text)
     ? findLabelKind(text)
     : undefined;
-  const isTitle = kind === 'otherPerson' && /^\S+$|manager/i.test(text);
+  const isTitle =
+    !isInForm && kind === 'otherPerson' && /^\S+$|manager/i.test(text);
   return isTitle || (text.length === 1 && line.cells.length === 1)
     ? undefined
     : kind;
+}
+
+/** Whether `line` is the next row of a two-column form of labels and values. */
+function continuesForm(line: SectionLine, previousPieces: Piece[]): boolean {
+  const [previous] = previousPieces;
+  return (
+    previousPieces.length === 1 &&
+    previous?.label !== undefined &&
+    previous.line.cells.length === 2 &&
+    line.cells.length === 2 &&
+    line.section !== 'experience'
+  );
 }
 
 /** In a table's heading row two labels stand side by side, while in a form's row a value follows each. */
@@ -70,8 +95,9 @@ export function splitIntoPieces(lines: SectionLine[]): Piece[][] {
   let columnLabels: Labels = [];
   lines.forEach((line, lineIndex) => {
     const pieces = line.isHeading ? [] : splitLine(line, lineIndex);
-    const labels = pieces.map(readBareLabel);
     const above = values.at(-1) ?? [];
+    const isInForm = continuesForm(line, above);
+    const labels = pieces.map(piece => readBareLabel(piece, isInForm));
     const onLine: Piece[] = [];
     values.push(onLine);
     if (headsColumns(line, labels)) {

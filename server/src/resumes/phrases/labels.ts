@@ -1,7 +1,9 @@
 import { keyOf, trimSeparators } from '../text';
 import { labelPhrases, type LabelKind } from '../words/labels';
 
-const longestLabel = 70;
+const maxLabelLength = 70;
+/** A number, an email address or a count of years marks text as a value. */
+const valuePattern = /\d\d|@|\d y/i;
 
 const kindOfLabel = new Map(
   Object.entries(labelPhrases).flatMap(([kind, phrases]) =>
@@ -16,7 +18,7 @@ const contactSuffix =
 
 /** What this text announces, if it is nothing but a label. */
 export function findLabelKind(text: string): LabelKind | undefined {
-  if (text.length > longestLabel || /\d\d|@/.test(text)) {
+  if (text.length > maxLabelLength || valuePattern.test(text)) {
     return undefined;
   }
   const key = keyOf(text);
@@ -30,7 +32,7 @@ export function findLabelKind(text: string): LabelKind | undefined {
 export function splitLabel(
   text: string,
 ): { kind: LabelKind; value: string } | undefined {
-  const end = text.slice(0, longestLabel).indexOf(':');
+  const end = text.slice(0, maxLabelLength).indexOf(':');
   const kind = end > 0 ? findLabelKind(text.slice(0, end)) : undefined;
   return kind && { kind, value: trimSeparators(text.slice(end)) };
 }

@@ -54,7 +54,7 @@ function divideSurnameFirst(
     const isClear = others.length > 1 || second.includes('-');
     return isClear || !/^(?:kim|lee)$/i.test(opening)
       ? [others, [opening], isClear]
-      : divideAt(words, 1, false);
+      : divideAt(words, 1, isSurname(second));
   }
   const surnameEnd = words.findIndex(word => !isParticle(word)) + 1;
   const given = words.slice(surnameEnd);
@@ -100,7 +100,7 @@ function divideSurnameLast(words: string[], echoed: string[]): Division {
   if (surnameStart > 0) {
     return divideAt(words, surnameStart, words.length < 5);
   }
-  if (echoed.join() === `${opening},${closing}`) {
+  if (words.length < 4 && echoed.join() === `${opening},${closing}`) {
     return divideAt(words, -1, true);
   }
   const middles = words.slice(1, -1);
@@ -121,6 +121,7 @@ function divideSurnameLast(words: string[], echoed: string[]): Division {
     -1,
     leadingSurnames.has(fold(closing)) ||
       (!mayBeReversed &&
+        middles.filter(word => !isInitial(word)).length < 2 &&
         middles.every(word => isInitial(word) || isGivenName(word))),
   );
 }

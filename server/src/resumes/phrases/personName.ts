@@ -27,7 +27,7 @@ const nameWord = /^(?:['’][st]|\p{L}[\p{L}\p{M}'’-]*\.?|(?:\p{L}\.)+\p{L}?)$
 const unlistedLetters =
   /^(?:[BM][AS]|(?!SCH)[B-DF-HJ-NP-TV-Z]{3}[A-Z]{0,3}|(?:[AC]?M|[AF])C?I[A-Z]{1,3}|(?:Dip|Cert|Grad|Tech|Assoc|Eng|A?M|F|PG)[A-Z]+[a-z]+[A-Z]*|(?:Dip|Cert|Grad|Tech|Assoc)[A-Z]+)$/;
 const titleBeforeName = new RegExp(
-  `${resumeTitle.source}(?: (?:of|for|de|von|di)\\b)?|^(?:hi|hello)[,!]? i(?:['’]m| am)|^my name is`,
+  `${resumeTitle.source}(?: (?:of|for|de|von|di)\\b)?|^(?:.{2,12}[,!]? )?i(?:['’]m| am)\\b|^my name is`,
   'giu',
 );
 

@@ -48,16 +48,26 @@ export function roleLeaning(text: string): number {
 export const opensWithVerb =
   /^(?:\p{Lu}\p{Ll}{2,}ed|Led|Ran|Built|Wrote|Took|Kept|Made|Gave|Drove|Won|Cut|Set|Grew|Taught|Sold|Met|Did|Put|Dealt|Oversaw|Responsible|Duties|Working|Currently|I|My|We) [\p{Ll}\d]/u;
 
+function isUpperCaseSentence(text: string): boolean {
+  return (
+    /\p{Lu}{5}\.$/u.test(text.slice(-6)) &&
+    countWords(text) > 3 &&
+    !/\d/.test(text) &&
+    !legalForm.test(text)
+  );
+}
+
 /** Whether the text is a sentence, as opposed to a name, a title or a list of them. */
 export function isProse(text: string): boolean {
-  const lowerCaseWords = text.match(/(?<= )\p{Ll}{3,}/gu)?.length ?? 0;
-  const words = countWords(text);
+  const lowerCaseWordCount = text.match(/(?<= )\p{Ll}{3,}/gu)?.length ?? 0;
+  const wordCount = countWords(text);
   return (
-    words > 22 ||
+    wordCount > 22 ||
+    isUpperCaseSentence(text) ||
     /^(?:currently )?work(?:ed|ing) (?:as|with|at|in|for) /i.test(text) ||
-    lowerCaseWords > 5 ||
-    (lowerCaseWords >= 2 &&
+    lowerCaseWordCount > 5 ||
+    (lowerCaseWordCount >= 2 &&
       (opensWithVerb.test(text) || /\p{Ll}{4}\.$/u.test(text.slice(-5)))) ||
-    (lowerCaseWords >= 4 && lowerCaseWords > words * 0.6)
+    (lowerCaseWordCount >= 4 && lowerCaseWordCount > wordCount * 0.6)
   );
 }

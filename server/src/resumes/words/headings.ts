@@ -12,13 +12,13 @@ export const headingNouns = {
     `summary profile objective objectives statement overview introduction synopsis about bio profil kurzprofil zusammenfassung objectif perfil resumen extracto objetivo resumo profilo profiel özet podsumowanie`,
   ),
   experience: wordSet(
-    `experience experiences employment employments jobs positions appointments placements assignments berufserfahrung berufserfahrungen erfahrung arbeitserfahrung berufspraxis werdegang expérience expériences parcours experiencia experiências esperienza esperienze werkervaring ervaring doświadczenie deneyim deneyimi arbetslivserfarenhet erhvervserfaring arbeidserfaring experiență опыт`,
+    `experience experiences employment employments jobs positions posts appointments placements assignments berufserfahrung berufserfahrungen erfahrung arbeitserfahrung berufspraxis werdegang expérience expériences parcours experiencia experiências esperienza esperienze werkervaring ervaring doświadczenie deneyim deneyimi arbetslivserfarenhet erhvervserfaring arbeidserfaring experiență опыт`,
   ),
   education: wordSet(
-    `education qualifications qualification academics schooling studies ausbildung bildung bildungsweg schulbildung berufsausbildung studium formation formations études diplômes educación formación estudios educação formação escolaridade istruzione formazione opleiding opleidingen wykształcenie edukacja eğitim utbildning uddannelse utdanning educație образование`,
+    `education qualifications qualification academics academia schooling studies ausbildung bildung bildungsweg schulbildung berufsausbildung studium formation formations études diplômes educación formación estudios educação formação escolaridade istruzione formazione opleiding opleidingen wykształcenie edukacja eğitim utbildning uddannelse utdanning educație образование`,
   ),
   skills: wordSet(
-    `skills skill skillset competencies competences competence competency expertise strengths abilities proficiencies proficiency capabilities specialties specialities specialisms specialisations specializations technologies tools toolkit toolbox stack knowledge attributes kenntnisse qualifikationen fähigkeiten kompetenzen fachkenntnisse stärken aptitudes habilidades competencias conocimientos conhecimentos competenze capacità conoscenze capacidades vaardigheden competenties umiejętności beceriler yetenekler yetkinlikler färdigheter kompetenser kompetencer ferdigheter competențe abilități навыки`,
+    `skills skill skillset competencies competences competence competency expertise strengths abilities proficiencies proficiency capabilities specialties specialities specialisms specialisations specializations technologies tools toolkit toolbox stack knowledge attributes qualities kenntnisse qualifikationen fähigkeiten kompetenzen fachkenntnisse stärken aptitudes habilidades competencias conocimientos conhecimentos competenze capacità conoscenze capacidades vaardigheden competenties umiejętności beceriler yetenekler yetkinlikler färdigheter kompetenser kompetencer ferdigheter competențe abilități навыки`,
   ),
   languages: wordSet(
     `languages language sprachen sprachkenntnisse langues idiomas línguas lingue talen talenkennis języki diller språk sprog limbi языки`,
@@ -58,19 +58,19 @@ export const headingModifiers = wordSet(`
 /** Headings that their nouns would misplace, or that have none. */
 export const headingPhrases: Partial<Record<HeadingKind, Set<string>>> = {
   contact: phraseSet(
-    `personal details, personal information, personal info, personal data, personal, details, basic information, candidate details, candidate information, applicant details, get in touch, reach me, find me, how to reach me, links, profiles, social, online, persönliche daten, persönliche angaben, zur person, informations personnelles, état civil, datos personales, información personal, información de contacto, datos de contacto, dados pessoais, informazioni personali, dati personali, persoonlijke gegevens, dane osobowe, dane kontaktowe, kişisel bilgiler`,
+    `personal details, personal information, personal info, personal data, personal dossier, personal, details, basic information, candidate details, candidate information, applicant details, get in touch, reach me, find me, how to reach me, links, profiles, social, online, persönliche daten, persönliche angaben, zur person, informations personnelles, état civil, datos personales, información personal, información de contacto, datos de contacto, dados pessoais, informazioni personali, dati personali, persoonlijke gegevens, dane osobowe, dane kontaktowe, kişisel bilgiler`,
   ),
   summary: phraseSet(
     `who i am, summary of qualifications, qualifications summary, highlights of qualifications, experience summary, highlights, career highlights, über mich, à propos, à propos de moi, sobre mí, sobre mim, acerca de mí, chi sono, over mij, o mnie, hakkımda`,
   ),
   experience: phraseSet(
-    `career, work history, career history, job history, professional history, professional background, work background, career to date, career path, career record, work record, driving history, where i have worked, where i've worked, current role, previous roles, earlier career, sea service, internships, military service, historial laboral, trayectoria profesional, histórico profissional, berufliche laufbahn`,
+    `career, work history, career history, job history, professional history, professional background, work background, career to date, career path, career record, work record, driving history, where i have worked, where i've worked, current role, current post, present post, previous roles, earlier career, sea service, internships, military service, historial laboral, trayectoria profesional, histórico profissional, berufliche laufbahn`,
   ),
   education: phraseSet(
     `academic background, educational background, academic history, academic record, academic details, academic profile, educational details, educational attainment, educational history`,
   ),
   skills: phraseSet(
-    `programming languages, languages and tools, languages and frameworks, languages and technologies, equipment operated, technical summary, technical profile, computer literacy, what i do, what i can do, what i bring, what i offer, what i am good at, what i'm good at, good at, practice areas, areas of practice, informatique, informática, savoir-faire, outils, logiciels, herramientas`,
+    `programming languages, languages and tools, languages and frameworks, languages and technologies, equipment operated, equipment handled, machines operated, procedures performed, practical procedures, clinical procedures, experienced in, areas of exposure, technical summary, technical profile, computer literacy, what i do, what i can do, what i bring, what i offer, what i am good at, what i'm good at, good at, practice areas, areas of practice, informatique, informática, savoir-faire, outils, logiciels, herramientas`,
   ),
   languages: phraseSet(
     `language skills, language proficiency, language competencies, linguistic skills, mother tongue, mother tongue(s), other language(s), compétences linguistiques, competenze linguistiche`,

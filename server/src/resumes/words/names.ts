@@ -17,7 +17,7 @@ export const postNominals = wordSet(`
 
 /** Small words that open a surname. */
 export const surnameParticles = wordSet(
-  `de del dela della delle delos di da das do dos du des la le van von vom zu der den ter ten op bin binti binte bint ibn al el abu ben mac mc nic ní ó ua st saint san ap`,
+  `de del dela della delle delos di da das do dos du des la le van von vom zu der den ter ten te op bin binti binte bint ibn al el abu ben mac mc nic ní ó ua st saint san ap`,
 );
 
 /** In Spanish and Portuguese names the first of two surnames is usually one of these, or ends in -ez. */

@@ -15,6 +15,7 @@ export const organisationWords = wordSet(`
   recruitment resort resourcing restaurant school services shop society solicitors solutions sons staffing store stores
   studio studios supermarket supplies surgery systems technologies trading transport trust university ventures works
   accountants architects builders klinikum krankenhaus hôpital clinique groupe société grupo banco clínica ospedale szpital
+  restaurante ristorante supermercado supermercados transportes construcciones residencia taller spedition autohaus ehpad
 `);
 
 export const schoolWords = wordSet(`
