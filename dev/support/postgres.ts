@@ -8,11 +8,11 @@ import {
   rmSync,
   writeFileSync,
 } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { openDatabase } from '../../server/src/db/database';
+import { findFreePorts } from './freePorts';
 
 export type Postgres = {
   /** Where to connect to make and drop databases. */
@@ -48,14 +48,6 @@ function findOtherUser(): { uid: number; gid: number } | undefined {
   return process.getuid?.() === 0
     ? { uid: idOf('-u'), gid: idOf('-g') }
     : undefined;
-}
-
-async function findFreePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
 }
 
 /** Runs one statement on a connection of its own. */
@@ -115,7 +107,7 @@ export async function startPostgres({
     ],
     asOwner,
   );
-  const port = await findFreePort();
+  const [port] = await findFreePorts(1);
   const url = `postgres://deskhand:${password}@127.0.0.1:${port}/postgres`;
   let halt: Postgres['halt'];
 
