@@ -1,14 +1,16 @@
 import { EventEmitter } from 'node:events';
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { Kysely, type Dialect } from 'kysely';
+import { SetupError } from '../settings';
 import type { Engine } from './engine';
-import { migrate } from './migrations';
 import { checkPostgres } from './postgres/check';
 import { postgresDialect } from './postgres/dialect';
 import { postgres } from './postgres/engine';
 import { sqliteDialect } from './sqlite/dialect';
 import { sqlite } from './sqlite/engine';
 import type { Schema } from './tables';
+import { upgradeDatabase } from './upgrade';
 
 /** Sees every agency. It is the whole database, or one transaction on it. */
 export type Unscoped = Kysely<Schema>;
@@ -37,8 +39,15 @@ function assemble(engine: Engine, dialect: Dialect): Database {
   return { root: new Kysely<Schema>({ dialect }), engine, signals, closing };
 }
 
+const getSqlitePath = (dataDir: string): string =>
+  join(dataDir, 'deskhand.sqlite');
+
 export function connectSqlite(file: string | undefined): Database {
-  return { ...assemble(sqlite, sqliteDialect(file)), file };
+  try {
+    return { ...assemble(sqlite, sqliteDialect(file)), file };
+  } catch (cause) {
+    throw SetupError.because("The database in DATA_DIR can't be opened", cause);
+  }
 }
 
 /** Connects without migrating. `root.destroy()` disconnects. */
@@ -47,10 +56,19 @@ export async function connectDatabase({
   databaseUrl: url,
 }: DatabasePlace): Promise<Database> {
   if (!url) {
-    return connectSqlite(join(dataDir, 'deskhand.sqlite'));
+    return connectSqlite(getSqlitePath(dataDir));
   }
   await checkPostgres(url);
   return { ...assemble(postgres, postgresDialect(url)), url };
+}
+
+/** Like `connectDatabase`, but returns undefined instead of creating a SQLite file. */
+export async function findDatabase(
+  location: DatabasePlace,
+): Promise<Database | undefined> {
+  return location.databaseUrl || existsSync(getSqlitePath(location.dataDir))
+    ? connectDatabase(location)
+    : undefined;
 }
 
 /** Connects and migrates. Without a place, the database is held in memory. */
@@ -59,7 +77,7 @@ export async function openDatabase(place?: DatabasePlace): Promise<Database> {
     ? await connectDatabase(place)
     : connectSqlite(undefined);
   try {
-    await migrate(database);
+    await upgradeDatabase(database);
   } catch (error) {
     await database.root.destroy();
     throw error;

@@ -6,6 +6,9 @@ import type { Pattern } from './search/pattern';
 import type { Fragment } from './statement';
 import type { WriteTx } from './writeTx';
 
+/** Undecoded column values. The encoding is the same on both engines. */
+export type RawRow = Record<string, string | number | null>;
+
 /** The full-text index, and the SQL that differs in reading `searchDocs` beside it. */
 export type SearchEngine = {
   createTables(db: Kysely<unknown>): Promise<void>;
@@ -41,6 +44,8 @@ export type Engine = {
     root: Unscoped,
     read: (trx: Unscoped) => Promise<Result>,
   ): Promise<Result>;
+  /** Yields every row of `table` in batches. `trx` must come from `readSteadily`. */
+  readTable(trx: Unscoped, table: string): AsyncIterable<RawRow[]>;
   /** Clears what removed rows left in the database's own files, as far as the engine allows. */
   eraseRemains(root: Unscoped): Promise<void>;
 };

@@ -29,3 +29,12 @@ export async function listTables(
     return columns ? { name, columns: columns.map(column => column.name) } : [];
   });
 }
+
+export async function hasTable(
+  { root, engine }: Database,
+  table: string,
+  executor = root,
+): Promise<boolean> {
+  const { rows } = await engine.tableLinks.execute(executor);
+  return rows.some(({ name }) => name === table);
+}

@@ -10,17 +10,18 @@ export async function syncFolder(path: string): Promise<void> {
 }
 
 /** The file gets its name only once `fill` has written and flushed all of it. */
-export async function writeWhole(
+export async function writeWhole<Result>(
   path: string,
-  fill: (partialPath: string) => Promise<void>,
-): Promise<void> {
+  fill: (partialPath: string) => Promise<Result>,
+): Promise<Result> {
   const partialPath = `${path}.${process.pid}.partial`;
   try {
-    await fill(partialPath);
+    const result = await fill(partialPath);
     await rename(partialPath, path);
+    await syncFolder(dirname(path));
+    return result;
   } catch (error) {
     await rm(partialPath, { force: true });
     throw error;
   }
-  await syncFolder(dirname(path));
 }

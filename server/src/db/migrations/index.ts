@@ -34,8 +34,14 @@ const migrations: Record<string, { up(db: MigrationDb): Promise<void> }> = {
   '014-feeds': feeds,
 };
 
+export const migrationNames = Object.keys(migrations).sort();
+export const latestMigration = migrationNames.at(-1) ?? '';
+
 /** Processes that start together take turns, and the later ones find nothing left to do. */
-export async function migrate({ root, engine }: Database): Promise<void> {
+export async function migrate(
+  { root, engine }: Database,
+  targetMigration = latestMigration,
+): Promise<void> {
   const forEngine = Object.entries(migrations).map(
     ([name, { up }]): [string, Migration] => [
       name,
@@ -46,7 +52,7 @@ export async function migrate({ root, engine }: Database): Promise<void> {
     db: root,
     provider: { getMigrations: async () => Object.fromEntries(forEngine) },
   });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await migrator.migrateTo(targetMigration);
   if (error) {
     throw error;
   }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import pg from 'pg';
-import type { Engine } from '../engine';
+import type { Engine, RawRow } from '../engine';
 import { textSearch } from './search';
 
 const uniqueViolation = '23505';
@@ -37,6 +37,17 @@ export const postgres: Engine = {
         );
         return read(trx);
       }),
+  async *readTable(trx, table) {
+    const name = sql.id(table);
+    await sql`declare ${name} no scroll cursor for select * from ${name}`.execute(
+      trx,
+    );
+    let rows: RawRow[];
+    do {
+      ({ rows } = await sql<RawRow>`fetch 200 from ${name}`.execute(trx));
+      yield rows;
+    } while (rows.length > 0);
+  },
   // Autovacuum frees removed rows, and no client can have them overwritten sooner.
   eraseRemains: async () => {},
 };

@@ -1,6 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import type { Engine } from '../engine';
+import type { Engine, RawRow } from '../engine';
 import { eraseRemains } from './erasing';
 import { fts5 } from './search';
 
@@ -20,5 +20,15 @@ export const sqlite: Engine = {
   // The one connection already runs one transaction at a time.
   lock: async () => {},
   readSteadily: (root, read) => root.transaction().execute(read),
+  async *readTable(trx, table) {
+    let lastRowId: unknown = 0;
+    while (lastRowId !== undefined) {
+      const { rows }: { rows: RawRow[] } = await sql<RawRow>`
+        select rowid as "sqliteRowId", * from ${sql.id(table)}
+        where rowid > ${lastRowId} order by rowid limit 200`.execute(trx);
+      yield rows;
+      lastRowId = rows.at(-1)?.sqliteRowId;
+    }
+  },
   eraseRemains,
 };
