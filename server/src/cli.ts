@@ -13,7 +13,7 @@ Settings come from environment variables, or a .env file in the current folder:
   AGENCY_CREATORS      who may create an agency: addresses, @domains or *
 docs/settings.md lists them all.`;
 
-const settings = (): Settings => readSettings(readEnvironment());
+const loadSettings = (): Settings => readSettings(readEnvironment());
 
 // Whatever Deskhand writes holds people's data, so only its own user may read it.
 process.umask(0o077);
@@ -26,7 +26,27 @@ program
 program
   .command('serve')
   .description('run the server, as "deskhand" alone does')
-  .action(async () => (await import('./commands/serve')).serve(settings()));
+  .action(async () => (await import('./commands/serve')).serve(loadSettings()));
+program
+  .command('doctor')
+  .description('check the settings, database, files, ports and mail')
+  .action(async () =>
+    (await import('./commands/doctor')).runDoctor(loadSettings()),
+  );
+program
+  .command('backup <file>')
+  .description('save the database and files in one archive, even while serving')
+  .action(async (file: string) =>
+    (await import('./commands/backup')).runBackup(loadSettings(), file),
+  );
+program
+  .command('restore <file>')
+  .description('fill a new database and file store from an archive')
+  .option('--check', 'only check that the archive is intact')
+  .action(async (file: string, { check }: { check?: boolean }) => {
+    const { runRestoreCheck, runRestore } = await import('./commands/restore');
+    await (check ? runRestoreCheck(file) : runRestore(loadSettings(), file));
+  });
 
 try {
   const words = process.argv.slice(2);

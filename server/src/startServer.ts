@@ -6,15 +6,15 @@ import { openDatabase, type Database } from './db/database';
 import { relaySignals } from './db/postgres/relay';
 import { createMailboxWatchers } from './features/mailbox/watchers';
 import { tasks } from './features/tasks';
-import { checkFileStore } from './files/checkFileStore';
-import { openFileStore } from './files/fileStore';
+import { openCheckedFileStore } from './files/checkFileStore';
 import { buildServer } from './http/buildServer';
+import { createListenErrorHandler } from './listenFailure';
 import { createLog } from './log';
 import { startInboundMail } from './mail/inboundListener';
 import { createMailer } from './mail/mailer';
 import { createMailReader } from './mail/reading/mailReader';
 import { createResumeReader } from './resumes';
-import { SetupError, type Settings } from './settings';
+import type { Settings } from './settings';
 import { startTaskRunner, type TaskRunner } from './tasks/runner';
 
 export type ServerParts = {
@@ -34,26 +34,12 @@ export type RunningServer = {
   stop(): Promise<void>;
 };
 
-function explainListenFailure(
-  settingNames: string,
-): (error: NodeJS.ErrnoException) => never {
-  return error => {
-    throw error.syscall
-      ? new SetupError(
-          `Deskhand can't listen where ${settingNames} say (${error.message}).`,
-        )
-      : error;
-  };
-}
-
 export async function startServer(
   settings: Settings,
   parts: ServerParts = {},
 ): Promise<RunningServer> {
   prepareDataDir(settings.dataDir);
-  if (settings.s3) {
-    await checkFileStore(settings);
-  }
+  const files = await openCheckedFileStore(settings);
   const database = parts.database ?? (await openDatabase(settings));
   const backend: Backend = {
     settings,
@@ -61,7 +47,7 @@ export async function startServer(
     database,
     clock: parts.clock ?? systemClock,
     log: parts.log ?? createLog(),
-    files: openFileStore(settings),
+    files,
     resumes: createResumeReader(),
     mailReader: createMailReader(),
     mailboxes: createMailboxWatchers(() => backend),
@@ -70,11 +56,11 @@ export async function startServer(
 
   const app = await buildServer(backend, parts.extend);
   const inbound = await startInboundMail(backend).catch(
-    explainListenFailure('INBOUND_SMTP_PORT and INBOUND_BIND_ADDRESS'),
+    createListenErrorHandler('mail'),
   );
   const url = await app
     .listen({ port: settings.port, host: settings.bindAddress })
-    .catch(explainListenFailure('PORT and BIND_ADDRESS'));
+    .catch(createListenErrorHandler('http'));
   const runner = startTaskRunner(backend, tasks);
   const relaying = relaySignals(database);
   await backend.mailboxes.start();

@@ -1,6 +1,8 @@
+import { once } from 'node:events';
 import { holdingDataDir } from '../dataDir';
 import type { Settings } from '../settings';
 import { startServer } from '../startServer';
+import { createShutdownSignal } from './shutdownSignal';
 
 const shutdownGraceMs = 10_000;
 
@@ -17,9 +19,7 @@ async function serveUntilStopped(settings: Settings): Promise<void> {
   if (!settings.smtpUrl) {
     console.log('SMTP_URL is not set, so sign-in codes are printed here.');
   }
-  await new Promise(resolve => {
-    process.on('SIGINT', resolve).on('SIGTERM', resolve);
-  });
+  await once(createShutdownSignal(), 'abort');
   // Everything acknowledged is already on disk, so a stuck connection is not worth waiting for.
   setTimeout(() => process.exit(1), shutdownGraceMs).unref();
   await server.stop();

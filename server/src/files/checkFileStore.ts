@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { SetupError, type Settings } from '../settings';
-import { openFileStore } from './fileStore';
+import { openFileStore, type FileStore } from './fileStore';
 
 /** Stores, reads, lists and removes a small file, which is all that the server ever asks of the store. */
 export async function checkFileStore(settings: Settings): Promise<void> {
@@ -17,4 +17,14 @@ export async function checkFileStore(settings: Settings): Promise<void> {
       cause,
     );
   }
+}
+
+/** Probes only S3, so that a server with a full disk still starts and serves reads. */
+export async function openCheckedFileStore(
+  settings: Settings,
+): Promise<FileStore> {
+  if (settings.s3) {
+    await checkFileStore(settings);
+  }
+  return openFileStore(settings);
 }

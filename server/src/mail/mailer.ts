@@ -46,6 +46,12 @@ async function openPool(smtpUrl: string): Promise<Mail<Receipt>> {
   });
 }
 
+/** Connects and signs in, and sends nothing. */
+export async function verifyMailServer(smtpUrl: string): Promise<void> {
+  const pool = await openPool(smtpUrl);
+  await pool.verify().finally(() => pool.close());
+}
+
 /** Loads nodemailer with the first message, which keeps it out of the server's start. */
 export function createMailer(smtpUrl: string): Mailer {
   let pool: Promise<Mail<Receipt>> | undefined;

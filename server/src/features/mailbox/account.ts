@@ -27,9 +27,17 @@ export function sealPassword(
   return seal(settings, agencyId + loginKey(login), login.password);
 }
 
-export function passwordOf(settings: Settings, mailbox: MailboxRow): string {
+/** Returns undefined if the password was encrypted with a different key. */
+export function findPassword(
+  settings: Settings,
+  mailbox: MailboxRow,
+): string | undefined {
   const purpose = mailbox.agencyId + loginKey(mailbox);
-  const password = unseal(settings, purpose, mailbox.sealedPassword);
+  return unseal(settings, purpose, mailbox.sealedPassword);
+}
+
+export function passwordOf(settings: Settings, mailbox: MailboxRow): string {
+  const password = findPassword(settings, mailbox);
   if (password === undefined) {
     throw new LostKeyError();
   }
