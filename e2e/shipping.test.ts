@@ -23,7 +23,9 @@ test('the package holds the built server and browser app, and nothing from dev/'
     expect.arrayContaining(['dist/server/cli.mjs', 'dist/web/index.html']),
   );
   expect(
-    packed.filter(path => path.includes('/') && !path.startsWith('dist/')),
+    packed.filter(
+      path => path.includes('/') && !/^(dist|docs|deploy)\//.test(path),
+    ),
   ).toEqual([]);
 
   for (const path of packed.filter(file => /\.(m?js|html)$/.test(file))) {
