@@ -8,6 +8,7 @@ import { importScreens } from '../screens/imports/screens';
 import { inboxScreens } from '../screens/inbox/screens';
 import { jobScreens } from '../screens/jobs/screens';
 import { mailScreens } from '../screens/mail/screens';
+import { mailboxScreens } from '../screens/mailbox/screens';
 import { moreScreens } from '../screens/more/screens';
 import { noteScreens } from '../screens/notes/screens';
 import { triggerScreens } from '../screens/triggers/screens';
@@ -25,6 +26,7 @@ export const screens: ScreenTable<ScreenParams> = {
   ...inboxScreens,
   ...jobScreens,
   ...mailScreens,
+  ...mailboxScreens,
   ...moreScreens,
   ...noteScreens,
   ...triggerScreens,

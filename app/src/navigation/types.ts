@@ -8,6 +8,7 @@ import type { ImportParams } from '../screens/imports/screens';
 import type { InboxParams } from '../screens/inbox/screens';
 import type { JobParams } from '../screens/jobs/screens';
 import type { MailParams } from '../screens/mail/screens';
+import type { MailboxParams } from '../screens/mailbox/screens';
 import type { MoreParams } from '../screens/more/screens';
 import type { NoteParams } from '../screens/notes/screens';
 import type { TriggerParams } from '../screens/triggers/screens';
@@ -23,6 +24,7 @@ export type ScreenParams = ActivityParams &
   InboxParams &
   JobParams &
   MailParams &
+  MailboxParams &
   MoreParams &
   NoteParams &
   TriggerParams;

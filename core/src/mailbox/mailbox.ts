@@ -4,6 +4,8 @@ import { emailField, line, orBlank, requiredLine } from '../records/fields';
 export const imapPorts = { tls: 993, starttls: 143 } as const;
 export const imapSecurities = ['tls', 'starttls'] as const;
 
+export const passwordRequiredMessage = 'Enter the password';
+
 const hostHelp = "Enter the server's name, such as imap.example.com";
 const portHelp = 'Enter a port from 1 to 65535';
 

@@ -9,7 +9,7 @@ const managing = {
 
 export const mailboxRoutes = defineRoutes({
   getMailbox: {
-    ...managing,
+    access: 'member',
     summary: "The agency's connected mailbox and its health",
     method: 'GET',
     path: '/mailbox',

@@ -19,6 +19,8 @@ import { spacing } from '../../theme';
 import { selectDrafts } from '../mail/drafts';
 import { OutboxList } from '../mail/OutboxList';
 import { selectFailedEmails, selectUnsentEmails } from '../mail/selectors';
+import { MailboxLink } from '../mailbox/components/MailboxLink';
+import { MailboxErrorBanner } from '../mailbox/components/MailboxErrorBanner';
 import { useTemplates } from '../templates/useTemplates';
 import { FilteredThreads } from './components/FilteredThreads';
 import { InboundAddress } from './components/InboundAddress';
@@ -79,6 +81,7 @@ const InboxScreen = (): ReactElement => {
         ))}
       </ChipRow>
       <SyncBanner />
+      <MailboxErrorBanner style={styles.failures} />
       {filter !== 'outbox' && failedCount > 0 && (
         <Banner
           hue="bad"
@@ -107,6 +110,7 @@ const InboxScreen = (): ReactElement => {
       >
         <Text color="inkSoft">{t('inbox.address.help')}</Text>
         <InboundAddress onUse={() => setAddressShown(false)} />
+        <MailboxLink onNavigate={() => setAddressShown(false)} />
       </Sheet>
     </Screen>
   );

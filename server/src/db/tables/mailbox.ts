@@ -4,8 +4,12 @@ import { defineTable, type Keyed } from './table';
 export type MailboxRow = Keyed &
   Mailbox & {
     sealedPassword: string;
+    connectedAt: string;
     /** Changes with the setup, so that a connection made before can no longer write. */
     revision: number;
+    /** The server process that watches this mailbox. Another may acquire the lease after `leaseExpiresAt`. */
+    leaseOwnerId: string | null;
+    leaseExpiresAt: string;
     /** The UIDs below hold only while the folder reports this. */
     uidValidity: string;
     /** Every message up to here is stored, unwanted, or listed in `missed`. */

@@ -16,12 +16,12 @@ type NewEmail = Omit<
   | 'automatic'
   | 'linkedRecordType'
   | 'linkedRecordId'
-> & { threadId?: string };
+> & { threadId?: string; createdAt?: string; isHistory?: boolean };
 
 /** Files a message of either direction in its thread, and links it to the people at the other end. */
 export async function addEmail(
   tx: WriteTx,
-  fields: NewEmail,
+  { createdAt = tx.now, isHistory, ...fields }: NewEmail,
 ): Promise<Rows['emails']> {
   const threadId =
     fields.threadId ?? (await findThreadId(tx, fields)) ?? randomUUID();
@@ -29,8 +29,11 @@ export async function addEmail(
   let email = await tx.insert('emails', {
     ...fields,
     threadId,
-    position: tx.agency.version,
-    createdAt: tx.now,
+    // Historical messages get negative positions, so they sort by date before all other messages.
+    position: isHistory
+      ? Date.parse(createdAt) - Number.MAX_SAFE_INTEGER
+      : tx.agency.version,
+    createdAt,
     reached: null,
     hasResume: false,
     automatic: fields.automaticKind !== null,
@@ -43,9 +46,9 @@ export async function addEmail(
       email = await addLink(tx, email, person, 'matched');
     }
   }
-  const isNews = received && !email.automatic;
+  const shouldAlert = received && !email.automatic && !isHistory;
   // Our own automatic mail stays out of the inbox until somebody answers it.
   const quiet = !received && email.automatic ? { archived: true } : {};
-  await refreshThread(tx, threadId, isNews ? await alerted(tx) : quiet);
+  await refreshThread(tx, threadId, shouldAlert ? await alerted(tx) : quiet);
   return email;
 }

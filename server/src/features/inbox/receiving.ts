@@ -17,6 +17,13 @@ import { addEmail } from './emails';
 import { listPeopleAt } from './people';
 import { readAttachmentTask } from './tasks';
 
+type ReceiveOptions = {
+  /** When the IMAP server received the message. Defaults to the current time. */
+  receivedAt?: string;
+  /** The message predates the mailbox connection, so it is stored as read. */
+  isHistory?: boolean;
+};
+
 /** A colleague or a client who passes a resume on is not the applicant. */
 async function findApplicant(
   db: AgencyDb,
@@ -47,19 +54,21 @@ async function isOwnCopy(
   return sent.some(email => email.from === from);
 }
 
-/** Answers false for a repeat. */
+/** Returns false for a duplicate. */
 async function storeMail(
   tx: WriteTx,
   { fingerprint, message, bounce }: ReadMail,
   files: StoredFile[],
+  { receivedAt, isHistory }: ReceiveOptions,
 ): Promise<boolean> {
-  if (
-    (await tx.find('emailFingerprints', fingerprint)) ||
-    (await isOwnCopy(tx, message))
-  ) {
+  if (await tx.find('emailFingerprints', fingerprint)) {
     return false;
   }
+  // Copies of sent mail are fingerprinted too, or a resync would import one after its original is erased.
   await tx.insert('emailFingerprints', { id: fingerprint });
+  if (await isOwnCopy(tx, message)) {
+    return false;
+  }
   const attachmentIds: string[] = [];
   for (const file of files) {
     attachmentIds.push((await addFile(tx, file)).id);
@@ -71,6 +80,8 @@ async function storeMail(
     status: 'received',
     failure: null,
     authorId: null,
+    createdAt: receivedAt,
+    isHistory,
   });
   await logActivity(tx, {
     id: email.id,
@@ -88,11 +99,12 @@ async function storeMail(
   return true;
 }
 
-/** The one way in for mail. Resolves once the message would survive a power cut, or is known to be stored already. */
+/** Entry point for SMTP and IMAP mail. Resolves once `raw` is durably stored or identified as a duplicate. */
 export async function receiveMail(
   backend: Backend,
   agency: AgencyRow,
   raw: Buffer,
+  options: ReceiveOptions = {},
 ): Promise<void> {
   const db = new AgencyDb(backend.database, agency);
   // After a quiet spell, the two readers then start side by side.
@@ -104,9 +116,11 @@ export async function receiveMail(
       const sender = await findApplicant(db, authors);
       files.push(await storeBytes(backend, agency.id, { ...file, sender }));
     }
-    return write(backend, { agencyId: agency.id, memberId: null }, tx =>
-      storeMail(tx, mail, files),
-    );
+    const editAgeMs = options.receivedAt
+      ? backend.clock.now().getTime() - Date.parse(options.receivedAt)
+      : 0;
+    const actor = { agencyId: agency.id, memberId: null, editAgeMs };
+    return write(backend, actor, tx => storeMail(tx, mail, files, options));
   }
   await discardUnlessSaved(backend, files, store(), isNew => isNew);
 }

@@ -27,8 +27,10 @@ export async function closeAgency(
   for (const member of await tx.list('members')) {
     await tx.update('members', member, { status: 'removed', ...noInvite });
   }
-  for (const { id } of await tx.list('tasks')) {
-    await tx.remove('tasks', id);
+  for (const table of ['tasks', 'mailboxes'] as const) {
+    for (const { id } of await tx.list(table)) {
+      await tx.remove(table, id);
+    }
   }
   await scheduleTask(tx, eraseAgency, {});
 }

@@ -1,7 +1,7 @@
 import type { MissedMessage } from '@deskhand/core';
 import type { ImapFlow } from 'imapflow';
 import type { Backend } from '../../backend';
-import { dayMs, timeAfter } from '../../clock';
+import { dayMs, minuteMs, timeAfter } from '../../clock';
 import type { AgencyRow } from '../../db/tables/accounts';
 import type { MailboxRow } from '../../db/tables/mailbox';
 import { findMessage, searchUids } from '../../mail/imap/messages';
@@ -14,11 +14,16 @@ export type Watch = {
   agency: AgencyRow;
   /** Kept current by `save`. */
   mailbox: MailboxRow;
+  /** UIDs of messages whose download was interrupted by a dropped connection. */
+  interruptedUids: Set<number>;
   save(changes: Partial<MailboxRow>): Promise<void>;
 };
 
 /** So many failures point to the server, such as a full disk, rather than to the messages. */
 const maxNotStored = 20;
+
+/** A message newer than this gets a local timestamp, so that clock skew cannot sort a reply before its parent. */
+const maxClockSkewMs = 10 * minuteMs;
 
 const notStored = ({ missed }: MailboxRow): number[] =>
   missed.filter(({ reason }) => reason === 'not_stored').map(({ uid }) => uid);
@@ -39,42 +44,55 @@ async function listUnseen(
   ];
 }
 
-async function bringIn(
-  { backend, agency, mailbox }: Watch,
+async function importMessage(
+  { backend, agency, mailbox, interruptedUids }: Watch,
   imap: ImapFlow,
   uid: number,
 ): Promise<MissedMessage | undefined> {
-  const head = await findMessage(imap, uid, { size: true, internalDate: true });
+  const metadata = await findMessage(imap, uid, {
+    size: true,
+    internalDate: true,
+  });
   const arrival =
-    head?.internalDate instanceof Date
-      ? head.internalDate
+    metadata?.internalDate instanceof Date
+      ? metadata.internalDate
       : backend.clock.now();
-  // Arrival times are cut to the second.
-  const isWanted =
+  // INTERNALDATE is truncated to whole seconds.
+  const arrivedBy = timeAfter(arrival, 1_000);
+  const shouldImport =
     uid >= mailbox.firstNewUid ||
-    timeAfter(arrival, 1_000) > mailbox.since ||
+    arrivedBy > mailbox.since ||
     notStored(mailbox).includes(uid);
-  if (!head || !isWanted) {
+  if (!metadata || !shouldImport) {
     return undefined;
   }
-  const about = {
+  const summary = {
     uid,
     receivedAt: arrival.toISOString(),
-    sizeBytes: head.size ?? 0,
+    sizeBytes: metadata.size ?? 0,
   };
-  if (about.sizeBytes > limits.messageBytes) {
-    return { ...about, reason: 'too_large' };
+  if (summary.sizeBytes > limits.messageBytes) {
+    return { ...summary, reason: 'too_large' };
   }
   try {
     const message = await findMessage(imap, uid, { source: true });
     if (!message?.source) {
-      throw new Error('The message came without its content');
+      throw new Error(`IMAP FETCH returned no source for uid=${uid}`);
     }
-    await receiveMail(backend, agency, message.source);
+    const ageMs = backend.clock.now().getTime() - arrival.getTime();
+    await receiveMail(backend, agency, message.source, {
+      receivedAt: ageMs > maxClockSkewMs ? summary.receivedAt : undefined,
+      isHistory: uid < mailbox.firstNewUid && arrivedBy <= mailbox.connectedAt,
+    });
     return undefined;
   } catch (err) {
-    backend.log.error({ err }, 'Mail from a mailbox could not be stored');
-    return { ...about, reason: 'not_stored' };
+    // Retry in order after the first drop. A second drop may be caused by the message, so defer it.
+    if (!imap.usable && !interruptedUids.has(uid)) {
+      interruptedUids.add(uid);
+      throw err;
+    }
+    backend.log.error({ err, uid }, 'Failed to store IMAP message');
+    return { ...summary, reason: 'not_stored' };
   }
 }
 
@@ -98,7 +116,7 @@ export async function collectMail(watch: Watch, imap: ImapFlow): Promise<void> {
     if (paused && !notStored(mailbox).includes(uid)) {
       continue;
     }
-    const miss = await bringIn(watch, imap, uid);
+    const miss = await importMessage(watch, imap, uid);
     await save({
       ...(isNext && !paused && { lastUid: uid }),
       waiting: --waiting,

@@ -4,20 +4,20 @@ import type { Work } from '../../db/write';
 import type { Handlers, MemberContext, Result } from '../../http/handlers';
 import { findMailbox, getMailbox } from './account';
 import { reachBack } from './position';
-import { prepareCheck, prepareConnection, revise } from './service';
+import { prepareCheck, prepareConnection, reviseMailbox } from './service';
 
-type Answer = Result<'connectMailbox'>;
+type MailboxResponse = Result<'connectMailbox'>;
 
 async function saveAndReconnect(
-  { db, write, services }: MemberContext<Answer>,
+  { write, services }: MemberContext<MailboxResponse>,
   work: Work<MailboxRow | null>,
-): Promise<Answer> {
+): Promise<MailboxResponse> {
   // Parsed here, or the receipt would keep the sealed password.
-  const answer = await write(async tx => ({
+  const response = await write(async tx => ({
     mailbox: mailboxSchema.nullable().parse(await work(tx)),
   }));
-  services.mailboxes.reconnect(db.agency.id);
-  return answer;
+  await services.mailboxes.refreshLeases();
+  return response;
 }
 
 export const mailboxHandlers: Handlers<typeof mailboxRoutes> = {
@@ -40,13 +40,15 @@ export const mailboxHandlers: Handlers<typeof mailboxRoutes> = {
   fetchOlderMail: context =>
     saveAndReconnect(
       context,
-      revise((mailbox, now) => reachBack(mailbox, now, context.body.olderDays)),
+      reviseMailbox((mailbox, now) =>
+        reachBack(mailbox, now, context.body.olderDays),
+      ),
     ),
 
   dismissOversizedMail: context =>
     saveAndReconnect(
       context,
-      revise(({ missed }) => ({
+      reviseMailbox(({ missed }) => ({
         missed: missed.filter(({ reason }) => reason !== 'too_large'),
       })),
     ),

@@ -1,4 +1,8 @@
-import { loginKey, type MailboxSetup } from '@deskhand/core';
+import {
+  loginKey,
+  passwordRequiredMessage,
+  type MailboxSetup,
+} from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
 import type { MailboxRow } from '../../db/tables/mailbox';
 import type { Work } from '../../db/write';
@@ -10,6 +14,7 @@ import {
 } from '../../mail/imap/connection';
 import type { Settings } from '../../settings';
 import { findMailbox, getMailbox, passwordOf, sealPassword } from './account';
+import { noLease } from './leases';
 import { endOf, reachBack } from './position';
 import { explain, healthAfter, healthy } from './trouble';
 
@@ -21,13 +26,15 @@ function trySignIn(settings: Settings, account: Account): Promise<Numbering> {
   return withFolder(settings, account, deadline, async folder => folder);
 }
 
-export function revise(
+/** Also clears the lease, so that the process that applied `change` can reconnect immediately. */
+export function reviseMailbox(
   change: (mailbox: MailboxRow, now: string) => Partial<MailboxRow>,
 ): Work<MailboxRow> {
   return async tx => {
     const mailbox = await getMailbox(tx);
     return tx.update('mailboxes', mailbox, {
       ...change(mailbox, tx.now),
+      ...noLease,
       revision: tx.agency.version,
     });
   };
@@ -35,49 +42,54 @@ export function revise(
 
 function saveAccount(
   settings: Settings,
-  { password, ...place }: Account,
+  { password, ...config }: Account,
   folder: Numbering,
   olderDays: number,
 ): Work<MailboxRow> {
   return async tx => {
-    const known = await findMailbox(tx);
-    // A new password or server for the same mail must not lose what came in the meantime.
-    const carriesOn =
-      known?.folder === place.folder &&
-      (known.address === place.address || loginKey(known) === loginKey(place));
-    const start = carriesOn
-      ? known
-      : { ...endOf(folder, tx.now), checkedAt: tx.now };
+    const existing = await findMailbox(tx);
+    // New credentials for the same folder keep the sync position, so that no message is skipped.
+    const isSameMailbox =
+      existing?.folder === config.folder &&
+      (existing.address === config.address ||
+        loginKey(existing) === loginKey(config));
+    const start = isSameMailbox
+      ? existing
+      : { ...endOf(folder, tx.now), connectedAt: tx.now, checkedAt: tx.now };
     // Two servers may give the same UIDVALIDITY to different numberings.
-    const moved = carriesOn && loginKey(known) !== loginKey(place);
-    if (known) {
-      await tx.remove('mailboxes', known.id);
+    const hasLoginChanged =
+      isSameMailbox && loginKey(existing) !== loginKey(config);
+    if (existing) {
+      await tx.remove('mailboxes', existing.id);
     }
     return tx.insert('mailboxes', {
       ...start,
       ...reachBack(start, tx.now, olderDays),
-      ...(moved && { uidValidity: '' }),
-      ...place,
+      ...(hasLoginChanged && { uidValidity: '' }),
+      ...config,
       ...healthy,
+      ...noLease,
       waiting: 0,
       revision: tx.agency.version,
       sealedPassword: sealPassword(settings, tx.agency.id, {
-        ...place,
+        ...config,
         password,
       }),
     });
   };
 }
 
-/** Proves the setup against the mail server, and answers with the write that saves it. */
+/** Verifies the setup against the IMAP server and returns the write that saves it. */
 export async function prepareConnection(
   db: AgencyDb,
   settings: Settings,
-  { password: typed, olderDays, ...place }: MailboxSetup,
+  { password: newPassword, olderDays, ...config }: MailboxSetup,
 ): Promise<Work<MailboxRow>> {
-  async function prove(password: () => string): Promise<Work<MailboxRow>> {
+  async function verifyLogin(
+    getPassword: () => string,
+  ): Promise<Work<MailboxRow>> {
     try {
-      const account = { ...place, password: password() };
+      const account = { ...config, password: getPassword() };
       const folder = await trySignIn(settings, account);
       return saveAccount(settings, account, folder, olderDays);
     } catch (error) {
@@ -86,19 +98,19 @@ export async function prepareConnection(
     }
   }
 
-  if (typed) {
-    return prove(() => typed);
+  if (newPassword) {
+    return verifyLogin(() => newPassword);
   }
-  const known = await findMailbox(db);
-  if (!known || loginKey(known) !== loginKey(place)) {
-    throw invalid('password', 'Enter the password');
+  const existing = await findMailbox(db);
+  if (!existing || loginKey(existing) !== loginKey(config)) {
+    throw invalid('password', passwordRequiredMessage);
   }
-  return known.folder === place.folder
-    ? revise((mailbox, now) => ({
-        address: place.address,
+  return existing.folder === config.folder
+    ? reviseMailbox((mailbox, now) => ({
+        address: config.address,
         ...reachBack(mailbox, now, olderDays),
       }))
-    : prove(() => passwordOf(settings, known));
+    : verifyLogin(() => passwordOf(settings, existing));
 }
 
 export async function prepareCheck(
@@ -109,8 +121,8 @@ export async function prepareCheck(
   try {
     const password = passwordOf(settings, mailbox);
     await trySignIn(settings, { ...mailbox, password });
-    return revise(() => healthy);
+    return reviseMailbox(() => healthy);
   } catch (error) {
-    return revise(() => healthAfter(error));
+    return reviseMailbox(() => healthAfter(error));
   }
 }

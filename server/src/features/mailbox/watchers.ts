@@ -1,49 +1,87 @@
+import { randomUUID } from 'node:crypto';
 import type { Backend } from '../../backend';
+import { acquireLeases, leaseDurationMs, releaseLeases } from './leases';
 import { watchMailbox } from './watching';
 
+/** The IMAP connections of one server process: one per mailbox whose lease it owns. */
 export type MailboxWatchers = {
   start(): Promise<void>;
-  /** Drops the agency's connection, and makes another if it still has a mailbox. */
-  reconnect(agencyId: string): void;
+  /** Applies a configuration change immediately instead of at the next lease renewal. */
+  refreshLeases(): Promise<void>;
   stop(): Promise<void>;
 };
 
-type Watcher = { ending: AbortController; ended: Promise<void> };
+type Watcher = {
+  agencyId: string;
+  revision: number;
+  controller: AbortController;
+};
 
-export function createMailboxWatchers(backend: () => Backend): MailboxWatchers {
-  const watchers = new Map<string, Watcher>();
+export function createMailboxWatchers(
+  getBackend: () => Backend,
+): MailboxWatchers {
+  const ownerId = randomUUID();
+  const runningWatchers = new Map<Watcher, Promise<void>>();
+  let pendingRefresh = Promise.resolve();
+  let renewalTimer: NodeJS.Timeout | undefined;
+  let isStopped = false;
 
-  async function end(watcher: Watcher | undefined): Promise<void> {
-    watcher?.ending.abort();
-    await watcher?.ended;
+  function logError(err: unknown): void {
+    getBackend().log.error({ err, ownerId }, 'Mailbox watcher failed');
   }
 
-  function reconnect(agencyId: string): void {
-    if (backend().database.closing.signal.aborted) {
-      return;
-    }
-    const ending = new AbortController();
-    const ended = end(watchers.get(agencyId))
-      .then(() => watchMailbox(backend(), agencyId, ending.signal))
+  /** A watcher that throws is restarted by the next lease renewal. */
+  function startWatcher(agencyId: string, revision: number): void {
+    const watcher = { agencyId, revision, controller: new AbortController() };
+    const { signal } = watcher.controller;
+    const completion = watchMailbox(getBackend(), { agencyId, ownerId }, signal)
       .catch((err: unknown) => {
-        if (!ending.signal.aborted) {
-          backend().log.error({ err }, 'A mailbox is no longer watched');
+        if (!signal.aborted) {
+          logError(err);
         }
-      });
-    watchers.set(agencyId, { ending, ended });
+      })
+      .finally(() => runningWatchers.delete(watcher));
+    runningWatchers.set(watcher, completion);
+  }
+
+  async function reconcileWatchers(): Promise<void> {
+    const unwatchedRevisions = await acquireLeases(getBackend(), ownerId);
+    for (const { agencyId, revision, controller } of runningWatchers.keys()) {
+      if (unwatchedRevisions.get(agencyId) === revision) {
+        unwatchedRevisions.delete(agencyId);
+      } else {
+        controller.abort();
+      }
+    }
+    for (const [agencyId, revision] of unwatchedRevisions) {
+      startWatcher(agencyId, revision);
+    }
+  }
+
+  function refreshLeases(): Promise<void> {
+    if (!isStopped) {
+      pendingRefresh = pendingRefresh.then(reconcileWatchers).catch(logError);
+    }
+    return pendingRefresh;
   }
 
   return {
-    reconnect,
-    async start() {
-      const connected = await backend()
-        .database.root.selectFrom('mailboxes')
-        .select('agencyId')
-        .execute();
-      connected.forEach(({ agencyId }) => reconnect(agencyId));
+    refreshLeases,
+    start() {
+      renewalTimer = setInterval(refreshLeases, leaseDurationMs / 3);
+      return refreshLeases();
     },
     async stop() {
-      await Promise.all([...watchers.values()].map(end));
+      isStopped = true;
+      clearInterval(renewalTimer);
+      await pendingRefresh;
+      if (runningWatchers.size > 0) {
+        for (const { controller } of runningWatchers.keys()) {
+          controller.abort();
+        }
+        await Promise.all(runningWatchers.values());
+        await releaseLeases(getBackend(), ownerId).catch(logError);
+      }
     },
   };
 }

@@ -13,11 +13,13 @@ import { healthAfter } from './trouble';
 /** Renews IDLE, serves servers without it, and retries what could not be stored. */
 const recheckMs = 2 * minuteMs;
 
+type Lease = { agencyId: string; ownerId: string };
+
 async function findWatch(
   backend: Backend,
-  agencyId: string,
+  { agencyId, ownerId }: Lease,
   signal: AbortSignal,
-): Promise<Watch | undefined> {
+): Promise<Omit<Watch, 'interruptedUids'> | undefined> {
   const agency = await backend.database.root
     .selectFrom('agencies')
     .selectAll()
@@ -25,14 +27,20 @@ async function findWatch(
     .executeTakeFirst();
   const mailbox =
     agency && (await findMailbox(new AgencyDb(backend.database, agency)));
-  if (!agency || !mailbox) {
+  if (!agency || mailbox?.leaseOwnerId !== ownerId) {
     return undefined;
   }
   const save: Watch['save'] = async changes => {
     signal.throwIfAborted();
     await write(backend, { agencyId, memberId: null }, async tx => {
-      if ((await findMailbox(tx))?.revision !== mailbox.revision) {
-        throw new Error('The mailbox has been changed or removed');
+      const stored = await findMailbox(tx);
+      if (
+        stored?.revision !== mailbox.revision ||
+        stored.leaseOwnerId !== ownerId
+      ) {
+        throw new Error(
+          `Mailbox lease lost: agencyId=${agencyId}, ownerId=${ownerId}, revision=${mailbox.revision}`,
+        );
       }
       await tx.update('mailboxes', mailbox, changes);
     });
@@ -64,26 +72,27 @@ async function follow(
   });
 }
 
-/** Stays connected to an agency's mailbox for as long as it has one, or until the signal aborts. */
+/** Stays connected to an agency's mailbox until `lease` is lost or `signal` aborts. */
 export async function watchMailbox(
   backend: Backend,
-  agencyId: string,
+  lease: Lease,
   signal: AbortSignal,
 ): Promise<void> {
-  let failures = 0;
+  const interruptedUids = new Set<number>();
+  let failureCount = 0;
   while (!signal.aborted) {
-    const watch = await findWatch(backend, agencyId, signal);
+    const watch = await findWatch(backend, lease, signal);
     if (!watch) {
       return;
     }
     let caughtUp = false;
-    const health = await follow(watch, signal, () => {
+    const health = await follow({ ...watch, interruptedUids }, signal, () => {
       caughtUp = true;
     }).catch(healthAfter);
-    // Servers drop good connections all the time; only a failed return is news.
-    failures = caughtUp ? 0 : failures + 1;
+    // Servers routinely drop idle connections, so only a failed reconnection counts as a failure.
+    failureCount = caughtUp ? 0 : failureCount + 1;
     if (
-      failures > 0 &&
+      failureCount > 0 &&
       !signal.aborted &&
       health.failure !== watch.mailbox.failure
     ) {
@@ -92,10 +101,10 @@ export async function watchMailbox(
         .catch(err => backend.log.error({ err }, 'Mailbox health not saved'));
     }
     // Repeating a refused password too often can lock the account.
-    const gapMs =
+    const retryDelayMs =
       health.status === 'needs_password'
         ? hourMs
-        : Math.min(1_000 * 2 ** failures, 5 * minuteMs);
-    await sleep(gapMs, undefined, { signal });
+        : Math.min(1_000 * 2 ** failureCount, 5 * minuteMs);
+    await sleep(retryDelayMs, undefined, { signal });
   }
 }

@@ -1,6 +1,7 @@
 import addressparser from 'nodemailer/lib/addressparser';
 import type { AgencyDb } from '../../db/agencyDb';
 import type { Settings } from '../../settings';
+import { findMailbox } from '../mailbox/account';
 
 /** The address that the mail server lets Deskhand send from. */
 export function senderAddress({ mailFrom }: Settings): string {
@@ -15,5 +16,5 @@ export async function returnAddress(
   if (settings.inboundDomainIsSet) {
     return `${db.agency.inboundName}@${settings.inboundDomain}`;
   }
-  return senderAddress(settings);
+  return (await findMailbox(db))?.address ?? senderAddress(settings);
 }

@@ -1,5 +1,6 @@
 import type { MailboxLogin } from '@deskhand/core';
 import { write } from '../../db/write';
+import { noLease } from '../../features/mailbox/leases';
 import { endOf } from '../../features/mailbox/position';
 import { healthAfter, LostKeyError } from '../../features/mailbox/trouble';
 import type { RouteSamples, SampleWorld } from '../samples';
@@ -24,10 +25,12 @@ async function addMailbox({
       ...login,
       ...endOf({ uidValidity: '1', uidNext: 1 }, tx.now),
       ...healthAfter(new LostKeyError()),
+      ...noLease,
       id: 'sample',
       folder: 'INBOX',
       sealedPassword: '',
       revision: 0,
+      connectedAt: tx.now,
       checkedAt: tx.now,
       waiting: 0,
     });

@@ -13,6 +13,7 @@ import imports from './imports.json';
 import inbox from './inbox.json';
 import jobs from './jobs.json';
 import mail from './mail.json';
+import mailbox from './mailbox.json';
 import merge from './merge.json';
 import more from './more.json';
 import notes from './notes.json';
@@ -47,6 +48,7 @@ export const en = {
   inbox,
   jobs,
   mail,
+  mailbox,
   merge,
   more,
   notes,

@@ -6,6 +6,7 @@ import { EmptyState, Row, RowGroup } from '../../../components';
 import { ReadFallback } from '../../../components/connected';
 import { useScreens } from '../../../navigation/useScreens';
 import { spacing } from '../../../theme';
+import { MailboxLink } from '../../mailbox/components/MailboxLink';
 import type { useNewResumes } from '../useNewResumes';
 import { useThreads } from '../useThreads';
 import { InboundAddress } from './InboundAddress';
@@ -37,6 +38,7 @@ export const FilteredThreads = ({
           />
         </View>
         <InboundAddress />
+        <MailboxLink />
       </View>
     ) : (
       <EmptyState
@@ -85,6 +87,6 @@ export const FilteredThreads = ({
 
 const styles = StyleSheet.create({
   list: { paddingTop: spacing.sm },
-  welcome: { flexGrow: 1, justifyContent: 'center' },
+  welcome: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
   newResumes: { marginBottom: spacing.betweenCards },
 });

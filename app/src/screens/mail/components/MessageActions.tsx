@@ -2,7 +2,7 @@ import type { EmailMessage } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Chip, ChipRow } from '../../../components';
-import { useAppSelector } from '../../../hooks';
+import { useAppSelector, useRead } from '../../../hooks';
 import { selectAgency, selectMe } from '../../../redux/selectors';
 import { selectEmailsIn } from '../../inbox/selectors';
 import { draftName } from '../drafts';
@@ -24,9 +24,15 @@ export const MessageActions = ({ email }: Props): ReactElement => {
   const sentAs = useAppSelector(state => selectEmailsIn(state, email.threadId))
     .filter(({ direction }) => direction === 'out')
     .flatMap(({ from, replyTo }) => [from, replyTo ?? from]);
-  const others = otherRecipients(email, [me.email, inboundAddress, ...sentAs]);
   // A lone recipient that we do not know as ours is an address that forwards to us.
-  const hasOthers = others.length > 0 && email.to.length + email.cc.length > 1;
+  const hasMultipleRecipients = email.to.length + email.cc.length > 1;
+  const mailbox = useRead('getMailbox', hasMultipleRecipients ? {} : undefined)
+    .data?.mailbox;
+  const others = otherRecipients(
+    email,
+    sentAs.concat(me.email, inboundAddress, mailbox?.address ?? []),
+  );
+  const hasOthers = hasMultipleRecipients && others.length > 0;
   const reply = (cc: string[]): void =>
     compose(draftName('reply', email.threadId), { ...replyDraft(email), cc });
 

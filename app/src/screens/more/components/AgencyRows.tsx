@@ -5,6 +5,7 @@ import { Row, RowGroup, SectionLabel } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { selectStages, selectTeam } from '../../../redux/selectors';
+import { MailboxRow } from '../../mailbox/components/MailboxRow';
 
 export const AgencyRows = (): ReactElement => {
   const { t } = useTranslation();
@@ -32,6 +33,7 @@ export const AgencyRows = (): ReactElement => {
           value={String(stages.length)}
           onPress={() => open('Stages')}
         />
+        <MailboxRow />
         <Row
           chevron
           icon="email-fast-outline"
