@@ -2,8 +2,9 @@ import type { Attachment, ParsedMail } from 'mailparser';
 import { detectResumeFormat } from '../../resumes/formats/detectResumeFormat';
 import { authorsOf } from './authors';
 import { bodyTextOf } from './bodyText';
-import { oneLine, senderOf } from './headers';
+import { oneLine, sanitizeFileName, senderOf } from './headers';
 import { limits } from './limits';
+import { convertMsgToMime } from './outlookMessage';
 import { parseMime } from './parseMime';
 import type { MailedFile } from './types';
 
@@ -14,9 +15,25 @@ export type Contents = {
   complete: boolean;
 };
 
-function isMessage({ contentType, filename = '' }: Attachment): boolean {
+function isOutlookMessage({ contentType, filename = '' }: Attachment): boolean {
   return (
-    /^message\/(rfc822|global)$/.test(contentType) || /\.eml$/i.test(filename)
+    contentType === 'application/vnd.ms-outlook' || /\.msg$/i.test(filename)
+  );
+}
+
+function isMessage(part: Attachment): boolean {
+  return (
+    /^message\/(rfc822|global)$/.test(part.contentType) ||
+    /\.eml$/i.test(part.filename ?? '') ||
+    isOutlookMessage(part)
+  );
+}
+
+async function parseAttachedMessage(part: Attachment): Promise<ParsedMail> {
+  return parseMime(
+    isOutlookMessage(part)
+      ? await convertMsgToMime(part.content)
+      : part.content,
   );
 }
 
@@ -32,10 +49,10 @@ function withoutLogos({ html, attachments }: ParsedMail): Attachment[] {
 }
 
 /** Parts without a name are mail programs' own business, unless they could be a resume. */
-async function nameOf(part: Attachment): Promise<string | undefined> {
-  const name = oneLine(part.filename?.split(/[\\/]/).at(-1) ?? '');
+async function getFileName(part: Attachment): Promise<string | undefined> {
+  const name = sanitizeFileName(part.filename ?? '');
   if (name) {
-    return name.normalize();
+    return name;
   }
   const format = !isMessage(part) && (await detectResumeFormat(part.content));
   return format ? `attachment.${format}` : undefined;
@@ -53,7 +70,7 @@ function asForwarded(mail: ParsedMail, text: string): string {
 }
 
 /** The text and the files that a reader should see, with those of attached messages following each in place. */
-export async function contentsOf(
+export async function readContents(
   mail: ParsedMail,
   bodyText: string,
   depth = 0,
@@ -65,7 +82,7 @@ export async function contentsOf(
   let complete = true;
 
   for (const part of parts) {
-    const name = await nameOf(part);
+    const name = await getFileName(part);
     if (name) {
       files.push({ name, bytes: part.content, authors });
     }
@@ -74,12 +91,12 @@ export async function contentsOf(
     }
     const attached =
       depth < limits.nesting &&
-      (await parseMime(part.content).catch(() => undefined));
+      (await parseAttachedMessage(part).catch(() => undefined));
     if (!attached) {
       complete = false;
       continue;
     }
-    const inner = await contentsOf(attached, bodyTextOf(attached), depth + 1);
+    const inner = await readContents(attached, bodyTextOf(attached), depth + 1);
     texts.push(inner.text && asForwarded(attached, inner.text));
     files.push(...inner.files);
     complete &&= inner.complete;

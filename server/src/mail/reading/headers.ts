@@ -15,6 +15,11 @@ export function oneLine(text: string): string {
     .slice(0, maxLineLength);
 }
 
+/** The last segment of `path`, safe to display. */
+export function sanitizeFileName(path: string): string {
+  return oneLine(path.split(/[\\/]/).at(-1) ?? '').normalize();
+}
+
 /** A header's value as it was written, or undefined if the message lacks it. */
 export function headerOf(mail: ParsedMail, name: string): string | undefined {
   const header = mail.headerLines.find(({ key }) => key === name);

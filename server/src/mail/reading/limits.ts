@@ -5,6 +5,8 @@ export const limits = {
   messageBytes: 36 * MB,
   characters: 200_000,
   attachments: 100,
+  /** The total size of the documents extracted from its ZIP archives. */
+  unzippedBytes: 36 * MB,
   /** Messages attached to messages. */
   nesting: 5,
   reader: {

@@ -78,6 +78,15 @@ describe('text', () => {
     expect(text).toBe('News\nFooter');
   });
 
+  test.each([
+    ['UTF-8', Buffer.from('Zoë’s résumé')],
+    ['Windows-1252', Buffer.from('Zo\xeb\x92s r\xe9sum\xe9', 'latin1')],
+  ])('decodes a body in undeclared %s', async (_charset, body) => {
+    const headers = Buffer.from(mail(part(['Content-Type: text/plain'])));
+    const { message } = await read(Buffer.concat([headers, body]));
+    expect(message.bodyText).toBe('Zoë’s résumé');
+  });
+
   test('keeps a message that has nothing but a body', async () => {
     const { message } = await read(part(['To: jobs@example.com'], 'Call me'));
     expect(message).toMatchObject({ from: '', bodyText: 'Call me' });

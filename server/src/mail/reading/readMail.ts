@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import type { ParsedMail } from 'mailparser';
 import { automaticKindOf } from './automatic';
 import { bodyTextOf } from './bodyText';
-import { contentsOf, type Contents } from './contents';
+import { readContents, type Contents } from './contents';
 import { readDeliveryReport } from './deliveryReport';
 import {
   headerOf,
@@ -15,6 +15,7 @@ import {
 import { limits } from './limits';
 import { parseMime } from './parseMime';
 import type { ReadMail } from './types';
+import { extractZippedDocuments } from './zipArchives';
 
 const mailHeaders = ['from', 'to', 'subject', 'date', 'content-type'];
 
@@ -48,13 +49,17 @@ export async function readMail(raw: Buffer): Promise<ReadMail | null> {
   }
   const report = readDeliveryReport(mail, bodyText);
   // What a bounce returns is our own mail, and a resume in it is no new applicant.
-  const { text, files, complete }: Contents = report
+  const contents: Contents = report
     ? { text: bodyText, files: [], complete: true }
-    : await contentsOf(mail, bodyText);
-  const fits =
-    text.length <= limits.characters && files.length <= limits.attachments;
+    : await readContents(mail, bodyText);
+  const unzipped = await extractZippedDocuments(contents.files);
+  const files = [...contents.files, ...unzipped.files];
+  const isWithinLimits =
+    unzipped.complete &&
+    contents.text.length <= limits.characters &&
+    files.length <= limits.attachments;
   // A multipart whose boundary never comes parses without complaint, as nothing.
-  const lostItsParts =
+  const hasMissingParts =
     /^multipart\//i.test(headerOf(mail, 'content-type') ?? '') &&
     mail.text === undefined &&
     !mail.html &&
@@ -69,11 +74,14 @@ export async function readMail(raw: Buffer): Promise<ReadMail | null> {
       to: mailboxesIn(mail.to).map(({ email }) => email),
       cc: mailboxesIn(mail.cc).map(({ email }) => email),
       subject: oneLine(mail.subject ?? ''),
-      bodyText: text.slice(0, limits.characters),
+      bodyText: contents.text.slice(0, limits.characters),
       providerId: messageIdsIn(mail.messageId)[0] ?? null,
       references: referencesOf(mail).concat(report?.originalId ?? []),
       automaticKind: report?.kind ?? automaticKindOf(mail),
-      decoded: complete && fits && !lostItsParts ? 'fully' : 'partly',
+      decoded:
+        contents.complete && isWithinLimits && !hasMissingParts
+          ? 'fully'
+          : 'partly',
     },
     attachments: files.slice(0, limits.attachments),
     bounce:

@@ -20,6 +20,10 @@ export async function detectResumeFormat(
       : null;
   }
   if (startsWith(compoundFileSignature)) {
+    // An Outlook .msg file contains the stream names of any Word file attached to it.
+    if (file.includes('__substg1.0_', 0, 'utf16le')) {
+      return null;
+    }
     if (file.includes('WordDocument', 0, 'utf16le')) {
       return 'doc';
     }
