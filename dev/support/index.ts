@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './agencyFixture';
 export * from './apiClient';
+export * from './calendar';
 export * from './inboundMail';
 export * from './mailbox';
 export * from './movableClock';

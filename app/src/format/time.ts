@@ -32,6 +32,12 @@ const formatWithYear = deviceFormat({
 export const formatTime = deviceFormat({ hour: 'numeric', minute: '2-digit' });
 export const formatWeekday = deviceFormat({ weekday: 'short' });
 export const formatMonth = deviceFormat({ month: 'long', year: 'numeric' });
+export const formatDateAndTime = deviceFormat({
+  day: 'numeric',
+  month: 'short',
+  hour: 'numeric',
+  minute: '2-digit',
+});
 export const formatFullDate = deviceFormat({
   weekday: 'long',
   day: 'numeric',
@@ -79,6 +85,14 @@ export function formatDay(when: When, now: When = Date.now()): string {
     daysSince(when, now) + 1
   ];
   return name ? i18n.t(`common.time.${name}`) : formatDate(when, now);
+}
+
+/** Formats a future time: "Today 14:00", "Tomorrow 9:30", "Fri 9:30", then with the date. */
+export function formatAppointment(when: When, now: When = Date.now()): string {
+  const daysAhead = -daysSince(when, now);
+  const day =
+    daysAhead > 1 && daysAhead < 7 ? formatWeekday(when) : formatDay(when, now);
+  return `${day} ${formatTime(when)}`;
 }
 
 /** As in a mail list: "10:12", "Yesterday", "Mon", then the date. */

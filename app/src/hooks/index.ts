@@ -1,6 +1,7 @@
 export { useAppSelector } from './useAppSelector';
 export { useDraft } from './useDraft';
 export { useFields, type Fields } from './useFields';
+export { usePersistedFields } from './usePersistedFields';
 export type { Read, ReadStatus } from './useLoaded';
 export { useMemberName } from './useMemberName';
 export { usePagedRead, type PagedRead } from './usePagedRead';

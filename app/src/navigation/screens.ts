@@ -11,6 +11,7 @@ import { mailScreens } from '../screens/mail/screens';
 import { mailboxScreens } from '../screens/mailbox/screens';
 import { moreScreens } from '../screens/more/screens';
 import { noteScreens } from '../screens/notes/screens';
+import { shortlistScreens } from '../screens/shortlists/screens';
 import { triggerScreens } from '../screens/triggers/screens';
 import type { ScreenTable } from './screenTable';
 import type { ScreenParams } from './types';
@@ -29,5 +30,6 @@ export const screens: ScreenTable<ScreenParams> = {
   ...mailboxScreens,
   ...moreScreens,
   ...noteScreens,
+  ...shortlistScreens,
   ...triggerScreens,
 };

@@ -11,6 +11,7 @@ import type { MailParams } from '../screens/mail/screens';
 import type { MailboxParams } from '../screens/mailbox/screens';
 import type { MoreParams } from '../screens/more/screens';
 import type { NoteParams } from '../screens/notes/screens';
+import type { ShortlistParams } from '../screens/shortlists/screens';
 import type { TriggerParams } from '../screens/triggers/screens';
 
 /** Every screen that any tab can open. */
@@ -27,6 +28,7 @@ export type ScreenParams = ActivityParams &
   MailboxParams &
   MoreParams &
   NoteParams &
+  ShortlistParams &
   TriggerParams;
 
 export type ScreenName = keyof ScreenParams;

@@ -22,6 +22,10 @@ const activityKinds = [
   'stage_moved',
   'move_undone',
   'move_overtaken',
+  'sent_to_client',
+  'interview_booked',
+  'interview_moved',
+  'interview_cancelled',
   'note_added',
   'call_logged',
   'resume_added',
@@ -49,6 +53,7 @@ const activityDetailSchema = z
       /** Set when the move filled the job. */
       jobStatus: jobStatusSchema.optional(),
     }),
+    startsAt: z.string(),
     noteId: z.string(),
     outcome: z.string(),
     fileName: z.string(),

@@ -16,12 +16,14 @@ import { feedRoutes } from '../feeds/routes';
 import { fileRoutes } from '../files/routes';
 import { exportRoutes, importRoutes } from '../imports/routes';
 import { inboxRoutes } from '../inbox/routes';
+import { interviewRoutes } from '../interviews/routes';
 import { jobRoutes } from '../jobs/routes';
 import { mailRoutes } from '../mail/routes';
 import { mailboxRoutes } from '../mailbox/routes';
 import { noteRoutes } from '../notes/routes';
 import { pipelineRoutes } from '../pipeline/routes';
 import { searchRoutes } from '../search/routes';
+import { shortlistRoutes } from '../shortlists/routes';
 import { stageRoutes } from '../stages/routes';
 import { syncRoutes } from '../sync/routes';
 import { triggerRoutes } from '../triggers/routes';
@@ -42,6 +44,8 @@ export const routes = {
   ...careersRoutes,
   ...stageRoutes,
   ...pipelineRoutes,
+  ...shortlistRoutes,
+  ...interviewRoutes,
   ...noteRoutes,
   ...fileRoutes,
   ...inboxRoutes,

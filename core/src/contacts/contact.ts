@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { clientField } from '../clients/client';
 import {
+  distinct,
   emailField,
   idField,
   line,
@@ -27,6 +28,9 @@ export const contactSchema = z.object({
 });
 
 export type Contact = z.infer<typeof contactSchema>;
+
+/** The contacts that one mail or interview goes to. */
+export const contactIdsField = z.array(idField()).max(20).overwrite(distinct);
 
 const contactFieldsSchema = z.object({
   firstName: line(),

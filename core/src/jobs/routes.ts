@@ -5,6 +5,7 @@ import { candidateSchema } from '../candidates/candidate';
 import { applicationSchema } from '../pipeline/application';
 import { idField } from '../records/fields';
 import { recordRoutes } from '../records/recordRoutes';
+import { submissionSchema } from '../shortlists/submission';
 import { jobPatchSchema, jobSchema, newJobSchema } from './job';
 import { jobStatusSchema } from './status';
 import { suggestionSchema } from './suggestion';
@@ -94,6 +95,7 @@ export const jobRoutes = defineRoutes({
       candidates: z.array(candidateSchema),
       applications: z.array(applicationSchema),
       jobs: z.array(jobSchema),
+      submissions: z.array(submissionSchema),
     }),
   },
 });

@@ -46,7 +46,7 @@ const recipientsField = z.preprocess(
   addressList,
 );
 
-function withoutPlaceholders(text: z.ZodString): z.ZodString {
+export function withoutPlaceholders(text: z.ZodString): z.ZodString {
   return text.refine(written => !findBraces(written), {
     error: ({ input }) => `Fill in or remove ${findBraces(String(input))}`,
   });

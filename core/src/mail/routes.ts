@@ -56,7 +56,7 @@ export const templateRoutes = defineRoutes({
 });
 
 /** The whole message, and beside it what a phone keeps of it. */
-const outgoingEmailSchema = fullEmailSchema.extend({
+export const outgoingEmailSchema = fullEmailSchema.extend({
   kept: z.object({ email: emailSchema, thread: threadSchema }),
 });
 

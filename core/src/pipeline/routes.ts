@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { defineRoutes } from '../api/route';
+import { interviewSchema } from '../interviews/interview';
 import { jobSchema } from '../jobs/job';
 import { idField, line, orBlank } from '../records/fields';
 import { overwrittenField } from '../records/record';
+import { submissionSchema } from '../shortlists/submission';
 import { applicationSchema, placementSchema } from './application';
 
 export const maxCardsPerMove = 2_000;
@@ -64,6 +66,8 @@ export const pipelineRoutes = defineRoutes({
     response: z.object({
       items: z.array(applicationSchema),
       jobs: z.array(jobSchema),
+      submissions: z.array(submissionSchema),
+      interviews: z.array(interviewSchema),
     }),
   },
   removeApplication: {

@@ -7,6 +7,8 @@ export const stageSchema = z.object({
   name: z.string(),
   order: z.number(),
   isTerminal: z.boolean(),
+  /** Whether the Move sheet offers to book an interview for this stage. */
+  isInterview: z.boolean(),
   /** What the stage means, whatever it is called. */
   kind: z.enum(['active', 'placed', 'rejected']),
 });
@@ -21,6 +23,7 @@ export const stagePatchSchema = z
   .object({
     name: stageNameField,
     isTerminal: z.boolean(),
+    isInterview: z.boolean(),
     /** Its new place, counted from 0. */
     order: z.number().int().min(0),
   })
@@ -30,6 +33,7 @@ export const newStageSchema = z.object({
   id: idField().optional(),
   name: stageNameField,
   isTerminal: z.boolean().default(false),
+  isInterview: z.boolean().default(false),
 });
 
 const whyNeeded: Record<Stage['kind'], string> = {

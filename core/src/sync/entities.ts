@@ -6,11 +6,13 @@ import { contactSchema } from '../contacts/contact';
 import { feedSettingsSchema } from '../feeds/feedSettings';
 import { fileEntities } from '../files/entities';
 import { inboxEntities } from '../inbox/entities';
+import { interviewSchema } from '../interviews/interview';
 import { jobSchema } from '../jobs/job';
 import { mailEntities } from '../mail/entities';
 import { noteEntities } from '../notes/entities';
 import { applicationSchema } from '../pipeline/application';
 import { searchEntities } from '../search/entities';
+import { submissionSchema } from '../shortlists/submission';
 import { stageSchema } from '../stages/stage';
 import { triggerEntities } from '../triggers/entities';
 
@@ -24,6 +26,8 @@ export const entitySchemas = {
   job: jobSchema,
   feedSettings: feedSettingsSchema,
   application: applicationSchema,
+  submission: submissionSchema,
+  interview: interviewSchema,
   ...noteEntities,
   ...fileEntities,
   ...inboxEntities,

@@ -43,13 +43,23 @@ export const newTriggerSchema = triggerFieldsSchema.extend({
   enabled: z.boolean().default(true),
 });
 
-/** A placeholder that mail to a candidate has no value for. */
+type PlaceholderScope = { hasJob: boolean };
+
+/** Whether mail to a candidate has a value for this placeholder. */
+export function isFillable(
+  name: Placeholder,
+  { hasJob }: PlaceholderScope,
+): boolean {
+  return !(hasJob ? /^contact\./ : /^(contact|job|client)\./).test(name);
+}
+
 export function findUnfillable(
   { subject, body }: Pick<Template, 'subject' | 'body'>,
-  { hasJob }: { hasJob: boolean },
+  scope: PlaceholderScope,
 ): Placeholder | undefined {
-  const absent = hasJob ? /^contact\./ : /^(contact|job|client)\./;
-  return placeholdersIn(`${subject}\n${body}`).find(name => absent.test(name));
+  return placeholdersIn(`${subject}\n${body}`).find(
+    name => !isFillable(name, scope),
+  );
 }
 
 /** The rules across a trigger's fields. */

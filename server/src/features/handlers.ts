@@ -15,6 +15,7 @@ import { feedHandlers } from './feeds/routes';
 import { fileHandlers } from './files/routes';
 import { importHandlers } from './imports/routes';
 import { inboxHandlers } from './inbox/routes';
+import { interviewHandlers } from './interviews/routes';
 import { jobHandlers } from './jobs/routes';
 import { leavingHandlers } from './leaving/routes';
 import { mailboxHandlers } from './mailbox/routes';
@@ -23,6 +24,7 @@ import { noteHandlers } from './notes/routes';
 import { outgoingHandlers } from './outgoing/routes';
 import { pipelineHandlers } from './pipeline/routes';
 import { searchHandlers } from './search/routes';
+import { shortlistHandlers } from './shortlists/routes';
 import { stageHandlers } from './stages/routes';
 import { syncHandlers } from './sync/routes';
 import { templateHandlers } from './templates/routes';
@@ -45,6 +47,7 @@ export const handlers: Handlers<Routes> = {
   ...fileHandlers,
   ...importHandlers,
   ...inboxHandlers,
+  ...interviewHandlers,
   ...jobHandlers,
   ...leavingHandlers,
   ...mailboxHandlers,
@@ -53,6 +56,7 @@ export const handlers: Handlers<Routes> = {
   ...outgoingHandlers,
   ...pipelineHandlers,
   ...searchHandlers,
+  ...shortlistHandlers,
   ...stageHandlers,
   ...syncHandlers,
   ...templateHandlers,

@@ -6,6 +6,7 @@ import {
 } from '@deskhand/core';
 import type { Command } from '../slice/outboxSlice';
 import { inboxCommands } from './inbox';
+import { interviewCommands } from './interviews';
 import { jobCommands } from './jobs';
 import { mailCommands } from './mail';
 import { noteCommands } from './notes';
@@ -13,6 +14,7 @@ import { pipelineCommands } from './pipeline';
 import { recordCommands } from './records';
 import type { CommandRule, CommandRules, Made } from './rule';
 import { searchCommands } from './search';
+import { shortlistCommands } from './shortlists';
 
 const rules: CommandRules = {
   ...recordCommands,
@@ -22,6 +24,8 @@ const rules: CommandRules = {
   ...inboxCommands,
   ...mailCommands,
   ...searchCommands,
+  ...shortlistCommands,
+  ...interviewCommands,
 };
 
 export function ruleOf({

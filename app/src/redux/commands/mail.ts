@@ -3,7 +3,7 @@ import { i18n } from '../../i18n';
 import type { Records } from '../slice/cacheSlice';
 import type { CommandRules, Made } from './rule';
 
-function addUnsentEmail(
+export function addUnsentEmail(
   view: Records,
   { body, at, memberId, agency }: Made<'sendEmail'>,
 ): void {

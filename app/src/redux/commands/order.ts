@@ -19,6 +19,7 @@ export function idsCreatedBy({ request }: Command): string[] {
 const cardRoutes: RouteName[] = [
   'addCandidates',
   'moveApplications',
+  'sendShortlist',
   'undoMoves',
 ];
 

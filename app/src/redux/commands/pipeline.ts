@@ -11,20 +11,23 @@ import type { CommandRules } from './rule';
 
 type Names = { name: string; firstName: string };
 
-function namesOf(person?: { firstName: string; lastName: string }): Names {
+export function getDisplayNames(person?: {
+  firstName: string;
+  lastName: string;
+}): Names {
   const name = person ? fullName(person) : i18n.t('sync.unnamed.candidate');
   return { name, firstName: person?.firstName || name };
 }
 
 const namesOnCard = (view: Records, id: string): Names =>
-  namesOf(view.application[id]?.candidate);
+  getDisplayNames(view.application[id]?.candidate);
 
 export const pipelineCommands: CommandRules = {
   createApplication: {
     replay: replayAdd,
     describe: (view, { body }) =>
       i18n.t('pipeline.commands.add', {
-        ...namesOf(view.candidate[body.candidateId]),
+        ...getDisplayNames(view.candidate[body.candidateId]),
         job: view.job[body.jobId]?.title ?? i18n.t('sync.unnamed.job'),
       }),
   },

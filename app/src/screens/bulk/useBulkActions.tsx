@@ -9,12 +9,13 @@ import { AddToJobSheet } from '../jobs/AddToJobSheet';
 import type { ActionTile } from '../records/components/ActionTiles';
 import { OwnerSheet } from '../records/components/OwnerSheet';
 import { countCandidates } from './countCandidates';
+import { useBulkEmailSelection } from './email/useBulkEmailSelection';
 import { TagSheet } from './TagSheet';
 import { useBulkChange } from './useBulkChange';
 
 type BulkActions = { actions: ActionTile[]; overlays: ReactNode };
 
-/** What can be done to several candidates at once. Only Add to job works offline. */
+/** What can be done to several candidates at once. Only Add to job and Email work offline. */
 export function useBulkActions(
   candidateIds: string[],
   onDone: () => void,
@@ -23,6 +24,7 @@ export function useBulkActions(
   const { showToast } = useToast();
   const online = useAppSelector(selectOnline);
   const bulk = useBulkChange();
+  const { openBulkEmail } = useBulkEmailSelection();
   const [asking, setAsking] = useState<'job' | 'tag' | 'owner' | 'delete'>();
   const candidates = countCandidates(candidateIds.length);
   const unavailable = candidateIds.length === 0 || bulk.busy;
@@ -54,6 +56,12 @@ export function useBulkActions(
         icon: 'briefcase-plus-outline',
         disabled: unavailable,
         onPress: chooseJob,
+      },
+      {
+        label: t('bulk.email.action'),
+        icon: 'email-outline',
+        disabled: unavailable,
+        onPress: () => openBulkEmail({ candidateIds, jobId: null }),
       },
       {
         label: t('bulk.tag'),

@@ -12,6 +12,7 @@ import { useDesk } from '../../context/DeskContext';
 import { useToast } from '../../context/ToastContext';
 import { formatNumber } from '../../format';
 import { countCandidates } from './countCandidates';
+import { splitIntoBatches } from './splitIntoBatches';
 
 type Action = BulkChange['action'];
 type Progress = { action: Action; sent: number; total: number };
@@ -23,19 +24,6 @@ type Bulk = {
   apply(candidateIds: string[], change: BulkChange): Promise<boolean>;
   dialog: ReactNode;
 };
-
-function inBatches(ids: string[], change: BulkChange): BulkBatch[] {
-  return Array.from(
-    { length: Math.ceil(ids.length / bulkBatchSize) },
-    (_, index) => ({
-      change,
-      candidateIds: ids.slice(
-        index * bulkBatchSize,
-        (index + 1) * bulkBatchSize,
-      ),
-    }),
-  );
-}
 
 /** Changes candidates a batch at a time, with progress, Stop, and one Undo for all that was done. */
 export function useBulkChange(): Bulk {
@@ -108,7 +96,14 @@ export function useBulkChange(): Bulk {
 
   return {
     busy,
-    apply: (ids, change) => run(inBatches(ids, change), false),
+    apply: (ids, change) =>
+      run(
+        splitIntoBatches(ids, bulkBatchSize).map(candidateIds => ({
+          change,
+          candidateIds,
+        })),
+        false,
+      ),
     dialog: progress && (
       <Dialog
         visible={busy && progress.total > bulkBatchSize}

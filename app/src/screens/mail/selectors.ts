@@ -64,10 +64,7 @@ export function findSendCommand(
   commands: Command[],
   emailId: string,
 ): Command | undefined {
-  return commands.find(
-    command =>
-      command.route === 'sendEmail' && idsCreatedBy(command).includes(emailId),
-  );
+  return commands.find(command => idsCreatedBy(command).includes(emailId));
 }
 
 /** Queued and failed mail, latest first. What the server refused to take counts as failed. */

@@ -13,6 +13,7 @@ import { useDraft, useQueue } from '../../hooks';
 import { selectOnline } from '../../redux/selectors';
 import { newId } from '../../services/newId';
 import type { MailDraft } from './drafts';
+import { buildSendingToast } from './sendingToast';
 import { useMailSubjects, type DraftSubjects } from './useMailSubjects';
 import { useUnsentActions } from './useUnsentActions';
 
@@ -85,15 +86,7 @@ export function useMailDraft(name: string, start: MailDraft): Writing {
     if (stored.replacesId) {
       unsent.discard(stored.replacesId);
     }
-    showToast(
-      selectOnline(store.getState())
-        ? { message: t('mail.sending') }
-        : {
-            tone: 'info',
-            message: t('mail.queued'),
-            detail: t('mail.whenOnline'),
-          },
-    );
+    showToast(buildSendingToast(selectOnline(store.getState())));
     return true;
   }
 

@@ -19,7 +19,12 @@ type TemplateChoice = {
 const maxQuickReplies = 2;
 
 export function useTemplateChoice(
-  { draft, subjects, change, hasOwnText }: Writing,
+  {
+    draft,
+    subjects,
+    change,
+    hasOwnText,
+  }: Pick<Writing, 'draft' | 'subjects' | 'change' | 'hasOwnText'>,
   onIncomplete?: () => void,
 ): TemplateChoice {
   const { t } = useTranslation();

@@ -1,10 +1,14 @@
+import { fullName } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row, RowGroup, SectionLabel } from '../../components';
+import { formatAppointment, formatTime, toDay } from '../../format';
 import { useAppSelector, useMemberName } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
+import { selectMe } from '../../redux/selectors';
 import { useNewResumes } from '../inbox/useNewResumes';
+import { useInterviews } from '../interviews/useInterviews';
 import { selectFollowUps, selectUnreadMentions } from './selectors';
 import { useNotesForMe } from './useNotesForMe';
 import { useToday } from './useToday';
@@ -12,7 +16,7 @@ import { useToday } from './useToday';
 const firstFew = (names: string[], separator = ', '): string =>
   [...new Set(names)].slice(0, 5).join(separator);
 
-/** What is waiting for this member: follow-ups due, mentions and new resumes. */
+/** What is waiting for this member: interviews, follow-ups due, mentions and new resumes. */
 export const TodayList = (): ReactElement | null => {
   const { t } = useTranslation();
   const { open } = useScreens();
@@ -24,9 +28,30 @@ export const TodayList = (): ReactElement | null => {
   );
   const mentions = useAppSelector(selectUnreadMentions);
   const newResumes = useNewResumes();
+  const { interviews } = useInterviews(useAppSelector(selectMe).id);
+  const interviewsToday = interviews.filter(
+    ({ startsAt }) => toDay(startsAt) === today,
+  );
+  const hasInterviewToday = interviewsToday.length > 0;
+  const listedInterviews = hasInterviewToday ? interviewsToday : interviews;
+  const formatStart = hasInterviewToday ? formatTime : formatAppointment;
 
   const rows = (
     [
+      {
+        kind: hasInterviewToday ? 'interviews' : 'laterInterviews',
+        screen: 'Interviews',
+        icon: 'calendar-account-outline',
+        hue: 'violet',
+        count: listedInterviews.length,
+        subtitle: firstFew(
+          listedInterviews.map(
+            ({ startsAt, card }) =>
+              `${formatStart(startsAt)} ${fullName(card.candidate)}`,
+          ),
+          ' · ',
+        ),
+      },
       {
         kind: 'followUps',
         screen: 'FollowUps',

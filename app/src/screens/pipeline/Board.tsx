@@ -21,6 +21,7 @@ import { useScreens } from '../../navigation/useScreens';
 import { selectStages } from '../../redux/selectors';
 import { arrowKeyProps } from './platformProps';
 import { BoardSkeleton } from './components/BoardSkeleton';
+import { ClientActivityLoader } from './components/ClientActivityLoader';
 import { DraggableLanes } from './components/DraggableLanes';
 import { FilterBar } from './components/FilterBar';
 import type { LaneProps } from './components/Lane';
@@ -160,11 +161,13 @@ export const Board = ({ job, board }: Props): ReactElement => {
       </View>
       {selectedIds && (
         <SelectionBar
+          jobId={job.id}
           board={board}
           selectedIds={selectedIds}
           onMove={() => flow.current?.open([...selectedIds])}
         />
       )}
+      <ClientActivityLoader job={job} />
       <MoveFlow ref={flow} onMoved={endSelection} onShowCard={showCard} />
     </>
   );

@@ -41,7 +41,7 @@ export const MoveFlow = memo(
   ({ ref, onMoved, onShowCard }: Props): ReactElement => {
     const { t } = useTranslation();
     const { store } = useDesk();
-    const { openRecord } = useScreens();
+    const { open, openRecord } = useScreens();
     const { moveAndTell, undoLatest } = useMoves();
     const [ids, setIds] = useState<string[]>([]);
     const [showing, setShowing] = useState<'stages' | 'menu'>();
@@ -97,6 +97,10 @@ export const MoveFlow = memo(
               onChoose={closeThen((stage, reason) =>
                 requestMove(cards, stage, reason),
               )}
+              onSetTime={closeThen(stage => {
+                requestMove(cards, stage);
+                open('Interview', { jobId: card.jobId, cardId: card.id });
+              })}
               onUndo={closeThen(undoLatest)}
               actions={[
                 {

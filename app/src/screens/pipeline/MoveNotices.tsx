@@ -9,6 +9,7 @@ import type { RootState } from '../../redux/store';
 import { selectFillNote } from '../triggers/mailWords';
 import { useOvertakenToasts } from './useOvertakenToasts';
 import { useOwnMoves } from './useOwnMoves';
+import { useSkippedToasts } from './useSkippedToasts';
 
 function selectFullJob(state: RootState, id = ''): Job | undefined {
   const job = selectRecords(state).job[id];
@@ -31,6 +32,7 @@ export const MoveNotices = (): ReactElement => {
   }
 
   useOvertakenToasts();
+  useSkippedToasts();
   useOwnMoves(({ moves, stageId, fillJob }) => {
     const { cache } = store.getState();
     const card = cache.application[moves[0]?.applicationId ?? ''];

@@ -11,17 +11,10 @@ import { Avatar, DateField, Field, Row, RowGroup } from '../../components';
 import { FormScreen } from '../../components/connected';
 import { useToast } from '../../context/ToastContext';
 import { joinDetails } from '../../format';
-import {
-  useAppSelector,
-  useFields,
-  useRead,
-  useRecord,
-  useSubmit,
-} from '../../hooks';
+import { useFields, useSubmit } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useScreens } from '../../navigation/useScreens';
-import { selectRecords } from '../../redux/selectors';
-import { RecordFallback } from '../records';
+import { WithCards } from './WithCards';
 
 type Props = { card: Application; job: Job };
 
@@ -98,27 +91,10 @@ const PlacementForm = ({ card, job }: Props): ReactElement => {
 
 const PlacementScreen = ({
   route: { params },
-}: ScreenProps<'Placement'>): ReactElement => {
-  const jobRead = useRecord('job', params.jobId);
-  const card = useAppSelector(
-    state => selectRecords(state).application[params.id],
-  );
-  const read = useRead(
-    'getPipeline',
-    card ? undefined : { params: { id: params.jobId } },
-  );
-
-  if (!jobRead.data) {
-    return <RecordFallback type="job" read={jobRead} />;
-  }
-  return card ? (
-    <PlacementForm card={card} job={jobRead.data} />
-  ) : (
-    <RecordFallback
-      type="candidate"
-      read={read.status === 'ready' ? { ...read, status: 'missing' } : read}
-    />
-  );
-};
+}: ScreenProps<'Placement'>): ReactElement => (
+  <WithCards jobId={params.jobId} ids={[params.id]}>
+    {(job, [card]) => <PlacementForm card={card} job={job} />}
+  </WithCards>
+);
 
 export default PlacementScreen;

@@ -190,3 +190,20 @@ test("the sheet's menu shows a card's history, and removes it after asking", asy
     expect((await maya.call('getPipeline', { params: job })).items).toEqual([]),
   );
 });
+
+test("a bulk move's toast excludes a card that the server skipped", async () => {
+  const { maya, cards, openBoard } = await setUp(['Amara', 'Ravi', 'Hana']);
+  await openBoard();
+  await userEvent.longPress(await findCard('Amara', 'Applied'));
+  await press('Select all');
+  await press('Move 3 candidates');
+  await setFaults(maya, { route: 'moveApplications', fail: 'request' });
+  await press('Move to Offer');
+  await screen.findByText('Moved 3 to Offer');
+  await maya.call('removeApplication', { params: cards.Ravi });
+  await setFaults(maya);
+
+  await screen.findByText(/^Moved 2 of 3 to Offer/);
+  await press('Undo');
+  expect(await screen.findByText('2 moves undone')).toBeOnTheScreen();
+});

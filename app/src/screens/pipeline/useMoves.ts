@@ -6,8 +6,10 @@ import { useToast } from '../../context/ToastContext';
 import { joinDetails } from '../../format';
 import { useQueue } from '../../hooks';
 import { newId } from '../../services/newId';
+import { selectUpcomingInterviews } from '../interviews/selectors';
 import { undoStops } from '../triggers/mailWords';
 import { selectMailForMove, selectMailForStatus } from '../triggers/selectors';
+import { buildPartialUndoToast } from './partialUndoToast';
 
 export type MoveOptions = {
   reason?: string;
@@ -37,6 +39,7 @@ type Moves = {
     onToastPress?: () => void,
   ): Promise<void>;
   undo(made: MadeMove): Promise<void>;
+  undoWithToast(made: MadeMove): Promise<void>;
   /** Takes back the move that brought a card to its stage, and says so. */
   undoLatest(card: Application): Promise<void>;
 };
@@ -71,7 +74,7 @@ export function useMoves(): Moves {
       return key ? { key, jobId, moves } : undefined;
     };
 
-    // The card goes back at once; only the server's answer can say that its mail has gone.
+    // The undo is optimistic; only the response reports sent email or skipped moves.
     const undo: Moves['undo'] = async ({ key, jobId, moves }) => {
       if (key && outbox.withdraw(key)) {
         return;
@@ -91,16 +94,11 @@ export function useMoves(): Moves {
             { params: { id: jobId }, body: { moves } },
             unwatched,
           ));
-      if (outcome.status === 'accepted' && outcome.answer.mailSent) {
-        showToast({
-          tone: 'error',
-          message: t('pipeline.undone', { count: moves.length }),
-          detail: t(
-            outcome.answer.mailStopped
-              ? 'triggers.someSent'
-              : 'triggers.alreadySent',
-          ),
-        });
+      if (outcome.status === 'accepted') {
+        const correction = buildPartialUndoToast(moves.length, outcome.answer);
+        if (correction) {
+          showToast(correction);
+        }
       } else if (
         outcome.status === 'refused' &&
         outcome.problem.code === 'not_stored'
@@ -109,7 +107,7 @@ export function useMoves(): Moves {
       }
     };
 
-    const undoAndTell = (made: MadeMove): Promise<void> => {
+    const undoWithToast = (made: MadeMove): Promise<void> => {
       showToast({
         tone: 'info',
         message: t('pipeline.undone', { count: made.moves.length }),
@@ -120,6 +118,7 @@ export function useMoves(): Moves {
     return {
       move,
       undo,
+      undoWithToast,
       async moveAndTell(cards, stage, options, onToastPress) {
         const made = await move(cards, stage, options);
         if (made) {
@@ -129,6 +128,9 @@ export function useMoves(): Moves {
             (options?.fillJob
               ? selectMailForStatus(state, made.jobId, 'filled', cards)
               : 0);
+          const upcomingInterviews = stage.isTerminal
+            ? cards.flatMap(card => selectUpcomingInterviews(state, card))
+            : [];
           showToast({
             message: t('pipeline.moved', {
               count: made.moves.length,
@@ -137,10 +139,14 @@ export function useMoves(): Moves {
             detail: joinDetails(
               options?.fillJob && t('pipeline.fill.done'),
               undoStops(mailCount),
+              upcomingInterviews.length > 0 &&
+                t('interviews.leftBooked', {
+                  count: upcomingInterviews.length,
+                }),
             ),
             action: {
               label: t('common.undo'),
-              onPress: () => undoAndTell(made),
+              onPress: () => undoWithToast(made),
             },
             onPress: onToastPress,
           });
@@ -154,7 +160,7 @@ export function useMoves(): Moves {
               route === 'moveApplication' &&
               (request as RequestOf<typeof route>).body.moveId === moveId,
           );
-        return undoAndTell({
+        return undoWithToast({
           key: command?.key,
           jobId,
           moves: [{ applicationId: id, moveId: moveId ?? undefined }],

@@ -1,6 +1,7 @@
 import type { Activity } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatDateAndTime } from '../../format';
 import { useMemberName } from '../../hooks';
 import { knownKind } from './activityLooks';
 import { Sentence } from './Sentence';
@@ -30,6 +31,7 @@ export const ActivitySentence = ({ activity, place }: Props): ReactElement => {
           detail.records &&
           t(`imports.records.${detail.records}`, { count: detail.count ?? 0 }),
         stage: detail.stageName,
+        time: detail.startsAt && formatDateAndTime(detail.startsAt),
         status: detail.status && t(`timeline.choices.status.${detail.status}`),
       }}
     />

@@ -1,6 +1,6 @@
-import { displayPhone } from '@deskhand/core';
+import { displayPhone, fullName } from '@deskhand/core';
 import { useTranslation } from 'react-i18next';
-import { formatDate, formatNumber } from '../../format';
+import { formatDate, formatDateAndTime, formatNumber } from '../../format';
 import { useAppSelector, useMemberName } from '../../hooks';
 import { selectAgency, selectRecords } from '../../redux/selectors';
 
@@ -17,6 +17,7 @@ export function useFieldText(): FieldText {
   const { country } = useAppSelector(selectAgency);
   const stages = useAppSelector(state => state.cache.stage);
   const clients = useAppSelector(state => selectRecords(state).client);
+  const contacts = useAppSelector(state => selectRecords(state).contact);
   const labels: Record<string, string> = t('timeline.fields', {
     returnObjects: true,
   });
@@ -34,6 +35,12 @@ export function useFieldText(): FieldText {
       case 'dueOn':
       case 'availableFrom':
         return formatDate(text);
+      case 'startsAt':
+        return formatDateAndTime(text);
+      case 'contactIds':
+        return contacts[text]
+          ? fullName(contacts[text])
+          : t('sync.unnamed.contact');
       case 'stageId':
         return stages[text]?.name;
       case 'clientId':

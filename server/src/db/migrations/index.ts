@@ -14,6 +14,7 @@ import * as mailbox from './011-mailbox';
 import * as imports from './012-imports';
 import * as duplicates from './013-duplicates';
 import * as feeds from './014-feeds';
+import * as shortlists from './015-shortlists';
 import type { MigrationDb } from './columns';
 
 /** Forward only. A released migration is never edited. */
@@ -32,6 +33,7 @@ const migrations: Record<string, { up(db: MigrationDb): Promise<void> }> = {
   '012-imports': imports,
   '013-duplicates': duplicates,
   '014-feeds': feeds,
+  '015-shortlists': shortlists,
 };
 
 export const migrationNames = Object.keys(migrations).sort();

@@ -11,6 +11,7 @@ import { noteTables } from './notes';
 import { pipelineTables } from './pipeline';
 import { recordTables } from './records';
 import { searchTables } from './search';
+import { shortlistTables } from './shortlists';
 import type { Table } from './table';
 import { termTables } from './terms';
 import { triggerTables } from './triggers';
@@ -21,6 +22,7 @@ export const tables = {
   ...recordTables,
   ...duplicateTables,
   ...pipelineTables,
+  ...shortlistTables,
   ...journalTables,
   ...noteTables,
   ...feedTables,

@@ -10,7 +10,7 @@ export type ApplicationRow = Stored<Application> & {
 export const pipelineTables = {
   stages: defineTable<Stored<Stage>>({
     entity: 'stage',
-    encoded: { isTerminal: 'boolean' },
+    encoded: { isTerminal: 'boolean', isInterview: 'boolean' },
   }),
   applications: defineTable<ApplicationRow>({
     entity: 'application',

@@ -74,10 +74,13 @@ export async function readDossier(
 ): Promise<Dossier> {
   const about = { recordId: person.id, recordType };
   const cards = await db.list('applications', { candidateId: person.id });
+  const candidateFilter = { candidateId: person.id };
+  const submissions = await db.list('submissions', candidateFilter);
+  const interviews = await db.list('interviews', candidateFilter);
   const notes = await db.list('notes', about);
   const activities = await db.list('activities', about);
   const emails = await listMailOf(db, person.id);
-  const nameOf = await readNames(db, [...cards, ...activities]);
+  const nameOf = await readNames(db, [...cards, ...submissions, ...activities]);
   const files = await listOwnFiles(db, person, emails);
 
   return {
@@ -96,6 +99,20 @@ export async function readDossier(
         startDate: card.startDate,
         pay: card.pay,
         fee: card.fee,
+      })),
+      submissions: submissions.map(submission => ({
+        at: submission.sentAt,
+        by: nameOf(submission.memberId),
+        job: nameOf(submission.jobId),
+        summary: submission.summary,
+        resume: submission.resumeName,
+      })),
+      interviews: interviews.map(interview => ({
+        at: interview.startsAt,
+        job: nameOf(interview.jobId),
+        location: interview.location,
+        message: interview.message,
+        cancelledAt: interview.deletedAt,
       })),
       notes: notes
         .sort((a, b) => a.createdAt.localeCompare(b.createdAt))

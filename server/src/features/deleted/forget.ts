@@ -4,11 +4,13 @@ import { forgetActivities } from '../activity/forgetting';
 import { forgetDuplicatesOf } from '../duplicates/forgetting';
 import { forgetFilesOf } from '../files/forget';
 import { forgetMailOf } from '../inbox/forgetting';
+import { eraseInterviews } from '../interviews/erasure';
 import { forgetNotes } from '../notes/recordNotes';
 import { forgetCards } from '../pipeline/forgetting';
 import { saveAddresses } from '../records/addresses';
 import { removeDeletion } from '../records/deletions';
 import { tableOf } from '../records/lookup';
+import { eraseSubmissions } from '../shortlists/submissions';
 import { forgetFirings } from '../triggers/log';
 import { leaveForScrub } from './scrub';
 
@@ -25,6 +27,8 @@ async function forgetRecord(
     await forgetDuplicatesOf(tx, id);
     await forgetFilesOf(tx, id);
     await forgetFirings(tx, id);
+    await eraseSubmissions(tx, id);
+    await eraseInterviews(tx, id);
     await forgetCards(tx, { candidateId: id });
   }
   if (type === 'job') {

@@ -9,6 +9,8 @@ const ownerColumns = {
   applications: 'candidateId',
   files: 'candidateId',
   firings: 'candidateId',
+  submissions: 'candidateId',
+  interviews: 'candidateId',
   notes: 'recordId',
   activities: 'recordId',
 } as const satisfies { [Name in TableName]?: keyof Rows[Name] };

@@ -17,6 +17,8 @@ const archivedTables: TableName[] = [
   'jobs',
   'stages',
   'applications',
+  'submissions',
+  'interviews',
   'notes',
   'emails',
   'emailLinks',

@@ -16,7 +16,9 @@ export async function getBackgrounds(
   }
   const candidates = found.filter(isKept);
   const cards: Rows['applications'][] = [];
+  const submissions: Rows['submissions'][] = [];
   for (const { id } of candidates) {
+    submissions.push(...(await db.list('submissions', { candidateId: id })));
     cards.push(...(await db.list('applications', { candidateId: id })));
   }
   const jobIds = new Set(cards.map(card => card.jobId));
@@ -25,5 +27,5 @@ export async function getBackgrounds(
   const applications = cards.filter(
     card => isKept(card) && keptJobIds.has(card.jobId),
   );
-  return { candidates, applications, jobs };
+  return { candidates, applications, jobs, submissions };
 }

@@ -11,7 +11,7 @@ import { findRecord, tableOf } from '../records/lookup';
 import type { RecordKeeper } from '../records/recordKeeper';
 
 type HandOver = { leaverId: string; heirId: string | null };
-type Holding = { type: RecordType | 'followUp'; id: string };
+type Holding = { type: RecordType | 'followUp' | 'interview'; id: string };
 
 const batchSize = 100;
 
@@ -36,6 +36,9 @@ async function listHoldings(
     type: 'followUp',
     id,
   }));
+  for (const { id } of await db.list('interviews', { ownerId: memberId })) {
+    holdings.push({ type: 'interview', id });
+  }
   for (const type of recordTypes) {
     const owned = await db
       .selectFrom(tableOf(type))
@@ -57,6 +60,14 @@ async function pass(
     const note = await tx.find('notes', id);
     if (note?.assigneeId === from) {
       await tx.update('notes', note, { assigneeId: to });
+    }
+  } else if (type === 'interview') {
+    const interview = await tx.find('interviews', id);
+    if (interview?.ownerId === from) {
+      await tx.update('interviews', interview, {
+        ownerId: to,
+        invitesOwner: false,
+      });
     }
   } else {
     const record = await findRecord(tx, type, id);

@@ -4,6 +4,7 @@ import type { WriteTx } from '../../db/writeTx';
 import type { Setback } from '../../mail/sending/transmit';
 import { logActivity } from '../activity/log';
 import { flagAddress } from '../inbox/bounces';
+import { confirmSubmissions } from '../shortlists/submissions';
 
 type EmailRow = Rows['emails'];
 
@@ -85,6 +86,7 @@ export async function recordAttempt(
   });
   if (someAccepted) {
     await logSent(tx, email, delivery.jobId);
+    await confirmSubmissions(tx, email.id);
   }
   for (const { kind, address, reason } of attempt.setbacks) {
     if (kind === 'unknownAddress' && address) {

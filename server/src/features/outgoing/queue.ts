@@ -10,6 +10,7 @@ import { eraseEmail } from '../inbox/forgetting';
 import { addLink } from '../inbox/links';
 import type { PersonKey } from '../inbox/people';
 import { refreshThread } from '../inbox/threads';
+import { deleteSubmissions } from '../shortlists/submissions';
 import { sendEmailTask } from './sending';
 
 type EmailRow = Rows['emails'];
@@ -130,6 +131,7 @@ export async function cancelEmail(tx: WriteTx, id: string): Promise<boolean> {
     return false;
   }
   await eraseEmail(tx, email);
+  await deleteSubmissions(tx, id);
   await refreshThread(tx, email.threadId);
   return true;
 }

@@ -9,6 +9,7 @@ import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { conflict, notFound } from '../../errors';
 import type { Result } from '../../http/handlers';
+import { cancelApplicationInterviews } from '../interviews/service';
 import { getRecord } from '../records/lookup';
 import { listStages } from '../stages/service';
 import { stopTriggerMail } from '../triggers/stopping';
@@ -70,7 +71,12 @@ export async function listCandidateApplications(
     )
   ).filter(job => !job.deletedAt);
   const jobIds = new Set(jobs.map(job => job.id));
-  return { items: cards.filter(card => jobIds.has(card.jobId)), jobs };
+  return {
+    items: cards.filter(card => jobIds.has(card.jobId)),
+    jobs,
+    submissions: await db.list('submissions', { candidateId: id }),
+    interviews: await db.list('interviews', { candidateId: id }),
+  };
 }
 
 export async function removeFromJob(
@@ -80,6 +86,7 @@ export async function removeFromJob(
   const { card, job } = await getCardInJob(tx, id);
   await tx.remove('applications', card.id);
   await logCardActivity(tx, card, { kind: 'removed_from_job' });
+  await cancelApplicationInterviews(tx, card);
   await stopTriggerMail(
     tx,
     { candidateId: card.candidateId, applicationId: card.id },

@@ -50,7 +50,7 @@ async function placeAmong(
 
 export async function createStage(
   tx: WriteTx,
-  { id, name, isTerminal }: BodyOf<'createStage'>,
+  { id, name, isTerminal, isInterview }: BodyOf<'createStage'>,
 ): Promise<Result<'createStage'>> {
   const others = await listStages(tx);
   if (others.length >= maxStages) {
@@ -67,6 +67,7 @@ export async function createStage(
     id,
     name,
     order,
+    isInterview: isInterview && !isTerminal,
     ...meaningOf(isTerminal),
   });
   return placeAmong(tx, stage, others, order);
@@ -79,7 +80,7 @@ export async function updateStage(
 ): Promise<Result<'updateStage'>> {
   const before = await getStage(tx, id);
   const others = await listOthers(tx, id);
-  const { name, isTerminal, order } = { ...before, ...patch };
+  const { name, isTerminal, isInterview, order } = { ...before, ...patch };
   const changesKind = isTerminal !== before.isTerminal;
   refuseTakenName(name, others);
   if (changesKind) {
@@ -87,6 +88,7 @@ export async function updateStage(
   }
   const stage = await tx.update('stages', before, {
     name,
+    isInterview: isInterview && !isTerminal,
     ...(changesKind && meaningOf(isTerminal)),
   });
   return placeAmong(tx, stage, others, order);

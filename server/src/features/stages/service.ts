@@ -19,6 +19,7 @@ export async function addDefaultStages(tx: WriteTx): Promise<void> {
       ...stage,
       order,
       isTerminal: stage.kind !== 'active',
+      isInterview: stage.name === 'Interview',
     });
   }
 }

@@ -11,6 +11,7 @@ import feeds from './feeds.json';
 import files from './files.json';
 import imports from './imports.json';
 import inbox from './inbox.json';
+import interviews from './interviews.json';
 import jobs from './jobs.json';
 import mail from './mail.json';
 import mailbox from './mailbox.json';
@@ -24,6 +25,7 @@ import profile from './profile.json';
 import records from './records.json';
 import resumes from './resumes.json';
 import search from './search.json';
+import shortlists from './shortlists.json';
 import stages from './stages.json';
 import sync from './sync.json';
 import tabs from './tabs.json';
@@ -46,6 +48,7 @@ export const en = {
   files,
   imports,
   inbox,
+  interviews,
   jobs,
   mail,
   mailbox,
@@ -59,6 +62,7 @@ export const en = {
   records,
   resumes,
   search,
+  shortlists,
   stages,
   sync,
   tabs,

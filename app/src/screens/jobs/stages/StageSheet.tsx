@@ -38,7 +38,11 @@ export const StageSheet = ({
   const stages = useAppSelector(selectStages);
   const whyFixed = stage && whyStageIsNeeded(stage, stages);
   const form = useFields(
-    { name: stage?.name ?? '', isTerminal: stage?.isTerminal ?? false },
+    {
+      name: stage?.name ?? '',
+      isTerminal: stage?.isTerminal ?? false,
+      isInterview: stage?.isInterview ?? false,
+    },
     values => errorsIn(newStageSchema, values),
   );
 
@@ -91,6 +95,14 @@ export const StageSheet = ({
           checked={form.values.isTerminal}
           onChange={checked => form.set('isTerminal', checked)}
         />
+        {!form.values.isTerminal && (
+          <SwitchRow
+            title={t('stages.interview')}
+            subtitle={t('stages.interviewDetail')}
+            checked={form.values.isInterview}
+            onChange={checked => form.set('isInterview', checked)}
+          />
+        )}
       </RowGroup>
     </Sheet>
   );

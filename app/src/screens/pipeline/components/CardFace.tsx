@@ -8,9 +8,10 @@ import { makeStyles, radius, spacing } from '../../../theme';
 import { avatarSize, nameLines, outcomeOf, type CardShape } from '../cardSize';
 import { formatAge, formatStart } from '../cardWords';
 import { isStale } from '../lanes';
+import type { ClientActivity } from '../useClientActivity';
 import { CardPrompt } from './CardPrompt';
 
-type Props = {
+type Props = ClientActivity & {
   card: Application;
   stage: Stage;
   shape: CardShape;
@@ -23,6 +24,8 @@ export const CardFace = ({
   stage,
   shape,
   selected,
+  interviewTime,
+  isSentToClient,
 }: Props): ReactElement => {
   const styles = useStyles();
   const { candidate } = card;
@@ -62,25 +65,51 @@ export const CardFace = ({
   const notes = candidate.noteCount > 0 && (
     <MetaItem icon="comment-text-outline" label={candidate.noteCount} />
   );
+  const sentIcon = isSentToClient && (
+    <Icon name="send-check-outline" size={16} color="skyInk" />
+  );
+  const interviewItem = interviewTime ? (
+    <MetaItem
+      bold
+      icon="calendar-clock-outline"
+      color={stage.isTerminal ? 'amberInk' : 'violetInk'}
+      label={interviewTime}
+      numberOfLines={1}
+    />
+  ) : undefined;
+  const outcomeItem = outcomeLabel ? (
+    <Text
+      variant="label"
+      color={placed ? 'goodInk' : 'badInk'}
+      numberOfLines={1}
+    >
+      {outcomeLabel}
+    </Text>
+  ) : (
+    selected === undefined && <CardPrompt card={card} />
+  );
   const words = (
     <View style={!shape.narrow && styles.grow}>
       <Text variant="strong" numberOfLines={nameLines(shape)}>
         {name}
       </Text>
-      <View style={styles.line}>
-        <Text
-          variant="meta"
-          color="inkSoft"
-          numberOfLines={1}
-          style={styles.grow}
-        >
-          {candidate.title ??
-            candidate.location ??
-            candidate.email ??
-            candidate.phone}
-        </Text>
-        {shape.narrow && notes}
-      </View>
+      {(shape.narrow && interviewItem) || (
+        <View style={styles.line}>
+          <Text
+            variant="meta"
+            color="inkSoft"
+            numberOfLines={1}
+            style={styles.grow}
+          >
+            {candidate.title ??
+              candidate.location ??
+              candidate.email ??
+              candidate.phone}
+          </Text>
+          {shape.narrow && notes}
+          {shape.narrow && sentIcon}
+        </View>
+      )}
     </View>
   );
 
@@ -106,19 +135,8 @@ export const CardFace = ({
       <View style={styles.line}>
         {age}
         {notes}
-        <View style={styles.end}>
-          {outcomeLabel ? (
-            <Text
-              variant="label"
-              color={placed ? 'goodInk' : 'badInk'}
-              numberOfLines={1}
-            >
-              {outcomeLabel}
-            </Text>
-          ) : (
-            selected === undefined && <CardPrompt card={card} />
-          )}
-        </View>
+        {sentIcon}
+        <View style={styles.end}>{interviewItem ?? outcomeItem}</View>
       </View>
     </>
   );

@@ -2,7 +2,9 @@ import { fullName, type Application } from '@deskhand/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Dialog, MenuSheet, Sheet } from '../../../components';
-import { useQueue } from '../../../hooks';
+import { useAppSelector, useQueue } from '../../../hooks';
+import { useScreens } from '../../../navigation/useScreens';
+import { selectUpcomingInterviews } from '../../interviews/selectors';
 import { NoteSheet } from '../../notes/NoteSheet';
 import { Timeline } from '../../timeline/Timeline';
 
@@ -11,7 +13,12 @@ type Props = { visible: boolean; card: Application; onClose(): void };
 /** The Move sheet's menu, and what each of its items opens. */
 export const CardMenu = ({ visible, card, onClose }: Props): ReactElement => {
   const { t } = useTranslation();
+  const { open } = useScreens();
   const queue = useQueue();
+  const { id, jobId } = card;
+  const hasInterview = useAppSelector(
+    state => selectUpcomingInterviews(state, card).length > 0,
+  );
   const [chosen, setChosen] = useState<'note' | 'history' | 'remove'>();
   const close = (): void => setChosen(undefined);
   const name = fullName(card.candidate);
@@ -29,6 +36,16 @@ export const CardMenu = ({ visible, card, onClose }: Props): ReactElement => {
             icon: 'comment-plus-outline',
             label: t('pipeline.sheet.addNote'),
             onPress: () => setChosen('note'),
+          },
+          {
+            icon: 'send-outline',
+            label: t('shortlists.title'),
+            onPress: () => open('Shortlist', { jobId, cardIds: id }),
+          },
+          {
+            icon: 'calendar-plus',
+            label: t('interviews.book'),
+            onPress: () => open('Interview', { jobId, cardId: id }),
           },
           {
             icon: 'history',
@@ -62,7 +79,7 @@ export const CardMenu = ({ visible, card, onClose }: Props): ReactElement => {
         <Timeline
           recordType="candidate"
           recordId={card.candidateId}
-          jobId={card.jobId}
+          jobId={jobId}
         />
       </Sheet>
       <Dialog
@@ -71,14 +88,19 @@ export const CardMenu = ({ visible, card, onClose }: Props): ReactElement => {
         icon="account-remove-outline"
         hue="bad"
         title={t('pipeline.remove.title', { name })}
-        message={t('pipeline.remove.message')}
+        message={[
+          hasInterview && t('pipeline.remove.cancelsInterview'),
+          t('pipeline.remove.message'),
+        ]
+          .filter(Boolean)
+          .join(' ')}
         actions={[
           {
             label: t('common.remove'),
             variant: 'danger',
             onPress() {
               close();
-              queue('removeApplication', { params: { id: card.id } });
+              queue('removeApplication', { params: { id } });
             },
           },
         ]}

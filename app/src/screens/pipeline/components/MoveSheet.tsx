@@ -20,6 +20,7 @@ import {
   selectStages,
 } from '../../../redux/selectors';
 import { spacing } from '../../../theme';
+import { ClientActivityRows } from './ClientActivityRows';
 import { PlacementRows } from './PlacementRows';
 import { StageChoices } from './StageChoices';
 
@@ -29,6 +30,7 @@ type Props = {
   /** Shown under the stages for a single card. */
   actions: Action[];
   onChoose(stage: Stage, reason?: string): void;
+  onSetTime(stage: Stage): void;
   onUndo(card: Application): void;
   onMenu(): void;
   onClose(): void;
@@ -39,6 +41,7 @@ export const MoveSheet = ({
   cards,
   actions,
   onChoose,
+  onSetTime,
   onUndo,
   onMenu,
   onClose,
@@ -64,6 +67,7 @@ export const MoveSheet = ({
       cards={cards}
       current={current}
       onChoose={onChoose}
+      onSetTime={onSetTime}
     />
   );
 
@@ -127,6 +131,9 @@ export const MoveSheet = ({
           message={t('pipeline.sheet.movedFrom', { stage: cameFrom.name })}
           action={{ label: t('common.undo'), onPress: () => onUndo(card) }}
         />
+      )}
+      {current && (
+        <ClientActivityRows card={card} stage={current} onNavigate={onClose} />
       )}
       {current?.kind === 'placed' && (
         <PlacementRows card={card} job={job} onLeave={onClose} />

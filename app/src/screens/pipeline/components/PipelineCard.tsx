@@ -3,10 +3,12 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { chosenProps, Touchable } from '../../../components';
 import { daysSince } from '../../../format';
+import { i18n } from '../../../i18n';
 import { makeStyles, radius, shadows } from '../../../theme';
 import { cardGap, cardHeight, cardPadding, type CardShape } from '../cardSize';
 import { cardActionLabels, formatAge } from '../cardWords';
 import { selfContained } from '../platformProps';
+import { useClientActivity } from '../useClientActivity';
 import { CardFace } from './CardFace';
 
 /** These keep their identity, so that a card renders only when it changes. */
@@ -33,11 +35,15 @@ export const PipelineCard = memo(
     const styles = useStyles();
     const { card, stage, shape, selected } = face;
     const selecting = selected !== undefined;
+    const clientActivity = useClientActivity(card);
+    const time = clientActivity.interviewTime;
     const label = [
       fullName(card.candidate),
       card.candidate.title,
       stage.name,
       formatAge(daysSince(card.movedAt)),
+      clientActivity.isSentToClient && i18n.t('shortlists.sentAloud'),
+      time && i18n.t('interviews.at', { time }),
     ];
 
     return (
@@ -73,7 +79,7 @@ export const PipelineCard = memo(
           ]}
           activeStyle={styles.active}
         >
-          <CardFace {...face} />
+          <CardFace {...face} {...clientActivity} />
         </Touchable>
       </View>
     );

@@ -1,17 +1,21 @@
-import { maxCardsPerMove } from '@deskhand/core';
+import { maxCardsPerMove, maxShortlistSize } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Button,
   FooterBar,
   useLargeText,
   useWideWindow,
 } from '../../../components';
+import { useToast } from '../../../context/ToastContext';
+import { useScreens } from '../../../navigation/useScreens';
 import { spacing } from '../../../theme';
+import { useBulkEmailSelection } from '../../bulk/email/useBulkEmailSelection';
 import type { BoardState } from '../useBoard';
 
 type Props = {
+  jobId: string;
   board: BoardState;
   selectedIds: ReadonlySet<string>;
   onMove(): void;
@@ -20,11 +24,15 @@ type Props = {
 const roomForIcon = 360;
 
 export const SelectionBar = ({
+  jobId,
   board,
   selectedIds,
   onMove,
 }: Props): ReactElement => {
   const { t } = useTranslation();
+  const { open } = useScreens();
+  const { showToast } = useToast();
+  const { openBulkEmail } = useBulkEmailSelection();
   const wide = useWideWindow();
   const { width } = useWindowDimensions();
   const stacked = useLargeText();
@@ -44,29 +52,76 @@ export const SelectionBar = ({
   const hasAll =
     selectedIds.size > 0 && allIds.every(id => selectedIds.has(id));
 
+  const disabled = selectedIds.size === 0;
+  const hasIcons = width >= roomForIcon;
+  const rowStyle = stacked ? styles.stack : styles.row;
+  const growStyle = !wide && !stacked && styles.grows;
+
+  function emailSelection(): void {
+    const candidateIds = board.cards
+      .filter(card => selectedIds.has(card.id))
+      .map(card => card.candidateId);
+    openBulkEmail({ candidateIds, jobId });
+  }
+
+  function sendToClient(): void {
+    if (selectedIds.size > maxShortlistSize) {
+      showToast({
+        tone: 'info',
+        message: t('shortlists.tooMany', { most: maxShortlistSize }),
+      });
+    } else {
+      open('Shortlist', { jobId, cardIds: [...selectedIds].join() });
+    }
+  }
+
   return (
-    <FooterBar style={!stacked && styles.bar}>
-      <Button
-        variant="outline"
-        label={t(hasAll ? 'common.clear' : 'pipeline.select.all')}
-        onPress={() => board.select(hasAll ? [] : [...selectedIds, ...allIds])}
-      />
-      <Button
-        icon={width >= roomForIcon ? 'swap-horizontal' : undefined}
-        label={
-          selectedIds.size > 0
-            ? t('pipeline.moveMany', { count: selectedIds.size })
-            : t('pipeline.move')
-        }
-        disabled={selectedIds.size === 0}
-        onPress={onMove}
-        style={!wide && !stacked && styles.main}
-      />
+    <FooterBar style={wide && !stacked && styles.wide}>
+      <View style={rowStyle}>
+        <Button
+          variant="tint"
+          icon={hasIcons ? 'email-outline' : undefined}
+          label={t('bulk.email.action')}
+          disabled={disabled}
+          onPress={emailSelection}
+          style={growStyle}
+        />
+        <Button
+          variant="tint"
+          icon={hasIcons ? 'send-outline' : undefined}
+          label={t('shortlists.title')}
+          disabled={disabled}
+          onPress={sendToClient}
+          style={growStyle}
+        />
+      </View>
+      <View style={rowStyle}>
+        <Button
+          variant="outline"
+          label={t(hasAll ? 'common.clear' : 'pipeline.select.all')}
+          onPress={() =>
+            board.select(hasAll ? [] : [...selectedIds, ...allIds])
+          }
+        />
+        <Button
+          icon={hasIcons ? 'swap-horizontal' : undefined}
+          label={
+            disabled
+              ? t('pipeline.move')
+              : t('pipeline.moveMany', { count: selectedIds.size })
+          }
+          disabled={disabled}
+          onPress={onMove}
+          style={growStyle}
+        />
+      </View>
     </FooterBar>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.md },
-  main: { flex: 1 },
+  wide: { flexDirection: 'row', justifyContent: 'space-between' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stack: { gap: spacing.sm },
+  grows: { flexGrow: 1, flexShrink: 1 },
 });

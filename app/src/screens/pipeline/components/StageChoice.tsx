@@ -3,7 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { Dot, MetaItem, Pill, Text, Touchable } from '../../../components';
+import {
+  Dot,
+  IconButton,
+  MetaItem,
+  Pill,
+  Text,
+  Touchable,
+} from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { makeStyles, spacing, type Hue } from '../../../theme';
 import { selectMoveNote } from '../../triggers/mailWords';
@@ -14,9 +21,10 @@ type Props = {
   cards: Application[];
   isCurrent: boolean;
   isNext: boolean;
-  /** What else to know of this move, besides its mail. */
+  /** What else to know of this move, trailingActions its mail. */
   note: ReactNode;
   onPress(): void;
+  onSetTime?(): void;
 };
 
 export const StageChoice = ({
@@ -27,6 +35,7 @@ export const StageChoice = ({
   isNext,
   note,
   onPress,
+  onSetTime,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -38,41 +47,70 @@ export const StageChoice = ({
   const mailColor = isNext ? 'brandInk' : 'inkSoft';
 
   return (
-    <Touchable
-      feedback="tint"
-      aria-label={isCurrent ? undefined : label.filter(Boolean).join(', ')}
-      disabled={isCurrent}
-      onPress={onPress}
-      style={[styles.row, isCurrent && styles.current, isNext && styles.next]}
+    <View
+      style={[
+        styles.container,
+        isCurrent && styles.current,
+        isNext && styles.next,
+      ]}
     >
-      <Dot hue={hue} />
-      <View style={styles.name}>
-        <Text
-          variant="lead"
-          color={isCurrent ? 'inkSoft' : 'ink'}
-          style={styles.shrinks}
-        >
-          {stage.name}
-        </Text>
-        {isNext && <Pill solid hue="brand" label={t('pipeline.sheet.next')} />}
-      </View>
-      <View style={styles.notes}>
-        {mail && (
-          <MetaItem
-            icon={mail.sends ? 'email-outline' : 'email-off-outline'}
-            color={mail.sends ? mailColor : 'amberInk'}
-            label={mail.shown}
-            numberOfLines={2}
+      <Touchable
+        feedback="tint"
+        aria-label={isCurrent ? undefined : label.filter(Boolean).join(', ')}
+        disabled={isCurrent}
+        onPress={onPress}
+        style={styles.row}
+      >
+        <Dot hue={hue} />
+        <View style={styles.name}>
+          <Text
+            variant="lead"
+            color={isCurrent ? 'inkSoft' : 'ink'}
+            style={styles.shrinks}
+          >
+            {stage.name}
+          </Text>
+          {isNext && (
+            <Pill solid hue="brand" label={t('pipeline.sheet.next')} />
+          )}
+        </View>
+        <View style={styles.notes}>
+          {mail && (
+            <MetaItem
+              icon={mail.sends ? 'email-outline' : 'email-off-outline'}
+              color={mail.sends ? mailColor : 'amberInk'}
+              label={mail.shown}
+              numberOfLines={2}
+            />
+          )}
+          {note}
+        </View>
+      </Touchable>
+      {onSetTime && (
+        <View style={styles.trailingAction}>
+          <IconButton
+            icon="calendar-plus"
+            color="brandInk"
+            size={22}
+            label={t('interviews.moveAndSet', { stage: stage.name })}
+            onPress={onSetTime}
           />
-        )}
-        {note}
-      </View>
-    </Touchable>
+        </View>
+      )}
+    </View>
   );
 };
 
 const useStyles = makeStyles(colors => ({
+  container: { flexDirection: 'row' },
+  trailingAction: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderLeftWidth: 1,
+    borderColor: colors.line,
+  },
   row: {
+    flex: 1,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

@@ -19,6 +19,8 @@ type Props = {
   /** The stage that all the cards are in, if they share one. */
   current: Stage | undefined;
   onChoose(stage: Stage, reason?: string): void;
+  /** Moves a single card to `stage` and opens the interview form. */
+  onSetTime(stage: Stage): void;
 };
 
 export const StageChoices = ({
@@ -26,6 +28,7 @@ export const StageChoices = ({
   cards,
   current,
   onChoose,
+  onSetTime,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const stages = useAppSelector(selectStages);
@@ -62,6 +65,11 @@ export const StageChoices = ({
             isNext={stage === next}
             note={noteOn(stage)}
             onPress={() => onChoose(stage)}
+            onSetTime={
+              stage.isInterview && stage !== current && cards.length === 1
+                ? () => onSetTime(stage)
+                : undefined
+            }
           />
           {stage === rejected && stage !== current && (
             <View style={styles.reasons}>

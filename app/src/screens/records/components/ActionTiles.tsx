@@ -28,6 +28,7 @@ export const ActionTiles = ({ actions }: Props): ReactElement => {
             onPress={() => onPress()}
             style={[
               styles.tile,
+              actions.length > 4 && styles.narrowTile,
               inPairs && styles.half,
               disabled && styles.disabled,
             ]}
@@ -63,6 +64,7 @@ const useStyles = makeStyles(colors => ({
     borderRadius: radius.control,
     backgroundColor: colors.brandWash,
   },
+  narrowTile: { minWidth: '15%' },
   half: { minWidth: '40%' },
   disabled: { backgroundColor: colors.well, opacity: 0.7 },
 }));

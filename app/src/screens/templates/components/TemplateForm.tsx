@@ -2,29 +2,21 @@ import {
   errorsIn,
   placeholders,
   templateFieldsSchema,
-  type Placeholder,
   type Template,
 } from '@deskhand/core';
-import { useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import {
-  Chip,
-  ChipRow,
-  Field,
-  keepFocusProps,
-  type FieldProps,
-} from '../../../components';
+import { Field } from '../../../components';
 import { FormScreen } from '../../../components/connected';
 import { useDesk } from '../../../context/DeskContext';
 import { useToast } from '../../../context/ToastContext';
 import { useFields } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { DeleteTemplate } from './DeleteTemplate';
+import { PlaceholderFields } from './PlaceholderFields';
 import { TemplatePreview } from './TemplatePreview';
 
 type Props = { template: Template | undefined };
-type Cursor = { field: 'subject' | 'body'; start: number; end: number };
 
 export const TemplateForm = ({ template }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -35,31 +27,6 @@ export const TemplateForm = ({ template }: Props): ReactElement => {
   const form = useFields({ name, subject, body }, values =>
     errorsIn(templateFieldsSchema, values),
   );
-  const cursor = useRef<Cursor>({
-    field: 'body',
-    start: body.length,
-    end: body.length,
-  });
-  // Holds the cursor after an insertion, until the user moves it or types.
-  const [placed, setPlaced] = useState<Cursor>();
-
-  const followCursor = (field: Cursor['field']): Partial<FieldProps> => ({
-    selection: placed?.field === field ? placed : undefined,
-    onChange: () => setPlaced(undefined),
-    onSelectionChange({ nativeEvent: { selection } }) {
-      cursor.current = { field, ...selection };
-      setPlaced(undefined);
-    },
-  });
-
-  function insert(placeholder: Placeholder): void {
-    const { field, start, end } = cursor.current;
-    const text = form.values[field];
-    const head = `${text.slice(0, start)}{{${placeholder}}}`;
-    form.set(field, head + text.slice(end));
-    cursor.current = { field, start: head.length, end: head.length };
-    setPlaced(cursor.current);
-  }
 
   const save = (): Promise<void> =>
     form.submit(async values => {
@@ -79,34 +46,14 @@ export const TemplateForm = ({ template }: Props): ReactElement => {
       actions={template && <DeleteTemplate template={template} />}
     >
       <Field label={t('templates.name')} {...form.text('name', 'subject')} />
-      <Field
-        label={t('templates.subject')}
-        {...form.text('subject', 'body')}
-        {...followCursor('subject')}
+      <PlaceholderFields
+        subject={{
+          label: t('templates.subject'),
+          ...form.text('subject', 'body'),
+        }}
+        body={{ label: t('templates.body'), ...form.text('body') }}
+        availablePlaceholders={placeholders}
       />
-      <View>
-        <Field
-          multiline
-          label={t('templates.body')}
-          hint={t('templates.insertHint')}
-          {...form.text('body')}
-          {...followCursor('body')}
-        />
-        <ChipRow wrap>
-          {placeholders.map(placeholder => {
-            const label = t(`templates.placeholders.${placeholder}`);
-            return (
-              <Chip
-                key={placeholder}
-                label={label}
-                aria-label={t('templates.insert', { name: label })}
-                onPress={() => insert(placeholder)}
-                {...keepFocusProps}
-              />
-            );
-          })}
-        </ChipRow>
-      </View>
       {form.values.body ? <TemplatePreview template={form.values} /> : null}
     </FormScreen>
   );

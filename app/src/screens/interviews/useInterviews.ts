@@ -1,0 +1,25 @@
+import { maxPageSize } from '@deskhand/core';
+import { useEffect, useEffectEvent } from 'react';
+import { toDay } from '../../format';
+import { useAppSelector, usePagedRead, type Read } from '../../hooks';
+import { useToday } from '../notes/useToday';
+import { selectInterviewsWithCards, type InterviewWithCard } from './selectors';
+
+/** Cached interviews from today onwards, filtered by `ownerId` if given. Fetches every page. */
+export function useInterviews(ownerId: string | undefined): {
+  interviews: InterviewWithCard[];
+  read: Read<unknown>;
+} {
+  const today = useToday();
+  const read = usePagedRead('listInterviews', {
+    query: { limit: maxPageSize },
+  });
+  const loadNextPage = useEffectEvent(read.loadMore);
+  useEffect(() => loadNextPage(), [read.items]);
+  const interviews = useAppSelector(selectInterviewsWithCards).filter(
+    interview =>
+      toDay(interview.startsAt) >= today &&
+      (!ownerId || interview.ownerId === ownerId),
+  );
+  return { interviews, read };
+}

@@ -1,0 +1,4 @@
+export * from './contactDetails';
+export * from './routes';
+export * from './submission';
+export * from './summary';
