@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { readSettings } from './settings';
 import { startTestServer } from './testing';
@@ -44,4 +45,17 @@ test.each([
     headers: { 'x-forwarded-for': '198.51.100.1, 203.0.113.9, 10.0.0.7' },
   });
   expect(await answer.text()).toBe(ip);
+});
+
+test('an empty environment gives the documented defaults', () => {
+  expect(readSettings({})).toMatchObject({
+    port: 4280,
+    bindAddress: '127.0.0.1',
+    dataDir: resolve('deskhand-data'),
+    inboundPort: 2525,
+    inboundBindAddress: '127.0.0.1',
+    inboundDomain: 'deskhand.localhost',
+    agencyCreators: ['*'],
+    requestsPerMinute: 1200,
+  });
 });
