@@ -17,6 +17,9 @@ import { createResumeReader } from './resumes';
 import type { Settings } from './settings';
 import { startTaskRunner, type TaskRunner } from './tasks/runner';
 
+/** Node's default of 511 overflows when all phones reconnect after a restart. */
+const listenBacklog = 4_096;
+
 export type ServerParts = {
   database?: Database;
   clock?: Clock;
@@ -59,7 +62,11 @@ export async function startServer(
     createListenErrorHandler('mail'),
   );
   const url = await app
-    .listen({ port: settings.port, host: settings.bindAddress })
+    .listen({
+      port: settings.port,
+      host: settings.bindAddress,
+      backlog: listenBacklog,
+    })
     .catch(createListenErrorHandler('http'));
   const runner = startTaskRunner(backend, tasks);
   const relaying = relaySignals(database);

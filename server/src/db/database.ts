@@ -26,17 +26,29 @@ export type Database = {
   signals: EventEmitter;
   /** Aborts when the server starts to shut down, which ends every wait on `signals`. */
   closing: AbortController;
+  /** Called when `closing` aborts. Unlike AbortSignal listeners, entries are added and removed in O(1). */
+  closeListeners: Set<() => void>;
 };
 
 /** The settings that say where the database is. */
 export type DatabasePlace = { dataDir: string; databaseUrl?: string };
 
-function assemble(engine: Engine, dialect: Dialect): Database {
+function createDatabase(engine: Engine, dialect: Dialect): Database {
   const closing = new AbortController();
   const signals = new EventEmitter();
-  // Each waiting phone is a listener.
+  const closeListeners = new Set<() => void>();
+  closing.signal.addEventListener('abort', () =>
+    closeListeners.forEach(listener => listener()),
+  );
+  // Each long poll adds a listener.
   EventEmitter.setMaxListeners(Infinity, signals, closing.signal);
-  return { root: new Kysely<Schema>({ dialect }), engine, signals, closing };
+  return {
+    root: new Kysely<Schema>({ dialect }),
+    engine,
+    signals,
+    closing,
+    closeListeners,
+  };
 }
 
 const getSqlitePath = (dataDir: string): string =>
@@ -44,7 +56,7 @@ const getSqlitePath = (dataDir: string): string =>
 
 export function connectSqlite(file: string | undefined): Database {
   try {
-    return { ...assemble(sqlite, sqliteDialect(file)), file };
+    return { ...createDatabase(sqlite, sqliteDialect(file)), file };
   } catch (cause) {
     throw SetupError.because("The database in DATA_DIR can't be opened", cause);
   }
@@ -59,7 +71,7 @@ export async function connectDatabase({
     return connectSqlite(getSqlitePath(dataDir));
   }
   await checkPostgres(url);
-  return { ...assemble(postgres, postgresDialect(url)), url };
+  return { ...createDatabase(postgres, postgresDialect(url)), url };
 }
 
 /** Like `connectDatabase`, but returns undefined instead of creating a SQLite file. */

@@ -1,9 +1,9 @@
 import type { Database } from './database';
 import { prepared } from './prepared';
 
-type Seen = { id: string; version: number };
+type AgencyVersion = { id: string; version: number };
 
-const findLaterChange = prepared((db, { id, version }: Seen) =>
+const findLaterChange = prepared((db, { id, version }: AgencyVersion) =>
   db
     .selectFrom('changes')
     .select('version')
@@ -12,30 +12,30 @@ const findLaterChange = prepared((db, { id, version }: Seen) =>
     .limit(1),
 );
 
-/** Resolves when the agency has a change past the version seen, at the timeout, or on shutdown. */
+/** Resolves when the agency has a change after `agency.version`, after `timeoutMs`, or on shutdown. */
 export function waitForChange(
-  { root, signals, closing }: Database,
-  agency: Seen,
+  { root, signals, closing, closeListeners }: Database,
+  agency: AgencyVersion,
   timeoutMs: number,
 ): Promise<void> {
   if (closing.signal.aborted) {
     return Promise.resolve();
   }
   return new Promise(resolve => {
-    const wake = (): void => {
+    const stopWaiting = (): void => {
       clearTimeout(timer);
-      signals.off(agency.id, wake);
-      closing.signal.removeEventListener('abort', wake);
-      // The writer's own answer goes out first.
+      signals.off(agency.id, stopWaiting);
+      closeListeners.delete(stopWaiting);
+      // Deferred, so that the writer's response is sent first.
       setImmediate(resolve);
     };
-    const timer = setTimeout(wake, timeoutMs);
-    signals.on(agency.id, wake);
-    closing.signal.addEventListener('abort', wake);
-    // Look only after subscribing, so that no commit falls in between.
+    const timer = setTimeout(stopWaiting, timeoutMs);
+    signals.on(agency.id, stopWaiting);
+    closeListeners.add(stopWaiting);
+    // Query after subscribing, so that no commit is missed.
     findLaterChange(root, agency).then(
-      later => later.length > 0 && wake(),
-      wake,
+      later => later.length > 0 && stopWaiting(),
+      stopWaiting,
     );
   });
 }

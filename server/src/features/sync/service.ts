@@ -1,5 +1,6 @@
-import type { Change } from '@deskhand/core';
+import type { ApiError, Change } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
+import { listChangedIds, listChangeSizes } from '../../db/changeQueries';
 import { maxBacklog } from '../../db/prune';
 import { tables, type TableName } from '../../db/tables';
 import type { MemberRow } from '../../db/tables/accounts';
@@ -43,52 +44,62 @@ async function readChange(
   return { type: entity, id, version: row?.version ?? version, record };
 }
 
-/** The next records that changed, each as it is now. A page ends on a whole transaction. */
+function createExpiredCursorError(): ApiError {
+  return conflict(
+    'cursor_expired',
+    'This device is too far behind. Load the records again.',
+  );
+}
+
+/** Returns the version of the last transaction in the page that follows `afterVersion`. */
+async function getPageEndVersion(
+  db: AgencyDb,
+  afterVersion: number,
+): Promise<number> {
+  // Later writes go in the next page, so that `db.agency` is as recent as this page.
+  const lastVersion = db.agency.version;
+  const transactions = await listChangeSizes(db, { afterVersion, lastVersion });
+  let recordCount = 0;
+  let pageEndVersion = afterVersion;
+  for (const { version, size } of transactions) {
+    if (recordCount < pageSize) {
+      pageEndVersion = version;
+    }
+    recordCount += size;
+  }
+  if (recordCount > maxBacklog) {
+    throw createExpiredCursorError();
+  }
+  return pageEndVersion;
+}
+
+/** Returns the current state of records changed after the cursor `since`. A page never splits a transaction. */
 export async function readChanges(
   viewer: Viewer,
   since: string,
 ): Promise<ChangePage> {
   const { db } = viewer;
   const prefix = cursorPrefix(viewer);
-  const seen = since.startsWith(prefix)
+  const afterVersion = since.startsWith(prefix)
     ? Number(since.slice(prefix.length))
     : NaN;
-  const behind = db.agency.version - seen;
-  if (behind === 0) {
+  const versionLag = db.agency.version - afterVersion;
+  if (versionLag === 0) {
     return { cursor: since, changes: [] };
   }
-  const expired = conflict(
-    'cursor_expired',
-    'This device is too far behind. Load the records again.',
-  );
-  if (!(behind > 0 && behind <= maxBacklog)) {
-    throw expired;
+  if (
+    !Number.isInteger(afterVersion) ||
+    versionLag < 0 ||
+    versionLag > maxBacklog
+  ) {
+    throw createExpiredCursorError();
   }
-  const unseen = db
-    .selectFrom('changes')
-    .where('version', '>', seen)
-    // Later writes wait for the next page, so that `db.agency` is as new as this one.
-    .where('version', '<=', db.agency.version)
-    .orderBy('version');
-
-  let backlog = 0;
-  let last = seen;
-  for (const { version, size } of await unseen
-    .select(['version', 'size'])
-    .execute()) {
-    last = backlog < pageSize ? version : last;
-    backlog += size;
-  }
-  if (backlog > maxBacklog) {
-    throw expired;
-  }
+  const lastVersion = await getPageEndVersion(db, afterVersion);
+  const transactions = await listChangedIds(db, { afterVersion, lastVersion });
 
   let agencyChanged = false;
   const latest = new Map<string, [TableName, string, number]>();
-  for (const { version, touched } of await unseen
-    .select(['version', 'touched'])
-    .where('version', '<=', last)
-    .execute()) {
+  for (const { version, touched } of transactions) {
     for (const [name, ids] of JSON.parse(touched) as Touched) {
       if (name === 'agencies') {
         agencyChanged = true;
@@ -104,5 +115,5 @@ export async function readChanges(
       changes.push(change);
     }
   }
-  return { cursor: prefix + last, changes, agencyChanged };
+  return { cursor: prefix + lastVersion, changes, agencyChanged };
 }

@@ -95,3 +95,12 @@ test.each([
     problem: { code: 'cursor_expired' },
   });
 });
+
+test('a cursor with a fractional version is rejected as expired', async () => {
+  const user = await foundAgency(server);
+  const { cursor } = await user.call('getChanges');
+  const since = cursor.replace(/\d+$/, '0.5');
+  expect((await user.attempt('getChanges', { query: { since } })).status).toBe(
+    409,
+  );
+});
