@@ -1,6 +1,8 @@
+import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { parse } from 'dotenv';
 import { expect, onTestFinished, test } from 'vitest';
-import { readSettings } from './settings';
+import { environmentSchema, readSettings } from './settings';
 import { startTestServer } from './testing';
 
 const PUBLIC_URL = 'https://desk.example.com';
@@ -58,4 +60,29 @@ test('an empty environment gives the documented defaults', () => {
     agencyCreators: ['*'],
     requestsPerMinute: 1200,
   });
+});
+
+/** Maps each setting in the tables of docs/settings.md to its Default cell. */
+function readDocumentedDefaults() {
+  const page = readFileSync('docs/settings.md', 'utf8');
+  const rows = [...page.matchAll(/^\| `(\w+)` +\| (.+?) +\|/gm)];
+  return Object.fromEntries(rows.map(([, name, value]) => [name, value]));
+}
+
+test('docs/settings.md lists exactly the settings that exist', () => {
+  expect(Object.keys(readDocumentedDefaults()).sort()).toEqual(
+    Object.keys(environmentSchema.shape).sort(),
+  );
+});
+
+test.each(Object.entries(environmentSchema.parse({})))(
+  'docs/settings.md gives the default of %s',
+  (name, value) => {
+    expect(readDocumentedDefaults()[name]).toBe(`\`${value}\``);
+  },
+);
+
+test('deploy/example.env is valid for a public server', () => {
+  const settings = readSettings(parse(readFileSync('deploy/example.env')));
+  expect(settings.exposed).toBe(true);
 });

@@ -34,7 +34,7 @@ const proxy = z.union([
   z.union([z.cidrv4(), z.cidrv6()]).refine(range => !range.endsWith('/0')),
 ]);
 
-const environmentSchema = z.object({
+export const environmentSchema = z.object({
   PORT: port.default(4280),
   BIND_ADDRESS: z.string().default('127.0.0.1'),
   PUBLIC_URL: webAddress
