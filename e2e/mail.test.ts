@@ -97,3 +97,29 @@ test('a draft survives a restart, and mail written offline goes on reconnecting'
   expect((await mailbox.take(email)).text).toMatch('Second floor');
   await expectText(phone, 'Everything has been sent');
 });
+
+test('a forward includes the original attachment and a newly added one', async () => {
+  const maya = await foundAgency(server);
+  const { threadId } = await addMail(server, maya, {
+    attachments: [{ filename: 'rota.txt', content: 'Nights' }],
+  });
+  const phone = await openPhone(maya, `inbox/thread/${threadId}`);
+  await tap(phone, 'Forward');
+  await fill(phone, 'To', 'omar@example.com');
+  const [fileChooser] = await Promise.all([
+    phone.waitForEvent('filechooser'),
+    tap(phone, 'Attach files'),
+  ]);
+  await fileChooser.setFiles({
+    name: 'rates.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('Hourly'),
+  });
+  await expectText(phone, /^rates\.txt ·/);
+  await tap(phone, 'Send');
+
+  expect((await mailbox.take('omar@example.com')).attachments).toMatchObject([
+    { filename: 'rota.txt', content: Buffer.from('Nights') },
+    { filename: 'rates.txt', content: Buffer.from('Hourly') },
+  ]);
+});

@@ -1,12 +1,12 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { chmodSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir, userInfo } from 'node:os';
 import { join } from 'node:path';
 import { ImapFlow } from 'imapflow';
 import { createTransport, type SendMailOptions } from 'nodemailer';
 import { afterAll, vi } from 'vitest';
+import { findFreePorts } from '../../dev/support/freePorts';
 
 type Mail = SendMailOptions & { folder?: string; arrivedAt?: Date };
 
@@ -27,14 +27,6 @@ type Dovecot = {
 };
 
 const password = 'only-for-tests';
-
-async function findFreePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 function buildConfig(directory: string, port: number, tlsPort: number): string {
   // Dovecot refuses to read mail as root.
@@ -89,10 +81,9 @@ export async function startDovecot({ tls = false } = {}): Promise<Dovecot> {
     cwd: directory,
     stdio: 'pipe',
   });
-  const [port, tlsPort] = await Promise.all([
-    findFreePort(),
-    tls ? findFreePort() : 0,
-  ]);
+  const [port, secondPort] = await findFreePorts(2);
+  // Port 0 disables a Dovecot listener.
+  const tlsPort = tls ? secondPort : 0;
   const configFile = join(directory, 'dovecot.conf');
   writeFileSync(configFile, buildConfig(directory, port, tlsPort));
   const child = spawn('/usr/sbin/dovecot', ['-F', '-c', configFile], {

@@ -53,7 +53,3 @@ export const selectDrafts: (state: RootState) => NamedDraft[] = createSelector(
       .map(([id, draft]) => ({ ...(draft as MailDraft), id }))
       .filter(isWorthKeeping),
 );
-
-/** For lists, where a placeholder that is still to be filled reads as a gap. */
-export const withGaps = (text: string): string =>
-  text.replace(/\{\{.{0,42}?\}\}/g, '…');

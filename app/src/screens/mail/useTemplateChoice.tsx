@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components';
 import { useTemplates } from '../templates/useTemplates';
-import { withGaps } from './drafts';
+import { formatSubjectPreview } from './formatSubjectPreview';
 import type { Writing } from './useMailDraft';
 
 type TemplateChoice = {
@@ -50,7 +50,7 @@ export function useTemplateChoice(
     options: templates.map(template => ({
       value: template.id,
       label: template.name,
-      detail: withGaps(renderTemplate(template, subjects).subject),
+      detail: formatSubjectPreview(renderTemplate(template, subjects).subject),
     })),
     quickReplies: templates
       .filter(isComplete)

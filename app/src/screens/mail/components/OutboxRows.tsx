@@ -1,11 +1,12 @@
 import { fullName, type EmailMessage } from '@deskhand/core';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, MetaItem, Row } from '../../../components';
+import { Avatar, Button, MetaItem, Row, Text } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { useIdBesideList, useScreens } from '../../../navigation/useScreens';
 import { selectRecords } from '../../../redux/selectors';
-import { withGaps, type NamedDraft } from '../drafts';
+import type { NamedDraft } from '../drafts';
+import { formatSubjectPreview } from '../formatSubjectPreview';
 import { selectPersonFinder } from '../selectors';
 import { useUnsentActions } from '../useUnsentActions';
 import { SendStatus } from './SendStatus';
@@ -31,7 +32,7 @@ const OutboxRow = ({
     <Row
       leading={<Avatar name={name} />}
       title={others.length > 0 ? `${name} +${others.length}` : name}
-      subtitle={withGaps(subject) || t('inbox.noSubject')}
+      subtitle={formatSubjectPreview(subject) || t('inbox.noSubject')}
       numberOfLines={1}
       {...row}
     />
@@ -43,13 +44,14 @@ export const UnsentRow = ({ email }: { email: EmailMessage }): ReactElement => {
   const { open } = useScreens();
   const { retry } = useUnsentActions();
   const selected = useIdBesideList() === email.threadId;
+  const hasFailed = email.status === 'failed';
   return (
     <OutboxRow
       mail={email}
       selected={selected}
       onPress={() => open('Thread', { id: email.threadId })}
       action={
-        email.status === 'failed' && (
+        hasFailed && (
           <Button
             variant="tint"
             label={t('common.retry')}
@@ -59,6 +61,11 @@ export const UnsentRow = ({ email }: { email: EmailMessage }): ReactElement => {
       }
     >
       <SendStatus email={email} />
+      {hasFailed && email.failure ? (
+        <Text variant="meta" color="inkSoft" numberOfLines={4}>
+          {email.failure}
+        </Text>
+      ) : null}
     </OutboxRow>
   );
 };

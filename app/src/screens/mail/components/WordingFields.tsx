@@ -30,7 +30,9 @@ export const WordingFields = ({ writing, onSend }: Props): ReactElement => {
       /^(job|client)\./.test(name),
     );
 
-  function fieldFor(field: 'subject' | 'bodyText'): Omit<FieldProps, 'label'> {
+  function getFieldProps(
+    field: 'subject' | 'bodyText',
+  ): Omit<FieldProps, 'label'> {
     const placeholder = findBraces(draft[field]);
     return {
       value: draft[field],
@@ -65,11 +67,12 @@ export const WordingFields = ({ writing, onSend }: Props): ReactElement => {
       {needsJob && (
         <JobField
           label={t('mail.job')}
+          emptyHint={t('mail.jobHint')}
           job={subjects.job ?? null}
           onChange={job => change({ jobId: job?.id ?? null })}
         />
       )}
-      <Field label={t('mail.subject')} {...fieldFor('subject')} />
+      <Field label={t('mail.subject')} {...getFieldProps('subject')} />
       <Field
         multiline
         minLines={7}
@@ -79,7 +82,7 @@ export const WordingFields = ({ writing, onSend }: Props): ReactElement => {
           signature &&
           t('mail.signed', { signature: joinDetails(...signature.split('\n')) })
         }
-        {...fieldFor('bodyText')}
+        {...getFieldProps('bodyText')}
       />
       {draft.forwardId ? (
         <MetaItem icon="share-outline" label={t('mail.forwarded')} />

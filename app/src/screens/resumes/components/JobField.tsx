@@ -8,6 +8,8 @@ import { useJobList } from '../../jobs/useJobList';
 type Props = {
   job: Job | null;
   label?: string;
+  /** Shown while `job` is null. */
+  emptyHint?: string;
   isSuggested?: boolean;
   onChange: (job: Job | null) => void;
 };
@@ -17,6 +19,7 @@ const statuses = jobStatusSchema.options.filter(takesCandidates);
 export const JobField = ({
   job,
   label,
+  emptyHint,
   isSuggested,
   onChange,
 }: Props): ReactElement => {
@@ -29,7 +32,10 @@ export const JobField = ({
   return (
     <SelectField
       label={label ?? t('resumes.job')}
-      hint={joinDetails(job?.clientName, isSuggested && t('resumes.suggested'))}
+      hint={joinDetails(
+        job ? job.clientName : emptyHint,
+        isSuggested && t('resumes.suggested'),
+      )}
       value={job?.id ?? 'none'}
       options={[
         { value: 'none', label: t('resumes.noJob') },
