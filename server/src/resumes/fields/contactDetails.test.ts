@@ -95,6 +95,7 @@ test.each([
   ['Preferred job location: Leeds', null],
   ['Address:\n4 Mill Lane\nYork', 'York'],
   ['Born 4 May 1988 in Lisbon\nNationality: Portugal', null],
+  ['gem@example.com | Gemma-Hartley', null],
   ['Java, SQL, Python', null],
   ['gem@example.com | LinkedIn | Remote | British', null],
   ['Nurse at Pellam Hospital, Exeter', null],
@@ -117,6 +118,11 @@ test.each([
     otherEmails: [],
     otherPhones: [],
   });
+});
+
+test('asks for review of a partly redacted phone number', () => {
+  const { fields } = under('Mobile: +49 176 555 *** **');
+  expect(fields.phone.confidence).toBeLessThan(0.5);
 });
 
 describe('the mail as evidence', () => {

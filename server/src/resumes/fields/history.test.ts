@@ -90,6 +90,12 @@ test.each([
     ['Cocinero @ Restaurante Sol'],
   ],
   ['### Orlan as a Site Manager\t2019 - 2024', ['Site Manager @ Orlan']],
+  ['### Orlan I Dayton, OH\t2019 - 2024\nCashier', ['Cashier @ Orlan']],
+  [
+    '### Site Manager, Orlan\n• Ran sites\n### Joiner, Brixley\t2015 - 2019',
+    twoJobs,
+  ],
+  ['### Orlan\t2019 - 2024\nPhlebotomist', ['Phlebotomist @ Orlan']],
   ['### Halifax\t2019 - 2024\nCashier', ['Cashier @ Halifax']],
 ])('reads the jobs in %j', (history, jobs) => {
   const { employments } = parseTyped(
@@ -105,6 +111,8 @@ test.each([
   ['Payroll Officer at Orlan | CIPP', 'Payroll Officer'],
   ['Sr. Software Engineer', 'Sr. Software Engineer'],
   ['360 Excavator Operator', '360 Excavator Operator'],
+  ['Lead Sales\nSpecialist', 'Lead Sales Specialist'],
+  ['Site Manager\nJoiner', 'Site Manager'],
   ['Site Carpenter', 'Site Carpenter'],
   ['Current role: Ward Sister', 'Ward Sister'],
   ['Title: Mrs', 'Porter'],

@@ -2,7 +2,11 @@ import type { Cell, Line } from '../document';
 import { findHeadingKind } from '../phrases/headings';
 import { isKnownSkill, isTool } from '../phrases/skillVocabulary';
 import { trimSeparators } from '../text';
-import { isAboutSomethingElse, readSkillItems } from './skillItems';
+import {
+  isAboutSomethingElse,
+  isProficiencyLevel,
+  readSkillItems,
+} from './skillItems';
 
 const skillInItself =
   /^(?:communication|leadership|management|organi|interpersonal|computer|IT )/i;
@@ -18,7 +22,8 @@ function opensWithCaption(
     !first ||
     isList(first.text) ||
     /:./.test(first.text) ||
-    isKnownSkill(first.text)
+    isKnownSkill(first.text) ||
+    isProficiencyLevel(second?.text ?? next?.text ?? '')
   ) {
     return false;
   }

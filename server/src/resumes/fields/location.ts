@@ -2,6 +2,7 @@ import { maxBy } from '../lists';
 import { isContactLine, type Outline } from '../outline/outline';
 import type { Piece } from '../outline/pieces';
 import { readAddress, type Address } from '../phrases/address';
+import { echoOfName } from '../phrases/personName';
 import { roleLeaning } from '../phrases/wording';
 import { groupAddressLines, holdsContactDetail } from './addressLines';
 import { doubtful, foundIn, type Found } from './found';
@@ -120,7 +121,10 @@ export function findLocation(
     const [town = ''] = address?.place.toLowerCase().split(',') ?? [];
     const piece =
       group.find(({ text }) => text.toLowerCase().includes(town)) ?? group[0];
-    if (!address || !piece) {
+    // A profile handle such as "Ann-Lee" has the shape of an unlisted town.
+    const isHandle =
+      name && !address?.isKnown && echoOfName(name.value, town) === 2;
+    if (!address || !piece || isHandle) {
       return [];
     }
     const score = scoreAddress(address, group, piece, anchors);

@@ -7,8 +7,9 @@ import { findPhoneMentions, readKind, type Mention } from './phoneMentions';
 /** `home` are the countries that the candidate's address could be in. */
 type Countries = { agency: string; home: string[] };
 
-const leastScore = 1.5;
-const sureScore = 3;
+const minScore = 1.5;
+const confidentScore = 3;
+const minInternationalDigits = 9;
 
 /** A national number from abroad gains its country code, or the agency would dial it as one of its own. */
 function makeDiallable(number: string, { agency, home }: Countries): string {
@@ -22,6 +23,13 @@ function makeDiallable(number: string, { agency, home }: Countries): string {
       .map(phone => phone?.formatInternational()),
   );
   return (readings.size === 1 && [...readings][0]) || number;
+}
+
+/** Whether an international `number` is too short to dial, as a partly redacted one is. */
+function isTruncated(number: string): boolean {
+  return (
+    number.startsWith('+') && digitsOf(number).length < minInternationalDigits
+  );
 }
 
 function scoreMention(
@@ -84,16 +92,18 @@ export function findPhones(
         (readKind(mention) === 'mobile' ? 0.3 : 0);
       return { number: mention.number, line, score, rank };
     })
-    .filter(({ score }) => score >= leastScore)
+    .filter(({ score }) => score >= minScore)
     .sort((one, other) => other.rank - one.rank);
 
   return uniqueBy(scored, ({ number }) => digitsOf(number).slice(-9))
-    .filter(({ score }, index) => index === 0 || score >= sureScore)
+    .filter(({ score }, index) => index === 0 || score >= confidentScore)
     .map(({ number, line, score }) =>
       foundIn(
         line,
         makeDiallable(number, countries),
-        score >= sureScore ? Math.min(0.98, 0.5 + score / 12) : doubtful,
+        score >= confidentScore && !isTruncated(number)
+          ? Math.min(0.98, 0.5 + score / 12)
+          : doubtful,
       ),
     );
 }

@@ -16,6 +16,7 @@ const levelMark = new RegExp(
   `\\((?:${levels})\\)|(?:^|: | [-–] )(?:${levels})$| \\d+ ?%$| \\d/\\d+$`,
   'gi',
 );
+const levelOnly = new RegExp(`^(?:${levels})$`, 'i');
 const leadIn =
   /^(?:also )?(?:(?:highly|very|fully|strong|good|excellent|solid|sound|working|basic|advanced|extensive|in-depth|hands-on) )*(?:(?:proficien(?:t|cy)|experienced?|skilled|competent|familiar(?:ity)?|knowledge(?:able)?|understanding|expert(?:ise)?|trained|confident|use) (?:in|with|of|at|using)|beherrschung von|kenntnisse in|maîtrise de|manejo de|dominio de) /i;
 const sentenceWords =
@@ -24,7 +25,7 @@ const separators = /[;|•·∙⋅()]|,(?!\d{3})| [/–—*+-] |\. (?=\p{Lu})/u;
 
 /** "Word and Excel" is two skills; "Health and safety" and "CI/CD" are one each. */
 function splitPair(item: string): string[] {
-  const halves = item.split(/ (?:and|&|und|et|y) |\//);
+  const halves = item.split(/ (?:and|&|und|et|y) | ?\/ ?/);
   const isPair =
     !isKnownSkill(item) &&
     (halves.every(isKnownSkill) ||
@@ -126,4 +127,8 @@ export function isAboutSomethingElse(caption: string): boolean {
       (caption.length > 1 && findLabelKind(caption)) || '',
     )
   );
+}
+
+export function isProficiencyLevel(text: string): boolean {
+  return levelOnly.test(text);
 }

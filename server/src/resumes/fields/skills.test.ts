@@ -30,6 +30,12 @@ test.each([
   ],
   ['Hoists, Tube and fitting', ['Hoists', 'Tube and fitting']],
   ['Lambing - Five seasons on hill farms.', ['Lambing']],
+  ['HTML/ CSS', ['HTML', 'CSS']],
+  ['? Lambing\n? Shearing', ['Lambing', 'Shearing']],
+  [
+    'Lambing\n\nTraditional Dry Stone\nWalling\n\nShearing',
+    ['Lambing', 'Traditional Dry Stone Walling', 'Shearing'],
+  ],
   ['Welding, French (fluent)\nHobbies: chess, darts', ['Welding']],
   [
     'Lambing, Shearing\nReferences available on request',
@@ -100,4 +106,8 @@ test("keeps the candidate's own links as web addresses", () => {
     'https://linkedin.com/in/gemmah',
     'https://www.gemma.example.org',
   ]);
+});
+
+test('does not take a bold skill above its level for a caption', () => {
+  expect(parse('## Skills\n### Lambing\n• Expert').skills).toEqual(['Lambing']);
 });

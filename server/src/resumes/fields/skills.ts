@@ -1,8 +1,10 @@
+import { isSameStyle } from '../layout/buildLine';
 import { shareOf, uniqueBy } from '../lists';
 import type { Outline } from '../outline/outline';
 import type { SectionLine } from '../outline/sections';
 import { isKnownSkill, skillKey } from '../phrases/skillVocabulary';
 import { isProse } from '../phrases/wording';
+import { countWords } from '../text';
 import { doubtful, foundIn, type Found } from './found';
 import { readListedSkills } from './listedSkills';
 import { findKnownSkills, findListedInProse } from './proseSkills';
@@ -13,7 +15,36 @@ const skillsCaption =
   /^(?:[\p{L}&]+ ){0,2}(?:skills|competenc\w+|expertise|strengths|technologies|tools|stack|keywords|software|kenntnisse|habilidades)(?: used)?(?: ?:|\t| [-–] )/iu;
 const enoughListed = 5;
 
-function readLists(lines: SectionLine[]): Skill[] {
+/** In a list whose items are separated by vertical space, a short line without space above is a wrapped item. */
+function joinWrappedItems(lines: SectionLine[]): SectionLine[] {
+  const isSpacedList =
+    lines.length > 3 && shareOf(lines.slice(1), line => line.spaceAbove) > 0.6;
+  if (!isSpacedList) {
+    return lines;
+  }
+  const maxLength = Math.max(...lines.map(line => line.text.length));
+  const items: SectionLine[] = [];
+  for (const line of lines) {
+    const previous = items.at(-1);
+    const text = `${previous?.text} ${line.text}`;
+    const isContinuation =
+      !line.spaceAbove &&
+      !line.bullet &&
+      countWords(line.text) <= 2 &&
+      text.length > maxLength &&
+      !text.includes('\t');
+    if (previous && isContinuation && isSameStyle(previous, line)) {
+      const cells = line.cells.map(cell => ({ ...cell, text }));
+      items[items.length - 1] = { ...previous, text, cells };
+    } else {
+      items.push(line);
+    }
+  }
+  return items;
+}
+
+function readLists(sectionLines: SectionLine[]): Skill[] {
+  const lines = joinWrappedItems(sectionLines);
   return lines.flatMap((line, index) =>
     readListedSkills(line, lines[index + 1]).map(name => ({ name, line })),
   );

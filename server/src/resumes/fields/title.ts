@@ -1,32 +1,45 @@
-import type { Line } from '../document';
 import { isSameStyle } from '../layout/buildLine';
 import { maxBy } from '../lists';
 import { isContactLine, type Outline } from '../outline/outline';
 import type { Piece } from '../outline/pieces';
+import type { SectionLine } from '../outline/sections';
 import { isPlace } from '../phrases/address';
 import { readRole, tidyTitle } from '../phrases/jobTitles';
 import { echoOfName } from '../phrases/personName';
-import { isProse, roleLeaning } from '../phrases/wording';
-import { countWords, keyOf } from '../text';
+import {
+  isProse,
+  isRoleWord,
+  namesRole,
+  roleLeaning,
+} from '../phrases/wording';
+import { countWords, keyOf, wordsOf } from '../text';
 import { resumeTitle } from '../words/headings';
 import type { Job } from './employments';
 import { doubtful, foundIn, type Found } from './found';
 import type { FoundName } from './name';
 
-/** A narrow column breaks "Senior Payroll Administrator" before its last word. */
-function withWrappedStart(
-  { text, line }: Piece,
-  above: Line | undefined,
-): string {
-  const isWrapped =
-    above &&
-    !line.spaceAbove &&
-    isSameStyle(above, line) &&
-    /^[\p{L} &/-]+$/u.test(above.text) &&
-    countWords(text) <= 2 &&
-    !isPlace(above.text) &&
-    roleLeaning(above.text) >= 0;
-  return isWrapped ? `${above.text} ${text}` : text;
+/** Whether `lower` holds the last words of a title that wraps from `upper`. */
+function isWrappedTitle(upper: SectionLine, lower: SectionLine): boolean {
+  return (
+    !lower.spaceAbove &&
+    !lower.isHeading &&
+    isSameStyle(upper, lower) &&
+    /^[\p{L} &/-]+$/u.test(upper.text) &&
+    countWords(lower.text) <= 2 &&
+    !isPlace(upper.text) &&
+    roleLeaning(upper.text) >= 0 &&
+    // A line that ends with a role word is a complete title.
+    !isRoleWord(wordsOf(upper.text).at(-1) ?? '') &&
+    namesRole(lower.text)
+  );
+}
+
+/** The text of `piece`, joined with the next line if it is a wrapped title. */
+function unwrapTitle(piece: Piece, lines: SectionLine[]): string {
+  const nextLine = lines[piece.lineIndex + 1];
+  return nextLine && isWrappedTitle(piece.line, nextLine)
+    ? `${piece.text} ${nextLine.text}`
+    : piece.text;
 }
 
 /** The role written beside, under or just above the name. */
@@ -53,10 +66,7 @@ function findHeadline(
   ]) {
     const text = name.pieces.includes(piece)
       ? piece.text.replace(/^.*?(?: [-–] |, |$)/, '')
-      : withWrappedStart(
-          piece,
-          offset(piece) === 2 ? lines[piece.lineIndex - 1] : undefined,
-        );
+      : unwrapTitle(piece, lines);
     const role = !isProse(text) && readRole(text, 2);
     // A surname such as "Cook" makes a repeated name look like a role.
     if (role && echoOfName(name.value, role) < 2) {

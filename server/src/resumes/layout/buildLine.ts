@@ -8,7 +8,8 @@ export const icon = '\ue000';
 const pictures =
   /(?![©®™])[\p{Co}\p{Extended_Pictographic}\u2500-\u27bf\u2b00-\u2bff‣⁃⌂]/gu;
 const unseen = /(?!\t)[\p{Cc}\p{Cf}\p{Cs}\ufffd]|\ufe0f/gu;
-const bulletMark = /^\s*(?:[•·∙⋅\ue000]|[-–—*>»→+o§](?=\s+\D)|[-*](?=\p{L}))/u;
+/** "?" is what remains of a bullet that the file's encoding could not store. */
+const bulletMark = /^\s*(?:[•·∙⋅\ue000]|[-–—*>»→+o§?](?=\s+\D)|[-*](?=\p{L}))/u;
 const spacedLetters = /(?<!\S)(?:[\p{L}&'’.-] {1,4}){3,}\p{L}(?!\S)/gu;
 const cellBreak = /\t|\ue000| {3}|_{4}|\.{5}/;
 const tokens = /[\s\ue000]+|_{4,}|\.{5,}|(?:(?!_{4}|\.{5})[^\s\ue000]){1,500}/g;

@@ -1,11 +1,13 @@
 import { isSameStyle } from '../layout/buildLine';
 import { isPlace } from '../phrases/address';
+import { namesRole } from '../phrases/wording';
 import type { LabelKind } from '../words/labels';
+import { splitIntoParts } from './entryParts';
 import { headerLabels, readRows, type Entry, type Row } from './entryRows';
 import type { SectionKind } from './headingLines';
 import type { Outline } from './outline';
 
-const mostHeaderLines = 3;
+const maxHeaderLines = 3;
 
 const toEntry = (rows: Row[]): Entry => ({
   pieces: rows.flatMap(row => row.pieces),
@@ -33,47 +35,67 @@ function groupByLabels(rows: Row[]): Entry[] {
   return groups.map(toEntry);
 }
 
-/** Each date gathers the header lines around it. The first entry shows how many stand above a date. */
+/** The current job often has no dates, or none that can be parsed. `rows` are those above the first dated entry. */
+function findUndatedFirstJob(rows: Row[]): Entry[] {
+  const firstBulletIndex = rows.findIndex(row => row.line.bullet);
+  const headerRows = rows
+    .slice(0, Math.max(0, firstBulletIndex))
+    .filter(row => row.isHeader);
+  const entry = toEntry(headerRows);
+  const isJob =
+    headerRows.length <= maxHeaderLines &&
+    splitIntoParts(entry.pieces).length > 1 &&
+    entry.pieces.some(
+      ({ text, line }) => line.section === 'experience' && namesRole(text),
+    );
+  return isJob ? [entry] : [];
+}
+
+/** Groups each dated row with the header rows around it. The first entry sets how many precede the date. */
 function groupByDates(rows: Row[]): Entry[] {
-  const dated = rows.flatMap((row, index) => (row.period ? [index] : []));
-  const isFree = (index: number): boolean =>
+  const datedIndexes = rows.flatMap((row, index) =>
+    row.period ? [index] : [],
+  );
+  const isUndatedHeader = (index: number): boolean =>
     Boolean(rows[index]?.isHeader && !rows[index].period);
-  const reachUp = (index: number, most: number): number => {
+  const findHeaderStart = (index: number, maxRowCount: number): number => {
     let start = index;
     while (
-      index - start < most &&
-      isFree(start - 1) &&
+      index - start < maxRowCount &&
+      isUndatedHeader(start - 1) &&
       !(rows[start - 2]?.period && isPlace(rows[start - 1]?.line.text ?? ''))
     ) {
       start--;
     }
     return start;
   };
-  const firstStart = reachUp(dated[0] ?? 0, mostHeaderLines);
-  const opening = rows[firstStart]?.line;
-  const starts = dated.map(index => {
-    const start = reachUp(index, (dated[0] ?? 0) - firstStart);
-    const above = rows.slice(start, index + 1);
-    const styled = above.findIndex(
-      ({ line }) => opening && isSameStyle(line, opening),
+  const [firstDatedIndex = 0] = datedIndexes;
+  const firstStart = findHeaderStart(firstDatedIndex, maxHeaderLines);
+  const firstLine = rows[firstStart]?.line;
+  const starts = datedIndexes.map(index => {
+    const start = findHeaderStart(index, firstDatedIndex - firstStart);
+    const headerRows = rows.slice(start, index + 1);
+    const sameStyleOffset = headerRows.findIndex(
+      ({ line }) => firstLine && isSameStyle(line, firstLine),
     );
     return (
-      start + Math.max(0, styled > 0 && above[styled]?.isHeader ? styled : 0)
+      start + (headerRows[sameStyleOffset]?.isHeader ? sameStyleOffset : 0)
     );
   });
 
-  return dated.map((index, order) => {
-    const start = starts[order] ?? index;
-    let end = index + 1;
+  const datedEntries = datedIndexes.map((rowIndex, entryIndex) => {
+    const start = starts[entryIndex] ?? rowIndex;
+    let end = rowIndex + 1;
     while (
-      end < (starts[order + 1] ?? rows.length) &&
-      end - start <= mostHeaderLines &&
-      isFree(end)
+      end < (starts[entryIndex + 1] ?? rows.length) &&
+      end - start <= maxHeaderLines &&
+      isUndatedHeader(end)
     ) {
       end++;
     }
     return toEntry(rows.slice(start, end));
   });
+  return [...findUndatedFirstJob(rows.slice(0, firstStart)), ...datedEntries];
 }
 
 function groupByGaps(rows: Row[]): Entry[] {
@@ -94,7 +116,7 @@ function groupByGaps(rows: Row[]): Entry[] {
       groups.at(-1)?.push(row);
     }
   });
-  return groups.map(group => toEntry(group.slice(0, mostHeaderLines)));
+  return groups.map(group => toEntry(group.slice(0, maxHeaderLines)));
 }
 
 /** Divides the sections of one kind into their entries. */

@@ -6,9 +6,9 @@ import { regionCodes } from '../words/regions';
 import { contractTerms } from '../words/roles';
 import type { Piece } from './pieces';
 
-/** The last is how Indeed joins an employer to its town: "Acme-Dayton, OH". */
+/** The last alternative matches a hyphen, or a letter typed as a bar, before a town: "Acme-Dayton, OH". */
 const dividers =
-  / [-–—@] | ?: |—| (?:at|as(?: an?)?|bei|bij|chez|presso|hos) (?=\p{Lu})|(?<=[\p{L}.])-(?=\p{Lu}[\p{L} .]{2,25}, [A-Z]{2}$)/u;
+  / [-–—@] | ?: |—| (?:at|as(?: an?)?|bei|bij|chez|presso|hos) (?=\p{Lu})|(?<=[\p{L}.])(?:-| [Il] )(?=\p{Lu}[\p{L} .]{2,25}, [A-Z]{2}$)/u;
 const commaOutsideBrackets = /, (?![^()]{0,80}\))/;
 
 const duration = /^(?:\d+ (?:years?|yrs?|months?|mos?) ?)+$/i;

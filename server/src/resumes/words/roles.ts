@@ -30,6 +30,12 @@ export const roleWords = wordSet(`
   student stylist superintendent supervisor surgeon surveyor tailor teacher technician telemarketer teller tester therapist
   tiler toolmaker trader trainee trainer translator treasurer trucker tutor typist underwriter upholsterer valet valeter
   valuer veterinarian videographer volunteer waiter waitress warden warehouseman webmaster welder worker writer
+  acupuncturist anesthetist barback bursar busser canvasser chambermaid chaplain childminder chiropodist
+  chiropractor choreographer colorist colourist dancer doula dressmaker farrier footman geneticist
+  geophysicist gunsmith horticulturist hospitalist insulator lagger masseur masseuse modeler mover
+  orthodontist orthoptist orthotist paraprofessional perfusionist phlebotomist polisher presser prosthetist
+  repairer scribe signaller steelfixer stenographer stevedore stockbroker telephonist transcriptionist wireman
+  postdoc
   ceo cfo cto coo cio cmo ciso vp svp avp cna hca lpn lvn emt dba sre senco
   ingenieur ingenieurin berater beraterin referent referentin assistent assistentin arzt ärztin köchin kellner kellnerin
   erzieher erzieherin praktikant praktikantin werkstudent werkstudentin tischler schreiner lagerist inhaber
@@ -37,16 +43,19 @@ export const roleWords = wordSet(`
   infirmière technicien technicienne vendeur vendeuse conducteur cuisinier cuisinière serveur serveuse assistante gestionnaire
   conseiller conseillère concepteur conceptrice animateur animatrice électricien plombier soignant soignante cariste
   magasinier mécanicien secrétaire stagiaire enseignant enseignante professeur avocat avocate analyste consultante soudeur
+  préparateur préparatrice livreur manutentionnaire caissier caissière ouvrier employé employée menuisier hôtesse
   ingeniero ingeniera desarrollador desarrolladora programador programadora gerente jefe jefa directora contador contadora
   contable enfermero enfermera técnico técnica auxiliar asistente vendedor vendedora cocinero cocinera camarero camarera
   analista administrativo administrativa administrador administradora coordinador coordinadora supervisora operario operaria
   operador profesor profesora abogado abogada diseñador diseñadora electricista mecánico soldador encargado encargada
   recepcionista dependiente dependienta cajero cajera consultor consultora asesor asesora especialista médico médica chofer
+  mozo peón repartidor repartidora limpiador limpiadora carretillero fontanero albañil ayudante cuidador cuidadora
   engenheiro engenheira desenvolvedor desenvolvedora enfermeiro enfermeira motorista assistente coordenador coordenadora
   diretor diretora estagiário estagiária cozinheiro cozinheira eletricista professora advogado advogada contabilista
   ingegnere sviluppatore responsabile impiegato impiegata infermiere infermiera contabile operaio operatore cuoco cameriere
   cameriera autista magazziniere addetto addetta direttore consulente elettricista insegnante commesso commessa
   verpleegkundige ontwikkelaar adviseur docent boekhouder timmerman lasser
+  sjuksköterska undersköterska ingenjör utvecklare lärare sykepleier sygeplejerske ingeniør utvikler udvikler
   inżynier kierownik specjalista specjalistka programista kierowca księgowa księgowy pielęgniarka magazynier pracownik
   sprzedawca elektryk spawacz asystent asystentka mechanik nauczyciel kucharz
   mühendis mühendisi müdür müdürü uzman uzmanı yönetici yöneticisi geliştirici sorumlusu öğretmen öğretmeni hemşire
