@@ -35,7 +35,8 @@ export function listNotesFor(
     .where('deletedAt', 'is', null)
     .where(eb =>
       eb.or([
-        eb.and({ assigneeId: memberId, done: false }),
+        // The object form of `and` emits `is false`, which PostgreSQL rejects for an integer column.
+        eb('assigneeId', '=', memberId).and('done', '=', false),
         eb(eb.cast<string>('unreadBy', 'text'), 'like', `%"${memberId}"%`),
       ]),
     );
