@@ -91,9 +91,10 @@ export async function touchDocument(
   at: string,
 ): Promise<void> {
   const atMs = Date.parse(at);
+  // The unary plus prevents a range scan of searchDocs_by_activity.
   await run(
     tx,
-    `update "searchDocs" set "lastActivityMs" = ? where ${IS_RECORD} and "lastActivityMs" < ?`,
+    `update "searchDocs" set "lastActivityMs" = ? where ${IS_RECORD} and +"lastActivityMs" < ?`,
     [atMs, ...keyValues(tx, key), atMs],
   );
 }
