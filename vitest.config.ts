@@ -1,8 +1,10 @@
-import { defineConfig } from 'vitest/config';
+import { configDefaults, defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     include: ['{core,server,dev}/**/*.test.ts'],
+    // These need PostgreSQL and run under server/vitest.postgres.config.ts.
+    exclude: [...configDefaults.exclude, 'server/src/db/postgres/**'],
     globalSetup: 'scripts/buildServer.mjs',
     testTimeout: 60_000,
     hookTimeout: 60_000,

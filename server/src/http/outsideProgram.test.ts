@@ -8,6 +8,7 @@ import { afterAll, expect, test, vi } from 'vitest';
 import { sampleResume } from '../../../dev/support/wordFile';
 import {
   ApiClient,
+  createDatabaseAt,
   deliverMail,
   fileForm,
   freshEmail,
@@ -15,7 +16,9 @@ import {
 } from '../testing';
 
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'deskhand-'));
-const server = await startServerProcess({ DATA_DIR });
+const clusterUrl = process.env.DESKHAND_TEST_POSTGRES;
+const DATABASE_URL = clusterUrl && (await createDatabaseAt(clusterUrl));
+const server = await startServerProcess({ DATA_DIR, DATABASE_URL });
 afterAll(async () => {
   await server.stop();
   rmSync(DATA_DIR, { recursive: true });

@@ -40,6 +40,7 @@ export function startTaskRunner(
 ): TaskRunner {
   const running = new Map<Promise<void>, string>();
   let claiming = Promise.resolve();
+  let completedCount = 0;
   let stopped = false;
 
   const report = (err: unknown): void =>
@@ -75,6 +76,7 @@ export function startTaskRunner(
           .catch(report)
           .finally(() => {
             running.delete(work);
+            completedCount += 1;
             wake();
           });
         running.set(work, task.kind);
@@ -94,9 +96,11 @@ export function startTaskRunner(
   backend.database.signals.on(taskSignal, wake);
 
   async function settle(): Promise<void> {
+    const completedBefore = completedCount;
     wake();
     await claiming;
-    if (running.size > 0) {
+    // A task that completes during the claim frees a slot that the claim counted as busy.
+    if (running.size > 0 || completedCount > completedBefore) {
       await Promise.all(running.keys());
       await settle();
     }

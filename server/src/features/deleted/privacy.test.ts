@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync, statSync } from 'node:fs';
 import { execFileSync } from 'node:child_process';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { addContact } from '../../../../dev/support/contacts';
@@ -17,12 +17,13 @@ import {
   deliverMail,
   fileForm,
   foundAgency,
+  queryPostgres,
   serverForFile,
   stageId,
 } from '../../testing';
 
 const server = await serverForFile();
-const dataDir = dirname(server.backend.database.file);
+const { dataDir } = server.backend.settings;
 
 const filesOnDisk = () =>
   readdirSync(dataDir, { recursive: true }).filter(path =>
@@ -42,10 +43,26 @@ const readFromOutside = path =>
     ],
     { encoding: 'latin1', maxBuffer: Infinity },
   );
-const filesHolding = marker =>
-  filesOnDisk().filter(path =>
+
+/** PostgreSQL keeps dead rows in its files until autovacuum, so only live rows are searched. */
+async function findPostgresTablesContaining(url, marker) {
+  const rows = await queryPostgres(
+    url,
+    `select tablename from pg_tables where schemaname = current_schema()
+     and table_to_xml(format('%I.%I', schemaname, tablename), false, false, '')::text ilike '%${marker}%'`,
+  );
+  return rows.map(row => row.tablename);
+}
+
+/** Returns the data files and PostgreSQL tables that contain `marker`. */
+async function findStorageContaining(marker) {
+  const paths = filesOnDisk().filter(path =>
     readFromOutside(path).toLowerCase().includes(marker),
   );
+  const { url } = server.backend.database;
+  const tables = url ? await findPostgresTablesContaining(url, marker) : [];
+  return [...paths, ...tables];
+}
 
 const keyed = (key = randomUUID()) => ({ 'idempotency-key': key });
 const addNote = (user, recordType, { id }, body) =>
@@ -130,7 +147,7 @@ async function addKnownCandidate(user, marker) {
   );
   const note = await addNote(user, 'candidate', person, `About ${marker}`);
   await server.tasks.settle();
-  expect(filesHolding(marker)).not.toEqual([]);
+  expect(await findStorageContaining(marker)).not.toEqual([]);
   return { person, job, card, note, mail, resume, create };
 }
 
@@ -144,7 +161,7 @@ describe('the purge', () => {
     await maya.call('deleteCandidate', { params: person }, keyed());
     await waitOutTheMonth(maya);
 
-    expect(filesHolding('qwyxel')).toEqual([]);
+    expect(await findStorageContaining('qwyxel')).toEqual([]);
     expect(storedFiles(maya)).toEqual([]);
     expect(before).toMatchObject([
       { candidatesAdded: 1, stageMoves: 1, notes: 1 },
@@ -174,7 +191,7 @@ describe('the purge', () => {
     await maya.call('deleteClient', { params: client });
     await waitOutTheMonth(maya);
 
-    expect(filesHolding('zorvath')).toEqual([]);
+    expect(await findStorageContaining('zorvath')).toEqual([]);
     expect(
       await maya.call('getCandidate', { params: { id: card.candidateId } }),
     ).toMatchObject({ deletedAt: null });
@@ -189,7 +206,7 @@ describe('erasing', () => {
     await maya.call('eraseCandidate', { params: person }, keyed());
     await server.tasks.settle();
 
-    expect(filesHolding('xanthry')).toEqual([]);
+    expect(await findStorageContaining('xanthry')).toEqual([]);
     expect(storedFiles(maya)).toEqual([]);
     expect(
       (await maya.call('getPipeline', { params: job })).items,
@@ -214,7 +231,7 @@ describe('erasing', () => {
     await server.restart();
     await server.tasks.settle();
 
-    expect(filesHolding('vuldrix')).toEqual([]);
+    expect(await findStorageContaining('vuldrix')).toEqual([]);
     const client = await maya.call('restoreClient', {
       params: { id: contact.clientId },
     });
@@ -258,7 +275,7 @@ describe('erasing', () => {
     expect((await maya.attempt(...create)).status).toBe(422);
     await server.tasks.settle();
     expect((await maya.call('listThreads')).items).toEqual([]);
-    expect(filesHolding('wembrix')).toEqual([]);
+    expect(await findStorageContaining('wembrix')).toEqual([]);
   });
 });
 

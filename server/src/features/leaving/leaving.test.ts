@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { addContact } from '../../../../dev/support/contacts';
@@ -21,7 +21,7 @@ import { clients } from '../clients/keeper';
 import { queueEmail } from '../outgoing/queue';
 
 const server = await serverForFile();
-const { root, file } = server.backend.database;
+const { root } = server.backend.database;
 
 const writeAs = ({ member }, work) =>
   write(
@@ -174,8 +174,12 @@ describe('deleting an account', () => {
       attachments: [await resumeAttachment('Noor Haddad', [freshEmail()])],
     });
     await addClients(maya, 520);
-    const folder = join(dirname(file), 'files', maya.agency.id);
-    expect(existsSync(folder)).toBe(true);
+    const filesDirectory = join(
+      server.backend.settings.dataDir,
+      'files',
+      maya.agency.id,
+    );
+    expect(existsSync(filesDirectory)).toBe(true);
 
     await maya.call('deleteAccount', {
       body: { agencyName: 'north staffing' },
@@ -186,6 +190,6 @@ describe('deleting an account', () => {
     await server.tasks.settle();
 
     expect(await countRows()).toEqual(before);
-    expect(existsSync(folder)).toBe(false);
+    expect(existsSync(filesDirectory)).toBe(false);
   });
 });

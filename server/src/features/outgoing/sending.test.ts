@@ -192,7 +192,10 @@ describe('while the mail server hangs', () => {
     // The files as a crash at this moment would leave them.
     const DATA_DIR = mkdtempSync(join(tmpdir(), 'deskhand-'));
     cpSync(server.backend.settings.dataDir, DATA_DIR, { recursive: true });
-    const restarted = await startTestServer({ DATA_DIR });
+    const restarted = await startTestServer({
+      DATA_DIR,
+      DATABASE_URL: server.backend.database.url,
+    });
     onTestFinished(async () => {
       await restarted.stop();
       rmSync(DATA_DIR, { recursive: true });
