@@ -80,5 +80,12 @@ export function chooseDeed(
       request: { params: { id: cardId }, body: { stageId, moveId: id } },
     });
   }
+  const moveId = cardId && view.application[cardId]?.moveId;
+  if (moveId) {
+    offer(2, {
+      route: 'undoMove',
+      request: { params: { id: cardId }, body: { moveId } },
+    });
+  }
   return dice.pick(deeds);
 }

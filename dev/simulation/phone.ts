@@ -13,9 +13,6 @@ import { Network } from './network';
 
 type Server = Door & { clock: { now(): Date } };
 
-/** How many times faster than life the app's waits pass. */
-const haste = 25;
-
 export async function until(
   isMet: () => boolean | Promise<boolean>,
 ): Promise<void> {
@@ -30,6 +27,8 @@ export class Phone {
   desk!: Desk;
   client: ApiClient;
   clockErrorMs = 0;
+  /** The divisor applied to every timer delay in the app. */
+  timerSpeedup = 25;
   readonly user: User;
   readonly storage = new MemoryStorage();
   readonly network: Network;
@@ -58,8 +57,8 @@ export class Phone {
     const { member, agency } = this.user;
     const clock: Clock = {
       now: () => Number(trueClock.now()) + this.clockErrorMs,
-      after(delayMs, run) {
-        const timer = setTimeout(run, delayMs / haste);
+      after: (delayMs, run) => {
+        const timer = setTimeout(run, delayMs / this.timerSpeedup);
         return () => clearTimeout(timer);
       },
     };

@@ -1,4 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
+import { recordViewed } from '../../app/src/redux/slice/cacheSlice';
 import {
   addCard,
   addOpenJob,
@@ -36,6 +37,7 @@ async function staffAgency(server: TestServer, seed: number): Promise<Phone[]> {
       await phone.start();
       await phone.desk.call('getCandidate', { params: { id } });
       await phone.desk.call('listCandidateApplications', { params: { id } });
+      phone.desk.store.dispatch(recordViewed({ type: 'candidate', id }));
       phone.network.signal = dice.pick(signals) ?? 'good';
       return phone;
     }),

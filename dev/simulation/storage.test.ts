@@ -1,5 +1,9 @@
-import { describe, expect, test } from 'vitest';
-import { recentSearchesChanged } from '../../app/src/redux/slice/cacheSlice';
+import { describe, expect, test, vi } from 'vitest';
+import {
+  recentSearchesChanged,
+  recordsReceived,
+  resumeFetched,
+} from '../../app/src/redux/slice/cacheSlice';
 import { draftChanged } from '../../app/src/redux/slice/outboxSlice';
 import { addRecruiter } from '../support';
 import { until } from './phone';
@@ -94,6 +98,62 @@ describe('unsent work', () => {
     expect([...rows.keys()].join()).not.toContain('|1|');
     await phone.drain();
     expect(await notesOnServer()).toHaveLength(1);
+  });
+});
+
+describe('resume text', () => {
+  async function cacheResume(phone, candidate, text) {
+    const { store, receive } = phone.desk;
+    receive(candidate);
+    store.dispatch(
+      resumeFetched({
+        candidateId: candidate.id,
+        fileId: 'file',
+        text,
+        packedWords: '',
+      }),
+    );
+    await store.saveCache();
+  }
+
+  async function createPhoneWithResume() {
+    const { phone, id } = await phoneWithCandidate();
+    phone.network.signal = 'none';
+    const candidate = phone.state.cache.candidate[id];
+    await cacheResume(phone, candidate, 'Payroll clerk');
+    return { phone, candidate };
+  }
+
+  test('survives a restart', async () => {
+    const { phone, candidate } = await createPhoneWithResume();
+    await cacheResume(phone, { ...candidate, id: 'other' }, 'Auditor');
+    const { resumes } = phone.state.cache;
+    await phone.restart();
+    expect(Object.keys(resumes)).toHaveLength(2);
+    expect(phone.state.cache.resumes).toEqual(resumes);
+  });
+
+  test('is not rewritten when another shard changes', async () => {
+    const { phone, candidate } = await createPhoneWithResume();
+    const setMany = vi.spyOn(phone.storage, 'setMany');
+    await cacheResume(phone, { ...candidate, id: 'other' }, 'Auditor');
+    const writtenText = JSON.stringify(setMany.mock.calls);
+    expect(writtenText).toContain('Auditor');
+    expect(writtenText).not.toContain('Payroll clerk');
+  });
+
+  test('is erased from storage when its candidate is deleted', async () => {
+    const { phone, candidate } = await createPhoneWithResume();
+    const { id, version } = candidate;
+    phone.desk.store.dispatch(
+      recordsReceived({
+        changes: [
+          { type: 'candidate', id, version: version + 1, record: null },
+        ],
+      }),
+    );
+    await phone.desk.store.saveCache();
+    expect(storedText(phone)).not.toContain('Payroll clerk');
   });
 });
 

@@ -49,7 +49,7 @@ test('when its cursor expires, a phone keeps its outbox and reads its viewed rec
   await until(
     () =>
       phone.state.cache.cursor?.includes('recruiter') &&
-      phone.state.cache.toRefill.length === 0,
+      phone.state.cache.prefetchQueue.length === 0,
   );
   expect(phone.view.candidate[id].title).toBe('Architect');
   expect(Object.keys(phone.view.note)).toHaveLength(2);
@@ -140,18 +140,48 @@ test('a backlog drains in order without being replayed after every answer', asyn
   expect(views.size).toBeLessThan(backlog * 1.5);
 });
 
-test('the cache keeps the threads of viewed records among any amount of newer mail', async () => {
-  const { phone, id } = await phoneWithCandidate();
-  const thread = (version, links) => ({
-    entity: 'thread',
-    id: `thread ${version}`,
-    version,
-    links,
-  });
-  phone.desk.receive([
-    thread(1, [{ recordId: id }]),
-    ...Array.from({ length: 400 }, (_, index) => thread(index + 2, [])),
-  ]);
-  await until(() => phone.catchUp().then(() => !phone.view.thread['thread 2']));
-  expect(phone.view.thread).toHaveProperty(['thread 1']);
+test.each(['open', 'on_hold'])(
+  'Undo of a fill that was sent shows the job as %s again before the server answers',
+  async status => {
+    const { phone } = await phoneWithCandidate();
+    const { id, jobId } = await addCard(
+      phone.client,
+      (await addOpenJob(phone.client)).id,
+    );
+    await phone.client.attempt('changeJobStatus', {
+      params: { id: jobId },
+      body: { status },
+    });
+    const moveId = randomUUID();
+    await phone.desk.outbox.submit('moveApplication', {
+      params: { id },
+      body: {
+        stageId: await stageId(phone.client, 'Placed'),
+        moveId,
+        fillJob: true,
+      },
+    });
+    await phone.catchUp();
+    expect(phone.view.job[jobId].status).toBe('filled');
+
+    phone.network.signal = 'none';
+    await phone.desk.outbox.queue('undoMove', {
+      params: { id },
+      body: { moveId },
+    });
+    expect(phone.view.job[jobId].status).toBe(status);
+  },
+);
+
+test('a background check drains the outbox even if the feed responds first', async () => {
+  const { phone, id, writeNote, notesOnServer } = await phoneWithCandidate();
+  phone.network.signal = 'none';
+  await writeNote('One');
+  await writeNote('Two');
+  phone.desk.pause();
+  await phone.client.call(...retitle(id, 'Architect'));
+  await setFaults(phone, { route: 'createNote', delayMs: 100 });
+  phone.network.signal = 'good';
+  await phone.desk.checkOnce();
+  expect(await notesOnServer()).toHaveLength(2);
 });

@@ -40,7 +40,7 @@ export async function phonesForFile(): Promise<Phones> {
     const { id } = await addCandidate(user);
     const phone = await openPhone(user);
     await phone.desk.call('getCandidate', { params: { id } });
-    phone.desk.store.dispatch(recordViewed(id));
+    phone.desk.store.dispatch(recordViewed({ type: 'candidate', id }));
     const record = { recordType: 'candidate', recordId: id } as const;
     return {
       phone,

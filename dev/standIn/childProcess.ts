@@ -2,5 +2,6 @@
 import { startStandIn } from './standIn';
 
 const standIn = await startStandIn();
+standIn.mailbox.faults.set('bounce@example.com', '550 No such user');
 process.send?.({ url: standIn.url, inboundPort: standIn.inboundPort });
 process.on('disconnect', () => standIn.stop().finally(() => process.exit()));

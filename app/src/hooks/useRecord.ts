@@ -31,9 +31,9 @@ export function useRecord<Type extends RecordType>(
 
   useEffect(() => {
     if (id) {
-      store.dispatch(recordViewed(id));
+      store.dispatch(recordViewed({ type, id }));
     }
-  }, [store, id]);
+  }, [store, type, id]);
 
   if (onlyOnDevice) {
     return { ...read, data: record, status: 'ready' };

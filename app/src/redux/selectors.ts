@@ -1,8 +1,13 @@
-import type { Agency, Member, Stage } from '@deskhand/core';
+import {
+  recordTypes,
+  type Agency,
+  type Member,
+  type Stage,
+} from '@deskhand/core';
 import { createNextState, createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { madeOf, ruleOf } from './commands';
 import { idsCreatedBy } from './commands/order';
-import type { Records } from './slice/cacheSlice';
+import type { CacheState } from './slice/cacheSlice';
 import { isUnsent, type Command } from './slice/outboxSlice';
 import type { RootState } from './store';
 
@@ -26,9 +31,9 @@ const selectShownCommands = createSelector(
 );
 
 /** What screens show: the outbox replayed over what the server said. */
-export const selectRecords: (state: RootState) => Records = createSelector(
+export const selectRecords: (state: RootState) => CacheState = createSelector(
   [
-    (state: RootState): Records => state.cache,
+    (state: RootState) => state.cache,
     selectShownCommands,
     (state: RootState) => state.account,
   ],
@@ -51,6 +56,15 @@ export const selectWaitingIds: (state: RootState) => ReadonlySet<string> =
         ),
       ),
   );
+
+/** Whether the notes, applications and threads of record `id` are cached. Version 0 is an unsent create, which has none on the server. */
+export function selectIsPrefetched(state: RootState, id: string): boolean {
+  const { viewed, prefetchQueue } = state.cache;
+  return (
+    (viewed.includes(id) && !prefetchQueue.some(other => other.id === id)) ||
+    recordTypes.some(type => selectRecords(state)[type][id]?.version === 0)
+  );
+}
 
 export const selectOnline = (state: RootState): boolean =>
   state.connection.online;

@@ -1,4 +1,5 @@
 import type { DeviceStorage } from '../services/deviceStorage';
+import { mergeResumeShards, splitResumeShards } from './resumeShards';
 
 type State = Record<string, unknown>;
 
@@ -31,6 +32,8 @@ const rowKeys = (key: string, field: string, count = 0): string[] =>
 export class SliceStorage {
   private manifest: Manifest = {};
   private stored: State = {};
+  /** `stored` as it was written, with `resumes` split into shards. */
+  private storedFields: State = {};
   private latest: State = {};
   private writing: Promise<unknown> = Promise.resolve();
   private closed = false;
@@ -50,16 +53,17 @@ export class SliceStorage {
     }));
     // One read, so that another tab's write cannot fall between two fields.
     const rows = await this.device.getMany(fields.flatMap(({ keys }) => keys));
-    const state: State = {};
+    const storedFields: State = {};
     for (const { field, keys } of fields) {
       const text = keys.map(key => rows[key] ?? '').join('');
       if (text) {
-        state[field] = JSON.parse(text);
+        storedFields[field] = JSON.parse(text);
       }
     }
     this.manifest = manifest;
-    this.stored = this.latest = state;
-    return state;
+    this.storedFields = storedFields;
+    this.stored = this.latest = mergeResumeShards(storedFields);
+    return this.stored;
   }
 
   /** Resolves once the latest state is on the device, and rejects if it could not be put there. */
@@ -91,17 +95,18 @@ export class SliceStorage {
       return;
     }
     if (this.closed) {
-      throw new Error('This account has been closed on the device.');
+      throw new Error(`Cannot write "${this.key}": the storage is closed.`);
     }
     const manifest: Manifest = {};
     const entries: Record<string, string> = {};
-    for (const [field, value] of Object.entries(state)) {
-      const heldRows = this.manifest[field] ?? 0;
-      manifest[field] = heldRows;
-      if (value !== this.stored[field]) {
+    const fields = splitResumeShards(state, this.storedFields);
+    for (const [field, value] of Object.entries(fields)) {
+      const storedRowCount = this.manifest[field] ?? 0;
+      manifest[field] = storedRowCount;
+      if (value !== this.storedFields[field]) {
         const rows = splitIntoRows(JSON.stringify(value));
         manifest[field] = rows.length;
-        rowKeys(this.key, field, Math.max(rows.length, heldRows)).forEach(
+        rowKeys(this.key, field, Math.max(rows.length, storedRowCount)).forEach(
           (key, index) => {
             entries[key] = rows[index] ?? '';
           },
@@ -113,6 +118,7 @@ export class SliceStorage {
       [this.key]: JSON.stringify(manifest),
     });
     this.manifest = manifest;
+    this.storedFields = fields;
     this.stored = state;
   }
 }

@@ -101,6 +101,8 @@ export async function openStore(
     },
   );
   store.dispatch(sourceAssigned(newId()));
+  // After rehydration, redux-persist would spend one `throttle` interval on every field before its first write.
+  persistor.flush();
 
   const save = (storage: SliceStorage): Promise<void> => {
     // `flush` hands the state to the engines at once; only the engine knows whether it was written.

@@ -9,7 +9,7 @@ import { idsNamedBy } from './commands/order';
 import { maxCachedRecords, type CacheState } from './slice/cacheSlice';
 import type { RootState } from './store';
 
-type Held = {
+type CachedEntity = {
   entity: EntityName;
   id: string;
   version: number;
@@ -19,59 +19,80 @@ type Held = {
   threadId?: unknown;
 };
 
-/** Of the cards, notes and the like that belong to no viewed record, this many of each kind stay. */
-const spareEntities = 300;
+/** Per entity type: the limit on entities that belong to no pinned record. */
+const maxUnpinnedEntities = 300;
 const maxTombstones = 1_000;
 
-const newestFirst = (a: Held, b: Held): number => b.version - a.version;
-const jobsFirst = (a: Held, b: Held): number =>
+const compareNewestFirst = (a: CachedEntity, b: CachedEntity): number =>
+  b.version - a.version;
+const compareJobsFirst = (a: CachedEntity, b: CachedEntity): number =>
   Number(b.entity === 'job') - Number(a.entity === 'job');
 
-/** The cache without what is neither viewed, on screen, named by a command nor among the newest. */
+/** Evicts the oldest entities. Those viewed, in `onScreen` or referenced by a command are pinned. */
 export function trimCache(
   { cache, outbox }: RootState,
   onScreen: Iterable<string>,
 ): CacheState {
-  const needed = new Set<unknown>([
+  const pinnedIds = new Set<unknown>([
     ...cache.viewed,
     ...onScreen,
     ...Object.keys(cache.member),
     ...[...outbox.commands, ...outbox.conflicts].flatMap(idsNamedBy),
   ]);
-  const isSpare = (held: Held): boolean =>
-    ![held.id, held.jobId, held.candidateId, held.recordId, held.threadId].some(
-      id => needed.has(id),
-    );
+  const isEvictable = (entity: CachedEntity): boolean =>
+    ![
+      entity.id,
+      entity.jobId,
+      entity.candidateId,
+      entity.recordId,
+      entity.threadId,
+    ].some(id => pinnedIds.has(id));
   Object.values(cache.thread)
-    .filter(thread => recordsConcerned(thread).some(id => needed.has(id)))
-    .forEach(thread => needed.add(thread.id));
+    .filter(thread => recordsConcerned(thread).some(id => pinnedIds.has(id)))
+    .forEach(thread => pinnedIds.add(thread.id));
   Object.values(cache.email)
-    .filter(email => !isSpare(email))
-    .forEach(email => email.attachmentIds.forEach(id => needed.add(id)));
-  const heldAs = (name: EntityName): Held[] => Object.values(cache[name]);
+    .filter(email => !isEvictable(email))
+    .forEach(email => email.attachmentIds.forEach(id => pinnedIds.add(id)));
+  const listCached = (name: EntityName): CachedEntity[] =>
+    Object.values(cache[name]);
 
-  const records = recordTypes.flatMap(heldAs);
-  const spareRecords = records
-    .filter(isSpare)
-    .sort((a, b) => jobsFirst(a, b) || newestFirst(a, b));
-  const placesLeft = Math.max(
-    maxCachedRecords - (records.length - spareRecords.length),
+  // A pinned application retains its job, but not that job's other applications.
+  const referencedJobIds = new Set(
+    listCached('application')
+      .filter(card => !isEvictable(card))
+      .map(({ jobId }) => jobId),
+  );
+  const records = recordTypes.flatMap(listCached);
+  const evictableRecords = records
+    .filter(record => isEvictable(record) && !referencedJobIds.has(record.id))
+    .sort((a, b) => compareJobsFirst(a, b) || compareNewestFirst(a, b));
+  const remainingCapacity = Math.max(
+    maxCachedRecords - (records.length - evictableRecords.length),
     0,
   );
-  const others = entityNames.filter(
+  const otherEntityNames = entityNames.filter(
     name => !recordTypes.some(type => type === name),
   );
   const evicted = [
-    ...spareRecords.slice(placesLeft),
-    ...others.flatMap(name =>
-      heldAs(name).filter(isSpare).sort(newestFirst).slice(spareEntities),
+    ...evictableRecords.slice(remainingCapacity),
+    ...otherEntityNames.flatMap(name =>
+      listCached(name)
+        .filter(isEvictable)
+        .sort(compareNewestFirst)
+        .slice(maxUnpinnedEntities),
     ),
   ];
 
   return createNextState(cache, trimmed => {
     evicted.forEach(({ entity, id }) => delete trimmed[entity][id]);
+    Object.entries(cache.resumes)
+      .filter(
+        ([id, { fileId }]) =>
+          !pinnedIds.has(id) || cache.candidate[id]?.resumeFileId !== fileId,
+      )
+      .forEach(([id]) => delete trimmed.resumes[id]);
     Object.keys(cache.tombstones)
       .slice(0, -maxTombstones)
-      .forEach(grave => delete trimmed.tombstones[grave]);
+      .forEach(key => delete trimmed.tombstones[key]);
   });
 }

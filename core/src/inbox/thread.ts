@@ -41,6 +41,8 @@ export const threadSchema = z.object({
   messageCount: z.number(),
   /** For the member who asks. */
   unread: z.boolean(),
+  /** When an inbound message last marked the thread unread. */
+  alertedAt: z.string().nullable(),
   archived: z.boolean(),
   hasResume: z.boolean(),
   /** No person has written in it. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { candidateSchema } from '../candidates/candidate';
+import { jobStatusSchema } from '../jobs/status';
 import { dayField, line, orBlank } from '../records/fields';
 import { syncedFields } from '../records/record';
 
@@ -29,7 +30,14 @@ export const applicationSchema = z.object({
   moveId: z.string().nullable(),
   reason: z.string().nullable(),
   /** Where undoing that move would put the card, so a phone can show it before the server answers. */
-  previous: z.object({ stageId: z.string(), movedAt: z.string() }).nullable(),
+  previous: z
+    .object({
+      stageId: z.string(),
+      movedAt: z.string(),
+      /** Set when the move filled the job. */
+      jobStatus: jobStatusSchema.optional(),
+    })
+    .nullable(),
   startDate: z.string().nullable(),
   /** Decimal amounts, such as "12.50", in the job's currency. Pay is for its salary period. */
   pay: z.string().nullable(),

@@ -5,6 +5,7 @@ export * from './document';
 export { SHORT_FIELDS, type WordField } from './fields';
 export { markMatches, splitAtSpans, type TextPart } from './highlight';
 export { matchTier } from './matcher';
+export { packWords } from './packedWords';
 export * from './query';
 export * from './routes';
 export * from './savedSearch';

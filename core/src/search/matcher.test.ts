@@ -1,22 +1,30 @@
 import { describe, expect, it } from 'vitest';
 import { blankDocument } from './document';
 import { matchTier } from './matcher';
+import { packWords } from './packedWords';
 import { parseQuery } from './query';
 import { tokenizeDocument } from './tokenize';
 
-const tierOf = (typed, fields) =>
-  matchTier(
-    parseQuery(typed).query,
-    tokenizeDocument({ ...blankDocument, ...fields }),
-  );
+/** Also asserts that `packedLongText` gives the same tier. */
+function getTier(typed, fields) {
+  const { query } = parseQuery(typed);
+  const document = { ...blankDocument, ...fields };
+  const tier = matchTier(query, tokenizeDocument(document));
+  const packed = {
+    ...tokenizeDocument({ ...document, longText: null }),
+    packedLongText: packWords(document.longText ?? ''),
+  };
+  expect(matchTier(query, packed)).toBe(tier);
+  return tier;
+}
 
 function record(fields, { finds = [], misses = [] }) {
   describe(JSON.stringify(fields), () => {
     it.each(finds)('is found by %s', typed =>
-      expect(tierOf(typed, fields)).not.toBeNull(),
+      expect(getTier(typed, fields)).not.toBeNull(),
     );
     it.each(misses)('is not found by %s', typed =>
-      expect(tierOf(typed, fields)).toBeNull(),
+      expect(getTier(typed, fields)).toBeNull(),
     );
   });
 }
@@ -73,7 +81,11 @@ describe('words', () => {
   record({ title: 'Go To Market Lead' }, { finds: ['gotomarket'], misses: ['gotomarketlead', '"market to"'] });
   record({ longText: 'Ran e-commerce and back\noffice work' }, {
     finds: ['ecommerce', '"back office"', 'back-office', 'comm*'],
-    misses: ['backoffice', 'title:ecommerce', 'NOT office'],
+    misses: ['backoffice', 'title:ecommerce', 'NOT office', '"work ecommerce"', '"office back"', 'merce', 'mer*', 'offic'],
+  });
+  record({ longText: 'NoSQL, then SQL in VueJS & ASP.NET, C++ and Zoë’s' }, {
+    finds: ['sql', 'nosql', 'vue.js', '"vuejs and asp.net"', 'aspnet', '.net', 'c++', 'zoe', '"in vue*"'],
+    misses: ['vue', 'net', 'c', 'c#'],
   });
 });
 
@@ -112,6 +124,6 @@ describe('tiers', () => {
     ['hale OR NOT ruby', { name: 'Al Hale' }, 'name'],
     ['hale OR NOT ruby', { name: 'Al Moss' }, 'fields'],
   ])('%s finds %j by %s', (typed, fields, tier) =>
-    expect(tierOf(typed, fields)).toBe(tier),
+    expect(getTier(typed, fields)).toBe(tier),
   );
 });

@@ -1,5 +1,6 @@
 import type { Span } from './clean';
 import type { Condition, WordsTest } from './condition';
+import { hasPackedWords } from './packedWords';
 import type { SearchQuery } from './query';
 import { SEARCH_TIERS, type SearchTier } from './tiers';
 import type { TokenizedDocument, TokenizedValue } from './tokenize';
@@ -49,9 +50,11 @@ export function meets(
       return !meets(condition.test, document);
     case 'words':
       return condition.fields.some(field =>
-        document.values[field].some(
-          value => findWords(condition, value).length > 0,
-        ),
+        field === 'longText' && document.packedLongText
+          ? hasPackedWords(condition, document.packedLongText)
+          : document.values[field].some(
+              value => findWords(condition, value).length > 0,
+            ),
       );
     case 'nameStart':
       return document.values.name.some(
@@ -72,5 +75,9 @@ export function matchTier(
   if (!meets(query.tiers.longText, document)) {
     return null;
   }
-  return SEARCH_TIERS.find(tier => meets(query.tiers[tier], document)) ?? null;
+  return (
+    SEARCH_TIERS.find(
+      tier => tier === 'longText' || meets(query.tiers[tier], document),
+    ) ?? null
+  );
 }

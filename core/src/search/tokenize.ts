@@ -13,6 +13,8 @@ export type TokenizedDocument = {
   emails: string[];
   /** The digits of each number. */
   phones: string[];
+  /** Long text as `packWords` gives it, in place of `values.longText`. */
+  packedLongText?: string;
 };
 
 export function tokenizeValue(text: string, field: WordField): TokenizedValue {

@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, SkeletonRows } from '..';
-import type { Read } from '../../hooks';
+import { useAppSelector, type Read } from '../../hooks';
+import { selectIsPrefetched } from '../../redux/selectors';
 
 type Props = {
   read: Read<unknown>;
   /** Names the thing: "Couldn't load jobs". */
   errorTitle: string;
+  /** The record that owns this list. Once it is prefetched, an empty list is known to be empty offline. */
+  parentRecordId?: string;
   skeleton?: ReactElement;
   compact?: boolean;
   /** Shown once the read has succeeded, so usually the empty state. */
@@ -17,12 +20,19 @@ type Props = {
 export const ReadFallback = ({
   read,
   errorTitle,
+  parentRecordId,
   skeleton,
   compact,
   children,
 }: Props): ReactNode => {
   const { t } = useTranslation();
-  switch (read.status) {
+  const isPrefetched = useAppSelector(
+    state =>
+      read.status === 'offline' &&
+      parentRecordId &&
+      selectIsPrefetched(state, parentRecordId),
+  );
+  switch (isPrefetched ? 'ready' : read.status) {
     case 'loading':
       return skeleton ?? <SkeletonRows count={compact ? 2 : 5} />;
     case 'offline':

@@ -85,7 +85,10 @@ export function replayMoves(
       continue;
     }
     recount(view, card, card.stageId, stageId);
-    const previous = { stageId: card.stageId, movedAt: card.movedAt };
+    const previous: NonNullable<Application['previous']> = {
+      stageId: card.stageId,
+      movedAt: card.movedAt,
+    };
     Object.assign(card, {
       stageId,
       movedAt: at,
@@ -100,12 +103,13 @@ export function replayMoves(
       job &&
       isFilledBy(job, countCards(job, Object.values(view.stage), 'placed'))
     ) {
+      previous.jobStatus = job.status;
       job.status = 'filled';
     }
   }
 }
 
-/** The card's older history, and the status that a fill replaced, come with the server's answer. */
+/** The card's older history arrives in the server's response. */
 export function replayUndos(
   view: Records,
   moves: BodyOf<'undoMoves'>['moves'],
@@ -117,8 +121,13 @@ export function replayUndos(
       card.moveId === moveId &&
       view.stage[card.previous.stageId]
     ) {
-      recount(view, card, card.stageId, card.previous.stageId);
-      Object.assign(card, card.previous, {
+      const { jobStatus, ...position } = card.previous;
+      const job = view.job[card.jobId];
+      if (jobStatus && job?.status === 'filled') {
+        job.status = jobStatus;
+      }
+      recount(view, card, card.stageId, position.stageId);
+      Object.assign(card, position, {
         moveId: null,
         reason: null,
         previous: null,

@@ -48,6 +48,7 @@ export function addUnsentEmail(
     fromName: links[0]?.name ?? '',
     lastAt: at,
     messageCount: 1,
+    alertedAt: null,
     unread: false,
     archived: false,
     hasResume: false,

@@ -25,6 +25,13 @@ const viewedTypes = [...recordTypes, 'thread'] as const;
 
 export type Viewed = { type: (typeof viewedTypes)[number]; id: string };
 
+/** `packedWords` is `text` tokenized for offline search. */
+export type CachedResume = {
+  fileId: string;
+  text: string;
+  packedWords: string;
+};
+
 /** Only what the server said. What the user did since is in the outbox. */
 export type CacheState = Records & {
   /** The change feed's position that everything here is up to date with. */
@@ -35,8 +42,10 @@ export type CacheState = Records & {
   tombstones: Record<string, number>;
   /** Ids of the records opened or edited, latest first. */
   viewed: string[];
-  /** The viewed records that went when the cursor expired, and have yet to be read again. */
-  toRefill: Viewed[];
+  /** Viewed records whose notes, applications and threads are not fetched yet. */
+  prefetchQueue: Viewed[];
+  /** Keyed by candidate id. */
+  resumes: Record<string, CachedResume>;
   recentSearches: string[];
   lastActivity: ActivityLoad | null;
 };
@@ -47,7 +56,8 @@ const emptyCache = {
   firstCursor: null,
   tombstones: {},
   viewed: [],
-  toRefill: [],
+  prefetchQueue: [],
+  resumes: {},
   recentSearches: [],
   lastActivity: null,
 } as unknown as CacheState;
@@ -61,9 +71,12 @@ function forgetActivityOf({ lastActivity }: CacheState, id: string): void {
 }
 
 function listViewed(cache: CacheState): Viewed[] {
-  const awaited = new Map(cache.toRefill.map(({ id, type }) => [id, type]));
+  const queuedTypes = new Map(
+    cache.prefetchQueue.map(({ id, type }) => [id, type]),
+  );
   return cache.viewed.flatMap(id => {
-    const type = awaited.get(id) ?? viewedTypes.find(name => cache[name][id]);
+    const type =
+      queuedTypes.get(id) ?? viewedTypes.find(name => cache[name][id]);
     return type ? { type, id } : [];
   });
 }
@@ -99,19 +112,27 @@ export const cacheSlice = createSlice({
         } else {
           delete held[id];
           state.tombstones[grave] = version;
+          delete state.resumes[id];
           forgetActivityOf(state, id);
         }
       }
       state.cursor = payload.cursor ?? state.cursor;
       state.firstCursor ??= state.cursor;
     },
-    recordViewed(state, { payload: id }: PayloadAction<string>) {
-      const { viewed } = original(state) ?? state;
-      if (viewed[0] !== id) {
-        state.viewed = [id, ...viewed.filter(other => other !== id)].slice(
-          0,
-          maxCachedRecords,
-        );
+    recordViewed(state, { payload }: PayloadAction<Viewed>) {
+      const { id } = payload;
+      const { viewed, prefetchQueue } = original(state) ?? state;
+      if (viewed[0] === id) {
+        return;
+      }
+      const viewedIds = [id, ...viewed.filter(other => other !== id)];
+      const [evictedId] = viewedIds.splice(maxCachedRecords);
+      state.viewed = viewedIds;
+      if (!viewed.includes(id)) {
+        state.prefetchQueue = [
+          payload,
+          ...prefetchQueue.filter(other => other.id !== evictedId),
+        ];
       }
     },
     activityLoaded(state, { payload }: PayloadAction<ActivityLoad>) {
@@ -128,11 +149,23 @@ export const cacheSlice = createSlice({
         ...emptyCache,
         viewed,
         recentSearches,
-        toRefill: listViewed(cache),
+        prefetchQueue: listViewed(cache),
       };
     },
-    recordRefilled(state, { payload }: PayloadAction<string>) {
-      state.toRefill = state.toRefill.filter(({ id }) => id !== payload);
+    resumeFetched(
+      state,
+      {
+        payload: { candidateId, ...resume },
+      }: PayloadAction<CachedResume & { candidateId: string }>,
+    ) {
+      if (state.candidate[candidateId]) {
+        state.resumes[candidateId] = resume;
+      }
+    },
+    recordPrefetched(state, { payload }: PayloadAction<string>) {
+      state.prefetchQueue = state.prefetchQueue.filter(
+        ({ id }) => id !== payload,
+      );
     },
   },
 });
@@ -144,5 +177,6 @@ export const {
   cacheTrimmed,
   recentSearchesChanged,
   cursorExpired,
-  recordRefilled,
+  recordPrefetched,
+  resumeFetched,
 } = cacheSlice.actions;

@@ -30,6 +30,7 @@ export const RecordEmails = ({
         <ReadFallback
           compact
           read={list.read}
+          parentRecordId={recordId}
           errorTitle={t('inbox.loadFailed')}
         >
           <EmptyState

@@ -1,10 +1,6 @@
-import {
-  shortenEmail,
-  type AnswerOf,
-  type EmailMessage,
-  type Thread,
-} from '@deskhand/core';
+import { type AnswerOf, type EmailMessage, type Thread } from '@deskhand/core';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
+import { toCachedEmails } from '../../api/toCachedEmails';
 import { useDesk } from '../../context/DeskContext';
 import { useAppSelector, useRead, type Read } from '../../hooks';
 import { selectRecords } from '../../redux/selectors';
@@ -30,12 +26,8 @@ export function useThread(id: string): OpenThread {
   const { data, status, reload } = read;
 
   useLayoutEffect(() => {
-    store.dispatch(recordViewed(id));
-    receive(
-      data?.messages.map(({ attachments, ...email }) =>
-        shortenEmail({ ...email, entity: 'email' }),
-      ),
-    );
+    store.dispatch(recordViewed({ type: 'thread', id }));
+    receive(data && toCachedEmails(data));
   }, [store, receive, id, data]);
 
   const isStale = status === 'ready' && thread?.lastAt !== data?.thread.lastAt;

@@ -57,6 +57,7 @@ export const NotesSection = ({
             <ReadFallback
               compact
               read={read}
+              parentRecordId={recordId}
               errorTitle={t('notes.loadFailed')}
             >
               <EmptyState

@@ -120,6 +120,7 @@ export const Board = ({ job, board }: Props): ReactElement => {
       ) : (
         <ReadFallback
           read={read}
+          parentRecordId={job.id}
           errorTitle={t('pipeline.loadFailed')}
           skeleton={<BoardSkeleton />}
         >

@@ -51,6 +51,7 @@ export const CandidatePipelines = ({
         <ReadFallback
           compact
           read={read}
+          parentRecordId={candidateId}
           errorTitle={t('pipeline.candidate.loadFailed')}
           skeleton={<SkeletonRows count={1} />}
         >

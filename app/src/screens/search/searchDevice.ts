@@ -14,10 +14,17 @@ import {
   type TokenizedDocument,
 } from '@deskhand/core';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { Records } from '../../redux/slice/cacheSlice';
+import type {
+  CacheState,
+  CachedResume,
+  Records,
+} from '../../redux/slice/cacheSlice';
 
 /** Criteria whose words could be read. */
 export type Search = { criteria: SearchCriteria; query: SearchQuery };
+
+type SearchableCache = Records & Pick<CacheState, 'resumes'>;
+type Match = Parameters<typeof toSearchRow>[1];
 
 const tokenized = weakMapMemoize(
   (record: SearchableRecord): TokenizedDocument =>
@@ -50,30 +57,70 @@ function filterBy(
     (!jobId || idsInJob.has(record.id));
 }
 
+function findCachedResume(
+  { resumes }: SearchableCache,
+  record: SearchableRecord,
+): CachedResume | undefined {
+  const resume = resumes[record.id];
+  return record.entity === 'candidate' && resume?.fileId === record.resumeFileId
+    ? resume
+    : undefined;
+}
+
+/** `matchingLine` is computed on render, because computing it for every row costs more than the search. */
+function toLazyRow(query: SearchQuery, match: Match): SearchRow {
+  return Object.defineProperty(
+    toSearchRow(query, { ...match, tier: 'fields' }),
+    'matchingLine',
+    {
+      get: () => toSearchRow(query, match).matchingLine,
+    },
+  );
+}
+
+/** ISO timestamps sort as strings, which is much faster than parsing them. */
+function compareTimestamps(a: string, b: string): number {
+  if (a === b) {
+    return 0;
+  }
+  return a < b ? -1 : 1;
+}
+
 /** Searches the records on this device by the server's rules and in its order. */
 export function searchDevice(
-  view: Records,
+  view: SearchableCache,
   { criteria, query }: Search,
   among = listHeldRecords(view),
 ): SearchRow[] {
   return among
     .filter(filterBy(view, criteria))
-    .flatMap(record => {
-      const tier = matchTier(query, tokenized(record));
-      return tier ? { record, tier, lastActivityAt: record.updatedAt } : [];
+    .flatMap((record): Match | [] => {
+      const resume = findCachedResume(view, record);
+      const tier = matchTier(query, {
+        ...tokenized(record),
+        packedLongText: resume?.packedWords,
+      });
+      return tier
+        ? {
+            record,
+            tier,
+            resumeText: resume?.text,
+            lastActivityAt: record.updatedAt,
+          }
+        : [];
     })
     .sort(
       (a, b) =>
         SEARCH_TIERS.indexOf(a.tier) - SEARCH_TIERS.indexOf(b.tier) ||
-        Date.parse(b.lastActivityAt) - Date.parse(a.lastActivityAt),
+        compareTimestamps(b.lastActivityAt, a.lastActivityAt),
     )
-    .map(match => toSearchRow(query, match));
+    .map(match => toLazyRow(query, match));
 }
 
 /** The server's rows, with the creates, edits and deletes that it had not heard of. */
 export function withOwnChanges(
   rows: SearchRow[],
-  view: Records,
+  view: SearchableCache,
   search: Search,
   changedIds: ReadonlySet<string>,
 ): SearchRow[] {
@@ -85,7 +132,7 @@ export function withOwnChanges(
     if (!changedIds.has(row.id)) {
       return row;
     }
-    // An edited row stays even if it seems not to match, since its resume is not here to check.
+    // An edited row stays even if it seems not to match, since its resume may not be here to check.
     const record = view[row.type][row.id];
     const { lastActivityAt, matchingLine } = row;
     return record

@@ -40,12 +40,15 @@ export function useResults(search: Search): Results {
   const view = useAppSelector(selectRecords);
   const changedIds = useIdsChangedSince(read.data);
 
+  // On a slow network, the first response can take up to the 15 s timeout.
+  const usesCache = offline || (read.status === 'loading' && !read.data);
+
   const rows = useMemo(
     () =>
-      offline
+      usesCache
         ? searchDevice(view, search)
         : withOwnChanges(read.items, view, search, changedIds),
-    [offline, view, search, read.items, changedIds],
+    [usesCache, view, search, read.items, changedIds],
   );
   const notLoaded = offline ? 0 : (read.data?.total ?? 0) - read.items.length;
   return {

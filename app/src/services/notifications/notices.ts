@@ -37,11 +37,12 @@ function aboutMail(
   };
 }
 
-/** Mail about a teammate's people is theirs to hear of; a stranger's is everyone's. */
-function isNewsTo(memberId: string, thread: Thread): boolean {
+/** A linked thread notifies the members that it concerns; an unlinked thread notifies every member. */
+function shouldNotifyMember(memberId: string, thread: Thread): boolean {
   const concerned = membersConcerned(thread);
   return (
     thread.unread &&
+    thread.alertedAt !== null &&
     !thread.archived &&
     (concerned.length === 0 || concerned.includes(memberId))
   );
@@ -76,19 +77,30 @@ export const selectNotices: (state: RootState) => Notice[] = createSelector(
         ...aboutMail(email.threadId, email.subject),
       })),
     ...threads
-      .filter(thread => isNewsTo(myId, thread))
-      .map(({ id, messageCount, hasResume, from, fromName, subject }) => ({
-        id: `mail ${id} ${messageCount}`,
-        title: i18n.t(
-          hasResume && messageCount === 1
-            ? 'notifications.resume'
-            : 'notifications.mail',
-          {
-            sender: fromName || from,
-          },
-        ),
-        ...aboutMail(id, subject),
-      })),
+      .filter(thread => shouldNotifyMember(myId, thread))
+      .map(
+        ({
+          id,
+          alertedAt,
+          messageCount,
+          hasResume,
+          from,
+          fromName,
+          subject,
+        }) => ({
+          // `hasResume` is set after parsing, so the resume notification replaces the mail one.
+          id: `${hasResume ? 'resume' : 'mail'} ${id} ${alertedAt}`,
+          title: i18n.t(
+            hasResume && messageCount === 1
+              ? 'notifications.resume'
+              : 'notifications.mail',
+            {
+              sender: fromName || from,
+            },
+          ),
+          ...aboutMail(id, subject),
+        }),
+      ),
   ],
 );
 

@@ -5,9 +5,9 @@ import type { DeviceStorage } from '../deviceStorage';
 import { openAccountStorage, type Wipe } from './accountStorage';
 import type { Clock } from './clock';
 import { FeedFollower } from './feedFollower';
+import { Prefetcher } from './prefetcher';
 import { Outbox, type ProblemListener } from './outbox';
 import { Reader } from './reader';
-import { Refiller } from './refiller';
 
 /** One member's data on this device, kept in step with the server. Each sign-in opens a new one. */
 export type Desk = Pick<Reader, 'call' | 'receive' | 'hold'> & {
@@ -44,7 +44,7 @@ export async function openDesk({
   const { store } = account;
   const reader = new Reader(api, store);
   const feed = new FeedFollower(reader, store, clock);
-  const refiller = new Refiller(reader, store, clock);
+  const prefetcher = new Prefetcher(reader, store, clock);
   const outbox = new Outbox(reader, store, clock, onSendFailed);
 
   // Work that cannot be adopted now stays where it is, for the next try.
@@ -60,7 +60,6 @@ export async function openDesk({
     seen = store.getState().connection;
     if (seen.freshStarts > before.freshStarts) {
       outbox.sender.wake();
-      refiller.wake();
     } else if (before.online && !seen.online) {
       feed.probe();
     }
@@ -88,11 +87,15 @@ export async function openDesk({
       feed.setState('paused');
       saveProgress();
     },
-    checkOnce: () => feed.checkOnce().then(saveProgress),
+    async checkOnce() {
+      await feed.checkOnce();
+      await outbox.sender.flushQueue();
+      await saveProgress();
+    },
     onNews: feed.onNews,
     close(wipe) {
       feed.setState('stopped');
-      refiller.stop();
+      prefetcher.stop();
       outbox.sender.stop();
       return account.close(wipe);
     },

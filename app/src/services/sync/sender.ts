@@ -45,6 +45,7 @@ export class Sender {
   private serverErrors = 0;
   private cancelSweep: (() => void) | undefined;
   private readonly alarm: Alarm;
+  private readonly flushResolvers: (() => void)[] = [];
 
   constructor(
     private readonly reader: Reader,
@@ -61,6 +62,7 @@ export class Sender {
       const pauseMs = batch.length > 0 ? await this.send(batch) : undefined;
       if (pauseMs !== 0) {
         this.events.onStalled();
+        this.resolveFlushes();
         await this.alarm.wait(pauseMs);
       }
     }
@@ -70,8 +72,17 @@ export class Sender {
     this.alarm.ring();
   }
 
+  /** Resolves when the outbox is empty or blocked. */
+  async flushQueue(): Promise<void> {
+    if (!this.stopped) {
+      this.wake();
+      await new Promise<void>(resolve => this.flushResolvers.push(resolve));
+    }
+  }
+
   stop(): void {
     this.stopped = true;
+    this.resolveFlushes();
     this.cancelSweep?.();
     this.alarm.ring();
   }
@@ -88,6 +99,10 @@ export class Sender {
       // They stay for the next sweep.
       () => undefined,
     );
+  }
+
+  private resolveFlushes(): void {
+    this.flushResolvers.splice(0).forEach(resolve => resolve());
   }
 
   private nextBatch(): Command[] {

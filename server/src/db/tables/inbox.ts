@@ -9,8 +9,6 @@ import { defineTable, type Keyed, type Stored } from './table';
 
 type ThreadRow = Omit<Stored<Thread>, 'unread'> & {
   unreadBy: string[];
-  /** When mail last made it unread. */
-  alertedAt: string | null;
 };
 
 type EmailRow = Omit<Stored<EmailMessage>, 'shortened'> & {

@@ -81,18 +81,22 @@ export async function findOwnMove(
 }
 
 /** Ties a job's fill to the placement behind it, so that one Undo takes back both. */
-export async function rememberFill(
+export async function recordPreviousJobStatus(
   tx: WriteTx,
   card: Card,
   jobStatus: JobStatus,
-): Promise<void> {
+): Promise<Card> {
   const move = await findOwnMove(tx, card);
-  if (move?.detail.previous) {
-    await tx.update('activities', move, {
-      detail: {
-        ...move.detail,
-        previous: { ...move.detail.previous, jobStatus },
-      },
-    });
+  if (!move?.detail.previous || !card.previous) {
+    return card;
   }
+  await tx.update('activities', move, {
+    detail: {
+      ...move.detail,
+      previous: { ...move.detail.previous, jobStatus },
+    },
+  });
+  return tx.update('applications', card, {
+    previous: { ...card.previous, jobStatus },
+  });
 }

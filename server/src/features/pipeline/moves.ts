@@ -18,7 +18,11 @@ import {
   type Card,
   type NamedMove,
 } from './cards';
-import { enterStage, logCardActivity, rememberFill } from './history';
+import {
+  enterStage,
+  logCardActivity,
+  recordPreviousJobStatus,
+} from './history';
 
 type Destination = Omit<BodyOf<'moveApplications'>, 'moves'>;
 
@@ -53,19 +57,22 @@ async function moveCard(
   return moved;
 }
 
-async function fill(
+async function markJobFilled(
   tx: WriteTx,
   job: Rows['jobs'],
+  cards: Card[],
   placed: Card[],
-): Promise<Rows['jobs']> {
+): Promise<{ cards: Card[]; job: Rows['jobs'] }> {
   const filled = await changeJobStatus(tx, job, 'filled');
-  // A fill made offline can lose to a teammate's later change of status.
-  if (filled.status === 'filled') {
-    for (const card of placed) {
-      await rememberFill(tx, card, job.status);
-    }
+  const updatedCards: Card[] = [];
+  for (const card of cards) {
+    // A fill made offline can lose to a teammate's later change of status.
+    const causedFill = filled.status === 'filled' && placed.includes(card);
+    updatedCards.push(
+      causedFill ? await recordPreviousJobStatus(tx, card, job.status) : card,
+    );
   }
-  return filled;
+  return { cards: updatedCards, job: filled };
 }
 
 async function moveCards(
@@ -97,9 +104,10 @@ async function moveCards(
     placed.length > 0 &&
     isFilledBy(job, countCards(job, await listStages(tx), 'placed'));
   return {
-    cards,
     fillsJob,
-    job: fillsJob && fillJob ? await fill(tx, job, placed) : job,
+    ...(fillsJob && fillJob
+      ? await markJobFilled(tx, job, cards, placed)
+      : { cards, job }),
   };
 }
 

@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, Text } from '../../../components';
 import { ReadFallback } from '../../../components/connected';
-import { useRead } from '../../../hooks';
+import { useAppSelector, useRead } from '../../../hooks';
 import { useFile } from '../useFile';
 
 type Props = { fileId: string };
@@ -22,6 +22,13 @@ export const FileText = ({ fileId }: Props): ReactElement => {
   const { t } = useTranslation();
   const read = useRead('getFileText', { params: { id: fileId } });
   const { data, reload } = read;
+  const cachedText = useAppSelector(
+    ({ cache }) =>
+      Object.values(cache.resumes).find(resume => resume.fileId === fileId)
+        ?.text,
+  );
+  const text =
+    read.status === 'missing' ? undefined : (data?.text ?? cachedText);
   const waiting = data && awaitsReading(data.file);
   const file = useFile(fileId);
   const readSince = waiting && file && !awaitsReading(file);
@@ -31,9 +38,9 @@ export const FileText = ({ fileId }: Props): ReactElement => {
     }
   }, [readSince, reload]);
 
-  return data?.text ? (
+  return text ? (
     <Card>
-      {paragraphsOf(data.text).map((paragraph, index) => (
+      {paragraphsOf(text).map((paragraph, index) => (
         <Text key={index} selectable>
           {paragraph}
         </Text>

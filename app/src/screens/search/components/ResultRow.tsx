@@ -34,6 +34,7 @@ export const ResultRow = memo(
   }: Props): ReactElement => {
     const styles = useStyles();
     const details = rowDetails(row, query);
+    const { matchingLine } = row;
     const tinted = checked || chosen;
 
     return (
@@ -83,7 +84,7 @@ export const ResultRow = memo(
             </Text>
           )}
           {query.hasTerms && <SkillTags row={row} query={query} />}
-          {row.matchingLine ? (
+          {matchingLine ? (
             <View style={styles.line}>
               <MetaItem
                 icon="file-document-outline"
@@ -92,7 +93,7 @@ export const ResultRow = memo(
                   <MarkedText
                     query={query}
                     field="longText"
-                    text={row.matchingLine}
+                    text={matchingLine}
                   />
                 }
               />

@@ -34,7 +34,7 @@ export const RefusedCard = ({
         <IconButton
           icon="trash-can-outline"
           color="inkSoft"
-          label={t('sync.discard.confirm')}
+          label={t('sync.discardThis')}
           onPress={() => setDiscarding(true)}
         />
       </CommandHead>
