@@ -4,30 +4,38 @@ import { shallowEqual } from 'react-redux';
 import { useToast } from '../../context/ToastContext';
 import { useAppSelector, useRead } from '../../hooks';
 import { selectMe } from '../../redux/selectors';
-import { selectFailedEmails } from './selectors';
+import { selectUnsentEmails } from './selectors';
 
-/** Tells members, wherever they are in the app, when mail of theirs has failed. */
+/** Shows one toast, on any screen, each time an email by the current member fails. */
 export function useFailedMailToasts(): void {
   const { t } = useTranslation();
   const { showToast } = useToast();
   useRead('listOutbox', { query: {} });
-  const failed = useAppSelector(
+  const unsentEmails = useAppSelector(
     state =>
-      selectFailedEmails(state).filter(
+      selectUnsentEmails(state).filter(
         ({ authorId }) => authorId === selectMe(state).id,
       ),
     shallowEqual,
   );
-  const toldIds = useRef<string[]>([]);
+  const notifiedIds = useRef(new Set<string>());
 
   useEffect(() => {
-    const fresh = failed.filter(({ id }) => !toldIds.current.includes(id));
-    toldIds.current = failed.map(({ id }) => id);
-    if (fresh.length > 0) {
+    let newFailureCount = 0;
+    for (const { id, status } of unsentEmails) {
+      // Only a retry resets an ID. A discarded email can reappear until the change feed removes it.
+      if (status === 'queued') {
+        notifiedIds.current.delete(id);
+      } else if (!notifiedIds.current.has(id)) {
+        notifiedIds.current.add(id);
+        newFailureCount += 1;
+      }
+    }
+    if (newFailureCount > 0) {
       showToast({
         tone: 'error',
-        message: t('mail.outbox.alert', { count: fresh.length }),
+        message: t('mail.outbox.alert', { count: newFailureCount }),
       });
     }
-  }, [failed, showToast, t]);
+  }, [unsentEmails, showToast, t]);
 }
