@@ -40,6 +40,16 @@ export function phoneKey(
   return digits.length >= 6 ? digits : undefined;
 }
 
+/** Returns the `phoneKey` of a `storedPhone` result. Parsing is slow, so it is skipped when `stored` is in E.164 format. */
+export function getStoredPhoneKey(
+  stored: string,
+  country: string | null,
+): string | undefined {
+  return /^\+\d{6,}$/.test(stored)
+    ? stored.slice(1)
+    : phoneKey(stored, country);
+}
+
 /** The national form at home, the international form abroad. */
 export function displayPhone(stored: string, country: string | null): string {
   const phone = readPhone(stored, country, false);

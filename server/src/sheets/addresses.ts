@@ -1,4 +1,4 @@
-import { emailField, phoneField, phoneKey, storedPhone } from '@deskhand/core';
+import { emailField, phoneField, storedPhone } from '@deskhand/core';
 import { isDate } from './cells';
 
 const fewestDigits = 6;
@@ -86,14 +86,4 @@ export function hasRemark(text: string): boolean {
   return text
     .split(/\s/)
     .some(word => /^(?!tel:|ext)[^@]*$/i.test(word) && /\p{L}{3}/u.test(word));
-}
-
-/** Parsing a number is the dearest part of reading a row, so one in international form is not parsed again. */
-export function storedPhoneKey(
-  stored: string,
-  country: string | null,
-): string | undefined {
-  return /^\+\d{6,}$/.test(stored)
-    ? stored.slice(1)
-    : phoneKey(stored, country);
 }

@@ -3,10 +3,10 @@ import {
   checkPerson,
   distinct,
   fullName,
+  getStoredPhoneKey,
   type ColumnTarget,
   type SheetType,
 } from '@deskhand/core';
-import { storedPhoneKey } from './addresses';
 import { createCellReader, type CellReader } from './cellReaders';
 import { isPlaceholder } from './cells';
 import { exportColumns } from './exportColumns';
@@ -113,7 +113,7 @@ export function createRowReader(
     const addresses = [
       ...(fields.otherEmails ?? []).map(email => email.toLowerCase()),
       ...(fields.otherPhones ?? []).flatMap(
-        phone => storedPhoneKey(phone, country) ?? [],
+        phone => getStoredPhoneKey(phone, country) ?? [],
       ),
     ];
     fields.email = fields.otherEmails?.shift() ?? null;

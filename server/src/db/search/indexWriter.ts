@@ -14,15 +14,20 @@ const keyValues = (tx: WriteTx, { type, id }: RecordKey): unknown[] => [
   type,
 ];
 
-function addDocument(tx: WriteTx, key: RecordKey): Promise<number> {
+async function addDocument(tx: WriteTx, key: RecordKey): Promise<number> {
   const { first, last } = docIdRange(tx.agency.number, key.type);
-  return readValue(
+  const docId = await readValue<number>(
     tx,
-    `insert into "searchDocs" ("docId", "agencyNumber", "recordId", type, "lastActivityMs")
-     values (coalesce((select max("docId") from "searchDocs" where "docId" between ? and ?) + 1, ?), ?, ?, ?, ?)
-     returning "docId"`,
-    [first, last, first, ...keyValues(tx, key), Date.parse(tx.edit.at)],
+    'select coalesce(max("docId") + 1, ?) from "searchDocs" where "docId" between ? and ?',
+    [first, first, last],
   );
+  // With `returning`, SQLite opens a savepoint, at which FTS5 writes out a segment for each record.
+  await run(
+    tx,
+    'insert into "searchDocs" ("docId", "agencyNumber", "recordId", type, "lastActivityMs") values (?, ?, ?, ?, ?)',
+    [docId, ...keyValues(tx, key), Date.parse(tx.edit.at)],
+  );
+  return docId;
 }
 
 export async function writeDocument(

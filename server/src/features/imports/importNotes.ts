@@ -4,6 +4,7 @@ import {
   recordName,
   type RecordType,
 } from '@deskhand/core';
+import { v7 as uuidv7 } from 'uuid';
 import type { WriteTx } from '../../db/writeTx';
 import { indexedColumns } from '../notes/service';
 import type { RecordRow } from '../records/lookup';
@@ -30,6 +31,7 @@ export async function addImportNotes(
     const { id } = await tx.insert('notes', {
       ...note,
       ...indexedColumns(note),
+      id: uuidv7(),
       recordType,
       recordId: record.id,
       recordName: recordName(record),

@@ -6,6 +6,7 @@ import {
   type SheetChoices,
   type SheetType,
 } from '@deskhand/core';
+import { v7 as uuidv7 } from 'uuid';
 import type { ImportedRecord } from '../../db/tables/imports';
 import type { AcceptedRow } from '../../sheets/types';
 import type { RecordRow } from '../records/lookup';
@@ -36,7 +37,11 @@ async function create<Kind extends Type>(
   fields: NewRecord<Kind>,
   notes: string[],
 ): Promise<RecordRow> {
-  const record = await keeperOf(type).createUnlogged(tx, fields);
+  const record = await keeperOf(type).createUnlogged(tx, {
+    ...fields,
+    // Time-ordered ids keep a batch's rows on the same index pages.
+    id: uuidv7(),
+  });
   const noteIds = await addImportNotes(tx, type, record, notes);
   records.push({ type, id: record.id, noteIds });
   return record;

@@ -1,4 +1,10 @@
-import { distinct, phoneKey, storedPhone } from '@deskhand/core';
+import {
+  distinct,
+  phoneKey,
+  storedPhone,
+  getStoredPhoneKey,
+} from '@deskhand/core';
+import { v7 as uuidv7 } from 'uuid';
 import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
@@ -28,12 +34,16 @@ export function withStoredPhones<Fields extends Reachable>(
 }
 
 /** A person's emails, then their phones, in the form that look-ups compare. */
-export function addressesOf({ agency }: AgencyDb, person: Reachable): string[] {
+export function addressesOf(
+  { agency }: AgencyDb,
+  person: Reachable,
+  getPhoneKey = phoneKey,
+): string[] {
   const emails = [person.email ?? '', ...(person.otherEmails ?? [])];
   const phones = distinct([person.phone ?? '', ...(person.otherPhones ?? [])]);
   return distinct([
     ...emails.map(email => email.toLowerCase()),
-    ...phones.map(phone => phoneKey(phone, agency.country) ?? ''),
+    ...phones.map(phone => getPhoneKey(phone, agency.country) ?? ''),
   ]);
 }
 
@@ -42,7 +52,7 @@ export async function saveAddresses(
   recordType: AddressRow['recordType'],
   person: Reachable & { id: string },
 ): Promise<void> {
-  const missing = new Set(addressesOf(tx, person));
+  const missing = new Set(addressesOf(tx, person, getStoredPhoneKey));
   for (const row of await tx.list('addresses', {
     recordId: person.id,
     recordType,
@@ -52,7 +62,12 @@ export async function saveAddresses(
     }
   }
   for (const address of missing) {
-    await tx.insert('addresses', { recordType, recordId: person.id, address });
+    await tx.insert('addresses', {
+      id: uuidv7(),
+      recordType,
+      recordId: person.id,
+      address,
+    });
   }
 }
 
