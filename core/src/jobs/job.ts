@@ -60,7 +60,7 @@ export const jobSchema = z.object({
 
 export type Job = z.infer<typeof jobSchema>;
 
-const salary = z.number().int().min(0).max(2_000_000_000).nullable();
+const salary = z.number().min(0).max(2_000_000_000).nullable();
 const essentials = {
   title: requiredLine('Title required'),
   clientId: clientField,
@@ -124,12 +124,34 @@ export const newJobSchema = jobPatchSchema.extend({
   candidatesFrom: idField().optional(),
 });
 
+/** `amount` must be an integer when `period` is year or month, and may have two decimal places otherwise. */
+function validateAmount(
+  amount: number,
+  period: Job['salaryPeriod'],
+): string | undefined {
+  if (period === 'year' || period === 'month') {
+    return Number.isInteger(amount)
+      ? undefined
+      : 'Enter a whole number, or choose pay by the hour or day';
+  }
+  return Number(amount.toFixed(2)) === amount
+    ? undefined
+    : 'Keep this to two decimal places';
+}
+
 /** The rules across a job's fields. */
 export function checkJob({
   salaryMin,
   salaryMax,
-}: Pick<Job, 'salaryMin' | 'salaryMax'>): FieldErrors {
-  return salaryMin !== null && salaryMax !== null && salaryMax < salaryMin
-    ? { salaryMax: "Maximum can't be below minimum" }
-    : {};
+  salaryPeriod,
+}: Pick<Job, 'salaryMin' | 'salaryMax' | 'salaryPeriod'>): FieldErrors {
+  const minError = validateAmount(salaryMin ?? 0, salaryPeriod);
+  const maxError =
+    salaryMin !== null && salaryMax !== null && salaryMax < salaryMin
+      ? "Maximum can't be below minimum"
+      : validateAmount(salaryMax ?? 0, salaryPeriod);
+  return {
+    ...(minError && { salaryMin: minError }),
+    ...(maxError && { salaryMax: maxError }),
+  };
 }

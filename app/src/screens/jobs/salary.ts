@@ -9,9 +9,16 @@ type Salary = Pick<
 
 const thousandsSeparator = /[\s,.'](?=\d{3}(\D|$)|\d{2},)/g;
 
-/** "70,000" and "70.000" are 70000, and blank is no amount. What is no number is left for the form to refuse. */
-export function readAmount(typed: string): number | null {
-  return typed.trim() ? Number(typed.replace(thousandsSeparator, '')) : null;
+/** Parses "70,000" and "70.000" as 70000 and "12,50" as 12.5. Returns null for blank `input` and NaN for invalid `input`. */
+export function parseAmount(input: string): number | null {
+  return input.trim()
+    ? Number(input.replace(thousandsSeparator, '').replace(',', '.'))
+    : null;
+}
+
+/** Formats `amount` for a text input: "70000", "12.50". */
+export function formatAmountInput(amount: number | null): string {
+  return amount?.toFixed(Number.isInteger(amount) ? 0 : 2) ?? '';
 }
 
 function formatRange({

@@ -1,4 +1,9 @@
-import type { CreateTableBuilder, Kysely, SchemaModule } from 'kysely';
+import type {
+  ColumnDataType,
+  CreateTableBuilder,
+  Kysely,
+  SchemaModule,
+} from 'kysely';
 import type { Engine } from '../engine';
 
 // Released migrations are built from these, so what they produce must never change.
@@ -11,7 +16,20 @@ export type MigrationDb = {
 };
 
 /** A `?` allows null. */
-type Columns = Record<string, 'text' | 'text?' | 'integer' | 'integer?'>;
+type Columns = Record<
+  string,
+  'text' | 'text?' | 'integer' | 'integer?' | 'real?'
+>;
+
+function getSqlType(
+  db: MigrationDb,
+  type: Columns[string],
+): Engine['textType'] | ColumnDataType {
+  if (type.startsWith('text')) {
+    return db.engine.textType;
+  }
+  return type.startsWith('real') ? 'double precision' : 'bigint';
+}
 
 export function table(
   db: MigrationDb,
@@ -20,10 +38,8 @@ export function table(
 ): CreateTableBuilder<string, string> {
   return Object.entries(columns).reduce<CreateTableBuilder<string, string>>(
     (builder, [column, type]) =>
-      builder.addColumn(
-        column,
-        type.startsWith('text') ? db.engine.textType : 'bigint',
-        definition => (type.endsWith('?') ? definition : definition.notNull()),
+      builder.addColumn(column, getSqlType(db, type), definition =>
+        type.endsWith('?') ? definition : definition.notNull(),
       ),
     db.schema.createTable(name),
   );

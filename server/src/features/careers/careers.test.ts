@@ -141,6 +141,32 @@ test("a job's page has JobPosting data, and its markup stays text", async () => 
   }
 });
 
+test('an hourly rate keeps its pence', async () => {
+  const maya = await foundAgency(server, { country: 'GB' });
+  const params = await addOpenJob(maya, {
+    ...published,
+    salaryMin: 12.21,
+    salaryMax: 14,
+    salaryPeriod: 'hour',
+  });
+  const page = await pageOf(maya, 'getJobPage', { params });
+  expect(page).toContain('£12.21 - £14.00 per hour');
+  expect(postingIn(page).baseSalary.value.minValue).toBe(12.21);
+});
+
+test.each([
+  [12.215, 'hour', 'two decimal'],
+  [12.21, 'year', 'whole number'],
+] as const)(
+  'rejects pay of %s per %s',
+  async (salaryMin, salaryPeriod, expectedMessage) => {
+    const maya = await foundAgency(server);
+    await expect(addOpenJob(maya, { salaryMin, salaryPeriod })).rejects.toThrow(
+      expectedMessage,
+    );
+  },
+);
+
 test('answers 304 until something public changes', async () => {
   const maya = await foundAgency(server);
   const params = await addOpenJob(maya, published);

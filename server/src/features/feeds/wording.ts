@@ -31,16 +31,21 @@ export function descriptionHtml({ description }: Advert): string {
     .join('\n');
 }
 
-function payRange({
+function formatPayRange({
   salaryMin,
   salaryMax,
   currency,
 }: Advert): string | undefined {
-  const [min, max] = [salaryMin, salaryMax].map(amount =>
+  const amounts = [salaryMin, salaryMax];
+  const fractionDigits = amounts.every(amount => Number.isInteger(amount ?? 0))
+    ? 0
+    : 2;
+  const [min, max] = amounts.map(amount =>
     amount?.toLocaleString('en', {
       style: 'currency',
       currency,
-      maximumFractionDigits: 0,
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
     }),
   );
   if (min && max) {
@@ -51,7 +56,7 @@ function payRange({
 
 /** "£70,000 - £85,000 per year", which is the form that Indeed reads, or nothing. */
 export function payText(advert: Advert): string {
-  const range = payRange(advert);
+  const range = formatPayRange(advert);
   return range ? `${range} per ${advert.salaryPeriod}` : '';
 }
 

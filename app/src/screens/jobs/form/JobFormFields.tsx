@@ -48,11 +48,13 @@ export const JobFormFields = ({
         <Field
           label={label('salaryMin')}
           kind="number"
+          inputMode="decimal"
           {...form.text('salaryMin', 'salaryMax')}
         />
         <Field
           label={label('salaryMax')}
           kind="number"
+          inputMode="decimal"
           {...form.text('salaryMax', 'currency')}
         />
       </Columns>

@@ -5,7 +5,7 @@ import {
   type FieldErrors,
   type Job,
 } from '@deskhand/core';
-import { readAmount } from '../salary';
+import { parseAmount, formatAmountInput } from '../salary';
 
 const fieldNames = [
   'title',
@@ -42,16 +42,16 @@ export function pickFields(
 export function toValues(job: JobFields): JobValues {
   return {
     ...(pickFields(job, fieldNames) as JobFields),
-    salaryMin: String(job.salaryMin ?? ''),
-    salaryMax: String(job.salaryMax ?? ''),
+    salaryMin: formatAmountInput(job.salaryMin),
+    salaryMax: formatAmountInput(job.salaryMax),
   };
 }
 
 export function toFields(values: JobValues): JobFields {
   return {
     ...values,
-    salaryMin: readAmount(values.salaryMin),
-    salaryMax: readAmount(values.salaryMax),
+    salaryMin: parseAmount(values.salaryMin),
+    salaryMax: parseAmount(values.salaryMax),
   };
 }
 
