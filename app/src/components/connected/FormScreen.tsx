@@ -4,19 +4,11 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Banner,
-  Button,
-  Dialog,
-  FooterBar,
-  Screen,
-  ScrollBody,
-  TopBar,
-} from '..';
+import { Banner, Button, FooterBar, Screen, ScrollBody, TopBar } from '..';
 import type { Fields } from '../../hooks';
 import { sizes } from '../../theme';
+import { DiscardDialog } from './DiscardDialog';
 
 type Props = {
   title: string;
@@ -46,12 +38,13 @@ export const FormScreen = ({
   aside,
   children,
 }: Props): ReactElement => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const [wayOut, setWayOut] = useState<NavigationAction>();
+  const [pendingAction, setPendingAction] = useState<NavigationAction>();
 
   usePreventRemove(Object.keys(form.changes).length > 0, ({ data }) =>
-    form.isSaving() ? navigation.dispatch(data.action) : setWayOut(data.action),
+    form.isSaving()
+      ? navigation.dispatch(data.action)
+      : setPendingAction(data.action),
   );
 
   return (
@@ -75,21 +68,10 @@ export const FormScreen = ({
           </FooterBar>
         </View>
       </View>
-      <Dialog
-        visible={wayOut !== undefined}
-        onClose={() => setWayOut(undefined)}
-        icon="pencil-off-outline"
-        hue="amber"
-        title={t('sync.discard.title')}
-        message={t('sync.discard.message')}
-        cancelLabel={t('sync.discard.keep')}
-        actions={[
-          {
-            label: t('sync.discard.confirm'),
-            variant: 'danger',
-            onPress: () => wayOut && navigation.dispatch(wayOut),
-          },
-        ]}
+      <DiscardDialog
+        visible={pendingAction !== undefined}
+        onKeep={() => setPendingAction(undefined)}
+        onDiscard={() => pendingAction && navigation.dispatch(pendingAction)}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+export { DiscardDialog } from './DiscardDialog';
 export { FormScreen } from './FormScreen';
 export { ReadFallback } from './ReadFallback';
 export { SyncBanner } from './SyncBanner';

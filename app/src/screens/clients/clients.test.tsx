@@ -39,6 +39,26 @@ test('the contact form names what is missing, then saves with a client made on t
   ]);
 });
 
+async function closeDirtyNewClientSheet(): Promise<void> {
+  await renderApp(await foundAgency(standIn), 'search/contact-form');
+  await press('Client');
+  await press('New client');
+  await fill('Industry', 'Payments');
+  await press('Close');
+}
+
+test('Keep editing preserves the input of the New client sheet', async () => {
+  await closeDirtyNewClientSheet();
+  await press('Keep editing');
+  expect(screen.getByLabelText('Industry')).toHaveDisplayValue('Payments');
+});
+
+test('Discard closes the New client sheet', async () => {
+  await closeDirtyNewClientSheet();
+  await press('Discard');
+  await screen.findByLabelText('Search clients');
+});
+
 test("editing a client keeps a teammate's change to another field", async () => {
   const maya = await foundAgency(standIn);
   const params = { id: (await addClient(maya)).id };

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Sheet } from '../../../components';
+import { DiscardDialog } from '../../../components/connected';
 import { useSubmit } from '../../../hooks';
 import { newId } from '../../../services/newId';
 import { useClientForm } from '../useClientForm';
@@ -11,10 +12,17 @@ export type ClientChoice = { id: string; name: string };
 type FormProps = { name: string; onAdded: (client: ClientChoice) => void };
 type Props = FormProps & { visible: boolean; onClose: () => void };
 
-const NewClientForm = ({ name, onAdded }: FormProps): ReactElement => {
+const NewClientForm = ({
+  name,
+  onAdded,
+  onDirtyChange,
+}: FormProps & { onDirtyChange: (isDirty: boolean) => void }): ReactElement => {
   const { t } = useTranslation();
   const form = useClientForm({ name });
   const submit = useSubmit();
+  const isDirty = Object.keys(form.changes).length > 0;
+
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   const save = (): Promise<void> =>
     form.submit(async values => {
@@ -39,9 +47,26 @@ export const NewClientSheet = ({
   ...form
 }: Props): ReactElement => {
   const { t } = useTranslation();
+  const [isDirty, setIsDirty] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function discardChanges(): void {
+    setIsConfirming(false);
+    onClose();
+  }
+
   return (
-    <Sheet visible={visible} onClose={onClose} title={t('clients.new')}>
-      <NewClientForm {...form} />
+    <Sheet
+      visible={visible}
+      onClose={isDirty ? () => setIsConfirming(true) : onClose}
+      title={t('clients.new')}
+    >
+      <NewClientForm {...form} onDirtyChange={setIsDirty} />
+      <DiscardDialog
+        visible={isConfirming}
+        onKeep={() => setIsConfirming(false)}
+        onDiscard={discardChanges}
+      />
     </Sheet>
   );
 };
