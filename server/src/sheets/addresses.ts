@@ -19,12 +19,15 @@ export function findEmails(text: string): string[] {
     .filter(word => word.includes('@') && emailField.safeParse(word).success);
 }
 
-/** A number cell can be written 7700900123.0, 7,700,900,123 or 7.700900123E9. Undefined if it was rounded. */
-function withoutNumberFormat(text: string): string | undefined {
+/** Returns the digits of 7700900123.0, 7,700,900,123, 7.700.900.123 or 7.700900123E9, or undefined if `text` was rounded. */
+function stripNumberFormat(text: string): string | undefined {
   const [, lead, decimals = '', power] =
     /^(\d)(?:[.,](\d+))?E\+?(\d+)$/i.exec(text) ?? [];
   if (power) {
     return decimals.length === Number(power) ? lead + decimals : undefined;
+  }
+  if (/^[1-9]\d{0,2}([. ]\d{3}){3,4}$/.test(text)) {
+    return text.replace(/[. ]/g, '');
   }
   return /^(\d+|\d{1,3}(,\d{3})+)([.,]00?)?$/.test(text)
     ? text.replace(/[.,]00?$|,/g, '')
@@ -32,7 +35,7 @@ function withoutNumberFormat(text: string): string | undefined {
 }
 
 export function isRoundedNumber(text: string): boolean {
-  return withoutNumberFormat(text) === undefined;
+  return stripNumberFormat(text) === undefined;
 }
 
 /** A number cell drops the plus, so digits too long for a number at home are tried as one abroad. */
@@ -63,7 +66,7 @@ function partAtSpaces(run: string): string[] {
 /** The numbers in a cell, in the form in which they are stored, without labels such as "M:" or "(home)". */
 export function findPhones(text: string, country: string | null): string[] {
   const typed =
-    withoutNumberFormat(text.normalize('NFKC').replace(/^'/, '')) ?? '';
+    stripNumberFormat(text.normalize('NFKC').replace(/^'/, '')) ?? '';
   if (isDate(typed)) {
     return [];
   }

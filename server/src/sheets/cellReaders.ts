@@ -7,7 +7,7 @@ import {
   type ColumnTarget,
 } from '@deskhand/core';
 import type { z } from 'zod';
-import { fold } from '../resumes/text';
+import { fold, wordsOf } from '../resumes/text';
 import {
   findEmails,
   findPhones,
@@ -103,6 +103,17 @@ function readName(
   };
 }
 
+function readFullName(text: string, surnameFirst: boolean): Reading {
+  const reading = readName(plainName(text), name =>
+    splitName(name, surnameFirst),
+  );
+  const { firstName = '', lastName = '' } = reading.fields ?? {};
+  // Splitting drops titles, nicknames and remarks such as "(do not call)".
+  const hasDroppedWords =
+    wordsOf(`${firstName} ${lastName}`).length < wordsOf(text).length;
+  return { ...reading, saysMore: hasDroppedWords };
+}
+
 function readYesOrNo(text: string): Reading {
   const doNotContact = /^(y|yes|true|1|x|ja|oui|s[ií])$/i.test(text);
   return doNotContact || /^(n|no|false|0|nein|non|nee)$/i.test(text)
@@ -144,8 +155,7 @@ export function createCellReader(
     }
     case 'fullName': {
       const surnameFirst = isSurnameFirst(heading);
-      return text =>
-        readName(plainName(text), name => splitName(name, surnameFirst));
+      return text => readFullName(text, surnameFirst);
     }
     case 'email':
     case 'phone':

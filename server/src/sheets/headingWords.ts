@@ -38,7 +38,8 @@ export const headingPhrases: Phrases = {
     arbeitgeber, kunde, entreprise, société, employeur, raison sociale, nom entreprise, empresa, compañía, cliente, razón social,
     azienda, società, bedrijf, bedrijfsnaam, werkgever, organisatie, pracodawca, företag, arbetsgivare, virksomhed, yritys,
     компания, 公司, 会社, 会社名`,
-  location: `location, city, town, town city, city town, city state, based in, based, lives in, locality, suburb, ort, wohnort, stadt,
+  location: `location, city, town, town city, city town, city state, based in, based, lives in, where do you live, locality, suburb,
+    ort, wohnort, stadt,
     standort, ville, localisation, lieu, ciudad, localidad, ubicación, población, cidade, localização, localidade, città,
     località, comune, woonplaats, plaats, stad, locatie, miasto, miejscowość, lokalizacja, bostadsort, sted, by, kaupunki,
     město, város, oraș, şehir, город, 城市, 所在地`,
@@ -62,7 +63,7 @@ export const headingPhrases: Phrases = {
   noticePeriod:
     'notice period, notice, kündigungsfrist, préavis, preaviso, preavviso, opzegtermijn',
   availableFrom:
-    'available from, date available, available date, availability date, verfügbar ab, beschikbaar vanaf',
+    'available from, date available, available date, availability date, when can you start, verfügbar ab, beschikbaar vanaf',
   rightToWork:
     'right to work, work authorization, work authorisation, work permit, visa, visa status, arbeitserlaubnis',
   source:

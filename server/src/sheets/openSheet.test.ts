@@ -156,6 +156,40 @@ test.each([
   expect([fields.phone, ...fields.otherPhones]).toEqual(phones);
 });
 
+test.each(['Eva de Wit (do not call)', 'Eva "Evie" de Wit', 'Dr Eva de Wit'])(
+  'copies the full name %s to the note, because splitting drops words',
+  async fullName => {
+    expect(await read(`Name,Email\n${fullName},${email}`)).toMatchObject([
+      {
+        fields: { firstName: 'Eva', lastName: 'de Wit' },
+        note: `Name: ${fullName}`,
+      },
+    ]);
+  },
+);
+
+test('maps headings that are questions in an online form', async () => {
+  const csv = `What is your name?,Email,Where do you live?,When can you start?\nEva de Wit,${email},York,2027-03-01`;
+  expect(await fieldsOf(csv)).toMatchObject([
+    { firstName: 'Eva', location: 'York', availableFrom: '2027-03-01' },
+  ]);
+});
+
+test('skips a totals row that sums the phone column', async () => {
+  expect(
+    await fieldsOf('Name,Mobile\nEva de Wit,1134960001\nTotal,1134960001'),
+  ).toMatchObject([{ firstName: 'Eva' }]);
+});
+
+test.each(['491.713.920.007', '491 713 920 007'])(
+  'restores the international prefix of the formatted number %s',
+  async cell => {
+    expect(await fieldsOf(`Name,Mobile\nEva de Wit,${cell}`)).toMatchObject([
+      { phone: '+491713920007' },
+    ]);
+  },
+);
+
 test('keeps a remark on a phone in the note', async () => {
   expect(await read('Name,Tel\nEva,0113 496 0001 after five')).toMatchObject([
     { fields: { phone }, note: 'Tel: 0113 496 0001 after five' },

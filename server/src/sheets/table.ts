@@ -10,10 +10,20 @@ import type { Grid, SheetRow, Table } from './types';
 
 const sampleSize = 100;
 
-/** A header repeated on each printed page, a rule, a line of totals, or a remark on the file. */
-function isFurniture(row: SheetRow, header: SheetRow | undefined): boolean {
+/** Matches a "Total" label followed only by numbers. The sum of a phone column would otherwise parse as a phone. */
+function isTotalsRow({ cells }: SheetRow): boolean {
+  const [label = '', ...values] = cells.filter(Boolean);
+  return (
+    /^(grand |sub)?totals?:?$/i.test(label) &&
+    values.every(value => /^[1-9][\d.,]*$|^0$/.test(value))
+  );
+}
+
+/** Matches a repeated header, a separator line, a totals row or a report footer. */
+function isNonDataRow(row: SheetRow, header: SheetRow | undefined): boolean {
   return (
     row.cells.every((cell, column) => cell === header?.cells[column]) ||
+    isTotalsRow(row) ||
     !row.cells.some(cell => /[\p{L}\p{N}]/u.test(cell)) ||
     (/^(#\s|((grand |sub)?totals?|count)[\s:]*($|\d)|(generated|exported|printed) (on|by|at)\b|page \d+ of|copyright |©|confidential information)/i.test(
       row.cells.find(Boolean) ?? '',
@@ -99,7 +109,7 @@ export function findTable(grid: Grid): Table {
         ? (grid.rows[header.number - 1]?.length ?? 0)
         : Infinity,
     rows: filled.filter(
-      row => row.number > (header?.number ?? 0) && !isFurniture(row, header),
+      row => row.number > (header?.number ?? 0) && !isNonDataRow(row, header),
     ),
   };
   revealLinks(table, grid.links);
