@@ -1,8 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout as delay } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Unscoped } from '../database';
 
-const PAGES_PER_STEP = 100n;
+const PAGES_PER_STEP = 25n;
+/** A request takes several event-loop turns. Without a pause, each turn would wait for one step. */
+const STEP_PAUSE_MS = 4;
 
 async function countChanges(db: Unscoped): Promise<number> {
   const { rows } = await sql<{
@@ -23,15 +25,15 @@ function mergePages(root: Unscoped, pages: bigint): Promise<boolean> {
 }
 
 /**
- * A removed record's words stay in the database file until the index is
- * rewritten. This rewrites it in short writes, so that others can go between.
+ * A contentless FTS5 table retains a deleted row's tokens until its segments are merged.
+ * Merges them in short transactions, so that other writes are not blocked.
  */
-async function eraseRemovedWords(root: Unscoped): Promise<void> {
-  // A negative count starts a merge of the whole index, and a positive one carries it on.
+async function rewriteSearchIndex(root: Unscoped): Promise<void> {
+  // A negative count starts a full merge, and a positive count continues it.
   let pages = -PAGES_PER_STEP;
   while (await mergePages(root, pages)) {
     pages = PAGES_PER_STEP;
-    await setImmediate();
+    await delay(STEP_PAUSE_MS);
   }
 }
 
@@ -45,6 +47,6 @@ async function emptyWriteAheadLog(root: Unscoped): Promise<void> {
 }
 
 export async function eraseRemains(root: Unscoped): Promise<void> {
-  await eraseRemovedWords(root);
+  await rewriteSearchIndex(root);
   await emptyWriteAheadLog(root);
 }
