@@ -41,6 +41,19 @@ test('says what an advert lacks and gives away, until a recruiter has put it rig
   });
 });
 
+test('flags only the boards whose account details are missing', async () => {
+  const maya = await foundAgency(standIn);
+  await maya.call('updateFeedSettings', {
+    body: { boardEmail: 'jobs@example.com' },
+  });
+  await renderApp(maya, 'more/feeds');
+
+  await screen.findByRole('button', {
+    name: /^LinkedIn.*Needs your account details/s,
+  });
+  expect(screen.getAllByText('Needs your account details')).toHaveLength(1);
+});
+
 test("switches a board's feed off, and shows the new address after the links are replaced", async () => {
   const maya = await foundAgency(standIn);
   await renderApp(maya, 'more/feeds');

@@ -1,4 +1,4 @@
-import { jobBoards, type AnswerOf } from '@deskhand/core';
+import { boardAccountFields, jobBoards, type AnswerOf } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,16 +13,24 @@ type Overview = AnswerOf<'getFeedOverview'>;
 type Props = { overview: Overview | undefined };
 
 const FeedState = ({
+  board,
   lastReadAt,
   incomplete,
   count,
 }: Overview['boards'][number] & { count: number }): ReactElement => {
   const { t } = useTranslation();
+  const settings = useAppSelector(selectFeedChoices);
+  const isAccountIncomplete = boardAccountFields[board].some(
+    field => !settings[field],
+  );
   return (
     <>
       {joinDetails(
         t('feeds.boards.inFeed', { count }),
         describeLastRead(lastReadAt),
+      )}
+      {isAccountIncomplete && (
+        <Span color="amberInk">{`\n${t('feeds.boards.accountIncomplete')}`}</Span>
       )}
       {incomplete.length > 0 && (
         <Span color="amberInk">
