@@ -150,7 +150,7 @@ test('an hourly rate keeps its pence', async () => {
     salaryPeriod: 'hour',
   });
   const page = await pageOf(maya, 'getJobPage', { params });
-  expect(page).toContain('£12.21 - £14.00 per hour');
+  expect(page).toContain('£12.21 – £14.00 per hour');
   expect(postingIn(page).baseSalary.value.minValue).toBe(12.21);
 });
 

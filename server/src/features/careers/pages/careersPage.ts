@@ -29,7 +29,7 @@ export async function careersPage(
   const found = all.filter(advert => matches(advert, q));
   const total = `${all.length} open ${all.length === 1 ? 'job' : 'jobs'}`;
   const intro =
-    site.settings.intro || `The jobs that ${site.name} is recruiting for now.`;
+    site.settings.intro || `See the jobs that ${site.name} is recruiting for.`;
   return renderPage('careers', site, {
     title: `Jobs · ${site.name}`,
     listing: { url: site.urlTo('getFeed'), summary: intro },
