@@ -24,6 +24,8 @@ const archivedTables: TableName[] = [
   'emailLinks',
   'files',
   'activities',
+  'templates',
+  'triggers',
 ];
 
 const internalColumns = new Set([
