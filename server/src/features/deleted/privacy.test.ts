@@ -80,6 +80,28 @@ async function waitOutTheMonth(user) {
   }
 }
 
+async function addShortlistAndInterview(user, job, card, marker) {
+  const contact = await addContact(user, { clientId: job.clientId });
+  const shortlist = {
+    contactIds: [contact.id],
+    subject: 'Shortlist',
+    bodyText: 'One candidate for you.',
+    cards: [
+      { applicationId: card.id, attachResume: true, remark: `remark${marker}` },
+    ],
+  };
+  const interview = {
+    applicationId: card.id,
+    startsAt: '2099-07-09T10:00:00Z',
+    location: `room${marker}`,
+    invitesCandidate: true,
+    contactIds: [contact.id],
+  };
+  await user.call('sendShortlist', { params: job, body: shortlist }, keyed());
+  await user.call('bookInterview', { body: interview }, keyed());
+  await server.tasks.settle();
+}
+
 /** A candidate with the marker in everything that can be held on a person. */
 async function addKnownCandidate(user, marker) {
   const email = `${marker}@example.com`;
@@ -134,6 +156,7 @@ async function addKnownCandidate(user, marker) {
     { body: { jobId: job.id, candidateId: person.id } },
     keyed(),
   );
+  await addShortlistAndInterview(user, job, card, marker);
   await user.call(
     'moveApplication',
     {
@@ -274,7 +297,9 @@ describe('erasing', () => {
     await deliverMail(server, maya.agency.inboundAddress, mail);
     expect((await maya.attempt(...create)).status).toBe(422);
     await server.tasks.settle();
-    expect((await maya.call('listThreads')).items).toEqual([]);
+    expect((await maya.call('listThreads')).items).toMatchObject([
+      { subject: 'Shortlist' },
+    ]);
     expect(await findStorageContaining('wembrix')).toEqual([]);
   });
 });
@@ -310,8 +335,11 @@ describe('an export', () => {
       { by: maya.member.name, text: 'About delgado' },
     ]);
     expect(JSON.stringify(read('timeline'))).toContain('olddelgado');
-    const [mail] = read('emails');
-    expect(mail.subject).toBe('From delgado');
+    expect(read('submissions')[0].summary).toContain('remarkdelgado');
+    expect(read('interviews')).toMatchObject([{ location: 'roomdelgado' }]);
+    const mail = read('emails').find(
+      ({ subject }) => subject === 'From delgado',
+    );
     expect(resume.equals(entries[mail.attachments[0]])).toBe(true);
     expect(files).toHaveLength(3);
   });

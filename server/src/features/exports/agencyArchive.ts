@@ -19,6 +19,8 @@ const archivedTables: TableName[] = [
   'applications',
   'submissions',
   'interviews',
+  'submissions',
+  'interviews',
   'notes',
   'emails',
   'emailLinks',
