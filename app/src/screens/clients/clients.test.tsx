@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { addContact } from '../../../../dev/support/contacts';
 import {
   addCandidate,
@@ -44,7 +44,9 @@ async function closeDirtyNewClientSheet(): Promise<void> {
   await press('Client');
   await press('New client');
   await fill('Industry', 'Payments');
-  await press('Close');
+  // The screen behind the sheet also has a Close button.
+  const closeButtons = screen.getAllByRole('button', { name: 'Close' });
+  await userEvent.press(closeButtons.at(-1));
 }
 
 test('Keep editing preserves the input of the New client sheet', async () => {

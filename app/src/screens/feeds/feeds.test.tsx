@@ -48,10 +48,10 @@ test('flags only the boards whose account details are missing', async () => {
   });
   await renderApp(maya, 'more/feeds');
 
-  await screen.findByRole('button', {
-    name: /^LinkedIn.*Needs your account details/s,
+  const flaggedRow = await screen.findByRole('button', {
+    name: 'Needs your account details',
   });
-  expect(screen.getAllByText('Needs your account details')).toHaveLength(1);
+  expect(flaggedRow).toHaveTextContent(/LinkedIn/);
 });
 
 test("switches a board's feed off, and shows the new address after the links are replaced", async () => {
