@@ -31,7 +31,9 @@ async function createPhoneStorage(
   const params = { id: candidate.id };
   await phone.desk.call('getCandidate', { params });
   await phone.desk.call('getPipeline', { params: { id: application.jobId } });
-  phone.desk.store.dispatch(recordViewed(candidate.id));
+  phone.desk.store.dispatch(
+    recordViewed({ type: 'candidate', id: candidate.id }),
+  );
 
   phone.network.signal = 'none';
   const { outbox } = phone.desk;
