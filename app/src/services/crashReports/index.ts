@@ -1,5 +1,6 @@
 import type { Problem } from '@deskhand/core';
 import type { Command } from '../../redux/slice/outboxSlice';
+import { loadSentry } from './loadSentry';
 import { syncCategory, type Sentry } from './options';
 
 let sentry: Promise<Sentry | undefined> | undefined;
@@ -7,7 +8,7 @@ let sentry: Promise<Sentry | undefined> | undefined;
 /** Unless the app was built with SENTRY_DSN, Sentry is never loaded. */
 export function startCrashReports(): void {
   if (process.env.SENTRY_DSN) {
-    sentry = import('./sentry')
+    sentry = loadSentry()
       .then(({ startSentry }) => startSentry())
       .catch(() => undefined);
   }
