@@ -185,3 +185,17 @@ test('a background check drains the outbox even if the feed responds first', asy
   await phone.desk.checkOnce();
   expect(await notesOnServer()).toHaveLength(2);
 });
+
+test('a deleted entity stays hidden between an empty response and the next feed page', async () => {
+  const { phone } = await phoneWithCandidate();
+  const { id } = await phone.desk.call('saveSearch', {
+    body: { name: 'Java', criteria: { q: 'java' } },
+  });
+  phone.desk.pause();
+  const { status } = await phone.desk.outbox.submit('deleteSavedSearch', {
+    params: { id },
+  });
+  expect(status).toBe('accepted');
+  expect(phone.state.cache.savedSearch).toHaveProperty([id]);
+  expect(phone.view.savedSearch).toEqual({});
+});

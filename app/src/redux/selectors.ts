@@ -1,5 +1,7 @@
 import {
+  nothingSchema,
   recordTypes,
+  routes,
   type Agency,
   type Member,
   type Stage,
@@ -15,6 +17,10 @@ const sameRequests = (a: Command[], b: Command[]): boolean =>
   a.length === b.length &&
   a.every((command, index) => command.request === b[index]?.request);
 
+/** Some DELETE responses are empty, so the entity stays cached until the change feed reports its removal. */
+const isAwaitingTombstone = ({ status, route }: Command): boolean =>
+  status === 'accepted' && routes[route].method === 'DELETE' && routes[route].response === nothingSchema;
+
 /** A refused edit is no longer shown, but a refused create stays listed until it is fixed or discarded. */
 const selectShownCommands = createSelector(
   [(state: RootState) => state.outbox.commands],
@@ -22,6 +28,7 @@ const selectShownCommands = createSelector(
     commands.filter(
       command =>
         isUnsent(command) ||
+        isAwaitingTombstone(command) ||
         (command.status === 'refused' && idsCreatedBy(command).length > 0),
     ),
   {
