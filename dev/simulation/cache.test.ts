@@ -138,3 +138,34 @@ test("newer threads do not evict a viewed record's threads", async () => {
   await until(() => phone.catchUp().then(() => !phone.view.thread['thread 2']));
   expect(phone.view.thread).toHaveProperty(['thread 1']);
 });
+
+test("an offline edit shows on the candidate's cards", async () => {
+  const { phone, id } = await phoneWithCandidate();
+  const { id: jobId } = await addOpenJob(phone.client);
+  await phone.desk.call('createApplication', {
+    body: { jobId, candidateId: id },
+  });
+  phone.network.signal = 'none';
+  await phone.desk.outbox.queue('updateCandidate', {
+    params: { id },
+    body: { title: 'Architect' },
+  });
+  expect(Object.values(phone.view.application)).toMatchObject([
+    { candidate: { title: 'Architect' } },
+  ]);
+});
+
+test("a deleted record's name is retained only while a command references it", async () => {
+  const { phone, id, writeNote } = await phoneWithCandidate();
+  phone.network.signal = 'none';
+  const { key } = await writeNote('Unsent');
+  await phone.client.call('deleteCandidate', { params: { id } });
+  await phone.drain();
+  await phone.catchUp();
+  expect(trimCache(phone.state, []).deletedNames).toEqual({
+    [id]: 'Amara Osei',
+  });
+
+  phone.desk.outbox.withdraw(key);
+  expect(trimCache(phone.state, []).deletedNames).toEqual({});
+});

@@ -19,7 +19,9 @@ const sameRequests = (a: Command[], b: Command[]): boolean =>
 
 /** Some DELETE responses are empty, so the entity stays cached until the change feed reports its removal. */
 const isAwaitingTombstone = ({ status, route }: Command): boolean =>
-  status === 'accepted' && routes[route].method === 'DELETE' && routes[route].response === nothingSchema;
+  status === 'accepted' &&
+  routes[route].method === 'DELETE' &&
+  routes[route].response === nothingSchema;
 
 /** A refused edit is no longer shown, but a refused create stays listed until it is fixed or discarded. */
 const selectShownCommands = createSelector(

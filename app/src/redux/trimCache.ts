@@ -33,11 +33,14 @@ export function trimCache(
   { cache, outbox }: RootState,
   onScreen: Iterable<string>,
 ): CacheState {
+  const commandRecordIds = new Set(
+    [...outbox.commands, ...outbox.conflicts].flatMap(idsNamedBy),
+  );
   const pinnedIds = new Set<unknown>([
     ...cache.viewed,
     ...onScreen,
     ...Object.keys(cache.member),
-    ...[...outbox.commands, ...outbox.conflicts].flatMap(idsNamedBy),
+    ...commandRecordIds,
   ]);
   const isEvictable = (entity: CachedEntity): boolean =>
     ![
@@ -91,6 +94,9 @@ export function trimCache(
           !pinnedIds.has(id) || cache.candidate[id]?.resumeFileId !== fileId,
       )
       .forEach(([id]) => delete trimmed.resumes[id]);
+    Object.keys(cache.deletedNames)
+      .filter(id => !commandRecordIds.has(id))
+      .forEach(id => delete trimmed.deletedNames[id]);
     Object.keys(cache.tombstones)
       .slice(0, -maxTombstones)
       .forEach(key => delete trimmed.tombstones[key]);

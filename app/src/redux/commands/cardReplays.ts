@@ -23,6 +23,13 @@ function recount(
   }
 }
 
+/** A read-only snapshot: iterating the draft would wrap every card of a large board in a proxy. */
+function listCards({ application }: Records): Application[] {
+  return Object.values(
+    isDraft(application) ? current(application) : application,
+  );
+}
+
 export function replayAdd(
   view: Records,
   {
@@ -36,14 +43,10 @@ export function replayAdd(
   const [stage] = Object.values(view.stage)
     .filter(({ kind }) => kind === 'active')
     .sort((a, b) => a.order - b.order);
-  // Searching the draft itself would wrap every card of a large board in a proxy.
-  const cards = isDraft(view.application)
-    ? current(view.application)
-    : view.application;
-  const isThere = Object.values(cards).some(
+  const isDuplicate = listCards(view).some(
     card => card.candidateId === candidateId && card.jobId === jobId,
   );
-  if (candidate && stage && !isThere) {
+  if (candidate && stage && !isDuplicate) {
     const card: Application = {
       ...blankApplication,
       entity: 'application',
@@ -59,6 +62,22 @@ export function replayAdd(
     };
     view.application[id] = card;
     recount(view, card, null, stage.id);
+  }
+}
+
+/** Each card embeds a copy of some of its candidate's fields. */
+export function copyCandidateToCards(view: Records, candidateId: string): void {
+  const candidate = view.candidate[candidateId];
+  if (!candidate) {
+    return;
+  }
+  for (const card of listCards(view)) {
+    if (card.candidateId === candidateId) {
+      view.application[card.id] = {
+        ...card,
+        candidate: cardCandidateSchema.parse(candidate),
+      };
+    }
   }
 }
 

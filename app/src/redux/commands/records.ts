@@ -9,7 +9,8 @@ import {
   type RecordType,
 } from '@deskhand/core';
 import { i18n } from '../../i18n';
-import type { Records } from '../slice/cacheSlice';
+import type { CacheState, Records } from '../slice/cacheSlice';
+import { copyCandidateToCards } from './cardReplays';
 import type { CommandRule, CommandRules } from './rule';
 
 type AnyRecord = Entities[RecordType];
@@ -50,9 +51,11 @@ function rulesFor(
   type: RecordType,
   blank: (agency: Agency) => object,
 ): RecordRules {
-  const nameIn = (view: Records, id = ''): string => {
+  const getRecordName = (view: CacheState, id = ''): string => {
     const record = view[type][id];
-    return record ? recordName(record) : i18n.t(`sync.unnamed.${type}`);
+    return record
+      ? recordName(record)
+      : (view.deletedNames[id] ?? i18n.t(`sync.unnamed.${type}`));
   };
   return {
     create: {
@@ -72,13 +75,16 @@ function rulesFor(
         } as AnyRecord;
       },
       describe: (view, { body }) =>
-        i18n.t('sync.commands.add', { name: nameIn(view, body.id) }),
+        i18n.t('sync.commands.add', { name: getRecordName(view, body.id) }),
     },
     update: {
       replay(view, { params, body, at }) {
         Object.assign(view[type][params.id] ?? {}, withClientName(view, body), {
           updatedAt: at,
         });
+        if (type === 'candidate') {
+          copyCandidateToCards(view, params.id);
+        }
         if ('name' in body && body.name) {
           for (const held of heldForClient(view, params.id)) {
             held.clientName = body.name;
@@ -86,7 +92,7 @@ function rulesFor(
         }
       },
       describe: (view, { params }) =>
-        i18n.t('sync.commands.edit', { name: nameIn(view, params.id) }),
+        i18n.t('sync.commands.edit', { name: getRecordName(view, params.id) }),
     },
     delete: {
       replay(view, { params }) {
@@ -94,15 +100,19 @@ function rulesFor(
         hideDependants(view, type, params.id);
       },
       describe: (view, { params }) =>
-        i18n.t('sync.commands.delete', { name: nameIn(view, params.id) }),
+        i18n.t('sync.commands.delete', {
+          name: getRecordName(view, params.id),
+        }),
     },
     restore: {
       // The device no longer holds the record, so it returns with the server's answer.
       replay() {},
       describe: (view, { params }) =>
-        i18n.t('records.restore', { name: nameIn(view, params.id) }),
+        i18n.t('records.restore', { name: getRecordName(view, params.id) }),
       whenRefused: (view, { params }) =>
-        i18n.t('records.restoreFailed', { name: nameIn(view, params.id) }),
+        i18n.t('records.restoreFailed', {
+          name: getRecordName(view, params.id),
+        }),
     },
   };
 }

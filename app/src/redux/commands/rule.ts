@@ -1,5 +1,5 @@
 import type { Agency, BodyOf, ParamsOf, RouteName } from '@deskhand/core';
-import type { Records } from '../slice/cacheSlice';
+import type { CacheState, Records } from '../slice/cacheSlice';
 
 /** A queued request, with its body as the server will read it. */
 export type Made<Name extends RouteName> = {
@@ -18,9 +18,9 @@ export type CommandRule<Name extends RouteName> = {
    */
   replay(view: Records, made: Made<Name>): void;
   /** Names it in the list of unsent work: "Edit Amara Osei". */
-  describe(view: Records, made: Made<Name>): string;
+  describe(view: CacheState, made: Made<Name>): string;
   /** For commands that hold no typed text: a refusal drops it and says this, instead of keeping it to be fixed. */
-  whenRefused?(view: Records, made: Made<Name>): string;
+  whenRefused?(view: CacheState, made: Made<Name>): string;
 };
 
 export type CommandRules = { [Name in RouteName]?: CommandRule<Name> };

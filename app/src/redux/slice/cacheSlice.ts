@@ -1,6 +1,7 @@
 import {
   entityNames,
   isEntityName,
+  recordName,
   recordTypes,
   type Agency,
   type AnswerOf,
@@ -40,6 +41,8 @@ export type CacheState = Records & {
   firstCursor: string | null;
   /** The version at which a record went, so that a slow answer cannot bring it back. */
   tombstones: Record<string, number>;
+  /** Keyed by record id, and retained only while a command references the deleted record. */
+  deletedNames: Record<string, string>;
   /** Ids of the records opened or edited, latest first. */
   viewed: string[];
   /** Viewed records whose notes, applications and threads are not fetched yet. */
@@ -55,6 +58,7 @@ const emptyCache = {
   cursor: null,
   firstCursor: null,
   tombstones: {},
+  deletedNames: {},
   viewed: [],
   prefetchQueue: [],
   resumes: {},
@@ -67,6 +71,13 @@ function forgetActivityOf({ lastActivity }: CacheState, id: string): void {
   if (lastActivity) {
     const { page } = lastActivity;
     page.items = page.items.filter(({ recordId }) => recordId !== id);
+  }
+}
+
+function saveDeletedName(cache: CacheState, id: string): void {
+  const record = recordTypes.map(type => cache[type][id]).find(Boolean);
+  if (record) {
+    cache.deletedNames[id] = recordName(record);
   }
 }
 
@@ -110,6 +121,7 @@ export const cacheSlice = createSlice({
           held[id] = record;
           delete state.tombstones[grave];
         } else {
+          saveDeletedName(state, id);
           delete held[id];
           state.tombstones[grave] = version;
           delete state.resumes[id];
