@@ -3,9 +3,8 @@ import { ApiError } from '@deskhand/core';
 import type { Backend } from '../../backend';
 import { dayMs, hourMs, timeAfter } from '../../clock';
 import type { Unscoped } from '../../db/database';
+import { findSession } from '../../db/findSession';
 import { writeForAddress } from '../../db/locks';
-import { prepared } from '../../db/prepared';
-import { selectRows } from '../../db/rowQueries';
 import type {
   AgencyRow,
   MemberRow,
@@ -25,39 +24,16 @@ const hashToken = (token: string): string => hash('sha256', token, 'base64url');
 const signedOut = (): ApiError =>
   new ApiError(401, { code: 'signed_out', message: "You've been signed out." });
 
-const findSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
-  db.selectFrom('sessions').selectAll().where('tokenHash', '=', tokenHash),
-);
-
-const findAgency = prepared((db, { agencyId }: { agencyId: string }) =>
-  db.selectFrom('agencies').selectAll().where('id', '=', agencyId),
-);
-
-async function membershipOf(
-  db: Unscoped,
-  { agencyId, memberId }: SessionRow,
-): Promise<MembershipRows | undefined> {
-  if (!agencyId) {
-    return undefined;
-  }
-  const [member] = await selectRows<MemberRow>(db, 'members', {
-    agencyId,
-    id: memberId,
-  });
-  const [agency] = await findAgency(db, { agencyId });
-  if (member?.status !== 'active' || !agency) {
-    throw signedOut();
-  }
-  return { member, agency };
-}
-
-/** Read afresh for every request, so that a removed member's next one fails. */
+/** Not cached, so that a removed member's next request fails. */
 export async function identify(
   { database, clock, log }: Backend,
   authorization = '',
 ): Promise<Caller> {
   const tokenHash = hashToken(authorization.replace(/^Bearer /i, ''));
-  const [session] = await findSession(database.root, { tokenHash });
+  const { session, member, agency } = await findSession(
+    database.root,
+    tokenHash,
+  );
   const now = clock.now();
   const idleMs = session
     ? now.getTime() - Date.parse(session.lastSeenAt)
@@ -65,7 +41,11 @@ export async function identify(
   if (!session || idleMs > idleLimitMs) {
     throw signedOut();
   }
-  const membership = await membershipOf(database.root, session);
+  const membership =
+    member?.status === 'active' && agency ? { member, agency } : undefined;
+  if (session.agencyId && !membership) {
+    throw signedOut();
+  }
   if (idleMs > hourMs) {
     await database.root
       .updateTable('sessions')
