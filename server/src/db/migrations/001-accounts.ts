@@ -15,6 +15,11 @@ export async function up(db: MigrationDb): Promise<void> {
   })
     .addPrimaryKeyConstraint('signInCodes_key', ['email', 'id'])
     .execute();
+  await db.schema
+    .createIndex('signInCodes_by_createdAt')
+    .on('signInCodes')
+    .column('createdAt')
+    .execute();
 
   await table(db, 'sessions', {
     tokenHash: 'text',

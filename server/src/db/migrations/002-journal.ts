@@ -14,7 +14,8 @@ export async function up(db: MigrationDb): Promise<void> {
       detail: 'text',
     },
     indexes: [
-      ['position', 'id', 'memberId', 'tally'],
+      // Without id: with it, the planner scans this index for a record's timeline to avoid a sort.
+      ['position', 'memberId', 'tally'],
       ['recordId', 'position'],
       ['jobId', 'position'],
     ],

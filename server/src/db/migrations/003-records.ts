@@ -43,7 +43,7 @@ export async function up(db: MigrationDb): Promise<void> {
       education: 'text',
     },
     references: { ownerId: 'members' },
-    indexes: [['deletedAt']],
+    indexes: [['ownerId'], ['deletedAt']],
   });
 
   await createAgencyTable(db, 'clients', {
@@ -85,7 +85,11 @@ export async function up(db: MigrationDb): Promise<void> {
       description: 'text',
     },
     references: { ownerId: 'members', clientId: 'clients' },
-    indexes: [['clientId'], ['deletedAt', 'createdAt']],
+    indexes: [
+      ['deletedAt', 'createdAt'],
+      ['status', 'deletedAt', 'createdAt'],
+      ['clientId', 'deletedAt', 'createdAt'],
+    ],
   });
 
   await createAgencyTable(db, 'addresses', {
