@@ -1,6 +1,7 @@
-import type { Kysely } from 'kysely';
+import { CompiledQuery, type Kysely } from 'kysely';
 import { agencyScope } from './agencyScope';
 import type { Database, Unscoped } from './database';
+import { decodeRow } from './encoding';
 import { internals } from './internals';
 import { selectRows } from './rowQueries';
 import type { AgencySchema, Rows, TableName } from './tables';
@@ -49,13 +50,19 @@ export class AgencyDb {
     table: Name,
     ids: Iterable<string>,
   ): Promise<Rows[Name][]> {
-    const rows: Rows[Name][] = [];
-    for (const id of ids) {
-      const row = await this.find(table, id);
-      if (row) {
-        rows.push(row);
-      }
+    const idList = [...ids];
+    if (idList.length === 0) {
+      return [];
     }
-    return rows;
+    const { database, executor } = this[internals];
+    const { sql, values } = database.engine.selectByIds(
+      table,
+      this.agency.id,
+      idList,
+    );
+    const { rows } = await executor.executeQuery<Rows[Name]>(
+      CompiledQuery.raw(sql, values),
+    );
+    return rows.map(row => decodeRow(table, row));
   }
 }

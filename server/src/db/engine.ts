@@ -36,6 +36,8 @@ export type Engine = {
   rowAddress: RawBuilder<unknown>;
   /** Each table, once for every other table that it points into. */
   tableLinks: RawBuilder<{ name: string; target: string | null }>;
+  /** Selects an agency's rows in the order of `ids`, with one primary-key lookup for each id. */
+  selectByIds(table: string, agencyId: string, ids: string[]): Fragment;
   isRepeatedKey(error: unknown): boolean;
   /** Waits for other transactions that have locked the name, and holds it until this one ends. */
   lock(trx: Unscoped, name: string): Promise<unknown>;

@@ -5,6 +5,11 @@ import { textSearch } from './search';
 
 const uniqueViolation = '23505';
 
+/** PostgreSQL's JSON parser rejects NUL and unpaired surrogates, and no stored text has them. */
+function isStorableText(text: string): boolean {
+  return !text.includes('\0') && !/\p{Surrogate}/u.test(text);
+}
+
 export const postgres: Engine = {
   name: 'PostgreSQL',
   search: textSearch,
@@ -16,6 +21,12 @@ export const postgres: Engine = {
     left join pg_constraint k on k.conrelid = t.oid and k.contype = 'f' and k.confrelid != t.oid
     left join pg_class target on target.oid = k.confrelid
     where t.relkind = 'r' and t.relnamespace = quote_ident(current_schema())::regnamespace`,
+  // The limit stops the planner from turning the lookups into a scan of the agency's rows.
+  selectByIds: (table, agencyId, ids) => ({
+    sql: `select found.* from json_array_elements_text(?) ids cross join lateral
+      (select * from "${table}" where "agencyId" = ? and id = ids.value limit 1) found`,
+    values: [ids.filter(isStorableText), agencyId],
+  }),
   // Migrations name each primary key after its table.
   isRepeatedKey: error =>
     error instanceof pg.DatabaseError &&

@@ -14,6 +14,12 @@ export const sqlite: Engine = {
     from sqlite_schema t
     left join pragma_foreign_key_list(t.name) k on k."table" != t.name
     where t.type = 'table'`,
+  // SQLite never reorders a cross join.
+  selectByIds: (table, agencyId, ids) => ({
+    sql: `select found.* from json_each(?) ids cross join "${table}" found
+      where found."agencyId" = ? and found.id = ids.value`,
+    values: [ids, agencyId],
+  }),
   isRepeatedKey: error =>
     error instanceof Sqlite.SqliteError &&
     error.code === 'SQLITE_CONSTRAINT_PRIMARYKEY',

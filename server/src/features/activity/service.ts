@@ -1,39 +1,52 @@
 import {
   recordName,
+  recordTypes,
   type Activity,
   type AnswerOf,
   type FeedFilter,
   type Page,
   type PageQuery,
   type QueryOf,
+  type RecordType,
 } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
 import { readPage } from '../../db/paging';
 import type { Rows } from '../../db/tables';
-import { findRecord, getRecord } from '../records/lookup';
+import { getRecord, tableOf } from '../records/lookup';
 import { countActivity } from './counts';
 import { daysBefore, readPeriod } from './period';
 import { activitiesIn, marksOf } from './queries';
 
-/** Names are read, not stored, so that a purged person leaves none behind. */
-async function withNames(
+/** Returns the name of each record of `type` among `ids`, by id. */
+async function readRecordNames(
+  db: AgencyDb,
+  type: RecordType,
+  ids: (string | null)[],
+): Promise<Map<string | null, string>> {
+  const distinctIds = new Set(ids.filter(id => id !== null));
+  const records = await db.findMany(tableOf(type), distinctIds);
+  return new Map(records.map(record => [record.id, recordName(record)]));
+}
+
+/** Activity rows store no names, so that purging a record removes its name everywhere. */
+async function addRecordNames(
   db: AgencyDb,
   page: Page<Rows['activities']>,
 ): Promise<Page<Activity>> {
-  const items: Activity[] = [];
-  for (const entry of page.items) {
-    const { recordType, recordId, jobId } = entry;
-    const record =
-      recordType && recordId
-        ? await findRecord(db, recordType, recordId)
-        : undefined;
-    const job = jobId ? await db.find('jobs', jobId) : undefined;
-    items.push({
-      ...entry,
-      recordName: record ? recordName(record) : null,
-      jobTitle: job?.title ?? null,
-    });
+  const namesByType = new Map<RecordType | null, Map<string | null, string>>();
+  for (const type of recordTypes) {
+    const recordIds = page.items
+      .filter(entry => entry.recordType === type)
+      .map(entry => entry.recordId);
+    namesByType.set(type, await readRecordNames(db, type, recordIds));
   }
+  const jobIds = page.items.map(entry => entry.jobId);
+  const jobTitles = await readRecordNames(db, 'job', jobIds);
+  const items = page.items.map(entry => ({
+    ...entry,
+    recordName: namesByType.get(entry.recordType)?.get(entry.recordId) ?? null,
+    jobTitle: jobTitles.get(entry.jobId) ?? null,
+  }));
   return { ...page, items };
 }
 
@@ -48,7 +61,7 @@ export async function readFeed(
   if (query.tally) {
     entries = entries.where('tally', 'in', marksOf(query.tally));
   }
-  return withNames(db, await readPage(entries, 'position', 'desc', query));
+  return addRecordNames(db, await readPage(entries, 'position', 'desc', query));
 }
 
 export async function listActivity(
@@ -82,7 +95,7 @@ export async function getTimeline(
   const page = await readPage(entries, 'position', 'desc', query);
   const noteIds = page.items.flatMap(({ detail }) => detail.noteId ?? []);
   return {
-    ...(await withNames(db, page)),
+    ...(await addRecordNames(db, page)),
     notes: await db.findMany('notes', noteIds),
   };
 }
