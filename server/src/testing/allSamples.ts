@@ -1,9 +1,14 @@
-/// <reference types="vite/client" />
+import { readdirSync } from 'node:fs';
+import { basename } from 'node:path';
 import type { RouteSamples } from './samples';
 
-export const samples: RouteSamples = Object.assign(
-  {},
-  ...Object.values(
-    import.meta.glob('./routeSamples/*.ts', { eager: true, import: 'samples' }),
-  ),
-);
+export const samples: RouteSamples = {};
+
+for (const fileName of readdirSync(
+  new URL('./routeSamples', import.meta.url),
+)) {
+  const sampleModule = await import(
+    `./routeSamples/${basename(fileName, '.ts')}.ts`
+  );
+  Object.assign(samples, sampleModule.samples);
+}
