@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MetaItem } from '..';
 import { useAppSelector } from '../../hooks';
+import { i18n } from '../../i18n';
 import {
   selectAttentionCount,
   selectOnline,
@@ -12,7 +12,6 @@ type Props = { id: string; children?: ReactNode };
 
 /** "Waiting to sync" in place of its children. A change that is merely on its way is not worth a flicker. */
 export const WaitingMark = ({ id, children }: Props): ReactNode => {
-  const { t } = useTranslation();
   const waiting = useAppSelector(
     state =>
       selectWaitingIds(state).has(id) &&
@@ -22,7 +21,7 @@ export const WaitingMark = ({ id, children }: Props): ReactNode => {
     <MetaItem
       icon="cloud-upload-outline"
       color="amberInk"
-      label={t('sync.waiting')}
+      label={i18n.t('sync.waiting')}
     />
   ) : (
     children

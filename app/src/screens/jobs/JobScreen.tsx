@@ -1,6 +1,13 @@
 import type { Job } from '@deskhand/core';
 import { usePreventRemove } from '@react-navigation/native';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
@@ -17,11 +24,10 @@ import type { ScreenProps } from '../../navigation/types';
 import { sizes, spacing } from '../../theme';
 import { NotesSection } from '../notes/NotesSection';
 import { Board } from '../pipeline/Board';
-import { AfterCards } from '../pipeline/components/AfterCards';
 import { BoardTools } from '../pipeline/components/BoardTools';
 import { widthOfLanes } from '../pipeline/components/DraggableLanes';
 import { JobBar } from '../pipeline/components/JobBar';
-import { useBoard } from '../pipeline/useBoard';
+import { useBoardControls } from '../pipeline/useBoardControls';
 import { RecordFallback } from '../records';
 import { Timeline } from '../timeline/Timeline';
 import { JobDetails } from './components/JobDetails';
@@ -44,8 +50,8 @@ const JobSections = ({ job, menuItems, firstSection }: Props): ReactElement => {
   const { height } = useWindowDimensions();
   const cramped =
     useLargeText() || height < tallEnough[wide ? 'wide' : 'phone'];
-  const board = useBoard(job);
-  const besideList = useRoomBesideList(widthOfLanes(board.lanes.length));
+  const board = useBoardControls(job);
+  const besideList = useRoomBesideList(widthOfLanes(board.laneCount));
   const [chosen, setChosen] = useState(firstSection);
 
   const detailsAbove = wide && !cramped;
@@ -54,7 +60,7 @@ const JobSections = ({ job, menuItems, firstSection }: Props): ReactElement => {
   );
   const section = sections.find(key => key === chosen) ?? 'pipeline';
   const shownBoard =
-    section === 'pipeline' && board.cards.length > 0 ? board : undefined;
+    section === 'pipeline' && board.cardCount > 0 ? board : undefined;
   const folded = cramped || shownBoard?.filter !== undefined;
 
   // On a phone, Back leaves selection mode before it leaves the job.
@@ -64,37 +70,34 @@ const JobSections = ({ job, menuItems, firstSection }: Props): ReactElement => {
 
   return (
     <Screen>
-      <AfterCards
-        mode={[section, wide, folded, board.selectedIds?.size].join()}
-      >
-        <JobBar
-          job={job}
-          board={shownBoard}
-          menuItems={menuItems}
-          folded={folded}
-          needsBack={!besideList}
-        />
-        {detailsAbove && (
-          <View style={styles.detailsAbove}>
-            <JobDetails job={job} />
-          </View>
-        )}
-        <View style={styles.tabLine}>
-          <View style={styles.fill}>
-            <SectionTabs
-              tabs={sections.map(key => ({
-                key,
-                label: t(`pipeline.sections.${key}`),
-              }))}
-              active={section}
-              onChange={setChosen}
-            />
-          </View>
-          {wide && shownBoard && <BoardTools board={shownBoard} />}
+      <JobBar
+        job={job}
+        board={shownBoard}
+        menuItems={menuItems}
+        folded={folded}
+        needsBack={!besideList}
+      />
+      {detailsAbove && (
+        <View style={styles.detailsAbove}>
+          <JobDetails job={job} />
         </View>
-        <SyncBanner read={shownBoard?.read} />
-      </AfterCards>
-      {section === 'pipeline' && <Board job={job} board={board} />}
+      )}
+      <View style={styles.tabLine}>
+        <View style={styles.fill}>
+          <SectionTabs
+            tabs={sections.map(key => ({
+              key,
+              label: t(`pipeline.sections.${key}`),
+            }))}
+            active={section}
+            onChange={setChosen}
+          />
+        </View>
+        {wide && shownBoard && <BoardTools board={shownBoard} />}
+      </View>
+      <SyncBanner read={shownBoard?.read} />
+
+      {section === 'pipeline' && <Board job={job} controls={board} />}
       {section === 'details' && (
         <ScrollBody contentContainerStyle={styles.details}>
           {cramped && !wide && (
@@ -119,21 +122,42 @@ const JobSections = ({ job, menuItems, firstSection }: Props): ReactElement => {
   );
 };
 
+type ContentProps = {
+  record: Job | undefined;
+  firstSection?: string;
+  fallback: ReactNode;
+};
+
+const JobContent = memo(
+  ({ record, firstSection, fallback }: ContentProps): ReactNode => {
+    const { job, items, dialogs } = useJobMenu(record);
+    return job ? (
+      <>
+        <JobSections
+          key={job.id}
+          job={job}
+          menuItems={items}
+          firstSection={firstSection}
+        />
+        {dialogs}
+      </>
+    ) : (
+      fallback
+    );
+  },
+);
+
 const JobScreen = ({ route: { params } }: ScreenProps<'Job'>): ReactElement => {
   const read = useRecord('job', params.id);
-  const { job, items, dialogs } = useJobMenu(read.data);
-  return job ? (
-    <>
-      <JobSections
-        key={job.id}
-        job={job}
-        menuItems={items}
-        firstSection={params.section}
-      />
-      {dialogs}
-    </>
-  ) : (
-    <RecordFallback type="job" read={read} />
+  // Every move updates `stageCounts`. Deferring the job lets the lanes render before the header.
+  const deferredJob = useDeferredValue(read.data);
+  const job = deferredJob?.id === read.data?.id ? deferredJob : read.data;
+  return (
+    <JobContent
+      record={job}
+      firstSection={params.section}
+      fallback={job ? null : <RecordFallback type="job" read={read} />}
+    />
   );
 };
 

@@ -1,31 +1,18 @@
-import type { Job } from '@deskhand/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ListRenderItem } from 'react-native';
-import {
-  EmptyState,
-  List,
-  RoundAction,
-  Screen,
-  SkeletonRows,
-  TopBar,
-} from '../../components';
-import { ReadFallback, SyncBanner } from '../../components/connected';
+import { EmptyState, RoundAction, Screen, TopBar } from '../../components';
 import { useScreens } from '../../navigation/useScreens';
-import { JobCard } from './components/JobCard';
 import { JobFilters } from './components/JobFilters';
-import { useJobList, type JobFilter } from './useJobList';
-
-const renderJob: ListRenderItem<Job> = ({ item }) => <JobCard job={item} />;
+import { JobList } from './components/JobList';
+import type { JobFilter } from './useJobList';
 
 const JobsScreen = (): ReactElement => {
   const { t } = useTranslation();
   const { open } = useScreens();
   const [filter, setFilter] = useState<JobFilter>({});
-  const { jobs, read } = useJobList(filter);
   const addJob = (): void => open('JobForm');
 
-  const empty =
+  const emptyState =
     filter.statuses || filter.ownerId ? (
       <EmptyState
         icon="filter-variant-remove"
@@ -49,25 +36,7 @@ const JobsScreen = (): ReactElement => {
         <RoundAction icon="plus" label={t('jobs.new')} onPress={addJob} />
       </TopBar>
       <JobFilters filter={filter} onChange={setFilter} />
-      <SyncBanner read={jobs.length > 0 ? read : undefined} />
-      <List
-        // Each filter opens at its top.
-        key={JSON.stringify(filter)}
-        layout="cards"
-        data={jobs}
-        renderItem={renderJob}
-        onRefresh={read.reload}
-        onEndReached={read.loadMore}
-        ListEmptyComponent={
-          <ReadFallback
-            read={read}
-            errorTitle={t('jobs.loadFailed')}
-            skeleton={<SkeletonRows layout="cards" />}
-          >
-            {empty}
-          </ReadFallback>
-        }
-      />
+      <JobList filter={filter} emptyState={emptyState} />
     </Screen>
   );
 };

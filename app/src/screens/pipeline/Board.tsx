@@ -31,13 +31,15 @@ import { SnappingLanes } from './components/SnappingLanes';
 import { noFilter } from './lanes';
 import { MoveFlow, type MoveFlowHandle } from './MoveFlow';
 import { toReviewParams } from './review/reviewParams';
-import type { BoardState } from './useBoard';
+import { useBoard } from './useBoard';
+import type { BoardControls } from './useBoardControls';
 
-type Props = { job: Job; board: BoardState };
+type Props = { job: Job; controls: BoardControls };
 
 const litMs = 2_500;
 
-export const Board = ({ job, board }: Props): ReactElement => {
+export const Board = ({ job, controls }: Props): ReactElement => {
+  const board = useBoard(job.id, controls);
   const { read, filter, selectedIds, select, toggleSelected, setLaneIndex } =
     board;
   const { t } = useTranslation();

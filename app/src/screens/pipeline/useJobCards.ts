@@ -1,29 +1,28 @@
 import type { Application } from '@deskhand/core';
 import { createSelector } from '@reduxjs/toolkit';
-import { useMemo } from 'react';
 import { useAppSelector } from '../../hooks';
 import { selectRecords } from '../../redux/selectors';
 import type { RootState } from '../../redux/store';
 import { sameCards } from './lanes';
 
-function useCardsWith(
-  field: 'jobId' | 'candidateId',
-  id: string,
-): Application[] {
-  const selectCards = useMemo(
-    () =>
-      createSelector(
-        [(state: RootState) => selectRecords(state).application],
-        cards => Object.values(cards).filter(card => card[field] === id),
-      ),
-    [field, id],
-  );
-  return useAppSelector(selectCards, sameCards);
-}
+type CardsSelector = (state: RootState, id: string) => Application[];
 
-/** A job's cards as this device knows them, unsent moves included. */
+/** Memoized per `id`, so every subscriber shares one scan of the applications. */
+const createCardsSelector = (field: 'jobId' | 'candidateId'): CardsSelector =>
+  createSelector(
+    [
+      (state: RootState) => selectRecords(state).application,
+      (_state: RootState, id: string) => id,
+    ],
+    (cards, id) => Object.values(cards).filter(card => card[field] === id),
+  );
+
+export const selectJobCards = createCardsSelector('jobId');
+const selectCandidateCards = createCardsSelector('candidateId');
+
+/** A job's cached cards, with unsent moves applied. */
 export const useJobCards = (jobId: string): Application[] =>
-  useCardsWith('jobId', jobId);
+  useAppSelector(state => selectJobCards(state, jobId), sameCards);
 
 export const useCandidateCards = (candidateId: string): Application[] =>
-  useCardsWith('candidateId', candidateId);
+  useAppSelector(state => selectCandidateCards(state, candidateId), sameCards);

@@ -1,5 +1,5 @@
 import { countCards, takesCandidates, type Job } from '@deskhand/core';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -50,7 +50,7 @@ const ClientLine = ({ job }: Pick<Props, 'job'>): ReactElement => {
   );
 };
 
-export const JobHead = ({ job, children }: Props): ReactElement => {
+export const JobHead = memo(({ job, children }: Props): ReactElement => {
   const wide = useWideWindow();
   const waitingCount = countCards(job, useAppSelector(selectStages), 'active');
   const [offering, setOffering] = useState(false);
@@ -101,7 +101,7 @@ export const JobHead = ({ job, children }: Props): ReactElement => {
       )}
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   head: { paddingHorizontal: spacing.gutter },

@@ -4,15 +4,15 @@ import { View } from 'react-native';
 import { Button, Text } from '../../../components';
 import { makeStyles, spacing } from '../../../theme';
 import { noFilter } from '../lanes';
-import type { BoardState } from '../useBoard';
+import type { BoardControls } from '../useBoardControls';
 
-type Props = { board: BoardState };
+type Props = { board: BoardControls };
 
 /** Beside the tabs in a wide window, where there is no top bar to hold them. */
 export const BoardTools = ({ board }: Props): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { cards, filter, selectedIds } = board;
+  const { cardCount, filter, selectedIds } = board;
   return (
     <View style={styles.tools}>
       <Text
@@ -23,7 +23,7 @@ export const BoardTools = ({ board }: Props): ReactElement => {
       >
         {selectedIds
           ? t('pipeline.select.count', { count: selectedIds.size })
-          : t('pipeline.candidates', { count: cards.length })}
+          : t('pipeline.candidates', { count: cardCount })}
       </Text>
       <Button
         variant="quiet"

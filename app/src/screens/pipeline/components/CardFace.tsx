@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar, Icon, MetaItem, Pill, Text } from '../../../components';
 import { WaitingMark } from '../../../components/connected';
-import { daysSince } from '../../../format';
 import { makeStyles, radius, spacing } from '../../../theme';
 import { avatarSize, nameLines, outcomeOf, type CardShape } from '../cardSize';
-import { formatAge, formatStart } from '../cardWords';
+import { formatStart } from '../cardWords';
 import { isStale } from '../lanes';
 import type { ClientActivity } from '../useClientActivity';
 import { CardPrompt } from './CardPrompt';
@@ -15,6 +14,8 @@ type Props = ClientActivity & {
   card: Application;
   stage: Stage;
   shape: CardShape;
+  daysInStage: number;
+  ageLabel: string;
   /** Absent outside selection mode. */
   selected?: boolean;
 };
@@ -23,6 +24,8 @@ export const CardFace = ({
   card,
   stage,
   shape,
+  daysInStage,
+  ageLabel,
   selected,
   interviewTime,
   isSentToClient,
@@ -31,7 +34,6 @@ export const CardFace = ({
   const { candidate } = card;
   const name = fullName(candidate);
   const size = avatarSize(shape);
-  const days = daysSince(card.movedAt);
   const placed = stage.kind === 'placed';
   const outcome = outcomeOf(card, stage);
   const outcomeLabel = outcome && placed ? formatStart(outcome) : outcome;
@@ -45,20 +47,16 @@ export const CardFace = ({
   );
   const age = (
     <WaitingMark id={card.id}>
-      {isStale(days, stage) ? (
+      {isStale(daysInStage, stage) ? (
         <MetaItem
           bold
           icon="clock-alert-outline"
           color="amberInk"
-          label={formatAge(days)}
+          label={ageLabel}
           numberOfLines={1}
         />
       ) : (
-        <MetaItem
-          icon="clock-outline"
-          label={formatAge(days)}
-          numberOfLines={1}
-        />
+        <MetaItem icon="clock-outline" label={ageLabel} numberOfLines={1} />
       )}
     </WaitingMark>
   );

@@ -13,12 +13,12 @@ import {
 import { useScreens } from '../../../navigation/useScreens';
 import { JobHead } from '../../jobs/components/JobHead';
 import { noFilter } from '../lanes';
-import type { BoardState } from '../useBoard';
+import type { BoardControls } from '../useBoardControls';
 
 type Props = {
   job: Job;
   /** Absent unless a board with cards is on show. */
-  board: BoardState | undefined;
+  board: BoardControls | undefined;
   menuItems: readonly (MenuItem | false | undefined)[];
   /** On a phone, gives the head's room to the board and puts the title in the bar. */
   folded: boolean;

@@ -9,7 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type FlatList } from 'react-native';
+import { useWindowDimensions, View, type FlatList } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Icon, List, Text } from '../../../components';
 import { makeStyles, radius, spacing } from '../../../theme';
@@ -18,6 +18,7 @@ import { placeCards, type CardShape } from '../cardSize';
 import { sameCards, type LaneOfCards } from '../lanes';
 import { useKeptPlace } from '../useKeptPlace';
 import { useSettling } from '../useSettling';
+import { DeferredMount } from './DeferredMount';
 import { LaneHead } from './LaneHead';
 import { PipelineCard, type CardEvents } from './PipelineCard';
 import { Settle } from './Settle';
@@ -59,6 +60,7 @@ export const Lane = memo((props: Props): ReactElement => {
   } = props;
   const { t } = useTranslation();
   const styles = useStyles();
+  const { height: windowHeight } = useWindowDimensions();
   const list = useRef<FlatList<Application>>(null);
   const scrolledTo = useRef(0);
   const settling = useSettling(cards);
@@ -80,6 +82,11 @@ export const Lane = memo((props: Props): ReactElement => {
     settling?.index === index &&
     Date.now() - settling.at < settlesWithinMs &&
     placeOf(index + 1).offset > scrolledTo.current;
+  const isInViewport = (index: number): boolean => {
+    const { offset, length } = placeOf(index);
+    const top = offset - scrolledTo.current;
+    return top + length > 0 && top < windowHeight;
+  };
   const reviewable = !stage.isTerminal && cards.length > 0 && !selectedIds;
 
   return (
@@ -97,7 +104,7 @@ export const Lane = memo((props: Props): ReactElement => {
         hue={hue}
         count={cards.length}
         narrow={shape.narrow}
-        onReview={reviewable ? () => props.onReview(stage) : undefined}
+        onReview={reviewable ? props.onReview : undefined}
       />
       <List
         ref={list}
@@ -124,15 +131,20 @@ export const Lane = memo((props: Props): ReactElement => {
                 distance={settling.places * placeOf(index).length}
               />
             )}
-            <PipelineCard
-              card={item}
-              stage={stage}
-              shape={shape}
-              events={events}
-              selected={selectedIds?.has(item.id)}
-              lit={item.id === litId}
-              lifted={item.id === liftedId}
-            />
+            <DeferredMount
+              isVisible={isInViewport(index)}
+              placeholderHeight={placeOf(index).length}
+            >
+              <PipelineCard
+                card={item}
+                stage={stage}
+                shape={shape}
+                events={events}
+                selected={selectedIds?.has(item.id)}
+                lit={item.id === litId}
+                lifted={item.id === liftedId}
+              />
+            </DeferredMount>
           </>
         )}
         ListEmptyComponent={

@@ -1,5 +1,5 @@
 import type { Stage } from '@deskhand/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Dot, MetaItem, Text, Touchable } from '../../../components';
@@ -13,8 +13,39 @@ type Props = {
   hue: Hue;
   count: number;
   narrow: boolean;
-  onReview?: () => void;
+  onReview?(stage: Stage): void;
 };
+
+type ReviewButtonProps = {
+  stage: Stage;
+  narrow: boolean;
+  iconOnly: boolean;
+  onReview(stage: Stage): void;
+};
+
+const ReviewButton = memo(
+  ({ stage, narrow, iconOnly, onReview }: ReviewButtonProps): ReactElement => {
+    const { t } = useTranslation();
+    return (
+      <Touchable
+        aria-label={t('pipeline.review.title', { stage: stage.name })}
+        onPress={() => onReview(stage)}
+        style={[
+          styles.review,
+          narrow && styles.secondLine,
+          iconOnly && styles.iconOnly,
+        ]}
+      >
+        <MetaItem
+          bold
+          icon="cards-outline"
+          color="brandInk"
+          label={!iconOnly && t('pipeline.review.start')}
+        />
+      </Touchable>
+    );
+  },
+);
 
 export const LaneHead = ({
   stage,
@@ -24,7 +55,7 @@ export const LaneHead = ({
   onReview,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const sends = useAppSelector(state =>
+  const templateNames = useAppSelector(state =>
     selectTemplateNames(state, stage.id),
   ).join(', ');
   return (
@@ -42,12 +73,12 @@ export const LaneHead = ({
         </Text>
         <Text color="inkSoft">{formatNumber(count)}</Text>
       </View>
-      {sends ? (
+      {templateNames ? (
         <View style={!narrow && styles.trigger}>
           <MetaItem
             icon="email-outline"
             color={narrow ? 'brandInk' : 'inkSoft'}
-            label={sends}
+            label={templateNames}
             numberOfLines={1}
           />
         </View>
@@ -59,21 +90,12 @@ export const LaneHead = ({
         )
       )}
       {onReview && (
-        <Touchable
-          aria-label={t('pipeline.review.title', { stage: stage.name })}
-          onPress={onReview}
-          style={[
-            styles.review,
-            narrow ? styles.secondLine : !!sends && styles.iconOnly,
-          ]}
-        >
-          <MetaItem
-            bold
-            icon="cards-outline"
-            color="brandInk"
-            label={(narrow || !sends) && t('pipeline.review.start')}
-          />
-        </Touchable>
+        <ReviewButton
+          stage={stage}
+          narrow={narrow}
+          iconOnly={!narrow && templateNames !== ''}
+          onReview={onReview}
+        />
       )}
     </View>
   );

@@ -37,11 +37,13 @@ export const PipelineCard = memo(
     const selecting = selected !== undefined;
     const clientActivity = useClientActivity(card);
     const time = clientActivity.interviewTime;
+    const daysInStage = daysSince(card.movedAt);
+    const ageLabel = formatAge(daysInStage);
     const label = [
       fullName(card.candidate),
       card.candidate.title,
       stage.name,
-      formatAge(daysSince(card.movedAt)),
+      ageLabel,
       clientActivity.isSentToClient && i18n.t('shortlists.sentAloud'),
       time && i18n.t('interviews.at', { time }),
     ];
@@ -79,7 +81,12 @@ export const PipelineCard = memo(
           ]}
           activeStyle={styles.active}
         >
-          <CardFace {...face} {...clientActivity} />
+          <CardFace
+            {...face}
+            {...clientActivity}
+            daysInStage={daysInStage}
+            ageLabel={ageLabel}
+          />
         </Touchable>
       </View>
     );

@@ -1,9 +1,10 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import type { BoardState } from '../useBoard';
 import { useLaneScroll } from '../useLaneScroll';
 import { AfterCards } from './AfterCards';
+import { DeferredMount } from './DeferredMount';
 import { Lane, type LaneProps } from './Lane';
 import { StageStrip } from './StageStrip';
 
@@ -13,8 +14,6 @@ type Props = { board: BoardState; lanes: LaneProps[] };
 export const SnappingLanes = ({ board, lanes }: Props): ReactElement => {
   const { laneWidth, scrollProps } = useLaneScroll(board);
   const { laneIndex } = board;
-  // The lanes out of sight wait until the two in view have been drawn.
-  const opened = useDeferredValue(true, false);
 
   return (
     <>
@@ -33,9 +32,11 @@ export const SnappingLanes = ({ board, lanes }: Props): ReactElement => {
       >
         {lanes.map((lane, index) => (
           <View key={lane.stage.id} style={[styles.slot, { width: laneWidth }]}>
-            {(opened || index === laneIndex || index === laneIndex + 1) && (
+            <DeferredMount
+              isVisible={index === laneIndex || index === laneIndex + 1}
+            >
               <Lane key={lane.sort} {...lane} />
-            )}
+            </DeferredMount>
           </View>
         ))}
       </ScrollView>
