@@ -1,5 +1,5 @@
 import type { DeviceStorage } from '../services/deviceStorage';
-import { mergeResumeShards, splitResumeShards } from './resumeShards';
+import { mergeShards, splitShards } from './fieldShards';
 
 type State = Record<string, unknown>;
 
@@ -32,7 +32,7 @@ const rowKeys = (key: string, field: string, count = 0): string[] =>
 export class SliceStorage {
   private manifest: Manifest = {};
   private stored: State = {};
-  /** `stored` as it was written, with `resumes` split into shards. */
+  /** `stored` as it was written, with its large fields split into shards. */
   private storedFields: State = {};
   private latest: State = {};
   private writing: Promise<unknown> = Promise.resolve();
@@ -62,7 +62,7 @@ export class SliceStorage {
     }
     this.manifest = manifest;
     this.storedFields = storedFields;
-    this.stored = this.latest = mergeResumeShards(storedFields);
+    this.stored = this.latest = mergeShards(storedFields);
     return this.stored;
   }
 
@@ -99,7 +99,7 @@ export class SliceStorage {
     }
     const manifest: Manifest = {};
     const entries: Record<string, string> = {};
-    const fields = splitResumeShards(state, this.storedFields);
+    const fields = splitShards(state, this.storedFields);
     for (const [field, value] of Object.entries(fields)) {
       const storedRowCount = this.manifest[field] ?? 0;
       manifest[field] = storedRowCount;

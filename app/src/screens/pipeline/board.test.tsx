@@ -1,4 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import {
   addCard,
   addOpenJob,
@@ -44,8 +49,13 @@ const findCard = (firstName, stage) =>
 const namesOnBoard = () =>
   screen.queryAllByText(/^\S+ Lee$/).map(text => text.props.children);
 
+// `userEvent.press` uses real timers, and becomes a long press if the process stalls for 500 ms.
+async function pressCard(firstName, stage) {
+  await fireEvent.press(await findCard(firstName, stage), {});
+}
+
 async function moveOnScreen(firstName, from, to) {
-  await userEvent.press(await findCard(firstName, from));
+  await pressCard(firstName, from);
   await userEvent.press(await screen.findByLabelText(`Move to ${to}`));
 }
 
@@ -174,7 +184,7 @@ test("the sheet's menu shows a card's history, and removes it after asking", asy
   await moveOnServer(maya, cards.Amara, 'Offer');
   await openBoard();
   async function choose(item) {
-    await userEvent.press(await findCard('Amara', 'Offer'));
+    await pressCard('Amara', 'Offer');
     await userEvent.press(await screen.findByLabelText('More for Amara Lee'));
     await press(item);
   }

@@ -1,4 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { addContact } from '../../../../dev/support/contacts';
 import {
   addCard,
@@ -91,7 +96,10 @@ test('rejecting a card says that its interview is still booked', async () => {
     body: { applicationId: card.id, startsAt: '2099-07-09T10:00:00Z' },
   });
   await renderApp(maya, `jobs/job/${job.id}`);
-  await userEvent.press(await screen.findByLabelText(/^Amara.*Interview: /));
+  await fireEvent.press(
+    await screen.findByLabelText(/^Amara.*Interview: /),
+    {},
+  );
   await press('Move to Rejected');
 
   await waitFor(() =>
