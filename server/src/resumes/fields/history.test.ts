@@ -96,6 +96,7 @@ test.each([
     twoJobs,
   ],
   ['### Orlan\t2019 - 2024\nPhlebotomist', ['Phlebotomist @ Orlan']],
+  ['### Cashier at Halifax, Leeds\t2019 - 2024', ['Cashier @ Halifax']],
   ['### Halifax\t2019 - 2024\nCashier', ['Cashier @ Halifax']],
 ])('reads the jobs in %j', (history, jobs) => {
   const { employments } = parseTyped(
@@ -113,6 +114,7 @@ test.each([
   ['360 Excavator Operator', '360 Excavator Operator'],
   ['Lead Sales\nSpecialist', 'Lead Sales Specialist'],
   ['Site Manager\nJoiner', 'Site Manager'],
+  ['SOFTWARE ENGiNEER', 'Software Engineer'],
   ['Site Carpenter', 'Site Carpenter'],
   ['Current role: Ward Sister', 'Ward Sister'],
   ['Title: Mrs', 'Porter'],

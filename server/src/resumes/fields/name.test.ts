@@ -66,6 +66,7 @@ test.each([
 
 test.each([
   '# Curriculum Vitae\nLeeds',
+  '# gemma.com\ngemma@example.com',
   '# Candidate 4471\nSenior Quantity Surveyor',
   'Milton Keynes\nFull clean licence',
 ])('leaves the name empty in %j', top => {

@@ -4,7 +4,7 @@ import { isContactLine, type Outline } from '../outline/outline';
 import type { Piece } from '../outline/pieces';
 import type { SectionLine } from '../outline/sections';
 import { isPlace } from '../phrases/address';
-import { readRole, tidyTitle } from '../phrases/jobTitles';
+import { readRole, normalizeTitleCase } from '../phrases/jobTitles';
 import { echoOfName } from '../phrases/personName';
 import {
   isProse,
@@ -156,5 +156,5 @@ export function findTitle(
     findInSummary(outline),
   ].filter(found => found !== undefined);
   const best = maxBy(candidates, found => found.confidence);
-  return best && { ...best, value: tidyTitle(best.value) };
+  return best && { ...best, value: normalizeTitleCase(best.value) };
 }

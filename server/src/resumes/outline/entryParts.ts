@@ -118,9 +118,13 @@ export function splitIntoParts(pieces: Piece[]): Piece[] {
     return names;
   }
   const halves = splitAfterRole(only.text).map(text => ({ ...only, text }));
-  // Many firms are named after a place, so one that opens the entry stays when nothing else could be the employer.
-  const [opening] = parts;
-  return halves.length === 1 && opening && opening !== only
-    ? [opening, only]
+  // Many employers are named after a town. Accept one that opens the entry or follows "at".
+  const employer = parts.find(
+    (part, index) =>
+      part !== only &&
+      (index === 0 || part.line.text.includes(` at ${part.text}`)),
+  );
+  return halves.length === 1 && employer
+    ? parts.filter(part => part === only || part === employer)
     : halves;
 }

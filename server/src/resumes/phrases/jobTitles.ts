@@ -15,8 +15,9 @@ const praise =
 const smallWords = /^(?:of|and|the|in|for|to|de|di|du|en|et|y|und)$/i;
 
 /** Capitals become title case, except in what is probably an abbreviation: "HGV DRIVER" is "HGV Driver". */
-export function tidyTitle(text: string): string {
-  if (!isUpperCase(text)) {
+export function normalizeTitleCase(text: string): string {
+  // Some small-caps fonts extract with a lower-case "i": "ENGiNEER".
+  if (!isUpperCase(text.replaceAll('i', ''))) {
     return text.replace(/^\p{Ll}(?!\p{Lu})/u, letter => letter.toUpperCase());
   }
   return text.replace(/\p{L}+/gu, word => {

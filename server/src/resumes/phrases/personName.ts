@@ -23,6 +23,7 @@ export type PersonName = { first: string; last: string; isClear: boolean };
 type NameClues = { isReversed?: boolean; addresses?: string[] };
 
 const nameWord = /^(?:['’][st]|\p{L}[\p{L}\p{M}'’-]*\.?|(?:\p{L}\.)+\p{L}?)$/u;
+const domainEnding = /\.(?:com|org|net|io)\b/;
 /** Degrees, and grades of membership: "MRCVS", "FCIPS", "GradIOSH", "MInstLM". */
 const unlistedLetters =
   /^(?:[BM][AS]|(?!SCH)[B-DF-HJ-NP-TV-Z]{3}[A-Z]{0,3}|(?:[AC]?M|[AF])C?I[A-Z]{1,3}|(?:Dip|Cert|Grad|Tech|Assoc|Eng|A?M|F|PG)[A-Z]+[a-z]+[A-Z]*|(?:Dip|Cert|Grad|Tech|Assoc)[A-Z]+)$/;
@@ -108,6 +109,7 @@ export function readPersonName(
   const words = toWords(beforeComma);
   const allWords = [...words, ...(given ?? [])];
   if (
+    domainEnding.test(stripped) ||
     excess.length > 0 ||
     allWords.length > 6 ||
     allWords.every(isInitial) ||
