@@ -123,6 +123,14 @@ describe('the Android project', () => {
     expect(paths.filter(file => !exists(`../${file}`))).toEqual([]);
   });
 
+  it('does not mirror the layout in right-to-left locales', () => {
+    expect(manifest.application.supportsRtl).toBe('false');
+  });
+
+  it.each(['API_URL', 'SENTRY_DSN'])('rebuilds the bundle when %s changes', variableName => {
+    expect(gradle).toContain(`environmentVariable("${variableName}")`);
+  });
+
   it('signs releases only with a key named in settings', () => {
     expect(captures(gradle, /signingConfig = (.+)/g)).toEqual([
       'signingConfigs.findByName("release")',
@@ -137,6 +145,7 @@ describe('the Android project', () => {
 describe('the iOS project', () => {
   const project = read('ios/Deskhand.xcodeproj/project.pbxproj');
   const appDelegate = read('ios/Deskhand/AppDelegate.swift');
+  const sceneDelegate = read('ios/Deskhand/SceneDelegate.swift');
   const info = plist.parse(read('ios/Deskhand/Info.plist'));
   const assets = 'ios/Deskhand/Images.xcassets';
   const readAsset = asset =>
@@ -156,13 +165,29 @@ describe('the iOS project', () => {
     expect(appDelegate).toContain(`withModuleName: "${name}"`);
   });
 
-  it('can ask only for the local network and for saving a picture', () => {
+  // App Store Connect rejects a binary that links PhotoKit, as the file libraries do, without the last key.
+  it('has usage descriptions only for the local network and Photos', () => {
     expect(
       Object.keys(info).filter(key => key.endsWith('UsageDescription')),
     ).toEqual([
       'NSLocalNetworkUsageDescription',
       'NSPhotoLibraryAddUsageDescription',
+      'NSPhotoLibraryUsageDescription',
     ]);
+  });
+
+  it('declares the scene delegate that the iOS 27 SDK requires', () => {
+    const { UISceneConfigurations } = info.UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+    ]);
+    expect(sceneDelegate).toContain('class SceneDelegate:');
+  });
+
+  it('compiles every Swift file', () => {
+    const swiftFiles = list('ios/Deskhand').filter(file => file.endsWith('.swift'));
+    const compiledFiles = captures(project, /\/\* (\S+) in Sources \*\/,/g);
+    expect(compiledFiles.sort()).toEqual(swiftFiles.sort());
   });
 
   it('may be woken for background checks, and for nothing else', () => {
@@ -181,7 +206,7 @@ describe('the iOS project', () => {
 
   it('takes deskhand:// links and may look for apps that take ours', () => {
     expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(['deskhand']);
-    expect(appDelegate).toContain('RCTLinkingManager.application(');
+    expect(sceneDelegate).toContain('RCTLinkingManager.application(');
     expect(info.LSApplicationQueriesSchemes).toEqual(linkSchemes);
   });
 
