@@ -61,3 +61,7 @@ jest.mock('react-native-blob-util', () => ({
   android: { actionViewIntent: jest.fn(async () => {}) },
   ios: { openDocument: jest.fn(async () => {}) },
 }));
+
+jest.mock('react-native-share', () => ({
+  open: jest.fn(async () => ({ success: true })),
+}));

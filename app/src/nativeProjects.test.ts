@@ -127,9 +127,12 @@ describe('the Android project', () => {
     expect(manifest.application.supportsRtl).toBe('false');
   });
 
-  it.each(['API_URL', 'SENTRY_DSN'])('rebuilds the bundle when %s changes', variableName => {
-    expect(gradle).toContain(`environmentVariable("${variableName}")`);
-  });
+  it.each(['API_URL', 'SENTRY_DSN'])(
+    'rebuilds the bundle when %s changes',
+    variableName => {
+      expect(gradle).toContain(`environmentVariable("${variableName}")`);
+    },
+  );
 
   it('signs releases only with a key named in settings', () => {
     expect(captures(gradle, /signingConfig = (.+)/g)).toEqual([
@@ -178,14 +181,18 @@ describe('the iOS project', () => {
 
   it('declares the scene delegate that the iOS 27 SDK requires', () => {
     const { UISceneConfigurations } = info.UIApplicationSceneManifest;
-    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    expect(
+      UISceneConfigurations.UIWindowSceneSessionRoleApplication,
+    ).toMatchObject([
       { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
     ]);
     expect(sceneDelegate).toContain('class SceneDelegate:');
   });
 
   it('compiles every Swift file', () => {
-    const swiftFiles = list('ios/Deskhand').filter(file => file.endsWith('.swift'));
+    const swiftFiles = list('ios/Deskhand').filter(file =>
+      file.endsWith('.swift'),
+    );
     const compiledFiles = captures(project, /\/\* (\S+) in Sources \*\/,/g);
     expect(compiledFiles.sort()).toEqual(swiftFiles.sort());
   });

@@ -1,6 +1,12 @@
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import { clearDownloads, openFile, uploadFile } from './fileTransfer';
+import Share from 'react-native-share';
+import {
+  clearDownloads,
+  openFile,
+  shareFile,
+  uploadFile,
+} from './fileTransfer';
 
 const url = 'https://deskhand.example/files';
 const headers = { Authorization: 'Bearer token' };
@@ -93,6 +99,28 @@ describe('a download', () => {
       /^\/cache\/downloads\/[\w-]+\/_CV\.pdf$/,
     );
     expect(BlobUtil.fs.unlink).toHaveBeenCalledWith('/cache/downloads');
+  });
+
+  it('is shared as a percent-encoded file URL', async () => {
+    nextRequest().answer(200);
+    await shareFile({ url, headers, ...resume, name: 'C# CV.pdf' });
+
+    expect(Share.open).toHaveBeenCalledWith({
+      url: expect.stringMatching(/^file:\/\/\/cache\/.+\/C%23%20CV\.pdf$/),
+      type: 'application/pdf',
+      failOnCancel: false,
+    });
+  });
+
+  it('opens in the share sheet when no viewer is installed', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest
+      .mocked(BlobUtil.android.actionViewIntent)
+      .mockRejectedValueOnce({ code: 'ENOAPP' });
+    nextRequest().answer(200);
+    await openFile({ url, headers, ...resume });
+
+    expect(Share.open).toHaveBeenCalledTimes(1);
   });
 
   it("rejects with the server's refusal and opens nothing", async () => {

@@ -1,8 +1,9 @@
-import { Platform, Share } from 'react-native';
+import { Platform } from 'react-native';
 import BlobUtil, {
   type FetchBlobResponse,
   type StatefulPromise,
 } from 'react-native-blob-util';
+import Share from 'react-native-share';
 import uuid from 'react-native-uuid';
 import type {
   ClearDownloads,
@@ -78,25 +79,33 @@ async function download({ url, headers, name }: RemoteFile): Promise<string> {
   }
 }
 
-export const openFile: HandOverFile = async file => {
-  const path = await download(file);
+async function openViewer(path: string, mime: string): Promise<void> {
   if (Platform.OS === 'ios') {
     await BlobUtil.ios.openDocument(path);
   } else {
-    await BlobUtil.android.actionViewIntent(path, file.mime);
+    await BlobUtil.android.actionViewIntent(path, mime);
   }
+}
+
+async function openShareSheet(path: string, mime: string): Promise<void> {
+  const encodedPath = path.split('/').map(encodeURIComponent).join('/');
+  await Share.open({
+    url: `file://${encodedPath}`,
+    type: mime,
+    failOnCancel: false,
+  });
+}
+
+/** Falls back to the share sheet when the device has no viewer for `file.mime`. */
+export const openFile: HandOverFile = async file => {
+  const path = await download(file);
+  await openViewer(path, file.mime).catch(() =>
+    openShareSheet(path, file.mime),
+  );
 };
 
-export const shareFile: HandOverFile = async file => {
-  const path = await download(file);
-  if (Platform.OS === 'ios') {
-    await Share.share({ url: path });
-  } else {
-    // React Native shares only text on Android; a title brings up the system's
-    // list of the apps that take this file.
-    await BlobUtil.android.actionViewIntent(path, file.mime, file.name);
-  }
-};
+export const shareFile: HandOverFile = async file =>
+  openShareSheet(await download(file), file.mime);
 
 export const clearDownloads: ClearDownloads = async () => {
   if (await BlobUtil.fs.exists(downloadsFolder())) {
