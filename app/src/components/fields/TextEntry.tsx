@@ -1,4 +1,5 @@
 import {
+  useContext,
   useImperativeHandle,
   useRef,
   type ReactElement,
@@ -7,6 +8,7 @@ import {
 import { TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { fonts, fontScales, makeStyles, sizes, typography } from '../../theme';
+import { ScrollIntoViewContext } from '../layout/ScrollIntoViewContext';
 import { useGrowingInput } from './useGrowingInput';
 
 const VERBATIM = {
@@ -44,12 +46,14 @@ export const TextEntry = ({
   onNext,
   onShortcutSubmit,
   onKeyPress,
+  onFocus,
   style,
   ref,
   ...rest
 }: TextEntryProps): ReactElement => {
   const { colors } = useTheme();
   const styles = useStyles();
+  const scrollIntoView = useContext(ScrollIntoViewContext);
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current as TextInput, []);
   useGrowingInput(input, rest.value);
@@ -63,6 +67,10 @@ export const TextEntry = ({
       cursorColor={colors.brand}
       maxFontSizeMultiplier={fontScales.max}
       style={[styles.input, rest.multiline && styles.multiline, style]}
+      onFocus={event => {
+        scrollIntoView?.(input.current);
+        onFocus?.(event);
+      }}
       onKeyPress={event => {
         const { key, ctrlKey, metaKey }: KeyStroke = event.nativeEvent;
         if (onShortcutSubmit && key === 'Enter' && (ctrlKey || metaKey)) {

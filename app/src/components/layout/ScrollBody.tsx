@@ -1,6 +1,11 @@
 import type { ReactElement, Ref } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import {
+  StyleSheet,
+  type ScrollView,
+  type ScrollViewProps,
+} from 'react-native';
 import { spacing } from '../../theme';
+import { FormScrollView } from './FormScrollView';
 import { useScrolling, type ScrollingOptions } from './useScrolling';
 
 type Props = ScrollViewProps & ScrollingOptions & { ref?: Ref<ScrollView> };
@@ -14,7 +19,7 @@ export const ScrollBody = ({
 }: Props): ReactElement => {
   const { scrollProps, contentStyle } = useScrolling({ onRefresh, underDock });
   return (
-    <ScrollView
+    <FormScrollView
       contentContainerStyle={[
         contentStyle,
         styles.groups,

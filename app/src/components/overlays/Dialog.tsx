@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles, radius, sizes, spacing, type Hue } from '../../theme';
 import type { Action } from '../action';
 import { Button, type ButtonVariant } from '../buttons/Button';
 import type { IconName } from '../Icon';
 import { IconTile } from '../labels/IconTile';
+import { FormScrollView } from '../layout/FormScrollView';
 import { scrollKeyboardProps } from '../platformProps';
 import { Text } from '../Text';
 import { Overlay } from './Overlay';
@@ -44,7 +45,7 @@ export const Dialog = ({
       onClose={onClose}
       width={sizes.dialog}
     >
-      <ScrollView
+      <FormScrollView
         alwaysBounceVertical={false}
         style={styles.dialog}
         contentContainerStyle={styles.content}
@@ -82,7 +83,7 @@ export const Dialog = ({
             onPress={() => onClose()}
           />
         </View>
-      </ScrollView>
+      </FormScrollView>
     </Overlay>
   );
 };

@@ -17,6 +17,7 @@ import { makeStyles, spacing } from '../../theme';
 import { useEntrance } from '../hooks/useEntrance';
 import { useScreenFocused } from '../hooks/useScreenFocused';
 import { useWideWindow } from '../hooks/useWideWindow';
+import { ScrollIntoViewContext } from '../layout/ScrollIntoViewContext';
 import { ToastOutlet } from '../toast/ToastOutlet';
 import { OverlayWindow } from './OverlayWindow';
 import { Presence } from './Presence';
@@ -55,6 +56,8 @@ const Layer = ({
   return (
     <OverlayWindow label={label} onClose={onClose}>
       <View
+        // A flattened view would not receive VoiceOver's escape gesture.
+        collapsable={false}
         tabIndex={-1}
         aria-hidden={leaving}
         onAccessibilityEscape={onClose}
@@ -82,7 +85,10 @@ const Layer = ({
           <Animated.View
             style={[styles.panel, { maxHeight: height * 0.9 }, placement]}
           >
-            {children}
+            {/* An input in the overlay must not scroll the screen behind it. */}
+            <ScrollIntoViewContext value={null}>
+              {children}
+            </ScrollIntoViewContext>
           </Animated.View>
         </KeyboardAvoidingView>
         {!leaving && <ToastOutlet overlayId={id} />}

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { makeStyles, radius, sizes, spacing } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useWideWindow } from '../hooks/useWideWindow';
+import { FormScrollView } from '../layout/FormScrollView';
 import { scrollKeyboardProps } from '../platformProps';
 import { Text } from '../Text';
 import { Overlay } from './Overlay';
@@ -23,7 +24,7 @@ export type SheetProps = {
   header?: ReactNode;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
-  /** Turn off when the child is a list that scrolls by itself. */
+  /** Set to false when the child is a `List`. Render such a sheet outside any scroll view: on iOS the list would count as nested. */
   scroll?: boolean;
   /** Keeps one height, so that the sheet does not jump as a search narrows its content. */
   tall?: boolean;
@@ -90,13 +91,13 @@ const Panel = ({
       </View>
       {header ? <View style={styles.header}>{header}</View> : null}
       {scroll ? (
-        <ScrollView
+        <FormScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
           {...scrollKeyboardProps}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         children
       )}

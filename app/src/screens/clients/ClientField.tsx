@@ -1,6 +1,5 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
 import { Avatar, PickerBox } from '../../components';
 import { useRecord } from '../../hooks';
 import { ClientSheet } from './components/ClientSheet';
@@ -12,7 +11,7 @@ type Props = {
   /** The name of the client that the form opened with, in case the device does not hold it. */
   initialName?: string;
   error?: string;
-  ref?: Ref<View>;
+  ref?: Ref<{ focus(): void }>;
 };
 
 export const ClientField = ({
