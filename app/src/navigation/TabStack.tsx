@@ -56,6 +56,8 @@ export const TabStack = ({ route: { name: tab } }: Props): ReactElement => {
                 : form
                   ? 'slide_from_bottom'
                   : 'slide_from_right',
+              // From iOS 26 a right swipe anywhere goes back by default, which conflicts with swiping or dragging a card.
+              fullScreenGestureEnabled: form || split ? false : undefined,
             }}
           />
         ))}

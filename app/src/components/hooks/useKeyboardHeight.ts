@@ -1,12 +1,14 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-// Only iOS tells us before the keyboard moves.
+// Only iOS emits events before the keyboard animates.
 const TENSE = Platform.OS === 'ios' ? 'Will' : 'Did';
 
-/** The on-screen keyboard's height: 0 while it is closed, and always in browsers. */
+/** The distance from the window's bottom edge to the keyboard's top edge: 0 while it is closed, and in browsers. */
 export function useKeyboardHeight(): number {
   const [height, setHeight] = useState(0);
+  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     const subscriptions = [
@@ -18,5 +20,8 @@ export function useKeyboardHeight(): number {
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);
 
-  return height;
+  // Android's event excludes the navigation bar.
+  return Platform.OS === 'android' && height > 0
+    ? height + insets.bottom
+    : height;
 }

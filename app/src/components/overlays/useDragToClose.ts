@@ -8,7 +8,7 @@ import { motion } from '../../theme';
 
 type Drag = { offset: Animated.Value; handlers: GestureResponderHandlers };
 
-const START_DISTANCE = 6;
+const MIN_FLING_DISTANCE = 6;
 const CLOSE_DISTANCE = 90;
 const CLOSE_VELOCITY = 0.8;
 
@@ -27,11 +27,13 @@ export function useDragToClose(onClose: () => void): Drag {
         useNativeDriver: motion.useNativeDriver,
       }).start();
     const { panHandlers } = PanResponder.create({
-      onMoveShouldSetPanResponder: (_, { dy }) => dy > START_DISTANCE,
+      // Modal claims any touch that no child claims at its start; children then get no move events.
+      onStartShouldSetPanResponder: () => true,
       onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
       onPanResponderTerminate: settle,
       onPanResponderRelease: (_, { dy, vy }) => {
-        if (dy > CLOSE_DISTANCE || vy > CLOSE_VELOCITY) {
+        const isFling = dy > MIN_FLING_DISTANCE && vy > CLOSE_VELOCITY;
+        if (dy > CLOSE_DISTANCE || isFling) {
           close.current();
         }
         // The owner may keep the sheet open, to ask about unsaved changes.

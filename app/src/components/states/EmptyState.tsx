@@ -38,7 +38,7 @@ export const EmptyState = ({
     ) : (
       !compact && <CardsDrawing />
     )}
-    <View aria-live="polite" style={styles.words}>
+    <View collapsable={false} aria-live="polite" style={styles.words}>
       <Text
         role="heading"
         aria-level={2}

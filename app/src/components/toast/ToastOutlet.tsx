@@ -31,13 +31,17 @@ const ToastLayer = ({
     ? { top: insets.top + spacing.md }
     : {
         bottom:
-          keyboardHeight +
-          Math.max(state.clearance, insets.bottom) +
+          Math.max(keyboardHeight + state.clearance, insets.bottom) +
           spacing.betweenCards,
       };
 
   return (
-    <View aria-live="polite" style={[styles.layer, position]}>
+    // A flattened view would not be a live region for TalkBack.
+    <View
+      collapsable={false}
+      aria-live="polite"
+      style={[styles.layer, position]}
+    >
       {state.toast && state.overlayId === overlayId && (
         <Toast
           key={state.toast.id}

@@ -1,5 +1,5 @@
 import type { Application } from '@deskhand/core';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -15,22 +15,25 @@ import { daysSince, joinDetails } from '../../format';
 import { useAppSelector } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { selectStages } from '../../redux/selectors';
-import { MoveFlow, type MoveFlowHandle } from './MoveFlow';
 import { stageHue } from './stageHue';
 import { useCandidatePipelines } from './useCandidatePipelines';
 
-type Props = { candidateId: string; onAddToJob?: () => void };
+type Props = {
+  candidateId: string;
+  onMove: (applicationId: string) => void;
+  onAddToJob?: () => void;
+};
 
-/** The jobs that a candidate is in. A row opens its job, and its stage opens the Move sheet. */
+/** The jobs that a candidate is in. A row opens its job, and its stage calls `onMove`. */
 export const CandidatePipelines = ({
   candidateId,
+  onMove,
   onAddToJob,
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { openRecord } = useScreens();
   const stages = useAppSelector(selectStages);
   const { read, pipelines } = useCandidatePipelines(candidateId);
-  const flow = useRef<MoveFlowHandle>(null);
 
   const ageOf = ({ movedAt, moveId }: Application): string => {
     const count = daysSince(movedAt);
@@ -88,14 +91,13 @@ export const CandidatePipelines = ({
                     stage: stage.name,
                     job: job.title,
                   })}
-                  onPress={() => flow.current?.open([card.id])}
+                  onPress={() => onMove(card.id)}
                 />
               </View>
             }
           />
         ))}
       </RowGroup>
-      <MoveFlow ref={flow} />
     </View>
   );
 };

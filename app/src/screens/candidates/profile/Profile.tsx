@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ScrollBody, Text } from '../../../components';
@@ -7,6 +7,7 @@ import { spacing } from '../../../theme';
 import { MergeNotice } from '../../duplicates/MergeNotice';
 import type { ResumeUpload } from '../../files/useResumeUpload';
 import { CandidatePipelines } from '../../pipeline/CandidatePipelines';
+import { MoveFlow, type MoveFlowHandle } from '../../pipeline/MoveFlow';
 import { SameEmail, type SectionScroll } from '../../records';
 import { rolesOf } from '../history';
 import { ContactRows, type ContactProps } from './ContactRows';
@@ -35,59 +36,67 @@ export const Profile = ({
   const { payNow, payWanted, noticePeriod, rightToWork, source } = candidate;
   const availableFrom =
     candidate.availableFrom && formatDate(candidate.availableFrom);
+  const moveFlowRef = useRef<MoveFlowHandle>(null);
   const added = formatDate(candidate.createdAt);
   const changed = formatDate(candidate.updatedAt);
 
   return (
-    <ScrollBody contentContainerStyle={styles.content} {...scroll}>
-      <MergeNotice candidate={candidate} />
-      <CandidatePipelines candidateId={candidate.id} onAddToJob={onAddToJob} />
-      <ProfileSection candidate={candidate} section="contact">
-        <ContactRows candidate={candidate} contact={contact} />
-      </ProfileSection>
-      {candidate.email ? (
-        <SameEmail
-          recordType="candidate"
-          recordId={candidate.id}
-          email={candidate.email}
+    <>
+      <ScrollBody contentContainerStyle={styles.content} {...scroll}>
+        <MergeNotice candidate={candidate} />
+        <CandidatePipelines
+          candidateId={candidate.id}
+          onMove={applicationId => moveFlowRef.current?.open([applicationId])}
+          onAddToJob={onAddToJob}
         />
-      ) : null}
-      <ProfileSection candidate={candidate} section="skills">
-        <Facts
-          tags={candidate.skills}
-          facts={{ languages: candidate.languages.join(', ') }}
-        />
-      </ProfileSection>
-      <ResumeSection candidate={candidate} upload={upload} />
-      <ProfileSection candidate={candidate} section="availability">
-        <Facts
-          facts={{
-            payNow,
-            payWanted,
-            noticePeriod,
-            availableFrom,
-            rightToWork,
-          }}
-        />
-      </ProfileSection>
-      <ProfileSection candidate={candidate} section="work">
-        <HistoryRows entries={rolesOf(candidate)} />
-      </ProfileSection>
-      <ProfileSection candidate={candidate} section="education">
-        <HistoryRows entries={candidate.education} />
-      </ProfileSection>
-      <ProfileSection candidate={candidate} section="source">
-        <Facts tags={candidate.tags} facts={{ source }} />
-      </ProfileSection>
-      <MissingSections candidate={candidate} />
-      <Text variant="meta" color="inkSoft" centered>
-        {joinDetails(
-          t('candidates.profile.added', { date: added }),
-          changed !== added &&
-            t('candidates.profile.changed', { date: changed }),
-        )}
-      </Text>
-    </ScrollBody>
+        <ProfileSection candidate={candidate} section="contact">
+          <ContactRows candidate={candidate} contact={contact} />
+        </ProfileSection>
+        {candidate.email ? (
+          <SameEmail
+            recordType="candidate"
+            recordId={candidate.id}
+            email={candidate.email}
+          />
+        ) : null}
+        <ProfileSection candidate={candidate} section="skills">
+          <Facts
+            tags={candidate.skills}
+            facts={{ languages: candidate.languages.join(', ') }}
+          />
+        </ProfileSection>
+        <ResumeSection candidate={candidate} upload={upload} />
+        <ProfileSection candidate={candidate} section="availability">
+          <Facts
+            facts={{
+              payNow,
+              payWanted,
+              noticePeriod,
+              availableFrom,
+              rightToWork,
+            }}
+          />
+        </ProfileSection>
+        <ProfileSection candidate={candidate} section="work">
+          <HistoryRows entries={rolesOf(candidate)} />
+        </ProfileSection>
+        <ProfileSection candidate={candidate} section="education">
+          <HistoryRows entries={candidate.education} />
+        </ProfileSection>
+        <ProfileSection candidate={candidate} section="source">
+          <Facts tags={candidate.tags} facts={{ source }} />
+        </ProfileSection>
+        <MissingSections candidate={candidate} />
+        <Text variant="meta" color="inkSoft" centered>
+          {joinDetails(
+            t('candidates.profile.added', { date: added }),
+            changed !== added &&
+              t('candidates.profile.changed', { date: changed }),
+          )}
+        </Text>
+      </ScrollBody>
+      <MoveFlow ref={moveFlowRef} />
+    </>
   );
 };
 

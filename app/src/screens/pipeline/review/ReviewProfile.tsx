@@ -34,7 +34,11 @@ export const ReviewProfile = ({ card, job }: Props): ReactElement => {
   const wanted = new Set(job.skills.map(skill => skill.toLowerCase()));
 
   return (
-    <ScrollView style={scrollsOnlyDown} contentContainerStyle={styles.profile}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={scrollsOnlyDown}
+      contentContainerStyle={styles.profile}
+    >
       <View style={styles.head}>
         <Avatar name={fullName(names)} size={52} />
         <View style={styles.words}>

@@ -47,7 +47,11 @@ export const Fold = ({
         style={{ marginTop: between(0, -height), opacity: between(1, 0) }}
         onLayout={event => onMeasured(event.nativeEvent.layout.height)}
       >
-        <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={{ maxHeight }}
+        >
           {children}
         </ScrollView>
       </Animated.View>
