@@ -3,6 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import {
   fonts,
   fontScales,
+  getScaledFontStyle,
   makeStyles,
   typography,
   type ColorToken,
@@ -14,6 +15,7 @@ type Props = TextProps & {
   color?: ColorToken;
   bold?: boolean;
   centered?: boolean;
+  maxFontSizeMultiplier?: number;
 };
 
 type SpanProps = TextProps &
@@ -24,17 +26,19 @@ export const Text = ({
   color = 'ink',
   bold,
   centered,
+  maxFontSizeMultiplier = variant === 'micro'
+    ? fontScales.large
+    : fontScales.max,
   style,
   ...rest
 }: Props): ReactElement => {
   const inks = useInks();
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        variant === 'micro' ? fontScales.large : fontScales.max
-      }
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         variants[variant],
+        getScaledFontStyle(typography[variant], maxFontSizeMultiplier),
         inks[color],
         bold && styles.bold,
         centered && styles.centered,

@@ -1,5 +1,6 @@
 export { inkOf, washOf } from './colors';
 export type { Colors, ColorToken, Hue } from './colors';
+export { getScaledFontStyle, useFontScale } from './fontScale';
 export { makeStyles } from './makeStyles';
 export { motion } from './motion';
 export { radius } from './radius';

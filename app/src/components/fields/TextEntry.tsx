@@ -7,7 +7,14 @@ import {
 } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { fonts, fontScales, makeStyles, sizes, typography } from '../../theme';
+import {
+  fonts,
+  fontScales,
+  getScaledFontStyle,
+  makeStyles,
+  sizes,
+  typography,
+} from '../../theme';
 import { ScrollIntoViewContext } from '../layout/ScrollIntoViewContext';
 import { useGrowingInput } from './useGrowingInput';
 
@@ -66,7 +73,12 @@ export const TextEntry = ({
       placeholderTextColor={colors.inkSoft}
       cursorColor={colors.brand}
       maxFontSizeMultiplier={fontScales.max}
-      style={[styles.input, rest.multiline && styles.multiline, style]}
+      style={[
+        styles.input,
+        rest.multiline && styles.multiline,
+        getScaledFontStyle(typography.entry, fontScales.max),
+        style,
+      ]}
       onFocus={event => {
         scrollIntoView?.(input.current);
         onFocus?.(event);

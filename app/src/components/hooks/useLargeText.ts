@@ -1,6 +1,4 @@
-import { useWindowDimensions } from 'react-native';
-import { fontScales } from '../../theme';
+import { fontScales, useFontScale } from '../../theme';
 
 /** True when the system's text is so large that things side by side should stack. */
-export const useLargeText = (): boolean =>
-  useWindowDimensions().fontScale > fontScales.large;
+export const useLargeText = (): boolean => useFontScale() > fontScales.large;

@@ -28,7 +28,7 @@ export const Avatar = memo(({ name, size = 40, firm }: Props): ReactElement => {
       <Text
         variant="strong"
         color={inkOf(hue)}
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={{ fontSize, lineHeight: Math.round(fontSize * 1.4) }}
       >
         {initialsOf(name)}
