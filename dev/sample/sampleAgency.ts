@@ -2,8 +2,11 @@ import { writeHeaders, type Candidate, type Job } from '@deskhand/core';
 import { dayMs } from '../../server/src/clock';
 import { addRecruiter, foundAgency, type Door, type User } from '../support';
 import { candidateNames, testLogins } from './people';
-import { pick, resumeOf, sampleCandidate } from './sampleCandidate';
-import { deliverSampleMail } from './sampleMail';
+import { pick, buildResume, buildSampleCandidate } from './sampleCandidate';
+import { addSampleClientActivity } from './sampleClientActivity';
+import { deliverSampleMail, sendSampleMail } from './sampleMail';
+import { addSampleMaintenanceData } from './sampleMaintenanceData';
+import { addSampleSettings } from './sampleSettings';
 import { vacancies, type Vacancy } from './vacancies';
 
 export type SampleAgency = {
@@ -53,11 +56,11 @@ async function addPerson(
   index: number,
 ): Promise<Candidate> {
   const name = pick(candidateNames, index);
-  const person = sampleCandidate(name, vacancy, index);
+  const person = buildSampleCandidate(name, vacancy, index);
   const resume = await owner.upload(
     'uploadFile',
     `${name}.docx`,
-    await resumeOf(person),
+    await buildResume(person),
   );
   return owner.call(
     'createCandidate',
@@ -168,6 +171,11 @@ export async function addSampleAgency(
     );
   }
   await addNotes(team, candidates);
+  await addSampleClientActivity(manager, pick(jobs, 0));
+  await addSampleMaintenanceData(manager, pick(candidates, 3));
+  await sendSampleMail(team, candidates);
   await deliverSampleMail(server, manager);
+  // Last, so that the triggers do not fire for the moves above.
+  await addSampleSettings(manager);
   return { manager, jobs, candidates };
 }

@@ -4,7 +4,13 @@ import type { Vacancy } from './vacancies';
 
 export type SampleCandidate = Pick<
   CandidateFields,
-  'firstName' | 'lastName' | 'skills' | 'employments'
+  | 'firstName'
+  | 'lastName'
+  | 'skills'
+  | 'employments'
+  | 'education'
+  | 'tags'
+  | 'rightToWork'
 > &
   Record<
     | 'email'
@@ -21,14 +27,14 @@ export function pick<Item>(items: readonly Item[], index: number): Item {
   return items[index % items.length] as Item;
 }
 
-export function sampleCandidate(
+export function buildSampleCandidate(
   name: string,
-  trade: Vacancy,
+  vacancy: Vacancy,
   index: number,
 ): SampleCandidate {
   const [firstName = '', lastName = ''] = name.split(' ');
-  const title = pick(trade.titles, index);
-  const employer = pick(trade.employers, index);
+  const title = pick(vacancy.titles, index);
+  const employer = pick(vacancy.employers, index);
   const since = String(2019 + (index % 5));
   return {
     firstName,
@@ -43,29 +49,42 @@ export function sampleCandidate(
     employer,
     location: pick(
       [
-        trade.job.location ?? '',
+        vacancy.job.location ?? '',
         'Leeds',
-        trade.job.location ?? '',
+        vacancy.job.location ?? '',
         'Manchester',
       ],
       index,
     ),
-    skills: [0, 1, 2, 3].map(offset => pick(trade.skills, index + offset)),
+    skills: [0, 1, 2, 3].map(offset => pick(vacancy.skills, index + offset)),
     employments: [
       { employer, title, start: since, end: 'present' },
       {
-        employer: pick(trade.employers, index + 1),
-        title: pick(trade.titles, index + 1),
+        employer: pick(vacancy.employers, index + 1),
+        title: pick(vacancy.titles, index + 1),
         start: '2015',
         end: since,
       },
     ],
+    education: [
+      {
+        institution: pick(
+          ['University of Leeds', 'University of York', 'Hull College'],
+          index,
+        ),
+        qualification: vacancy.qualification,
+        start: '2012',
+        end: '2015',
+      },
+    ],
+    tags: pick([['Open to hybrid'], [], ['Will relocate'], [], []], index),
+    rightToWork: pick(['Citizen', 'Citizen', 'Permanent resident'], index),
     noticePeriod: pick(['4 weeks', '1 week', '3 months'], index),
     source: pick(['Referral', 'Website', 'Job board'], index),
   };
 }
 
-export function resumeOf(person: SampleCandidate): Promise<Buffer> {
+export function buildResume(person: SampleCandidate): Promise<Buffer> {
   return wordFile([
     `${person.firstName} ${person.lastName}`,
     person.title,
@@ -73,6 +92,11 @@ export function resumeOf(person: SampleCandidate): Promise<Buffer> {
     'Experience',
     ...person.employments.map(
       job => `${job.title}, ${job.employer}, ${job.start} – ${job.end}`,
+    ),
+    'Education',
+    ...person.education.map(
+      entry =>
+        `${entry.qualification}, ${entry.institution}, ${entry.start} – ${entry.end}`,
     ),
     'Skills',
     person.skills.join(', '),

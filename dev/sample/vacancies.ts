@@ -12,6 +12,7 @@ export type Vacancy = {
   status: JobStatus;
   /** How many cards stand in each stage, in order. */
   board: number[];
+  qualification: string;
   titles: string[];
   skills: string[];
   employers: string[];
@@ -46,6 +47,7 @@ export const vacancies: Vacancy[] = [
     },
     status: 'open',
     board: [5, 4, 3, 2, 1, 2],
+    qualification: 'BSc Computer Science',
     titles: [
       'Backend Engineer',
       'Java Developer',
@@ -89,6 +91,7 @@ export const vacancies: Vacancy[] = [
     },
     status: 'open',
     board: [4, 3, 1, 1],
+    qualification: 'BA Accounting and Finance',
     titles: [
       'Management Accountant',
       'Finance Manager',
@@ -131,6 +134,7 @@ export const vacancies: Vacancy[] = [
     },
     status: 'on_hold',
     board: [2, 3, 1],
+    qualification: 'BSc Adult Nursing',
     titles: ['Staff Nurse', 'Theatre Nurse', 'Recovery Nurse'],
     skills: [
       'Scrub',
@@ -165,6 +169,7 @@ export const vacancies: Vacancy[] = [
     },
     status: 'open',
     board: [6, 2],
+    qualification: 'Diploma in Logistics',
     titles: ['Warehouse Supervisor', 'Shift Leader', 'Warehouse Operative'],
     skills: [
       'Forklift',
@@ -200,6 +205,7 @@ export const vacancies: Vacancy[] = [
     },
     status: 'draft',
     board: [],
+    qualification: 'BSc Mathematics',
     titles: ['Data Analyst', 'BI Developer', 'Reporting Analyst'],
     skills: ['SQL', 'Power BI', 'Python', 'Excel', 'Tableau'],
     employers: ['Loxley Insurance', 'Marlow Telecom'],
