@@ -11,6 +11,8 @@ import { vacancies, type Vacancy } from './vacancies';
 
 export type SampleAgency = {
   manager: User;
+  /** The manager, then the recruiters. */
+  team: User[];
   jobs: Job[];
   candidates: Candidate[];
 };
@@ -177,5 +179,5 @@ export async function addSampleAgency(
   await deliverSampleMail(server, manager);
   // Last, so that the triggers do not fire for the moves above.
   await addSampleSettings(manager);
-  return { manager, jobs, candidates };
+  return { manager, team, jobs, candidates };
 }

@@ -22,7 +22,8 @@ export function launchBrowser(): Promise<Browser> {
       'Install Chromium, or set CHROMIUM_PATH to a Chromium or Chrome program.',
     );
   }
-  return chromium.launch({ executablePath });
+  // Software compositing takes less CPU than an emulated GPU.
+  return chromium.launch({ executablePath, args: ['--disable-gpu'] });
 }
 
 /** A browser of its own, at the size of a phone. */

@@ -1,4 +1,4 @@
-import type { BrowserContextOptions, Locator, Page } from 'playwright-core';
+import type { BrowserContextOptions, Page } from 'playwright-core';
 import { afterAll, expect, onTestFinished } from 'vitest';
 import { startTestServer, type TestServer, type User } from '../../dev/support';
 import {
@@ -8,6 +8,7 @@ import {
 } from '../../dev/support/browser';
 
 export * from '../../dev/support';
+export * from '../../dev/support/pageActions';
 export { signInOnScreen };
 
 type Product = {
@@ -53,37 +54,4 @@ export async function productForFile(
       return page;
     },
   };
-}
-
-type Area = Page | Locator;
-type Role = Parameters<Page['getByRole']>[0];
-
-export function tap(
-  area: Area,
-  name: string | RegExp,
-  role: Role = 'button',
-): Promise<void> {
-  // The last match is the one on top, when a sheet or dialog repeats a name from its screen.
-  return area.getByRole(role, { name, exact: true }).last().click();
-}
-
-export function fill(area: Area, name: string, text: string): Promise<void> {
-  return area
-    .getByLabel(name, { exact: true })
-    .filter({ visible: true })
-    .last()
-    .fill(text);
-}
-
-/** Waits until the text is on show, and fails if it never is. */
-export function expectText(area: Area, text: string | RegExp): Promise<void> {
-  return area.getByText(text).filter({ visible: true }).first().waitFor();
-}
-
-export function expectNoText(area: Area, text: string | RegExp): Promise<void> {
-  return area
-    .getByText(text)
-    .filter({ visible: true })
-    .first()
-    .waitFor({ state: 'detached' });
 }

@@ -60,9 +60,11 @@ export function TabDock<Key extends string>({
     );
   }
   return typing ? null : (
+<>
+<View style={[styles.backdrop, { height: bottom + radius.dock }]} />
     <View role="tablist" style={[styles.surface, styles.dock, { bottom }]}>
       {tabs}
-    </View>
+    </View></>
   );
 }
 
@@ -73,6 +75,9 @@ const useStyles = makeStyles(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  // Hides the strip of scrolling content below the dock.
+  backdrop: {
+ position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.canvas },
   dock: {
     ...shadows.dock,
     position: 'absolute',
