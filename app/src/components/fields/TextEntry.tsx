@@ -16,6 +16,7 @@ import {
   typography,
 } from '../../theme';
 import { ScrollIntoViewContext } from '../layout/ScrollIntoViewContext';
+import { useAutoFocus } from './useAutoFocus';
 import { useGrowingInput } from './useGrowingInput';
 
 const VERBATIM = {
@@ -50,6 +51,7 @@ type KeyStroke = { key: string; ctrlKey?: boolean; metaKey?: boolean };
 /** The bare input inside every field's box. */
 export const TextEntry = ({
   kind = 'text',
+  autoFocus,
   onNext,
   onShortcutSubmit,
   onKeyPress,
@@ -63,11 +65,13 @@ export const TextEntry = ({
   const scrollIntoView = useContext(ScrollIntoViewContext);
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current as TextInput, []);
+  const nativeAutoFocus = useAutoFocus(input, autoFocus);
   useGrowingInput(input, rest.value);
 
   return (
     <TextInput
       ref={input}
+      autoFocus={nativeAutoFocus}
       // Most fields describe other people, so the user's own details must not be offered.
       autoComplete="off"
       placeholderTextColor={colors.inkSoft}
