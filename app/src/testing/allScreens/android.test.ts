@@ -1,0 +1,4 @@
+import './mockAndroidPlatform';
+import { describeAllScreens } from './describeAllScreens';
+
+describeAllScreens();

@@ -1,0 +1,3 @@
+import { describeAllScreens } from './describeAllScreens';
+
+describeAllScreens();
