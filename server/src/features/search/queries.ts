@@ -1,4 +1,5 @@
 import {
+  recordTypes,
   toSearchRow,
   type Page,
   type SearchQuery,
@@ -10,7 +11,7 @@ import {
   type Hit,
   type RankingRequest,
 } from '../../db/search/ranking';
-import { findRecord } from '../records/lookup';
+import { tableOf, type RecordRow } from '../records/lookup';
 import { writeCursor } from './cursor';
 import { findResumeText, toSearchable } from './searchable';
 
@@ -18,14 +19,30 @@ export type Search = RankingRequest & { query: SearchQuery };
 export type SearchPage = Page<SearchRow> & { total: number };
 export type Match = Pick<Hit, 'type' | 'id' | 'tier'>;
 
+/** Keyed by type and id, because callers choose ids and two types can share one. */
+async function readRecords(
+  db: AgencyDb,
+  hits: Hit[],
+): Promise<Map<string, RecordRow>> {
+  const records = new Map<string, RecordRow>();
+  for (const type of recordTypes) {
+    const ids = hits.filter(hit => hit.type === type).map(hit => hit.id);
+    for (const record of await db.findMany(tableOf(type), ids)) {
+      records.set(`${type} ${record.id}`, record);
+    }
+  }
+  return records;
+}
+
 async function readRows(
   db: AgencyDb,
   query: SearchQuery,
   hits: Hit[],
 ): Promise<SearchRow[]> {
+  const records = await readRecords(db, hits);
   const rows: SearchRow[] = [];
   for (const { type, id, tier, lastActivityMs } of hits) {
-    const row = await findRecord(db, type, id);
+    const row = records.get(`${type} ${id}`);
     if (row) {
       const record = toSearchable(type, row);
       const resumeText =
