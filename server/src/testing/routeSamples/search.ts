@@ -23,7 +23,10 @@ export const samples: RouteSamples = {
     return {};
   },
   saveSearch: async world => ({
-    body: { name: world.marker, criteria: await criteria(world) },
+    body: {
+      name: `${world.marker} ${crypto.randomUUID()}`,
+      criteria: await criteria(world),
+    },
   }),
   deleteSavedSearch: async world => ({
     params: { id: (await saved(world)).id },
