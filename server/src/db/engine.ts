@@ -34,6 +34,8 @@ export type Engine = {
   textType: RawBuilder<unknown>;
   /** The hidden column that locates a row of any table. */
   rowAddress: RawBuilder<unknown>;
+  /** Ends a select so that it locks its rows and skips rows that another transaction has locked. */
+  skipLockedClause: RawBuilder<unknown>;
   /** Each table, once for every other table that it points into. */
   tableLinks: RawBuilder<{ name: string; target: string | null }>;
   /** Selects an agency's rows in the order of `ids`, with one primary-key lookup for each id. */

@@ -8,15 +8,14 @@ type TaskRow = Rows['tasks'];
 
 export const leaseMs = 30_000;
 
-const listDue = prepared(
-  (db, { kind, now, limit }: { kind: string; now: string; limit: number }) =>
+const listDueTaskIds = prepared(
+  (db, { kind, now }: { kind: string; now: string }) =>
     db
       .selectFrom('tasks')
-      .selectAll()
+      .select('id')
       .where('kind', '=', kind)
       .where('runAt', '<=', now)
-      .orderBy('runAt')
-      .limit(limit),
+      .limit(1),
 );
 
 /** Matching on `attempts` means that only the holder of the latest lease changes the row. */
@@ -26,27 +25,48 @@ const heldAs = ({ agencyId, id, attempts }: TaskRow): Partial<TaskRow> => ({
   attempts,
 });
 
-/** Takes due tasks by pushing their time forward: if this process dies, they simply come due again. */
-export async function claimDue(
+/** Leases up to `limit` due tasks in one commit. If this process dies, they become due again after `leaseMs`. */
+export async function claimDueTasks(
   { database, clock }: Backend,
   kind: string,
   limit: number,
 ): Promise<TaskRow[]> {
   const now = clock.now().toISOString();
-  const claimed: TaskRow[] = [];
-  for (const due of await listDue(database.root, { kind, now, limit })) {
-    const task = await database.root
-      .updateTable('tasks')
-      .set({ attempts: due.attempts + 1, runAt: timeAfter(now, leaseMs) })
-      .where(eb => eb.and(heldAs(due)))
-      .where('runAt', '<=', now)
-      .returningAll()
-      .executeTakeFirst();
-    if (task) {
-      claimed.push(decodeRow('tasks', task));
-    }
+  // Most polls find nothing, and this read is cheaper than an empty update.
+  if ((await listDueTaskIds(database.root, { kind, now })).length === 0) {
+    return [];
   }
-  return claimed;
+  const claimedRows = await database.root
+    .with(
+      cte => cte('dueTasks').materialized(),
+      db =>
+        db
+          .selectFrom('tasks')
+          .select(['agencyId', 'id'])
+          .where('kind', '=', kind)
+          .where('runAt', '<=', now)
+          .orderBy('runAt')
+          .limit(limit)
+          .modifyEnd(database.engine.skipLockedClause),
+    )
+    .updateTable('tasks')
+    .set(eb => ({
+      attempts: eb('attempts', '+', 1),
+      runAt: timeAfter(now, leaseMs),
+    }))
+    .where(eb =>
+      eb(
+        eb.refTuple('agencyId', 'id'),
+        'in',
+        eb
+          .selectFrom('dueTasks')
+          .select(['dueTasks.agencyId', 'dueTasks.id'])
+          .$asTuple('agencyId', 'id'),
+      ),
+    )
+    .returningAll()
+    .execute();
+  return claimedRows.map(row => decodeRow('tasks', row));
 }
 
 export async function postpone(

@@ -3,7 +3,7 @@ import { hourMs } from '../clock';
 import { write } from '../db/write';
 import { createLog } from '../log';
 import { foundAgency, serverForFile } from '../testing';
-import { claimDue, leaseMs } from './leases';
+import { claimDueTasks, leaseMs } from './leases';
 import { startTaskRunner } from './runner';
 import { scheduleTask } from './task';
 
@@ -59,7 +59,7 @@ test('a task that throws is tried again later', async () => {
 
 test('a task claimed by a process that died comes due again', async () => {
   const { task, attempts } = await schedule('orphaned');
-  await claimDue(server.backend, task.kind, 1);
+  await claimDueTasks(server.backend, task.kind, 1);
   const runner = runnerOf(task);
   await runner.after(0);
   expect(attempts).toEqual([]);

@@ -5,7 +5,7 @@ import { AgencyDb } from '../db/agencyDb';
 import { taskSignal } from '../db/signals';
 import type { Rows } from '../db/tables';
 import { write } from '../db/write';
-import { claimDue, finish, leaseMs, postpone } from './leases';
+import { claimDueTasks, finish, leaseMs, postpone } from './leases';
 import type { Task, TaskContext } from './task';
 
 export type TaskRunner = {
@@ -71,7 +71,11 @@ export function startTaskRunner(
       if (stopped || busy >= task.slots) {
         continue;
       }
-      for (const row of await claimDue(backend, task.kind, task.slots - busy)) {
+      for (const row of await claimDueTasks(
+        backend,
+        task.kind,
+        task.slots - busy,
+      )) {
         const work = run(task, row)
           .catch(report)
           .finally(() => {

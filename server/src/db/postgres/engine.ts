@@ -15,6 +15,7 @@ export const postgres: Engine = {
   search: textSearch,
   textType: sql`text collate "C"`,
   rowAddress: sql`ctid`,
+  skipLockedClause: sql`for update skip locked`,
   tableLinks: sql`
     select t.relname as name, target.relname as target
     from pg_class t

@@ -9,6 +9,7 @@ export const sqlite: Engine = {
   search: fts5,
   textType: sql`text`,
   rowAddress: sql`rowid`,
+  skipLockedClause: sql``,
   tableLinks: sql`
     select t.name, k."table" as target
     from sqlite_schema t
