@@ -57,7 +57,7 @@ describe.each(readdirSync(fixturesDirectory))('data of version %s', version => {
     }
     phone.network.signal = 'none';
     await phone.start();
-    onTestFinished(() => phone.desk.close('nothing'));
+    onTestFinished(() => phone.syncEngine.close('nothing'));
     return { phone, manager };
   }
 

@@ -29,14 +29,16 @@ async function createPhoneStorage(
   await phone.start();
   await until(() => phone.state.cache.cursor !== null);
   const params = { id: candidate.id };
-  await phone.desk.call('getCandidate', { params });
-  await phone.desk.call('getPipeline', { params: { id: application.jobId } });
-  phone.desk.store.dispatch(
+  await phone.syncEngine.call('getCandidate', { params });
+  await phone.syncEngine.call('getPipeline', {
+    params: { id: application.jobId },
+  });
+  phone.syncEngine.store.dispatch(
     recordViewed({ type: 'candidate', id: candidate.id }),
   );
 
   phone.network.signal = 'none';
-  const { outbox } = phone.desk;
+  const { outbox } = phone.syncEngine;
   await outbox.queue('updateCandidate', {
     params,
     body: { title: pendingChanges.title },
@@ -56,7 +58,7 @@ async function createPhoneStorage(
       moveId: randomUUID(),
     },
   });
-  await phone.desk.close('nothing');
+  await phone.syncEngine.close('nothing');
   return Object.fromEntries(phone.storage.rows);
 }
 

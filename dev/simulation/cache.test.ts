@@ -17,7 +17,7 @@ const { server, openPhone, phoneWithCandidate } = await phonesForFile();
 const resumeLine = 'Ran the payroll of a hospital trust for six years';
 
 const viewCandidate = (phone, id) =>
-  phone.desk.store.dispatch(recordViewed({ type: 'candidate', id }));
+  phone.syncEngine.store.dispatch(recordViewed({ type: 'candidate', id }));
 const findMatchingLines = (phone, q) =>
   searchDevice(phone.view, { criteria: { q }, query: parseQuery(q).query }).map(
     row => row.matchingLine,
@@ -40,7 +40,7 @@ async function uploadResume(phone, id, line) {
 function viewCopies(phone, id, count) {
   const copyIds = Array.from({ length: count }, (_, index) => `copy ${index}`);
   for (const copyId of copyIds) {
-    phone.desk.receive({ ...phone.state.cache.candidate[id], id: copyId });
+    phone.syncEngine.receive({ ...phone.state.cache.candidate[id], id: copyId });
     viewCandidate(phone, copyId);
   }
   return copyIds;
@@ -59,7 +59,7 @@ test('a viewed record has its notes and mail after an offline cold start', async
   await until(() => selectIsPrefetched(phone.state, id));
 
   phone.network.signal = 'none';
-  await phone.desk.close('nothing');
+  await phone.syncEngine.close('nothing');
   await phone.start();
   expect(Object.values(phone.view.note)).toMatchObject([
     { body: 'Wants nights' },
@@ -131,7 +131,7 @@ test("newer threads do not evict a viewed record's threads", async () => {
     version,
     links,
   });
-  phone.desk.receive([
+  phone.syncEngine.receive([
     buildThread(1, [{ recordId: id }]),
     ...Array.from({ length: 400 }, (_, index) => buildThread(index + 2, [])),
   ]);
@@ -142,11 +142,11 @@ test("newer threads do not evict a viewed record's threads", async () => {
 test("an offline edit shows on the candidate's cards", async () => {
   const { phone, id } = await phoneWithCandidate();
   const { id: jobId } = await addOpenJob(phone.client);
-  await phone.desk.call('createApplication', {
+  await phone.syncEngine.call('createApplication', {
     body: { jobId, candidateId: id },
   });
   phone.network.signal = 'none';
-  await phone.desk.outbox.queue('updateCandidate', {
+  await phone.syncEngine.outbox.queue('updateCandidate', {
     params: { id },
     body: { title: 'Architect' },
   });
@@ -166,6 +166,6 @@ test("a deleted record's name is retained only while a command references it", a
     [id]: 'Amara Osei',
   });
 
-  phone.desk.outbox.withdraw(key);
+  phone.syncEngine.outbox.withdraw(key);
   expect(trimCache(phone.state, []).deletedNames).toEqual({});
 });

@@ -5,7 +5,10 @@ import { selectRecords } from '../../app/src/redux/selectors';
 import type { Records } from '../../app/src/redux/slice/cacheSlice';
 import type { RootState } from '../../app/src/redux/store';
 import type { Clock } from '../../app/src/services/sync/clock';
-import { openDesk, type Desk } from '../../app/src/services/sync/desk';
+import {
+  openSyncEngine,
+  type SyncEngine,
+} from '../../app/src/services/sync/syncEngine';
 import { signIn, type ApiClient, type Door, type User } from '../support';
 import { createDice } from './dice';
 import { MemoryStorage } from './memoryStorage';
@@ -24,7 +27,7 @@ export async function until(
 
 /** The app's own store, outbox and feed, without its screens, on a device that can be mistreated. */
 export class Phone {
-  desk!: Desk;
+  syncEngine!: SyncEngine;
   client: ApiClient;
   clockErrorMs = 0;
   /** The divisor applied to every timer delay in the app. */
@@ -45,7 +48,7 @@ export class Phone {
   }
 
   get state(): RootState {
-    return this.desk.store.getState();
+    return this.syncEngine.store.getState();
   }
 
   get view(): Records {
@@ -62,7 +65,7 @@ export class Phone {
         return () => clearTimeout(timer);
       },
     };
-    this.desk = await openDesk({
+    this.syncEngine = await openSyncEngine({
       api: this.network.carry(
         createApi({ serverUrl, token: this.client.token }),
       ),
@@ -73,13 +76,13 @@ export class Phone {
       onSendFailed: ({ key }, { code }) =>
         code === 'duplicate_application' && this.metTwin.add(key),
     });
-    this.desk.outbox.onSlidBack(({ key }) => this.slidBack.add(key));
+    this.syncEngine.outbox.onSlidBack(({ key }) => this.slidBack.add(key));
   }
 
   /** The app is killed, so whatever it had not yet stored is gone. */
   async restart(): Promise<void> {
     this.storage.failing = 'writes';
-    await this.desk.close('nothing');
+    await this.syncEngine.close('nothing');
     this.storage.failing = undefined;
     await this.start();
   }
@@ -89,7 +92,7 @@ export class Phone {
     await this.client.call('endSession');
     this.client = await signIn(this.#server, this.user.member.email);
     this.storage.failing = undefined;
-    await this.desk.close('records');
+    await this.syncEngine.close('records');
     await this.start();
   }
 

@@ -35,9 +35,11 @@ async function staffAgency(server: TestServer, seed: number): Promise<Phone[]> {
       const phone = new Phone(server, user, dice);
       phone.clockErrorMs = dice.pick(clockErrorsMs) ?? 0;
       await phone.start();
-      await phone.desk.call('getCandidate', { params: { id } });
-      await phone.desk.call('listCandidateApplications', { params: { id } });
-      phone.desk.store.dispatch(recordViewed({ type: 'candidate', id }));
+      await phone.syncEngine.call('getCandidate', { params: { id } });
+      await phone.syncEngine.call('listCandidateApplications', {
+        params: { id },
+      });
+      phone.syncEngine.store.dispatch(recordViewed({ type: 'candidate', id }));
       phone.network.signal = dice.pick(signals) ?? 'good';
       return phone;
     }),
@@ -86,7 +88,7 @@ async function work(
       await passAMinute(server, phones);
     }
     const stored =
-      deed && (await phone.desk.outbox.queue(deed.route, deed.request));
+      deed && (await phone.syncEngine.outbox.queue(deed.route, deed.request));
     if (deed && stored?.status === 'queued') {
       saved.push({ ...deed, key: stored.key, phone });
     }
@@ -110,7 +112,7 @@ export async function simulate(
     await checkPromises(server, phones, saved);
     return saved;
   } finally {
-    await Promise.all(phones.map(phone => phone.desk.close('nothing')));
+    await Promise.all(phones.map(phone => phone.syncEngine.close('nothing')));
     server.mailbox.messages.length = 0;
   }
 }

@@ -44,7 +44,7 @@ describe('unsent work', () => {
 
   test('is not written over when it cannot be read', async () => {
     const { phone } = await phoneWithUnsentNote();
-    await phone.desk.close('nothing');
+    await phone.syncEngine.close('nothing');
     phone.storage.failing = 'reads';
     await expect(phone.start()).rejects.toThrow('reads are failing');
     phone.storage.failing = undefined;
@@ -54,7 +54,7 @@ describe('unsent work', () => {
 
   test('is not written over when it cannot be parsed', async () => {
     const { phone } = await phoneWithUnsentNote();
-    await phone.desk.close('nothing');
+    await phone.syncEngine.close('nothing');
     const key = keyEnding(phone, 'outbox/commands/0');
     phone.storage.rows.set(key, phone.storage.rows.get(key).slice(0, -1));
     const damaged = storedText(phone);
@@ -64,7 +64,7 @@ describe('unsent work', () => {
 
   test('is not written over while a slow read is under way', async () => {
     const { phone } = await phoneWithUnsentNote();
-    await phone.desk.close('nothing');
+    await phone.syncEngine.close('nothing');
     // Longer, over its two reads, than the 5 s after which redux-persist gives up by default.
     phone.storage.readDelayMs = 2_600;
     await phone.start();
@@ -74,8 +74,8 @@ describe('unsent work', () => {
   test('is kept in rows that Android can read, whatever its size', async () => {
     const { phone } = await phoneWithCandidate();
     const value = '😀a'.repeat(600_000);
-    phone.desk.store.dispatch(draftChanged({ name: 'long', value }));
-    await phone.desk.store.saveOutbox();
+    phone.syncEngine.store.dispatch(draftChanged({ name: 'long', value }));
+    await phone.syncEngine.store.saveOutbox();
     await phone.restart();
     expect(phone.state.outbox.drafts.long === value).toBe(true);
     const sizes = [...phone.storage.rows.values()].map(row =>
@@ -86,7 +86,7 @@ describe('unsent work', () => {
 
   test("is taken over from a closed tab, with that tab's records", async () => {
     const { phone, id, notesOnServer } = await phoneWithUnsentNote();
-    await phone.desk.close('nothing');
+    await phone.syncEngine.close('nothing');
     const { rows } = phone.storage;
     for (const [key, row] of [...rows]) {
       rows.delete(key);
@@ -103,7 +103,7 @@ describe('unsent work', () => {
 
 describe('resume text', () => {
   async function cacheResume(phone, candidate, text) {
-    const { store, receive } = phone.desk;
+    const { store, receive } = phone.syncEngine;
     receive(candidate);
     store.dispatch(
       resumeFetched({
@@ -145,14 +145,14 @@ describe('resume text', () => {
   test('is erased from storage when its candidate is deleted', async () => {
     const { phone, candidate } = await createPhoneWithResume();
     const { id, version } = candidate;
-    phone.desk.store.dispatch(
+    phone.syncEngine.store.dispatch(
       recordsReceived({
         changes: [
           { type: 'candidate', id, version: version + 1, record: null },
         ],
       }),
     );
-    await phone.desk.store.saveCache();
+    await phone.syncEngine.store.saveCache();
     expect(storedText(phone)).not.toContain('Payroll clerk');
   });
 });
@@ -160,8 +160,8 @@ describe('resume text', () => {
 describe('the end of a session', () => {
   test('by a 401 leaves only the unsent work, and only for its author', async () => {
     const { phone, notesOnServer } = await phoneWithUnsentNote();
-    phone.desk.store.dispatch(recentSearchesChanged(['kotlin']));
-    await phone.desk.close('records');
+    phone.syncEngine.store.dispatch(recentSearchesChanged(['kotlin']));
+    await phone.syncEngine.close('records');
     expect(storedText(phone)).not.toMatch(/Amara|kotlin|North Staffing/);
 
     const teammate = await openPhone(await addRecruiter(server, phone.user));
@@ -178,7 +178,7 @@ describe('the end of a session', () => {
 
   test('by signing out leaves nothing', async () => {
     const { phone } = await phoneWithUnsentNote();
-    await phone.desk.close('everything');
+    await phone.syncEngine.close('everything');
     expect(phone.storage.rows.size).toBe(0);
   });
 });
@@ -188,7 +188,7 @@ test("an offline start has the agency's details as they were last heard", async 
   await phone.client.call('updateAgency', { body: { name: 'South Staffing' } });
   await until(() => phone.state.account.agency.name === 'South Staffing');
   phone.network.signal = 'none';
-  await phone.desk.close('nothing');
+  await phone.syncEngine.close('nothing');
   await phone.start();
   expect(phone.state.account.agency.name).toBe('South Staffing');
 });

@@ -16,7 +16,7 @@ const retitle = (id, title) => [
 test('a resent edit does not put its old answer into a new cache', async () => {
   const { phone, id } = await phoneWithCandidate();
   await setFaults(phone, { route: 'updateCandidate', fail: 'answer' });
-  await phone.desk.outbox.submit(...retitle(id, 'Earlier'));
+  await phone.syncEngine.outbox.submit(...retitle(id, 'Earlier'));
   phone.network.signal = 'none';
   await phone.loseSession();
   await phone.client.call(...retitle(id, 'Later'));
@@ -30,7 +30,7 @@ test('when its cursor expires, a phone keeps its outbox and reads its viewed rec
   const tom = await addRecruiter(server, phone.user);
   await writeNote('Before');
   await phone.drain();
-  await phone.desk.close('nothing');
+  await phone.syncEngine.close('nothing');
   phone.network.signal = 'none';
   await phone.start();
   await writeNote('While away');
@@ -77,12 +77,12 @@ test('a move that keeps meeting server errors is kept for a retry', async () => 
   );
   const body = { stageId: await stageId(phone.client, 'Offer') };
   await setFaults(phone, { route: 'moveApplication', fail: 500, times: 5 });
-  const { key } = await phone.desk.outbox.queue('moveApplication', {
+  const { key } = await phone.syncEngine.outbox.queue('moveApplication', {
     params: { id },
     body,
   });
   await until(() => phone.slidBack.has(key));
-  phone.desk.outbox.retry(key);
+  phone.syncEngine.outbox.retry(key);
   await phone.drain();
   expect(phone.state.cache.application[id]).toMatchObject(body);
 });
@@ -91,11 +91,11 @@ test("a refused edit of a job does not hold up its cards' moves", async () => {
   const { phone } = await phoneWithCandidate();
   const card = await addCard(phone.client, (await addOpenJob(phone.client)).id);
   const params = { id: card.jobId };
-  await phone.desk.outbox.queue('updateJob', {
+  await phone.syncEngine.outbox.queue('updateJob', {
     params,
     body: { clientId: randomUUID() },
   });
-  const outcome = await phone.desk.outbox.submit('moveApplications', {
+  const outcome = await phone.syncEngine.outbox.submit('moveApplications', {
     params,
     body: {
       stageId: await stageId(phone.client, 'Offer'),
@@ -114,10 +114,10 @@ test("adding and removing a card offline leaves a teammate's card for that candi
   );
   const id = randomUUID();
   phone.network.signal = 'none';
-  await phone.desk.outbox.queue('createApplication', {
+  await phone.syncEngine.outbox.queue('createApplication', {
     body: { id, jobId, candidateId },
   });
-  await phone.desk.outbox.queue('removeApplication', { params: { id } });
+  await phone.syncEngine.outbox.queue('removeApplication', { params: { id } });
   await phone.drain();
   expect(
     (await phone.client.call('getPipeline', { params: { id: jobId } })).items,
@@ -130,11 +130,11 @@ test('a backlog drains in order without being replayed after every answer', asyn
   phone.network.signal = 'none';
   await Promise.all(
     Array.from({ length: backlog }, (_, index) =>
-      phone.desk.outbox.queue(...retitle(id, `Title ${index + 1}`)),
+      phone.syncEngine.outbox.queue(...retitle(id, `Title ${index + 1}`)),
     ),
   );
   const views = new Set();
-  phone.desk.store.subscribe(() => views.add(phone.view));
+  phone.syncEngine.store.subscribe(() => views.add(phone.view));
   await phone.drain();
   expect(phone.state.cache.candidate[id].title).toBe(`Title ${backlog}`);
   expect(views.size).toBeLessThan(backlog * 1.5);
@@ -153,7 +153,7 @@ test.each(['open', 'on_hold'])(
       body: { status },
     });
     const moveId = randomUUID();
-    await phone.desk.outbox.submit('moveApplication', {
+    await phone.syncEngine.outbox.submit('moveApplication', {
       params: { id },
       body: {
         stageId: await stageId(phone.client, 'Placed'),
@@ -165,7 +165,7 @@ test.each(['open', 'on_hold'])(
     expect(phone.view.job[jobId].status).toBe('filled');
 
     phone.network.signal = 'none';
-    await phone.desk.outbox.queue('undoMove', {
+    await phone.syncEngine.outbox.queue('undoMove', {
       params: { id },
       body: { moveId },
     });
@@ -178,21 +178,21 @@ test('a background check drains the outbox even if the feed responds first', asy
   phone.network.signal = 'none';
   await writeNote('One');
   await writeNote('Two');
-  phone.desk.pause();
+  phone.syncEngine.pause();
   await phone.client.call(...retitle(id, 'Architect'));
   await setFaults(phone, { route: 'createNote', delayMs: 100 });
   phone.network.signal = 'good';
-  await phone.desk.checkOnce();
+  await phone.syncEngine.checkOnce();
   expect(await notesOnServer()).toHaveLength(2);
 });
 
 test('a deleted entity stays hidden between an empty response and the next feed page', async () => {
   const { phone } = await phoneWithCandidate();
-  const { id } = await phone.desk.call('saveSearch', {
+  const { id } = await phone.syncEngine.call('saveSearch', {
     body: { name: 'Java', criteria: { q: 'java' } },
   });
-  phone.desk.pause();
-  const { status } = await phone.desk.outbox.submit('deleteSavedSearch', {
+  phone.syncEngine.pause();
+  const { status } = await phone.syncEngine.outbox.submit('deleteSavedSearch', {
     params: { id },
   });
   expect(status).toBe('accepted');

@@ -31,7 +31,7 @@ export async function phonesForFile(): Promise<Phones> {
   async function openPhone(user: User): Promise<Phone> {
     const phone = new Phone(server, user);
     await phone.start();
-    onTestFinished(() => phone.desk.close('nothing'));
+    onTestFinished(() => phone.syncEngine.close('nothing'));
     return phone;
   }
 
@@ -39,14 +39,14 @@ export async function phonesForFile(): Promise<Phones> {
     const user = await foundAgency(server);
     const { id } = await addCandidate(user);
     const phone = await openPhone(user);
-    await phone.desk.call('getCandidate', { params: { id } });
-    phone.desk.store.dispatch(recordViewed({ type: 'candidate', id }));
+    await phone.syncEngine.call('getCandidate', { params: { id } });
+    phone.syncEngine.store.dispatch(recordViewed({ type: 'candidate', id }));
     const record = { recordType: 'candidate', recordId: id } as const;
     return {
       phone,
       id,
       writeNote: body =>
-        phone.desk.outbox.queue('createNote', {
+        phone.syncEngine.outbox.queue('createNote', {
           body: { id: randomUUID(), ...record, body },
         }),
       notesOnServer: async () =>

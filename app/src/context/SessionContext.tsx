@@ -13,7 +13,7 @@ import {
   loadSession,
   saveSession,
   type Session,
-} from '../services/savedSession';
+} from '../services/session/savedSession';
 
 type SessionState = Session & { wasSignedOut?: boolean };
 

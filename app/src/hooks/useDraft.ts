@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { useDesk } from '../context/DeskContext';
+import { useSyncEngine } from '../context/SyncEngineContext';
 import { draftChanged } from '../redux/slice/outboxSlice';
 import { useAppSelector } from './useAppSelector';
 
@@ -7,7 +7,7 @@ import { useAppSelector } from './useAppSelector';
 export function useDraft<Value>(
   name: string,
 ): [Value | undefined, (value: Value | undefined) => void] {
-  const { store } = useDesk();
+  const { store } = useSyncEngine();
   const value = useAppSelector(
     state => state.outbox.drafts[name] as Value | undefined,
   );

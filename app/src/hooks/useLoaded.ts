@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { problemOf, UnreachableError } from '../api/answers';
 import { useScreenFocused } from '../components/hooks/useScreenFocused';
-import { useDesk } from '../context/DeskContext';
+import { useSyncEngine } from '../context/SyncEngineContext';
 import { useAppSelector } from './useAppSelector';
 
 export type ReadStatus = 'loading' | 'ready' | 'offline' | 'missing' | 'failed';
@@ -51,7 +51,7 @@ export function useLoaded<Data>(
   load: Load<Data>,
   { live, keepPrevious }: ReadOptions = {},
 ): Read<Data> & { extend(load: Load<Data>): void } {
-  const { store, hold } = useDesk();
+  const { store, hold } = useSyncEngine();
   const focused = useScreenFocused();
   const freshStarts = useAppSelector(state => state.connection.freshStarts);
   const [state, setState] = useState<State<Data>>({

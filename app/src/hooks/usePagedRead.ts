@@ -6,7 +6,7 @@ import type {
   RouteName,
 } from '@deskhand/core';
 import { useMemo } from 'react';
-import { useDesk } from '../context/DeskContext';
+import { useSyncEngine } from '../context/SyncEngineContext';
 import { useLoaded, type Read, type ReadOptions } from './useLoaded';
 
 type ListName = {
@@ -29,7 +29,7 @@ export function usePagedRead<Name extends ListName>(
   request: RequestOf<Name> | undefined,
   options?: ReadOptions,
 ): PagedRead<Name> {
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
 
   async function readUpTo(
     count: number,

@@ -1,6 +1,6 @@
 import type { RequestOf, RouteName } from '@deskhand/core';
 import { useCallback } from 'react';
-import { useDesk } from '../context/DeskContext';
+import { useSyncEngine } from '../context/SyncEngineContext';
 import { useToast } from '../context/ToastContext';
 
 type Queue = <Name extends RouteName>(
@@ -11,7 +11,7 @@ type Queue = <Name extends RouteName>(
 
 /** For one-tap changes. Resolves with the command's key once it is on the device; otherwise says why not. */
 export function useQueue(): Queue {
-  const { outbox } = useDesk();
+  const { outbox } = useSyncEngine();
   const { showToast } = useToast();
   return useCallback<Queue>(
     async (route, request, replaces) => {

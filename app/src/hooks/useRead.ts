@@ -1,5 +1,5 @@
 import type { AnswerOf, RequestOf, RouteName } from '@deskhand/core';
-import { useDesk } from '../context/DeskContext';
+import { useSyncEngine } from '../context/SyncEngineContext';
 import { useLoaded, type Read, type ReadOptions } from './useLoaded';
 
 /** Reads a route while the screen shows, and files the answer's entities in the store. No request, no read. */
@@ -8,7 +8,7 @@ export function useRead<Name extends RouteName>(
   request: RequestOf<Name> | undefined,
   options?: ReadOptions,
 ): Read<AnswerOf<Name>> {
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   return useLoaded(
     request && name + JSON.stringify(request),
     signal => call(name, request as RequestOf<Name>, { signal }),

@@ -1,6 +1,6 @@
 import type { Entities, RecordType } from '@deskhand/core';
 import { useEffect } from 'react';
-import { useDesk } from '../context/DeskContext';
+import { useSyncEngine } from '../context/SyncEngineContext';
 import { selectRecords } from '../redux/selectors';
 import { recordViewed } from '../redux/slice/cacheSlice';
 import { useAppSelector } from './useAppSelector';
@@ -19,7 +19,7 @@ export function useRecord<Type extends RecordType>(
   type: Type,
   id: string | undefined,
 ): Read<Entities[Type]> {
-  const { store } = useDesk();
+  const { store } = useSyncEngine();
   const record = useAppSelector(state =>
     id ? selectRecords(state)[type][id] : undefined,
   ) as Entities[Type] | undefined;

@@ -1,6 +1,6 @@
 import type { RequestOf, RouteName } from '@deskhand/core';
 import { useCallback, useEffect, useRef } from 'react';
-import { useDesk } from '../context/DeskContext';
+import { useSyncEngine } from '../context/SyncEngineContext';
 import type { Outcome } from '../services/sync/outbox';
 
 type Submit = <Name extends RouteName>(
@@ -11,7 +11,7 @@ type Submit = <Name extends RouteName>(
 
 /** Saves a form through the outbox. A refusal comes back here, or to the unsent list if the form has closed. */
 export function useSubmit(): Submit {
-  const { outbox } = useDesk();
+  const { outbox } = useSyncEngine();
   const mounted = useRef(false);
   useEffect(() => {
     mounted.current = true;

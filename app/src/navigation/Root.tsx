@@ -5,7 +5,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
-import { DeskProvider } from '../context/DeskContext';
+import { SyncEngineProvider } from '../context/SyncEngineContext';
 import { useSession } from '../context/SessionContext';
 import { useTheme } from '../context/ThemeContext';
 import SetUpScreen from '../screens/auth/SetUpScreen';
@@ -46,7 +46,7 @@ export const Root = (): ReactElement => {
     return <SetUpScreen />;
   }
   return (
-    <DeskProvider
+    <SyncEngineProvider
       key={token}
       serverUrl={serverUrl}
       token={token}
@@ -59,6 +59,6 @@ export const Root = (): ReactElement => {
       >
         <HomeTabs />
       </NavigationContainer>
-    </DeskProvider>
+    </SyncEngineProvider>
   );
 };

@@ -1,4 +1,4 @@
-import type { DeviceStorage } from '../services/deviceStorage';
+import type { DeviceStorage } from '../services/device/deviceStorage';
 import { mergeShards, splitShards } from './fieldShards';
 
 type State = Record<string, unknown>;

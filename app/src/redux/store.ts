@@ -5,7 +5,7 @@ import {
   persistStore,
   type PersistConfig,
 } from 'redux-persist';
-import type { DeviceStorage } from '../services/deviceStorage';
+import type { DeviceStorage } from '../services/device/deviceStorage';
 import { newId } from '../services/newId';
 import { createAccountReducer } from './slice/accountSlice';
 import { cacheSlice, type CacheState } from './slice/cacheSlice';
@@ -25,7 +25,7 @@ export type RootState = {
   connection: ReturnType<typeof connectionSlice.reducer>;
 };
 
-export type DeskStore = Store<RootState> & {
+export type AppStore = Store<RootState> & {
   /** Each resolves once that slice is on the device, and rejects if it is not. */
   saveOutbox(): Promise<void>;
   saveCache(): Promise<void>;
@@ -65,7 +65,7 @@ export async function openStore(
   keyPrefix: string,
   otherPrefixes: string[],
   membership: Membership,
-): Promise<DeskStore> {
+): Promise<AppStore> {
   const storageOf = (name: string, prefix = keyPrefix): SliceStorage =>
     new SliceStorage(device, prefix + name);
   const copiesOf = (name: string): SliceStorage[] =>

@@ -1,7 +1,7 @@
 // The type checker resolves imports to the phone's modules, so these types are
 // what keeps each `.web.ts` twin interchangeable with them.
 
-export type TokenVault = {
+export type TokenStorage = {
   read(): Promise<string | null>;
   save(token: string): Promise<void>;
   clear(): Promise<void>;
@@ -94,4 +94,4 @@ export type Notifier = {
 export type ScheduleChecks = (check: () => Promise<void>) => void;
 
 /** Starts the app again at its first screen. */
-export type StartAfresh = (remount: () => void) => void;
+export type RestartApp = (remount: () => void) => void;

@@ -1,5 +1,5 @@
 import { startCrashReports } from './crashReports';
-import { checkInBackground } from './deviceDesk';
+import { checkInBackground } from './sync/deviceSyncEngine';
 import { scheduleChecks } from './notifications/scheduleChecks';
 
 /** What runs whether or not a screen is on show. */

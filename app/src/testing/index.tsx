@@ -10,7 +10,7 @@ import type { Fault } from '../../../dev/standIn/faults';
 import type { Door, User } from '../../../dev/support/accounts';
 import { ApiClient } from '../../../dev/support/apiClient';
 import App from '../App';
-import { saveSession } from '../services/savedSession';
+import { saveSession } from '../services/session/savedSession';
 import { BareTextWatch } from './BareTextWatch';
 
 export * from '../../../dev/support/accounts';

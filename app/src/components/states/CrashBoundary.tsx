@@ -2,7 +2,7 @@ import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { i18n } from '../../i18n';
 import { reportCrash } from '../../services/crashReports';
-import { startAfresh } from '../../services/startAfresh';
+import { restartApp } from '../../services/restartApp';
 import { Screen } from '../layout/Screen';
 import { ErrorState } from './ErrorState';
 
@@ -26,7 +26,7 @@ export class CrashBoundary extends Component<PropsWithChildren, State> {
           <ErrorState
             title={i18n.t('sync.crashed')}
             detail={i18n.t('sync.crashedDetail')}
-            onRetry={() => startAfresh(() => this.setState({ crashed: false }))}
+            onRetry={() => restartApp(() => this.setState({ crashed: false }))}
           />
         </View>
       </Screen>

@@ -1,6 +1,6 @@
 import type { FeedFilter } from '@deskhand/core';
 import { useEffect } from 'react';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useAppSelector, usePagedRead, type PagedRead } from '../../hooks';
 import { selectAgency } from '../../redux/selectors';
 import { activityLoaded } from '../../redux/slice/cacheSlice';
@@ -13,7 +13,7 @@ type ActivityRead = PagedRead<'listActivity'> & {
 
 /** The feed and its counts. Until the server answers, the last load stands in if it had the same filter. */
 export function useActivity(filter: ActivityFilter): ActivityRead {
-  const { store } = useDesk();
+  const { store } = useSyncEngine();
   const { timeZone } = useAppSelector(selectAgency);
   const query = {
     recruiter: filter.recruiter,

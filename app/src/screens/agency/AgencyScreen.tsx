@@ -10,7 +10,7 @@ import {
   type Option,
 } from '../../components';
 import { FormScreen, SyncBanner } from '../../components/connected';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useAppSelector, useFields, useRead, useSharing } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { selectAgency, selectOnline } from '../../redux/selectors';
@@ -28,7 +28,7 @@ function including(value: string | null, options: Option[] = []): Option[] {
 
 const AgencyScreen = (): ReactElement => {
   const { t } = useTranslation();
-  const { call, store } = useDesk();
+  const { call, store } = useSyncEngine();
   const { back } = useScreens();
   const { copy } = useSharing();
   const online = useAppSelector(selectOnline);

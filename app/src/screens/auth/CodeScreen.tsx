@@ -18,7 +18,7 @@ import { useFields, useServerAction } from '../../hooks';
 import type { AuthParams } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { AuthPage } from './components/AuthPage';
-import { deviceName } from './deviceName';
+import { deviceName } from '../../services/device/deviceName';
 import { useCountdown } from './useCountdown';
 
 type Props = NativeStackScreenProps<AuthParams, 'Code'>;

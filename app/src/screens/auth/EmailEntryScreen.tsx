@@ -17,7 +17,7 @@ import {
 import { useSession } from '../../context/SessionContext';
 import { useFields } from '../../hooks';
 import type { AuthParams } from '../../navigation/types';
-import { serverAddress } from '../../services/serverAddress';
+import { serverAddress } from '../../services/session/serverAddress';
 import { spacing } from '../../theme';
 import { AuthPage } from './components/AuthPage';
 import { SoftDiscs } from './components/SoftDiscs';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { deviceStorage } from '../../services/deviceStorage';
-import { tokenVault } from '../../services/tokenVault';
+import { deviceStorage } from '../../services/device/deviceStorage';
+import { tokenStorage } from '../../services/session/tokenStorage';
 import {
   addRecruiter,
   fill,
@@ -28,7 +28,7 @@ test('a new user signs in, creates an agency and lands on Home, with the token o
   expect(
     await screen.findByRole('tab', { name: 'Activity' }),
   ).toBeOnTheScreen();
-  const token = await tokenVault.read();
+  const token = await tokenStorage.read();
   expect(token).toHaveLength(43);
   expect(
     JSON.stringify(
@@ -105,5 +105,5 @@ test('a removed member is returned to Sign-in', async () => {
   await manager.call('removeMember', { params: { id: recruiter.member.id } });
 
   expect(await screen.findByText("You've been signed out.")).toBeOnTheScreen();
-  expect(await tokenVault.read()).toBeNull();
+  expect(await tokenStorage.read()).toBeNull();
 });

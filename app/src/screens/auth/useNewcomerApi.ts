@@ -2,7 +2,10 @@ import { errorsIn, newAgencySchema, type Membership } from '@deskhand/core';
 import { useEffect, useMemo } from 'react';
 import { createApi } from '../../api/createApi';
 import { useSession } from '../../context/SessionContext';
-import { deviceCountry, deviceTimeZone } from '../../services/deviceLocale';
+import {
+  deviceCountry,
+  deviceTimeZone,
+} from '../../services/device/deviceLocale';
 
 type Newcomer = {
   createAgency(body: { name: string; memberName: string }): Promise<void>;

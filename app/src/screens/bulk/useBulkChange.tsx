@@ -8,7 +8,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { problemOf } from '../../api/answers';
 import { Dialog, ProgressBar } from '../../components';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { formatNumber } from '../../format';
 import { countCandidates } from './countCandidates';
@@ -28,7 +28,7 @@ type Bulk = {
 /** Changes candidates a batch at a time, with progress, Stop, and one Undo for all that was done. */
 export function useBulkChange(): Bulk {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { showToast } = useToast();
   const [progress, setProgress] = useState<Progress>();
   const [busy, setBusy] = useState(false);

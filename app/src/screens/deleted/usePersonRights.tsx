@@ -2,7 +2,7 @@ import type { Deletion } from '@deskhand/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, type MenuItem } from '../../components';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { useAppSelector, useServerAction } from '../../hooks';
 import { selectIsManager, selectOnline } from '../../redux/selectors';
@@ -23,7 +23,7 @@ export function usePersonRights(
   onErased: () => void,
 ): PersonRights {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { showToast } = useToast();
   const { download } = useDownload();
   const erasing = useServerAction();

@@ -2,7 +2,7 @@ import type { Deletion } from '@deskhand/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { useServerAction } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
@@ -16,7 +16,7 @@ export function useRestore(
   onRestored: () => Promise<void>,
 ): Restore {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { showToast } = useToast();
   const { openRecord } = useScreens();
   const { run, busy } = useServerAction();

@@ -2,7 +2,7 @@ import type { Candidate } from '@deskhand/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Dialog } from '../../components';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { joinDetails } from '../../format';
 import { useAppSelector, useMemberName } from '../../hooks';
 import { useLoaded } from '../../hooks/useLoaded';
@@ -16,7 +16,7 @@ export const MergeNotice = ({
   candidate: { id, version },
 }: Props): ReactElement | null => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const memberName = useMemberName();
   const online = useAppSelector(selectOnline);
   const { busy, undo } = useUndoMerge();

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FooterBar, Screen, Text, TopBar } from '../../components';
 import { SyncBanner } from '../../components/connected';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { useAppSelector, useRecord, useServerAction } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
@@ -19,7 +19,7 @@ const MergeScreen = ({
   route: { params },
 }: ScreenProps<'Merge'>): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { back } = useScreens();
   const { showToast } = useToast();
   const { id, otherId } = params;

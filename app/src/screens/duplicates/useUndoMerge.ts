@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { useServerAction } from '../../hooks';
 
@@ -10,7 +10,7 @@ type UndoMerge = {
 
 export function useUndoMerge(): UndoMerge {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { showToast } = useToast();
   const { busy, run } = useServerAction();
   return {

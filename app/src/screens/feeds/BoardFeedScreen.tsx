@@ -15,7 +15,7 @@ import {
   TopBar,
 } from '../../components';
 import { SyncBanner } from '../../components/connected';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useAppSelector, useRead, useServerAction } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useScreens } from '../../navigation/useScreens';
@@ -32,7 +32,7 @@ const BoardFeedScreen = ({
 }: ScreenProps<'BoardFeed'>): ReactElement => {
   const { t } = useTranslation();
   const { back, open } = useScreens();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { run } = useServerAction();
   const urlTo = usePublicUrl();
   const online = useAppSelector(selectOnline);

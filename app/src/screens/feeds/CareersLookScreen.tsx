@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field, Screen, ScrollBody, TopBar } from '../../components';
 import { FormScreen, ReadFallback } from '../../components/connected';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useFields, useRead } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { sizes } from '../../theme';
@@ -22,7 +22,7 @@ const LookForm = ({
   privacyUrl,
 }: FeedChoices): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { back } = useScreens();
   const form = useFields({ logoFileId, color, intro, privacyUrl }, values =>
     errorsIn(feedSettingsPatchSchema, values),

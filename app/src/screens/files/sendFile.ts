@@ -1,14 +1,14 @@
 import type { FileRef } from '@deskhand/core';
 import { UnreachableError } from '../../api/answers';
-import type { PickedFile } from '../../services/filePicker';
-import { uploadFile } from '../../services/fileTransfer';
-import type { Desk } from '../../services/sync/desk';
+import type { PickedFile } from '../../services/files/filePicker';
+import { uploadFile } from '../../services/files/fileTransfer';
+import type { SyncEngine } from '../../services/sync/syncEngine';
 
 type Options = { onProgress?(fraction: number): void; signal?: AbortSignal };
 
 /** Uploads a picked file. It fails in the same ways as any other call to the server. */
 export async function sendFile(
-  { api, receive }: Desk,
+  { api, receive }: SyncEngine,
   file: PickedFile,
   options?: Options,
 ): Promise<FileRef> {

@@ -1,9 +1,12 @@
 import type { RequestOf, RouteName } from '@deskhand/core';
 import { useTranslation } from 'react-i18next';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { useServerAction } from '../../hooks';
-import { DownloadRefusedError, shareFile } from '../../services/fileTransfer';
+import {
+  DownloadRefusedError,
+  shareFile,
+} from '../../services/files/fileTransfer';
 
 type Downloader = {
   busy: boolean;
@@ -17,7 +20,7 @@ type Downloader = {
 /** Fetches an export and hands it to the share sheet, or to the browser's downloads. */
 export function useDownload(): Downloader {
   const { t } = useTranslation();
-  const { api } = useDesk();
+  const { api } = useSyncEngine();
   const { showToast, hideToast } = useToast();
   const { busy, run } = useServerAction();
   return {

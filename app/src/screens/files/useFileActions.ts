@@ -2,7 +2,7 @@ import type { FileRef } from '@deskhand/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { problemOf, readAnswer } from '../../api/answers';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { useAppSelector } from '../../hooks';
 import { selectOnline } from '../../redux/selectors';
@@ -10,7 +10,7 @@ import {
   DownloadRefusedError,
   openFile,
   shareFile,
-} from '../../services/fileTransfer';
+} from '../../services/files/fileTransfer';
 import type { HandOverFile } from '../../services/platformTypes';
 
 type FileAction = (
@@ -27,7 +27,7 @@ type FileActions = {
 /** Hands a stored file to the device's viewer or share sheet. A failure shows as a toast. */
 export function useFileActions(): FileActions {
   const { t } = useTranslation();
-  const { api } = useDesk();
+  const { api } = useSyncEngine();
   const { showToast } = useToast();
   const online = useAppSelector(selectOnline);
   const [downloadingId, setDownloadingId] = useState<string>();

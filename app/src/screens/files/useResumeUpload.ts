@@ -6,8 +6,8 @@ import {
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { problemOf } from '../../api/answers';
-import { useDesk } from '../../context/DeskContext';
-import { pickFiles } from '../../services/filePicker';
+import { useSyncEngine } from '../../context/SyncEngineContext';
+import { pickFiles } from '../../services/files/filePicker';
 import { sendFile } from './sendFile';
 
 type Listeners = {
@@ -27,7 +27,7 @@ export type ResumeUpload = {
 
 export function useResumeUpload(listeners: Listeners): ResumeUpload {
   const { t } = useTranslation();
-  const desk = useDesk();
+  const syncEngine = useSyncEngine();
   const [transfer, setTransfer] = useState<ResumeUpload['transfer']>();
   const [problem, setProblem] = useState<string>();
   const running = useRef<AbortController>(undefined);
@@ -50,14 +50,14 @@ export function useResumeUpload(listeners: Listeners): ResumeUpload {
       setTransfer({ name: picked.name, sent });
     setProblem(undefined);
     onProgress(0);
-    const file = await sendFile(desk, picked, { onProgress, signal });
+    const file = await sendFile(syncEngine, picked, { onProgress, signal });
     const meantAsResume = !file.unreadable || /\.(pdf|docx?)$/i.test(file.name);
     if (!meantAsResume || file.size > maxResumeBytes) {
       return t('files.wrongFile');
     }
     latest.current.onStored(file);
     const request = { params: { id: file.id } };
-    const parsed = await desk.call('parseResume', request, { signal });
+    const parsed = await syncEngine.call('parseResume', request, { signal });
     latest.current.onParsed(parsed);
   }
 

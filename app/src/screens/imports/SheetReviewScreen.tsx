@@ -18,7 +18,7 @@ import {
   TopBar,
 } from '../../components';
 import { ReadFallback, SyncBanner } from '../../components/connected';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useAppSelector, useServerAction } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useScreens } from '../../navigation/useScreens';
@@ -33,7 +33,7 @@ const SheetReviewScreen = ({
 }: ScreenProps<'SheetReview'>): ReactElement => {
   const { type, fileId, fileName } = params;
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { back, replace } = useScreens();
   const online = useAppSelector(selectOnline);
   const starting = useServerAction();

@@ -1,11 +1,11 @@
 import { importLimits, type Import } from '@deskhand/core';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { useServerAction } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
-import { pickFiles, type PickedFile } from '../../services/filePicker';
+import { pickFiles, type PickedFile } from '../../services/files/filePicker';
 import { sendFile } from '../files/sendFile';
 
 export type Upload = {
@@ -24,7 +24,7 @@ type ImportPicker = {
 /** Asks for files, uploads them one after another, and opens the import's next step. */
 export function usePickImport(): ImportPicker {
   const { t } = useTranslation();
-  const desk = useDesk();
+  const syncEngine = useSyncEngine();
   const { open } = useScreens();
   const { showToast } = useToast();
   const { run } = useServerAction();
@@ -47,7 +47,7 @@ export function usePickImport(): ImportPicker {
             progress: (index + fraction) / count,
           });
         onProgress(0);
-        ids.push((await sendFile(desk, file, { signal, onProgress })).id);
+        ids.push((await sendFile(syncEngine, file, { signal, onProgress })).id);
       }
       return ids;
     } catch (error) {
@@ -83,7 +83,9 @@ export function usePickImport(): ImportPicker {
       return;
     }
     if (type === 'resumes') {
-      const { id } = await desk.call('importResumes', { body: { fileIds } });
+      const { id } = await syncEngine.call('importResumes', {
+        body: { fileIds },
+      });
       open('Import', { id });
     } else {
       open('SheetReview', { type, fileId, fileName: files[0]?.name });

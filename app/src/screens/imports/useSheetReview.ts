@@ -1,6 +1,6 @@
 import type { SheetChoices, SheetPreview, SheetType } from '@deskhand/core';
 import { useRef, useState } from 'react';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useLoaded, type Read } from '../../hooks/useLoaded';
 
 type Draft = SheetPreview & { id: string };
@@ -14,7 +14,7 @@ type SheetReview = {
 };
 
 export function useSheetReview(type: SheetType, fileId: string): SheetReview {
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const [layout, choose] = useState<Layout>({});
   const [latest, setLatest] = useState<Draft>();
   const importId = useRef<string>(undefined);

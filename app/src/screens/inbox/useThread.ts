@@ -1,7 +1,7 @@
 import { type AnswerOf, type EmailMessage, type Thread } from '@deskhand/core';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { toCachedEmails } from '../../api/toCachedEmails';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useAppSelector, useRead, type Read } from '../../hooks';
 import { selectRecords } from '../../redux/selectors';
 import { recordViewed } from '../../redux/slice/cacheSlice';
@@ -15,7 +15,7 @@ type OpenThread = {
 
 /** A thread, live and kept for offline use. The device keeps the start of each message; the rest lasts while it is open. */
 export function useThread(id: string): OpenThread {
-  const { store, receive } = useDesk();
+  const { store, receive } = useSyncEngine();
   const thread = useAppSelector(state => selectRecords(state).thread[id]);
   const onlyOnDevice = thread?.version === 0;
   const read = useRead(

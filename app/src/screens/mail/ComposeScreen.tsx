@@ -11,7 +11,7 @@ import {
   TopBar,
 } from '../../components';
 import { SyncBanner } from '../../components/connected';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { useAppSelector } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
@@ -32,7 +32,7 @@ const ComposeScreen = ({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { back } = useScreens();
-  const { store } = useDesk();
+  const { store } = useSyncEngine();
   const { showToast } = useToast();
   const online = useAppSelector(selectOnline);
   const name = params?.draft ?? draftName('new');

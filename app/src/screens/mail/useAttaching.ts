@@ -1,14 +1,14 @@
 import { attachmentsTooLarge, mailLimits } from '@deskhand/core';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { problemOf } from '../../api/answers';
-import { useDesk } from '../../context/DeskContext';
-import { pickFiles } from '../../services/filePicker';
+import { useSyncEngine } from '../../context/SyncEngineContext';
+import { pickFiles } from '../../services/files/filePicker';
 import { sendFile } from '../files/sendFile';
 import type { ResumeUpload as Upload } from '../files/useResumeUpload';
 import type { Writing } from './useMailDraft';
 
 export function useAttaching(writing: Writing): Upload {
-  const desk = useDesk();
+  const syncEngine = useSyncEngine();
   const [transfer, setTransfer] = useState<Upload['transfer']>();
   const [problem, setProblem] = useState<string>();
   const running = useRef<AbortController>(undefined);
@@ -21,7 +21,7 @@ export function useAttaching(writing: Writing): Upload {
 
   async function pickAndSend(signal: AbortSignal): Promise<string | void> {
     const picked = await pickFiles({ kinds: ['any'], multiple: true });
-    const held = desk.store.getState().cache.file;
+    const held = syncEngine.store.getState().cache.file;
     const all = [...picked, ...writing.draft.attachmentIds.map(id => held[id])];
     if (
       all.reduce((sum, file) => sum + (file?.size ?? 0), 0) >
@@ -34,7 +34,7 @@ export function useAttaching(writing: Writing): Upload {
       const onProgress = (share: number): void =>
         setTransfer({ name: file.name, sent: share * 0.99 });
       onProgress(0);
-      const { id } = await sendFile(desk, file, { onProgress, signal });
+      const { id } = await sendFile(syncEngine, file, { onProgress, signal });
       const { draft, change } = latest.current;
       change({ attachmentIds: [...draft.attachmentIds, id] });
     }

@@ -1,4 +1,4 @@
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useScreens } from '../../navigation/useScreens';
 import { draftChanged } from '../../redux/slice/outboxSlice';
 import { blankDraft, selectDrafts, type MailDraft } from './drafts';
@@ -8,7 +8,7 @@ export function useCompose(): (
   name: string,
   start: Partial<MailDraft>,
 ) => void {
-  const { store } = useDesk();
+  const { store } = useSyncEngine();
   const { open } = useScreens();
   return (name, start) => {
     const kept = selectDrafts(store.getState()).find(({ id }) => id === name);

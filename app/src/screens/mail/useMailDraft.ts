@@ -7,7 +7,7 @@ import {
 } from '@deskhand/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { useDraft, useQueue } from '../../hooks';
 import { selectOnline } from '../../redux/selectors';
@@ -35,7 +35,7 @@ export type Writing = {
 /** A message being written, which survives a restart. */
 export function useMailDraft(name: string, start: MailDraft): Writing {
   const { t } = useTranslation();
-  const { store } = useDesk();
+  const { store } = useSyncEngine();
   const { showToast } = useToast();
   const queue = useQueue();
   const unsent = useUnsentActions();

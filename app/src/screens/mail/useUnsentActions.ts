@@ -1,4 +1,4 @@
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useQueue } from '../../hooks';
 import { findSendCommand } from './selectors';
 
@@ -6,7 +6,7 @@ type UnsentActions = Record<'retry' | 'discard', (emailId: string) => void>;
 
 /** They act on this device's copy where the server does not have the message. */
 export function useUnsentActions(): UnsentActions {
-  const { store, outbox } = useDesk();
+  const { store, outbox } = useSyncEngine();
   const queue = useQueue();
   return {
     retry(id) {

@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useAppSelector } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { selectRecords } from '../../redux/selectors';
@@ -40,7 +40,7 @@ const selectCards = (state: RootState, ids: string[]): Application[] =>
 export const MoveFlow = memo(
   ({ ref, onMoved, onShowCard }: Props): ReactElement => {
     const { t } = useTranslation();
-    const { store } = useDesk();
+    const { store } = useSyncEngine();
     const { open, openRecord } = useScreens();
     const { moveAndTell, undoLatest } = useMoves();
     const [ids, setIds] = useState<string[]>([]);

@@ -2,7 +2,7 @@ import { countCards, isFilledBy, type Job } from '@deskhand/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useAppSelector, useQueue } from '../../hooks';
 import { selectRecords, selectStages } from '../../redux/selectors';
 import type { RootState } from '../../redux/store';
@@ -21,7 +21,7 @@ function selectFullJob(state: RootState, id = ''): Job | undefined {
 /** What only the server's answer to a move can show: it was overtaken, or it took an opening not known to be the last. */
 export const MoveNotices = (): ReactElement => {
   const { t } = useTranslation();
-  const { store } = useDesk();
+  const { store } = useSyncEngine();
   const queue = useQueue();
   const [jobId, setJobId] = useState<string>();
   const job = useAppSelector(state => selectFullJob(state, jobId));

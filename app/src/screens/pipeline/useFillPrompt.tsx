@@ -9,7 +9,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useAppSelector } from '../../hooks';
 import { selectRecords, selectStages } from '../../redux/selectors';
 import { selectFillNote } from '../triggers/mailWords';
@@ -46,7 +46,7 @@ export function useFillPrompt(move: Move): {
   prompt: ReactElement;
 } {
   const { t } = useTranslation();
-  const { store } = useDesk();
+  const { store } = useSyncEngine();
   const [question, setQuestion] = useState<Question>();
   const candidate = question?.cards[0]?.candidate;
   const mailNote = useAppSelector(state =>

@@ -1,7 +1,7 @@
 import type { Application, RequestOf, Stage } from '@deskhand/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { joinDetails } from '../../format';
 import { useQueue } from '../../hooks';
@@ -48,7 +48,7 @@ const unwatched = { isWatched: () => false };
 
 export function useMoves(): Moves {
   const { t } = useTranslation();
-  const { outbox, store } = useDesk();
+  const { outbox, store } = useSyncEngine();
   const { showToast } = useToast();
   const queue = useQueue();
 

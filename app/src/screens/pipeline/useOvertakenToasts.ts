@@ -1,7 +1,7 @@
 import { fullName, type Application } from '@deskhand/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { useMemberName } from '../../hooks';
 import { useOwnMoves } from './useOwnMoves';
@@ -13,7 +13,7 @@ const noticeMs = 8_000;
 /** Tells the user when a card that they have just moved ends up where a teammate put it. */
 export function useOvertakenToasts(): void {
   const { t } = useTranslation();
-  const { store } = useDesk();
+  const { store } = useSyncEngine();
   const { showToast } = useToast();
   const memberName = useMemberName();
   const [watched] = useState(

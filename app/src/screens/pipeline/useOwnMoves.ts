@@ -1,6 +1,6 @@
 import type { BodyOf } from '@deskhand/core';
 import { useEffect, useEffectEvent } from 'react';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import type { Command } from '../../redux/slice/outboxSlice';
 
 export type OwnMove = BodyOf<'moveApplications'>;
@@ -18,7 +18,7 @@ function moveIn({ route, request }: Command): OwnMove | undefined {
 
 /** Reports each of this device's moves once the server has taken it and its answer is in the cache. */
 export function useOwnMoves(onAccepted: (move: OwnMove) => void): void {
-  const { store } = useDesk();
+  const { store } = useSyncEngine();
   const report = useEffectEvent(onAccepted);
 
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { selectRecords } from '../../redux/selectors';
 import { useMoves } from './useMoves';
@@ -8,7 +8,7 @@ import { useOwnMoves } from './useOwnMoves';
 /** Replaces a bulk move's toast when the server skipped some of its moves. */
 export function useSkippedToasts(): void {
   const { t } = useTranslation();
-  const { store } = useDesk();
+  const { store } = useSyncEngine();
   const { showToast } = useToast();
   const { undoWithToast } = useMoves();
 

@@ -11,7 +11,7 @@ import {
   Text,
   TopBar,
 } from '../../components';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { useAppSelector, useServerAction } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
@@ -33,7 +33,7 @@ function standingOf({
 
 const DeleteAccountScreen = (): ReactElement => {
   const { t } = useTranslation();
-  const { call, signOut } = useDesk();
+  const { call, signOut } = useSyncEngine();
   const { open, back } = useScreens();
   const { showToast } = useToast();
   const { run, busy } = useServerAction();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../components';
 import { FormScreen } from '../../components/connected';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useAppSelector, useFields } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { selectMe } from '../../redux/selectors';
@@ -11,7 +11,7 @@ import { ConnectionNeeded } from '../more/components/ConnectionNeeded';
 
 const ProfileFormScreen = (): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { back } = useScreens();
   const { name, signature } = useAppSelector(selectMe);
   const form = useFields({ name, signature }, values =>

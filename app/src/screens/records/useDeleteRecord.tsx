@@ -7,7 +7,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, type Action, type MenuItem } from '../../components';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { useQueue, useSubmit } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
@@ -35,7 +35,7 @@ export function useDeleteRecord<Shown extends Entities[RecordType]>(
   { alsoGoes, blockedBy, remedy }: DeleteOptions = {},
 ): Deletion<Shown> {
   const { t } = useTranslation();
-  const { outbox } = useDesk();
+  const { outbox } = useSyncEngine();
   const { showToast } = useToast();
   const { back } = useScreens();
   const submit = useSubmit();

@@ -4,7 +4,7 @@ import {
   type AnswerOf,
 } from '@deskhand/core';
 import { useEffect, useState } from 'react';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useRead, type Read } from '../../hooks';
 import { useFile } from '../files/useFile';
 
@@ -15,7 +15,7 @@ export function useReview(
   fileId: string,
   emailId: string | null,
 ): Read<Review> & { reading: boolean } {
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const read = useRead('getResumeReview', {
     params: { id: fileId },
     query: { emailId: emailId ?? undefined },

@@ -1,5 +1,5 @@
 import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 
 /**
  * Makes a `useState` that lasts as long as the session. Turning a tablet or resizing
@@ -10,7 +10,7 @@ export function lastingState<Value>(
 ): () => [Value, Dispatch<SetStateAction<Value>>] {
   const kept = new WeakMap<object, Value>();
   return function useLastingState() {
-    const { store } = useDesk();
+    const { store } = useSyncEngine();
     const [value, setValue] = useState(kept.get(store) ?? initial);
     useEffect(() => void kept.set(store, value), [store, value]);
     return [value, setValue];

@@ -1,7 +1,7 @@
 import type { SavedSearch } from '@deskhand/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { useCallback } from 'react';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useAppSelector, useRead } from '../../hooks';
 import { selectRecords } from '../../redux/selectors';
 import { recentSearchesChanged } from '../../redux/slice/cacheSlice';
@@ -17,7 +17,7 @@ const MOST_RECENT = 8;
 
 /** The queries last acted on, kept on this device until the session ends. */
 export function useRecentSearches(): RecentSearches {
-  const { dispatch } = useDesk().store;
+  const { dispatch } = useSyncEngine().store;
   const recent = useAppSelector(state => state.cache.recentSearches);
   const remember = useCallback(
     (typed: string) =>

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isServerFault } from '../../api/answers';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { madeOf, ruleOf } from '../../redux/commands';
 import { selectRecords } from '../../redux/selectors';
@@ -9,7 +9,7 @@ import { selectRecords } from '../../redux/selectors';
 /** Says why a move, or another one-tap change, has just slid back. */
 export function useRefusalToasts(): void {
   const { t } = useTranslation();
-  const { outbox, store } = useDesk();
+  const { outbox, store } = useSyncEngine();
   const { showToast } = useToast();
 
   useEffect(

@@ -2,7 +2,7 @@ import type { RequestOf, RouteName } from '@deskhand/core';
 import { useTranslation } from 'react-i18next';
 import { isServerFault } from '../../api/answers';
 import type { Action } from '../../components';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useAppSelector, useQueue, useServerAction } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { selectOnline } from '../../redux/selectors';
@@ -21,7 +21,7 @@ const forms = {
 export function useWayForward(command: Command): Action & { busy?: boolean } {
   const { t } = useTranslation();
   const { open } = useScreens();
-  const { outbox, call } = useDesk();
+  const { outbox, call } = useSyncEngine();
   const { run, busy } = useServerAction();
   const queue = useQueue();
   const online = useAppSelector(selectOnline);

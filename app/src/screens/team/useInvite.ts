@@ -1,6 +1,6 @@
 import type { Member } from '@deskhand/core';
 import { useTranslation } from 'react-i18next';
-import { useDesk } from '../../context/DeskContext';
+import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 
 export type InviteWay = 'email' | 'code';
@@ -11,7 +11,7 @@ export function useInvite(): (
   way: InviteWay,
 ) => Promise<Member> {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { showToast } = useToast();
   return async (email, way) => {
     const sendEmail = way === 'email';

@@ -5,7 +5,7 @@ import {
   init,
 } from '@sentry/react';
 import { version } from '../../../package.json';
-import { deviceName } from '../../screens/auth/deviceName';
+import { deviceName } from '../device/deviceName';
 import { sentryOptions, type Sentry } from './options';
 
 export function startSentry(): Sentry {

@@ -2,7 +2,7 @@ import { sameValue } from '@deskhand/core';
 import { AppState } from 'react-native';
 import type { RootState } from '../../redux/store';
 import type { Notice, Reminder } from '../platformTypes';
-import type { Desk } from '../sync/desk';
+import type { SyncEngine } from '../sync/syncEngine';
 import { selectNotices, selectReminders } from './notices';
 import { notifier } from './notifier';
 import { noticePermission } from './permission';
@@ -38,8 +38,11 @@ function without(notices: Notice[], others: Notice[]): Notice[] {
   return notices.filter(({ id }) => !otherIds.has(id));
 }
 
-/** Keeps the system's notifications, reminders and badge in step with a desk. Returns a function that stops. */
-export function followNotices({ store, onNews }: Desk): () => Promise<unknown> {
+/** Keeps the system's notifications, reminders and badge consistent with `syncEngine`. Returns an unsubscribe function. */
+export function followNotices({
+  store,
+  onChanges,
+}: SyncEngine): () => Promise<unknown> {
   let notices: Notice[] = [];
   let reminders: Reminder[] = [];
   let scheduled: Reminder[] | undefined;
@@ -79,7 +82,7 @@ export function followNotices({ store, onNews }: Desk): () => Promise<unknown> {
 
   mirror();
   const stops = [
-    onNews(announce),
+    onChanges(announce),
     noticePermission.subscribe(mirror),
     store.subscribe(() => {
       const state = store.getState();

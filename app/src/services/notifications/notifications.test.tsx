@@ -12,7 +12,7 @@ import {
   renderApp,
   standIn,
 } from '../../testing';
-import { checkInBackground } from '../deviceDesk';
+import { checkInBackground } from '../sync/deviceSyncEngine';
 
 const [onEvent] = notifee.onForegroundEvent.mock.calls[0];
 const allow = authorizationStatus =>

@@ -9,7 +9,7 @@ import notifee, {
 import { Linking, Platform } from 'react-native';
 import { i18n } from '../../i18n';
 import { lightColors } from '../../theme/colors';
-import { deviceStorage } from '../deviceStorage';
+import { deviceStorage } from '../device/deviceStorage';
 import type { Notice, Notifier } from '../platformTypes';
 
 const channelId = 'updates';

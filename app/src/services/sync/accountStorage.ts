@@ -1,15 +1,15 @@
 import type { Membership } from '@deskhand/core';
 import { outboxAdopted, resumeOutbox } from '../../redux/slice/outboxSlice';
 import { removeStored, SliceStorage } from '../../redux/sliceStorage';
-import { openStore, type DeskStore } from '../../redux/store';
-import type { DeviceStorage } from '../deviceStorage';
+import { openStore, type AppStore } from '../../redux/store';
+import type { DeviceStorage } from '../device/deviceStorage';
 import { storageSlots } from './storageSlots';
 
 /** What to remove from the device on closing. After a lost session, unsent work stays for its author. */
 export type Wipe = 'nothing' | 'records' | 'everything';
 
 export type AccountStorage = {
-  store: DeskStore;
+  store: AppStore;
   /** Takes over the unsent work of browser tabs that were closed. */
   adoptAbandoned(): Promise<void>;
   close(wipe: Wipe): Promise<void>;

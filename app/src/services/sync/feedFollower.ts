@@ -1,7 +1,7 @@
 import { ApiError } from '@deskhand/core';
 import { cursorExpired, recordsReceived } from '../../redux/slice/cacheSlice';
-import type { DeskStore, RootState } from '../../redux/store';
-import { Alarm } from './alarm';
+import type { AppStore, RootState } from '../../redux/store';
+import { InterruptibleTimer } from './interruptibleTimer';
 import type { Clock } from './clock';
 import type { Reader } from './reader';
 
@@ -12,7 +12,7 @@ const pollGapMs = 200;
 // Each page replays the outbox, so pages come less often while a long one drains.
 const gapPerCommandMs = 2;
 
-type NewsListener = (before: RootState) => void;
+type ChangesListener = (before: RootState) => void;
 
 /** Keeps the cache up to date while the app is in front, and finds the server again when it is lost. */
 export class FeedFollower {
@@ -20,15 +20,15 @@ export class FeedFollower {
   private hasBasics = false;
   private poll = new AbortController();
   private lostAt = -Infinity;
-  private readonly alarm: Alarm;
-  private readonly listeners = new Set<NewsListener>();
+  private readonly timer: InterruptibleTimer;
+  private readonly listeners = new Set<ChangesListener>();
 
   constructor(
     private readonly reader: Reader,
-    private readonly store: DeskStore,
+    private readonly store: AppStore,
     private readonly clock: Clock,
   ) {
-    this.alarm = new Alarm(clock);
+    this.timer = new InterruptibleTimer(clock);
     this.follow();
   }
 
@@ -37,7 +37,7 @@ export class FeedFollower {
       this.state = state;
       // The waiting poll's connection may have died unnoticed.
       this.poll.abort();
-      this.alarm.ring();
+      this.timer.interrupt();
     }
   }
 
@@ -45,7 +45,7 @@ export class FeedFollower {
   probe(): void {
     this.poll.abort();
     if (this.clock.now() - this.lostAt > probeGapMs) {
-      this.alarm.ring();
+      this.timer.interrupt();
     }
     this.lostAt = this.clock.now();
   }
@@ -58,7 +58,7 @@ export class FeedFollower {
   }
 
   /** Reports each page of changes with the state before it, until the returned function is called. */
-  readonly onNews = (listener: NewsListener): (() => void) => {
+  readonly onChanges = (listener: ChangesListener): (() => void) => {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   };
@@ -69,7 +69,7 @@ export class FeedFollower {
         this.state === 'following'
           ? await this.step().catch(error => this.recover(error))
           : undefined;
-      await this.alarm.wait(gapMs);
+      await this.timer.wait(gapMs);
     }
   }
 

@@ -21,7 +21,7 @@ import {
   conflictFound,
   type Command,
 } from '../../redux/slice/outboxSlice';
-import type { DeskStore } from '../../redux/store';
+import type { AppStore } from '../../redux/store';
 import { newId } from '../newId';
 import type { Clock } from './clock';
 import type { Reader } from './reader';
@@ -56,7 +56,7 @@ export class Outbox {
 
   constructor(
     reader: Reader,
-    private readonly store: DeskStore,
+    private readonly store: AppStore,
     private readonly clock: Clock,
     onFailed: ProblemListener,
   ) {

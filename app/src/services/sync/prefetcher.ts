@@ -6,9 +6,9 @@ import {
   type CacheState,
   type Viewed,
 } from '../../redux/slice/cacheSlice';
-import type { DeskStore } from '../../redux/store';
+import type { AppStore } from '../../redux/store';
 import { routeFor } from '../../screens/records/routeFor';
-import { Alarm } from './alarm';
+import { InterruptibleTimer } from './interruptibleTimer';
 import type { Clock } from './clock';
 import type { Reader } from './reader';
 
@@ -44,24 +44,24 @@ function ignoreNotFound(error: unknown): undefined {
 /** Fetches each viewed record's related data once, most recent first. The change feed then keeps it current. */
 export class Prefetcher {
   private stopped = false;
-  private readonly storeChangeAlarm: Alarm;
-  private readonly delayAlarm: Alarm;
+  private readonly storeChangeAlarm: InterruptibleTimer;
+  private readonly delayAlarm: InterruptibleTimer;
 
   constructor(
     private readonly reader: Reader,
-    private readonly store: DeskStore,
+    private readonly store: AppStore,
     clock: Clock,
   ) {
-    this.storeChangeAlarm = new Alarm(clock);
-    this.delayAlarm = new Alarm(clock);
-    store.subscribe(() => this.storeChangeAlarm.ring());
+    this.storeChangeAlarm = new InterruptibleTimer(clock);
+    this.delayAlarm = new InterruptibleTimer(clock);
+    store.subscribe(() => this.storeChangeAlarm.interrupt());
     this.runLoop();
   }
 
   stop(): void {
     this.stopped = true;
-    this.storeChangeAlarm.ring();
-    this.delayAlarm.ring();
+    this.storeChangeAlarm.interrupt();
+    this.delayAlarm.interrupt();
   }
 
   private async runLoop(): Promise<void> {

@@ -5,7 +5,7 @@ import { entitiesIn } from '../../api/entitiesIn';
 import { accountReceived } from '../../redux/slice/accountSlice';
 import { cacheTrimmed, recordsReceived } from '../../redux/slice/cacheSlice';
 import { connectionChanged } from '../../redux/slice/connectionSlice';
-import type { DeskStore } from '../../redux/store';
+import type { AppStore } from '../../redux/store';
 import { trimCache } from '../../redux/trimCache';
 
 /** Calls the server and files what it answers in the cache. */
@@ -16,7 +16,7 @@ export class Reader {
 
   constructor(
     private readonly api: Api,
-    private readonly store: DeskStore,
+    private readonly store: AppStore,
   ) {}
 
   /** A bare call, which only notes whether the server could be reached. */

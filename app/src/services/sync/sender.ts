@@ -13,8 +13,8 @@ import {
   commandsRemoved,
   type Command,
 } from '../../redux/slice/outboxSlice';
-import type { DeskStore } from '../../redux/store';
-import { Alarm } from './alarm';
+import type { AppStore } from '../../redux/store';
+import { InterruptibleTimer } from './interruptibleTimer';
 import type { Clock } from './clock';
 import type { Reader } from './reader';
 
@@ -44,16 +44,16 @@ export class Sender {
   private stopped = false;
   private serverErrors = 0;
   private cancelSweep: (() => void) | undefined;
-  private readonly alarm: Alarm;
+  private readonly timer: InterruptibleTimer;
   private readonly flushResolvers: (() => void)[] = [];
 
   constructor(
     private readonly reader: Reader,
-    private readonly store: DeskStore,
+    private readonly store: AppStore,
     private readonly clock: Clock,
     private readonly events: SenderEvents,
   ) {
-    this.alarm = new Alarm(clock);
+    this.timer = new InterruptibleTimer(clock);
   }
 
   async run(): Promise<void> {
@@ -63,13 +63,13 @@ export class Sender {
       if (pauseMs !== 0) {
         this.events.onStalled();
         this.resolveFlushes();
-        await this.alarm.wait(pauseMs);
+        await this.timer.wait(pauseMs);
       }
     }
   }
 
   wake(): void {
-    this.alarm.ring();
+    this.timer.interrupt();
   }
 
   /** Resolves when the outbox is empty or blocked. */
@@ -84,7 +84,7 @@ export class Sender {
     this.stopped = true;
     this.resolveFlushes();
     this.cancelSweep?.();
-    this.alarm.ring();
+    this.timer.interrupt();
   }
 
   /** A command leaves the device only once its result is stored there. */

@@ -4,7 +4,7 @@ import {
   type MailObstacle,
 } from '@deskhand/core';
 import { shallowEqual } from 'react-redux';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useAppSelector } from '../../../hooks';
 import { useLoaded } from '../../../hooks/useLoaded';
 import { selectRecords } from '../../../redux/selectors';
@@ -24,7 +24,7 @@ export function useRecipients({
   candidateIds,
   jobId,
 }: BulkEmailSelection): Recipients {
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   useLoaded(candidateIds.join(), signal =>
     Promise.all(
       splitIntoBatches(candidateIds, maxBackgrounds).map(ids =>

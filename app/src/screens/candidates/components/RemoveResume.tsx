@@ -2,7 +2,7 @@ import type { FileRef } from '@deskhand/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, IconButton } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useAppSelector, useServerAction } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { selectOnline } from '../../../redux/selectors';
@@ -11,7 +11,7 @@ type Props = { candidateId: string; file: FileRef };
 
 export const RemoveResume = ({ candidateId, file }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { back } = useScreens();
   const { run, busy } = useServerAction();
   const online = useAppSelector(selectOnline);

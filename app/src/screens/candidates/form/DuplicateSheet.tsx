@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Columns, IconTile, Sheet } from '../../../components';
 import { ReadFallback } from '../../../components/connected';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useRead, useServerAction } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { useFile } from '../../files/useFile';
@@ -16,7 +16,7 @@ type Props = { form: CandidateForm };
 
 export const DuplicateSheet = ({ form }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { openRecord } = useScreens();
   const restoring = useServerAction();
   const { duplicate, values, review } = form;

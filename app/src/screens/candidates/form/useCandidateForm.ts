@@ -6,7 +6,7 @@ import type {
   Problem,
 } from '@deskhand/core';
 import { useState } from 'react';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import {
   useAppSelector,
   useFields,
@@ -65,7 +65,7 @@ export function useCandidateForm({
   jobId,
   onSaved,
 }: Options): CandidateForm {
-  const { outbox, store } = useDesk();
+  const { outbox, store } = useSyncEngine();
   const { country } = useAppSelector(selectAgency);
   const submit = useSubmit();
   const queue = useQueue();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Button, Card, Inline, Pill, Text } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useToast } from '../../../context/ToastContext';
 import { joinDetails } from '../../../format';
 import { useAppSelector, useServerAction } from '../../../hooks';
@@ -25,7 +25,7 @@ export const PairCard = ({
   onMarked,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { open } = useScreens();
   const { showToast } = useToast();
   const text = useFieldText();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { Avatar } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useAppSelector } from '../../../hooks';
 import { selectAgency } from '../../../redux/selectors';
 import { radius } from '../../../theme';
@@ -11,7 +11,7 @@ export const markSize = 44;
 
 /** The agency's saved logo, or its initials. */
 export const AgencyMark = (): ReactElement => {
-  const { api } = useDesk();
+  const { api } = useSyncEngine();
   const { name, feedToken } = useAppSelector(selectAgency);
   const { logoFileId: id } = useAppSelector(selectFeedChoices);
   return id ? (

@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Field, Sheet } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useAppSelector, useFields } from '../../../hooks';
 import { selectFeedChoices } from '../selectors';
 
@@ -22,7 +22,7 @@ const keypads = { boardEmail: 'email', linkedInCompanyId: 'number' } as const;
 
 export const BoardAccountSheet = ({ board, ...sheet }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { boardEmail, linkedInCompanyId } = useAppSelector(selectFeedChoices);
   const form = useFields({ boardEmail, linkedInCompanyId }, values =>
     errorsIn(feedSettingsPatchSchema, values),

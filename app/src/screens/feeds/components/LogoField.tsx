@@ -8,9 +8,9 @@ import {
   Row,
   RowGroup,
 } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useAppSelector, useServerAction } from '../../../hooks';
-import { pickFiles } from '../../../services/filePicker';
+import { pickFiles } from '../../../services/files/filePicker';
 import { sendFile } from '../../files/sendFile';
 import { selectFeedChoices } from '../selectors';
 import { AgencyMark, markSize } from './AgencyMark';
@@ -23,7 +23,7 @@ type Props = {
 
 export const LogoField = ({ value, onChange, error }: Props): ReactElement => {
   const { t } = useTranslation();
-  const desk = useDesk();
+  const syncEngine = useSyncEngine();
   const { run, busy } = useServerAction();
   const saved = useAppSelector(selectFeedChoices).logoFileId;
   const [picked, setPicked] = useState<{ name: string; fits: boolean }>();
@@ -34,7 +34,7 @@ export const LogoField = ({ value, onChange, error }: Props): ReactElement => {
       return;
     }
     const stored =
-      file.size <= logoLimits.bytes && (await sendFile(desk, file));
+      file.size <= logoLimits.bytes && (await sendFile(syncEngine, file));
     const fits = stored && logoLimits.mimes.includes(stored.mime);
     setPicked({ name: file.name, fits });
     if (fits) {

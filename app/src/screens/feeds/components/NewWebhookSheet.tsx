@@ -2,7 +2,7 @@ import { errorsIn, newWebhookSchema, type Webhook } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Field, Sheet } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useFields } from '../../../hooks';
 
 type Props = {
@@ -16,7 +16,7 @@ export const NewWebhookSheet = ({
   ...sheet
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const form = useFields({ url: '' }, values =>
     errorsIn(newWebhookSchema, values),
   );

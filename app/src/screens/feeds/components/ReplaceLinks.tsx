@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, Row, RowGroup } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useToast } from '../../../context/ToastContext';
 import { useAppSelector, useServerAction } from '../../../hooks';
 import { selectOnline } from '../../../redux/selectors';
 
 export const ReplaceLinks = (): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { showToast } = useToast();
   const { run, busy } = useServerAction();
   const online = useAppSelector(selectOnline);

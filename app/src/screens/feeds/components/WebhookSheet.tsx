@@ -10,7 +10,7 @@ import {
   Sheet,
   SwitchRow,
 } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useServerAction } from '../../../hooks';
 import { describeLastTry } from '../wording';
 import { CopyBox } from './CopyBox';
@@ -28,7 +28,7 @@ export const WebhookSheet = ({
   ...sheet
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { run } = useServerAction();
   const test = useServerAction();
   const [asking, setAsking] = useState(false);

@@ -2,7 +2,7 @@ import type { Import } from '@deskhand/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useAppSelector, useServerAction } from '../../../hooks';
 import { selectOnline } from '../../../redux/selectors';
 
@@ -13,7 +13,7 @@ export const UndoImport = ({
   onStarted,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const online = useAppSelector(selectOnline);
   const undoing = useServerAction();
   const [asking, setAsking] = useState(false);

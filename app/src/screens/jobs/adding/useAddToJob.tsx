@@ -1,6 +1,6 @@
 import { maxBackgrounds, type Job } from '@deskhand/core';
 import { useState, type ReactNode } from 'react';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import type { Read } from '../../../hooks';
 import { useLoaded } from '../../../hooks/useLoaded';
 import { selectOnline } from '../../../redux/selectors';
@@ -16,7 +16,7 @@ type Adding = {
 
 /** Brings these people, their cards and those cards' jobs onto the device. */
 function useBackgrounds(candidateIds: readonly string[]): Read<unknown> {
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   return useLoaded(candidateIds.join() || undefined, async signal => {
     const answers: unknown[] = [];
     for (let start = 0; start < candidateIds.length; start += maxBackgrounds) {
@@ -33,7 +33,7 @@ export function useAddToJob(
   onOffer: readonly string[],
   onAdded?: (job: Job) => void,
 ): Adding {
-  const { store } = useDesk();
+  const { store } = useSyncEngine();
   const queueCards = useQueueCards();
   const backgrounds = useBackgrounds(onOffer);
   const [question, setQuestion] = useState<{

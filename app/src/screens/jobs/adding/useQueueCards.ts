@@ -1,6 +1,6 @@
 import type { Job } from '@deskhand/core';
 import { useTranslation } from 'react-i18next';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useToast } from '../../../context/ToastContext';
 import { useQueue } from '../../../hooks';
 import { newId } from '../../../services/newId';
@@ -13,7 +13,7 @@ export function useQueueCards(): (
   candidateIds: string[],
 ) => Promise<boolean> {
   const { t } = useTranslation();
-  const { outbox, store } = useDesk();
+  const { outbox, store } = useSyncEngine();
   const { showToast } = useToast();
   const queue = useQueue();
 

@@ -14,7 +14,7 @@ import {
   Sheet,
   SwitchRow,
 } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useToast } from '../../../context/ToastContext';
 import { useAppSelector, useFields, useServerAction } from '../../../hooks';
 import { selectStages } from '../../../redux/selectors';
@@ -32,7 +32,7 @@ export const StageSheet = ({
   onClose,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { showToast } = useToast();
   const deletion = useServerAction();
   const stages = useAppSelector(selectStages);

@@ -11,7 +11,7 @@ import {
   TopBar,
 } from '../../../components';
 import { ReadFallback, SyncBanner } from '../../../components/connected';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useAppSelector, useRead, useServerAction } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { selectOnline, selectStages } from '../../../redux/selectors';
@@ -22,7 +22,7 @@ import { StageSheet } from './StageSheet';
 const StagesScreen = (): ReactElement => {
   const { t } = useTranslation();
   const { back } = useScreens();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { run } = useServerAction();
   const read = useRead('listStages', {});
   const stages = useAppSelector(selectStages);

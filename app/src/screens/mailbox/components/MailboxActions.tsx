@@ -2,7 +2,7 @@ import type { Mailbox } from '@deskhand/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, OptionSheet, Row, RowGroup } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useToast } from '../../../context/ToastContext';
 import { daysSince } from '../../../format';
 import { useAppSelector, useServerAction } from '../../../hooks';
@@ -17,7 +17,7 @@ export const MailboxActions = ({
   onChanged,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { open } = useScreens();
   const { showToast } = useToast();
   const { run, busy } = useServerAction();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Field, IconButton, SelectField } from '../../../components';
 import { FormScreen } from '../../../components/connected';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useToast } from '../../../context/ToastContext';
 import { useFields } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
@@ -24,7 +24,7 @@ type Props = { provider: Provider; saved?: Mailbox };
 
 export const MailboxForm = ({ provider, saved }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { back } = useScreens();
   const { showToast } = useToast();
   const isPreset = provider !== 'other';

@@ -11,7 +11,7 @@ import {
   RowGroup,
   Text,
 } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useToast } from '../../../context/ToastContext';
 import { formatDate, formatRelativeTime } from '../../../format';
 import { useAppSelector, useServerAction } from '../../../hooks';
@@ -24,7 +24,7 @@ type Props = { mailbox: Mailbox; onChanged: () => Promise<void> };
 
 export const MailboxHealth = ({ mailbox, onChanged }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { open } = useScreens();
   const { showToast } = useToast();
   const { run, busy } = useServerAction();

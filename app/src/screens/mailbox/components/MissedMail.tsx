@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row, RowGroup, SectionLabel } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import {
   formatDay,
   formatFileSize,
@@ -19,7 +19,7 @@ export const MissedMail = ({
   onChanged,
 }: Props): ReactElement | null => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { run } = useServerAction();
   const hasOversized = missed.some(({ reason }) => reason === 'too_large');
   const dismissAction = {

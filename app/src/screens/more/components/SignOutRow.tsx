@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, Row, RowGroup } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useAppSelector } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { selectUnsyncedCount } from '../../../redux/selectors';
@@ -9,7 +9,7 @@ import { selectUnsyncedCount } from '../../../redux/selectors';
 export const SignOutRow = (): ReactElement => {
   const { t } = useTranslation();
   const { open } = useScreens();
-  const { signOut, resume } = useDesk();
+  const { signOut, resume } = useSyncEngine();
   const count = useAppSelector(selectUnsyncedCount);
   const [asking, setAsking] = useState(false);
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row, RowGroup, SectionLabel } from '../../../components';
 import { ReadFallback } from '../../../components/connected';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useToast } from '../../../context/ToastContext';
 import { formatDay } from '../../../format';
 import { useAppSelector, useRead, useServerAction } from '../../../hooks';
@@ -11,7 +11,7 @@ import { selectOnline } from '../../../redux/selectors';
 
 export const Devices = (): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { showToast } = useToast();
   const { run, busy } = useServerAction();
   const online = useAppSelector(selectOnline);

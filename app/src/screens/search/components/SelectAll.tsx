@@ -2,7 +2,7 @@ import { maxSelectedMatches } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { formatNumber } from '../../../format';
 import { useServerAction } from '../../../hooks';
 import type { Results } from '../useResults';
@@ -15,7 +15,7 @@ export const SelectAll = ({
   onPick,
 }: Props): ReactElement | null => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { busy, run } = useServerAction();
   const { type, ...query } = criteria;
   const allLoaded = total <= rows.length;

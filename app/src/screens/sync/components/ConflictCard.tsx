@@ -2,7 +2,7 @@ import { entityNames, type RequestOf, type RouteName } from '@deskhand/core';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Card, Columns, Divider } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useAppSelector, useQueue } from '../../../hooks';
 import {
   conflictAnswered,
@@ -20,7 +20,7 @@ export const ConflictCard = ({
   conflict: Conflict;
 }): ReactElement => {
   const { t } = useTranslation();
-  const { store } = useDesk();
+  const { store } = useSyncEngine();
   const queue = useQueue();
   const text = useFieldText();
   const {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useAppSelector } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { idsCreatedBy, idsNamedBy } from '../../../redux/commands/order';
@@ -12,7 +12,7 @@ type Props = { command: Command; existingId: string };
 /** Opens the candidate whom a refused one duplicates, and offers to use them in a new one's place. */
 export const OpenExisting = ({ command, existingId }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { outbox } = useDesk();
+  const { outbox } = useSyncEngine();
   const { openRecord } = useScreens();
   const [asking, setAsking] = useState(false);
   const [ownId] = idsCreatedBy(command);

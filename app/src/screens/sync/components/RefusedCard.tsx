@@ -8,7 +8,7 @@ import {
   Dialog,
   IconButton,
 } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import type { Command } from '../../../redux/slice/outboxSlice';
 import { useFieldText } from '../../timeline/useFieldText';
 import { useWayForward } from '../useWayForward';
@@ -22,7 +22,7 @@ export const RefusedCard = ({
   command: Command;
 }): ReactElement => {
   const { t } = useTranslation();
-  const { outbox } = useDesk();
+  const { outbox } = useSyncEngine();
   const text = useFieldText();
   const wayForward = useWayForward(command);
   const [discarding, setDiscarding] = useState(false);

@@ -9,7 +9,7 @@ import {
   Sheet,
   Text,
 } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useAppSelector, useServerAction } from '../../../hooks';
 import { selectOnline } from '../../../redux/selectors';
 import { useHeir } from '../useHeir';
@@ -40,7 +40,7 @@ export const MemberSheet = ({
   onClose,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { run, busy } = useServerAction();
   const online = useAppSelector(selectOnline);
   const heir = useHeir(member.id);

@@ -2,7 +2,7 @@ import type { Template } from '@deskhand/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, IconButton } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useToast } from '../../../context/ToastContext';
 import { useServerAction } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
@@ -14,7 +14,7 @@ export const DeleteTemplate = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const { back } = useScreens();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { showToast } = useToast();
   const { run, busy } = useServerAction();
   const [asking, setAsking] = useState(false);

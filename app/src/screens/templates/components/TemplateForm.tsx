@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../../components';
 import { FormScreen } from '../../../components/connected';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useToast } from '../../../context/ToastContext';
 import { useFields } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
@@ -21,7 +21,7 @@ type Props = { template: Template | undefined };
 export const TemplateForm = ({ template }: Props): ReactElement => {
   const { t } = useTranslation();
   const { back } = useScreens();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { showToast } = useToast();
   const { id, name = '', subject = '', body = '' } = template ?? {};
   const form = useFields({ name, subject, body }, values =>

@@ -19,7 +19,7 @@ import {
   SwitchRow,
 } from '../../../components';
 import { FormScreen } from '../../../components/connected';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useToast } from '../../../context/ToastContext';
 import { useAppSelector, useFields } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
@@ -42,7 +42,7 @@ const blank: TriggerFields = {
 export const TriggerForm = ({ trigger }: Props): ReactElement => {
   const { t } = useTranslation();
   const { open, back } = useScreens();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { showToast } = useToast();
   const { templates } = useTemplates();
   const stages = useAppSelector(selectStages);

@@ -2,7 +2,7 @@ import { triggerStatuses, type Stage, type Trigger } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, Switch } from '../../../components';
-import { useDesk } from '../../../context/DeskContext';
+import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useAppSelector, useServerAction } from '../../../hooks';
 import { i18n } from '../../../i18n';
 import { useScreens } from '../../../navigation/useScreens';
@@ -40,7 +40,7 @@ export const TriggerRow = ({ trigger }: Props): ReactElement => {
   const { id, templateId } = trigger;
   const { t } = useTranslation();
   const { open } = useScreens();
-  const { call } = useDesk();
+  const { call } = useSyncEngine();
   const { run } = useServerAction();
   const online = useAppSelector(selectOnline);
   const template = useAppSelector(state => state.cache.template[templateId]);

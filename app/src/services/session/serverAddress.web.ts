@@ -1,4 +1,4 @@
-import type { ServerAddress } from './platformTypes';
+import type { ServerAddress } from '../platformTypes';
 
 /** The page's content policy lets it talk to no other server. */
 export const serverAddress: ServerAddress = {

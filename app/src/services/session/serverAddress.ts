@@ -1,4 +1,4 @@
-import type { ServerAddress } from './platformTypes';
+import type { ServerAddress } from '../platformTypes';
 
 export const serverAddress: ServerAddress = {
   builtIn: (process.env.API_URL ?? '').replace(/\/$/, ''),

@@ -10,11 +10,11 @@ import {
 import { Provider } from 'react-redux';
 import { createApi } from '../api/createApi';
 import { StartUp } from '../components/states/StartUp';
-import { openDeviceDesk } from '../services/deviceDesk';
-import { clearDownloads } from '../services/fileTransfer';
-import { followDevice } from '../services/followDevice';
+import { openDeviceSyncEngine } from '../services/sync/deviceSyncEngine';
+import { clearDownloads } from '../services/files/fileTransfer';
+import { subscribeToDeviceState } from '../services/sync/subscribeToDeviceState';
 import type { Wipe } from '../services/sync/accountStorage';
-import type { Desk } from '../services/sync/desk';
+import type { SyncEngine } from '../services/sync/syncEngine';
 import { useSession } from './SessionContext';
 
 type Props = PropsWithChildren<{
@@ -23,21 +23,23 @@ type Props = PropsWithChildren<{
   membership: Membership;
 }>;
 
-type OpenDesk = Desk & {
+type SyncEngineContextValue = SyncEngine & {
   /** Also removes this member's records and unsent work from the device. */
   signOut(): void;
 };
 
-const DeskContext = createContext<OpenDesk | null>(null);
+const SyncEngineContext = createContext<SyncEngineContextValue | null>(null);
 
-export const DeskProvider = ({
+export const SyncEngineProvider = ({
   serverUrl,
   token,
   membership,
   children,
 }: Props): ReactElement => {
   const { changeSession } = useSession();
-  const [desk, setDesk] = useState<OpenDesk | 'opening' | 'failed'>('opening');
+  const [syncEngine, setSyncEngine] = useState<
+    SyncEngineContextValue | 'opening' | 'failed'
+  >('opening');
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
@@ -64,10 +66,10 @@ export const DeskProvider = ({
       api.call('endSession', {}).catch(() => undefined);
     };
 
-    const opening = openDeviceDesk(api, serverUrl, membership);
+    const opening = openDeviceSyncEngine(api, serverUrl, membership);
     opening.then(
-      opened => current && setDesk({ ...opened, signOut }),
-      () => current && setDesk('failed'),
+      opened => current && setSyncEngine({ ...opened, signOut }),
+      () => current && setSyncEngine('failed'),
     );
     return () => {
       current = false;
@@ -79,26 +81,29 @@ export const DeskProvider = ({
   }, [serverUrl, token, membership, changeSession, attempt]);
 
   useEffect(
-    () => (typeof desk === 'object' ? followDevice(desk) : undefined),
-    [desk],
+    () =>
+      typeof syncEngine === 'object'
+        ? subscribeToDeviceState(syncEngine)
+        : undefined,
+    [syncEngine],
   );
 
-  return typeof desk === 'object' ? (
-    <DeskContext value={desk}>
-      <Provider store={desk.store}>{children}</Provider>
-    </DeskContext>
+  return typeof syncEngine === 'object' ? (
+    <SyncEngineContext value={syncEngine}>
+      <Provider store={syncEngine.store}>{children}</Provider>
+    </SyncEngineContext>
   ) : (
     <StartUp
-      failed={desk === 'failed'}
+      failed={syncEngine === 'failed'}
       onRetry={() => setAttempt(attempt + 1)}
     />
   );
 };
 
-export function useDesk(): OpenDesk {
-  const desk = useContext(DeskContext);
-  if (!desk) {
-    throw new Error('useDesk needs a DeskProvider above it.');
+export function useSyncEngine(): SyncEngineContextValue {
+  const syncEngine = useContext(SyncEngineContext);
+  if (!syncEngine) {
+    throw new Error('useSyncEngine needs a SyncEngineProvider above it.');
   }
-  return desk;
+  return syncEngine;
 }

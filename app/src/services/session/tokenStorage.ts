@@ -4,11 +4,11 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
-import type { TokenVault } from './platformTypes';
+import type { TokenStorage } from '../platformTypes';
 
 const service = 'com.deskhand.app.session';
 
-export const tokenVault: TokenVault = {
+export const tokenStorage: TokenStorage = {
   async read() {
     const entry = await getGenericPassword({ service });
     return entry ? entry.password : null;

@@ -10,10 +10,10 @@ import type {
   HandOverFile,
   RemoteFile,
   UploadFile,
-} from './platformTypes';
-import { DownloadRefusedError, parseBody } from './transfers/answers';
-import { safeFileName } from './transfers/safeFileName';
-import { withStallGuard } from './transfers/stallGuard';
+} from '../platformTypes';
+import { DownloadRefusedError, parseBody } from './answers';
+import { safeFileName } from './safeFileName';
+import { withStallGuard } from './stallGuard';
 
 export { DownloadRefusedError };
 

@@ -1,17 +1,17 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
-import type { Desk } from './sync/desk';
+import type { SyncEngine } from './syncEngine';
 
-// Left on, NetInfo polls a Google address on iOS. The desk asks our own server instead.
+// Left on, NetInfo polls a Google address on iOS. The sync engine probes our own server instead.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-/** Tells the desk when the app comes and goes and when the network changes. Returns a function that stops. */
-export function followDevice(desk: Desk): () => void {
+/** Pauses or resumes `syncEngine` on app state and network changes. Returns an unsubscribe function. */
+export function subscribeToDeviceState(syncEngine: SyncEngine): () => void {
   if (AppState.currentState === 'background') {
-    desk.pause();
+    syncEngine.pause();
   }
   const appState = AppState.addEventListener('change', state =>
-    state === 'background' ? desk.pause() : desk.resume(),
+    state === 'background' ? syncEngine.pause() : syncEngine.resume(),
   );
   let network: string | undefined;
   const stopNetInfo = NetInfo.addEventListener(({ type, isConnected }) => {
@@ -19,7 +19,7 @@ export function followDevice(desk: Desk): () => void {
       network !== undefined && network !== `${type} ${isConnected}`;
     network = `${type} ${isConnected}`;
     if (changed && AppState.currentState !== 'background') {
-      desk.resume();
+      syncEngine.resume();
     }
   });
   return () => {

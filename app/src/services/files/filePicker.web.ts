@@ -1,4 +1,4 @@
-import type { FileKind, PickedFile, PickFiles } from './platformTypes';
+import type { FileKind, PickedFile, PickFiles } from '../platformTypes';
 
 const extensions: Record<FileKind, string[]> = {
   resume: ['.pdf', '.docx', '.doc'],

@@ -1,7 +1,7 @@
 import type { Membership } from '@deskhand/core';
-import { deviceStorage } from './deviceStorage';
+import { deviceStorage } from '../device/deviceStorage';
 import { serverAddress } from './serverAddress';
-import { tokenVault } from './tokenVault';
+import { tokenStorage } from './tokenStorage';
 
 export type Session = {
   serverUrl: string;
@@ -23,17 +23,17 @@ export async function loadSession(): Promise<Session> {
   if (!serverAddress.changeable && serverUrl !== serverAddress.builtIn) {
     return { serverUrl: serverAddress.builtIn, token: null, membership: null };
   }
-  const token = await tokenVault.read();
+  const token = await tokenStorage.read();
   return { serverUrl, token, membership: token ? membership : null };
 }
 
 /** The token goes only into the keychain, and last, so it is never paired with an earlier server. */
 export async function saveSession({ token, ...rest }: Session): Promise<void> {
   if (!token) {
-    await tokenVault.clear();
+    await tokenStorage.clear();
   }
   await deviceStorage.setItem(storageKey, JSON.stringify(rest));
   if (token) {
-    await tokenVault.save(token);
+    await tokenStorage.save(token);
   }
 }

@@ -1,7 +1,7 @@
 import type { Membership } from '@deskhand/core';
 import type { Api } from '../../api/createApi';
-import type { DeskStore } from '../../redux/store';
-import type { DeviceStorage } from '../deviceStorage';
+import type { AppStore } from '../../redux/store';
+import type { DeviceStorage } from '../device/deviceStorage';
 import { openAccountStorage, type Wipe } from './accountStorage';
 import type { Clock } from './clock';
 import { FeedFollower } from './feedFollower';
@@ -9,21 +9,21 @@ import { Prefetcher } from './prefetcher';
 import { Outbox, type ProblemListener } from './outbox';
 import { Reader } from './reader';
 
-/** One member's data on this device, kept in step with the server. Each sign-in opens a new one. */
-export type Desk = Pick<Reader, 'call' | 'receive' | 'hold'> & {
+/** One member's data on this device, synchronised with the server. Each sign-in opens a new one. */
+export type SyncEngine = Pick<Reader, 'call' | 'receive' | 'hold'> & {
   api: Api;
-  store: DeskStore;
+  store: AppStore;
   outbox: Outbox;
-  /** The app came to the front, or the network changed. */
+  /** Call when the app enters the foreground or the network changes. */
   resume(): void;
   pause(): void;
   /** One exchange with the server while paused, for a background check. */
   checkOnce(): Promise<void>;
-  onNews: FeedFollower['onNews'];
+  onChanges: FeedFollower['onChanges'];
   close(wipe: Wipe): Promise<void>;
 };
 
-type Parts = {
+type Dependencies = {
   api: Api;
   storage: DeviceStorage;
   clock: Clock;
@@ -32,14 +32,14 @@ type Parts = {
   onSendFailed: ProblemListener;
 };
 
-export async function openDesk({
+export async function openSyncEngine({
   api,
   storage,
   clock,
   serverUrl,
   membership,
   onSendFailed,
-}: Parts): Promise<Desk> {
+}: Dependencies): Promise<SyncEngine> {
   const account = await openAccountStorage(storage, serverUrl, membership);
   const { store } = account;
   const reader = new Reader(api, store);
@@ -92,7 +92,7 @@ export async function openDesk({
       await outbox.sender.flushQueue();
       await saveProgress();
     },
-    onNews: feed.onNews,
+    onChanges: feed.onChanges,
     close(wipe) {
       feed.setState('stopped');
       prefetcher.stop();

@@ -1,8 +1,12 @@
 import axios from 'axios';
-import type { ClearDownloads, HandOverFile, UploadFile } from './platformTypes';
-import { DownloadRefusedError, parseBody } from './transfers/answers';
-import { safeFileName } from './transfers/safeFileName';
-import { withStallGuard } from './transfers/stallGuard';
+import type {
+  ClearDownloads,
+  HandOverFile,
+  UploadFile,
+} from '../platformTypes';
+import { DownloadRefusedError, parseBody } from './answers';
+import { safeFileName } from './safeFileName';
+import { withStallGuard } from './stallGuard';
 
 export { DownloadRefusedError };
 

@@ -5,7 +5,7 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import type { FileKind, PickedFile, PickFiles } from './platformTypes';
+import type { FileKind, PickedFile, PickFiles } from '../platformTypes';
 
 export type { FileKind, PickedFile };
 

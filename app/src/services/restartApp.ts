@@ -1,0 +1,3 @@
+import type { RestartApp } from './platformTypes';
+
+export const restartApp: RestartApp = remount => remount();

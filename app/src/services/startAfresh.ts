@@ -1,3 +1,0 @@
-import type { StartAfresh } from './platformTypes';
-
-export const startAfresh: StartAfresh = remount => remount();
