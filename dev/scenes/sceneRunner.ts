@@ -1,14 +1,15 @@
-import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 import { startTestServer } from '../support';
-import { launchBrowser, newPhone, signInOnScreen } from '../support/browser';
+import { launchBrowser } from '../support/browser';
 import { expectText } from '../support/pageActions';
+import { viewports, type Display } from './display';
 import { createSceneFixtures, type SceneFixtures } from './fixtures';
+import { PagePool } from './pagePool';
 import type { AccountName, Scene } from './scene';
 import { waitForStableDom } from './waitForStableDom';
 
-type StorageState = BrowserContextOptions['storageState'];
-
-export type SceneOptions = BrowserContextOptions & {
+export type SceneOptions = Partial<Display> & {
+  reducedMotion?: 'reduce' | 'no-preference';
   /** Multiplies the browser's default font size. */
   fontScale?: number;
 };
@@ -16,7 +17,7 @@ export type SceneOptions = BrowserContextOptions & {
 export type SceneRunner = {
   browser: Browser;
   fixtures: SceneFixtures;
-  /** Opens `scene` in a new browser context, calls `inspect`, and closes the context. */
+  /** Opens `scene` with an empty device cache, and calls `inspect` once it has rendered. */
   runScene<Result>(
     scene: Scene,
     inspect: (page: Page) => Promise<Result>,
@@ -25,7 +26,6 @@ export type SceneRunner = {
   stop(): Promise<void>;
 };
 
-const timeoutMs = 60_000;
 const defaultFontSizePx = 16;
 
 // A paged list keeps a skeleton after its last row, so those below the viewport are ignored.
@@ -53,6 +53,20 @@ async function setFontScale(page: Page, fontScale: number): Promise<void> {
   });
 }
 
+async function applyOptions(
+  page: Page,
+  {
+    viewportName = '390',
+    colorScheme = 'light',
+    reducedMotion = 'reduce',
+    fontScale = 1,
+  }: SceneOptions,
+): Promise<void> {
+  await page.setViewportSize(viewports[viewportName]);
+  await page.emulateMedia({ colorScheme, reducedMotion });
+  await setFontScale(page, fontScale);
+}
+
 async function injectApiFault(
   page: Page,
   fault: Scene['apiFault'],
@@ -71,6 +85,21 @@ async function waitForContent(page: Page, scene: Scene): Promise<void> {
   await waitForStableDom(page);
 }
 
+async function openScene(page: Page, scene: Scene, url: string): Promise<void> {
+  if (scene.apiFault) {
+    await injectApiFault(page, scene.apiFault);
+  }
+  await page.goto(url);
+  if (scene.interact) {
+    await waitForContent(page, scene);
+    await scene.interact(page);
+    // Clears the hover style of the last control that was clicked.
+    await page.mouse.move(0, 0);
+  }
+  await expectText(page, scene.expectedText);
+  await waitForContent(page, scene);
+}
+
 /** Starts the real server with the scene fixtures, and Chromium. Needs the built app in `dist/`. */
 export async function startSceneRunner(): Promise<SceneRunner> {
   const [server, browser] = await Promise.all([
@@ -78,59 +107,29 @@ export async function startSceneRunner(): Promise<SceneRunner> {
     launchBrowser(),
   ]);
   const fixtures = await createSceneFixtures(server);
-  const emails = {
-    sample: fixtures.sample.manager.member.email,
-    empty: fixtures.emptyAgencyManager.member.email,
-    newcomer: 'alex@example.com',
+  const pagePools: Record<AccountName, PagePool> = {
+    sample: new PagePool(browser, server, fixtures.sample.manager.member.email),
+    empty: new PagePool(
+      browser,
+      server,
+      fixtures.emptyAgencyManager.member.email,
+    ),
+    newcomer: new PagePool(browser, server, 'alex@example.com'),
+    signedOut: new PagePool(browser, server),
   };
-  const storageStates = new Map<AccountName, Promise<StorageState>>();
-
-  async function createStorageState(email: string): Promise<StorageState> {
-    const page = await newPhone(browser, { serviceWorkers: 'block' });
-    page.setDefaultTimeout(timeoutMs);
-    await signInOnScreen(page, server, email, 'more/about');
-    const storageState = await page.context().storageState({ indexedDB: true });
-    await page.context().close();
-    return storageState;
-  }
-
-  async function getStorageState(account: AccountName): Promise<StorageState> {
-    if (account !== 'signedOut' && !storageStates.has(account)) {
-      storageStates.set(account, createStorageState(emails[account]));
-    }
-    return storageStates.get(account);
-  }
 
   return {
     browser,
     fixtures,
-    async runScene(scene, inspect, { fontScale, ...contextOptions } = {}) {
-      const page = await newPhone(browser, {
-        storageState: await getStorageState(scene.account ?? 'sample'),
-        serviceWorkers: 'block',
-        reducedMotion: 'reduce',
-        ...contextOptions,
-      });
-      page.setDefaultTimeout(timeoutMs);
+    async runScene(scene, inspect, options = {}) {
+      const pagePool = pagePools[scene.account ?? 'sample'];
+      const page = await pagePool.acquirePage();
       try {
-        if (fontScale) {
-          await setFontScale(page, fontScale);
-        }
-        if (scene.apiFault) {
-          await injectApiFault(page, scene.apiFault);
-        }
-        await page.goto(server.url + resolvePath(scene, fixtures));
-        if (scene.interact) {
-          await waitForContent(page, scene);
-          await scene.interact(page);
-          // Clears the hover style of the last control that was clicked.
-          await page.mouse.move(0, 0);
-        }
-        await expectText(page, scene.expectedText);
-        await waitForContent(page, scene);
+        await applyOptions(page, options);
+        await openScene(page, scene, server.url + resolvePath(scene, fixtures));
         return await inspect(page);
       } finally {
-        await page.context().close();
+        await pagePool.releasePage(page);
       }
     },
     async stop() {

@@ -32,7 +32,7 @@ export const searchScenes: Scene[] = [
   {
     name: 'search-add-sheet',
     path: '/app/search',
-    interact: page => tap(page, 'Add a record'),
+    interact: page => tap(page, 'Add'),
     expectedText: 'Upload a resume',
   },
   {
