@@ -1,11 +1,12 @@
-import { writeHeaders, type Candidate, type Job } from '@deskhand/core';
-import { dayMs } from '../../server/src/clock';
+import { type Candidate, type Job, type Stage } from '@deskhand/core';
 import { addRecruiter, foundAgency, type Door, type User } from '../support';
+import { getAgeHeaders } from './ageHeaders';
 import { candidateNames, testLogins } from './people';
 import { pick, buildResume, buildSampleCandidate } from './sampleCandidate';
 import { addSampleClientActivity } from './sampleClientActivity';
 import { deliverSampleMail, sendSampleMail } from './sampleMail';
 import { addSampleMaintenanceData } from './sampleMaintenanceData';
+import { addSampleNotes } from './sampleNotes';
 import { addSampleSettings } from './sampleSettings';
 import { vacancies, type Vacancy } from './vacancies';
 
@@ -17,10 +18,7 @@ export type SampleAgency = {
   candidates: Candidate[];
 };
 
-/** Dates a request as a phone dates offline work, which gives the sample a past. */
-const daysAgo = (days: number): Record<string, string> => ({
-  [writeHeaders.ageMs]: String(days * dayMs),
-});
+const daysPerStage = 1.3;
 
 async function addVacancy(
   owner: User,
@@ -30,23 +28,23 @@ async function addVacancy(
   const { id: clientId } = await owner.call(
     'createClient',
     { body: client },
-    daysAgo(age + 9),
+    getAgeHeaders(age + 9),
   );
   await owner.call(
     'createContact',
     { body: { ...contact, clientId } },
-    daysAgo(age + 8),
+    getAgeHeaders(age + 8),
   );
   const added = await owner.call(
     'createJob',
     { body: { ...job, clientId } },
-    daysAgo(age),
+    getAgeHeaders(age),
   );
   for (const next of status === 'draft' ? [] : (['open', status] as const)) {
     await owner.call(
       'changeJobStatus',
       { params: { id: added.id }, body: { status: next } },
-      daysAgo(age - 1),
+      getAgeHeaders(age - 1),
     );
   }
   return added;
@@ -67,45 +65,35 @@ async function addPerson(
   return owner.call(
     'createCandidate',
     { body: { ...person, resumeFileId: resume.id } },
-    daysAgo(daysInStage(index) + 3.1),
+    getAgeHeaders(getDaysInStage(index) + 5.5),
   );
 }
 
-const daysInStage = (index: number): number => ((index * 5) % 9) + index / 100;
+const getDaysInStage = (index: number): number =>
+  ((index * 5) % 9) + index / 100;
 
-async function addNotes(
-  [maya, tom, priya]: User[],
-  candidates: Candidate[],
+/** Adds `candidate` to `job` and moves them through each of `stages`, the last one `ageDays` ago. */
+async function addApplication(
+  owner: User,
+  job: Job,
+  candidate: Candidate,
+  stages: Stage[],
+  ageDays: number,
 ): Promise<void> {
-  const about = (index: number) =>
-    ({
-      recordType: 'candidate',
-      recordId: pick(candidates, index).id,
-    }) as const;
-  const { id = '', name } = maya?.member ?? {};
-  const question = `Strong on Kafka, four weeks' notice. @${name} can you get her in front of Larkfield this week?`;
-  await tom?.call(
-    'createNote',
-    { body: { ...about(6), body: question, mentions: [id] } },
-    daysAgo(0.1),
+  const addedDaysAgo = ageDays + stages.length * daysPerStage;
+  const { id } = await owner.call(
+    'createApplication',
+    { body: { jobId: job.id, candidateId: candidate.id } },
+    getAgeHeaders(addedDaysAgo),
   );
-  await priya?.call(
-    'logCall',
-    {
-      body: {
-        ...about(9),
-        outcome: 'spoke',
-        body: 'Has another offer due on Friday.',
-      },
-    },
-    daysAgo(1),
-  );
-  const dueOn = new Date().toISOString().slice(0, 10);
-  await maya?.call(
-    'createNote',
-    { body: { ...about(8), body: 'Ring back about the salary range.', dueOn } },
-    daysAgo(2),
-  );
+  for (const [index, stage] of stages.entries()) {
+    const reason = stage.kind === 'rejected' ? 'Salary' : null;
+    await owner.call(
+      'moveApplication',
+      { params: { id }, body: { stageId: stage.id, reason } },
+      getAgeHeaders(addedDaysAgo - (index + 1) * daysPerStage),
+    );
+  }
 }
 
 /** Builds North Staffing through the API, as its team would have. */
@@ -143,22 +131,16 @@ export async function addSampleAgency(
       const owner = pick(team, index);
       const candidate = await addPerson(owner, vacancy, index);
       candidates.push(candidate);
-      const body = { jobId: job.id, candidateId: candidate.id };
-      const { id } = await owner.call(
-        'createApplication',
-        { body },
-        daysAgo(daysInStage(index) + 1.2),
-      );
-      await owner.call(
-        'moveApplication',
-        {
-          params: { id },
-          body: {
-            stageId: stage.id,
-            reason: stage.kind === 'rejected' ? 'Salary' : null,
-          },
-        },
-        daysAgo(daysInStage(index)),
+      const visitedStages =
+        stage.kind === 'rejected'
+          ? [pick(stages, 1), stage]
+          : stages.slice(1, stages.indexOf(stage) + 1);
+      await addApplication(
+        owner,
+        job,
+        candidate,
+        visitedStages,
+        getDaysInStage(index),
       );
     }
   }
@@ -172,7 +154,7 @@ export async function addSampleAgency(
       ),
     );
   }
-  await addNotes(team, candidates);
+  await addSampleNotes(team, candidates);
   await addSampleClientActivity(manager, pick(jobs, 0));
   await addSampleMaintenanceData(manager, pick(candidates, 3));
   await sendSampleMail(team, candidates);

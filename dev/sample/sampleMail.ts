@@ -1,6 +1,7 @@
 import type { Candidate } from '@deskhand/core';
 import { deliverMail, type User } from '../support';
 import { wordFile } from '../support/wordFile';
+import { getAgeHeaders } from './ageHeaders';
 import { pick, buildResume, buildSampleCandidate } from './sampleCandidate';
 import { vacancies } from './vacancies';
 
@@ -69,21 +70,25 @@ export async function sendSampleMail(
 ): Promise<void> {
   for (const [index, member] of team.entries()) {
     const { id, email, firstName } = pick(candidates, 12 + index);
-    await member.call('sendEmail', {
-      body: {
-        to: email ?? '',
-        subject: pick(
-          [
-            'Your offer from Larkfield Pay',
-            'References',
-            'Your first day',
-            'Other roles for you',
-          ],
-          index,
-        ),
-        bodyText: `Hi ${firstName},\n\nDo you have ten minutes for a call this afternoon?`,
-        about: { recordType: 'candidate', recordId: id },
+    await member.call(
+      'sendEmail',
+      {
+        body: {
+          to: email ?? '',
+          subject: pick(
+            [
+              'Your offer from Larkfield Pay',
+              'References',
+              'Your first day',
+              'Other roles for you',
+            ],
+            index,
+          ),
+          bodyText: `Hi ${firstName},\n\nDo you have ten minutes for a call this afternoon?`,
+          about: { recordType: 'candidate', recordId: id },
+        },
       },
-    });
+      getAgeHeaders(0.05 + index * 0.1),
+    );
   }
 }

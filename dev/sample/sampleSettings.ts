@@ -1,11 +1,11 @@
 import { stageId, type User } from '../support';
 
 const stageNameByTemplateName: Record<string, string> = {
-  'Interview invitation': 'Interview',
+  'Interview invite': 'Interview',
   'Offer next steps': 'Offer',
 };
 
-/** Adds email triggers, careers page settings, a saved search and a pending invite. */
+/** Adds email triggers, careers page settings, a signature, a saved search and a pending invite. */
 export async function addSampleSettings(manager: User): Promise<void> {
   const { items: templates } = await manager.call('listTemplates');
   for (const template of templates) {
@@ -24,8 +24,12 @@ export async function addSampleSettings(manager: User): Promise<void> {
     body: {
       intro:
         'We find engineers, accountants and nurses for good employers across the north of England.',
+      linkedInCompanyId: '1234567',
       boardEmail: 'jobs@example.com',
     },
+  });
+  await manager.call('updateProfile', {
+    body: { signature: `${manager.member.name}\n${manager.agency.name}` },
   });
   await manager.call('saveSearch', {
     body: {

@@ -7,6 +7,7 @@ export type Vacancy = {
     lastName: string;
     position: string;
     email: string;
+    phone: string;
   };
   job: Omit<RequestOf<'createJob'>['body'], 'clientId'>;
   status: JobStatus;
@@ -30,6 +31,7 @@ export const vacancies: Vacancy[] = [
       lastName: 'Whitlock',
       position: 'Head of Engineering',
       email: 'grace@larkfield.example.com',
+      phone: '0113 496 0110',
     },
     job: {
       title: 'Senior Java Developer',
@@ -76,6 +78,7 @@ export const vacancies: Vacancy[] = [
       lastName: 'Adeyemi',
       position: 'Finance Director',
       email: 'ben@oakmere.example.com',
+      phone: '0113 496 0111',
     },
     job: {
       title: 'Finance Manager',
@@ -118,6 +121,7 @@ export const vacancies: Vacancy[] = [
       lastName: 'Kendrick',
       position: 'Matron',
       email: 'moira@tidewell.example.com',
+      phone: '0113 496 0112',
     },
     job: {
       title: 'Theatre Nurse',
@@ -156,6 +160,7 @@ export const vacancies: Vacancy[] = [
       lastName: 'Pell',
       position: 'Site Manager',
       email: 'stuart@brindle.example.com',
+      phone: '0113 496 0113',
     },
     job: {
       title: 'Warehouse Lead',
@@ -191,6 +196,7 @@ export const vacancies: Vacancy[] = [
       lastName: 'Rowntree',
       position: 'People Partner',
       email: 'anya@kestrel.example.com',
+      phone: '0113 496 0114',
     },
     job: {
       title: 'Data Analyst',

@@ -24,7 +24,7 @@ const starters = [
     ],
   },
   {
-    name: 'Interview invitation',
+    name: 'Interview invite',
     subject: 'Interview for {{job.title}} at {{client.name}}',
     paragraphs: [
       'Hi {{candidate.firstName}},',

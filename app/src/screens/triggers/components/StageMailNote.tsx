@@ -6,7 +6,7 @@ import { selectMoveNote } from '../mailWords';
 
 type Props = { card: Application; stage: Stage };
 
-/** "Interview: sends Interview invitation", for moves that are made without the Move sheet. */
+/** "Interview: sends Interview invite", for moves that are made without the Move sheet. */
 export const StageMailNote = ({ card, stage }: Props): ReactElement | null => {
   const note = useAppSelector(
     state => selectMoveNote(state, [card], stage.id)?.spoken,
