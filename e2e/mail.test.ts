@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import {
   addCandidate,
+  addCard,
   addMail,
   addOpenJob,
   expectNoText,
@@ -57,7 +58,7 @@ test('a failed send says why, and Retry delivers it', async () => {
   await fill(phone, 'To', 'noo');
   await tap(phone, /Noor Haddad/);
   await tap(phone, 'Template');
-  await tap(phone, /^Interview invitation/, 'radio');
+  await tap(phone, /^Interview invite/, 'radio');
   await expectText(phone, 'Fill in or remove {{job.title}}');
   await tap(phone, /^Job,/);
   await tap(phone, /^Theatre Nurse/, 'radio');
@@ -122,4 +123,24 @@ test('a forward includes the original attachment and a newly added one', async (
     { filename: 'rota.txt', content: Buffer.from('Nights') },
     { filename: 'rates.txt', content: Buffer.from('Hourly') },
   ]);
+});
+
+test('a failed interview invitation cannot be edited', async () => {
+  const maya = await foundAgency(server);
+  const card = await addCard(maya, (await addOpenJob(maya)).id);
+  mailbox.faults.set(card.candidate.email, '552 5.2.2 Over quota');
+  await maya.call('bookInterview', {
+    body: {
+      applicationId: card.id,
+      startsAt: '2099-03-09T10:00:00Z',
+      invitesCandidate: true,
+    },
+  });
+  await server.tasks.settle();
+  const { items: threads } = await maya.call('listThreads');
+
+  const page = await openPhone(maya, `inbox/thread/${threads[0].id}`);
+
+  await expectText(page, 'Retry');
+  expect(await page.getByRole('button', { name: 'Edit' }).count()).toBe(0);
 });

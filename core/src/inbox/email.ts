@@ -30,6 +30,8 @@ export const emailSchema = z.object({
   /** Set on the copy that a phone keeps, when `bodyText` holds only the start. */
   shortened: z.boolean().optional(),
   attachmentIds: z.array(z.string()),
+  /** True for an outgoing message that carries an interview's calendar event. */
+  hasInvitation: z.boolean(),
   /** Unless this is `fully`, the original message is the last attachment. */
   decoded: z.enum(['fully', 'partly', 'not']),
   automatic: z.boolean(),

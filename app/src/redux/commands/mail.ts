@@ -28,6 +28,7 @@ export function addUnsentEmail(
     cc,
     bodyText: withSignature(body.bodyText, signature),
     attachmentIds,
+    hasInvitation: false,
     decoded: 'fully',
     automaticKind: null,
     linkedRecordType: null,

@@ -42,6 +42,7 @@ export async function up(db: MigrationDb): Promise<void> {
       subject: 'text',
       attachmentIds: 'text',
       hasResume: 'integer',
+      hasInvitation: 'integer',
       decoded: 'text',
       automatic: 'integer',
       automaticKind: 'text?',

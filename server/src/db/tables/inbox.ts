@@ -65,6 +65,7 @@ export const inboxTables = {
       references: 'json',
       automatic: 'boolean',
       hasResume: 'boolean',
+      hasInvitation: 'boolean',
     },
     shownTo: shortenEmail,
   }),

@@ -13,15 +13,21 @@ type NewEmail = Omit<
   | 'createdAt'
   | 'reached'
   | 'hasResume'
+  | 'hasInvitation'
   | 'automatic'
   | 'linkedRecordType'
   | 'linkedRecordId'
-> & { threadId?: string; createdAt?: string; isHistory?: boolean };
+> & {
+  threadId?: string;
+  createdAt?: string;
+  isHistory?: boolean;
+  hasInvitation?: boolean;
+};
 
 /** Files a message of either direction in its thread, and links it to the people at the other end. */
 export async function addEmail(
   tx: WriteTx,
-  { createdAt = tx.now, isHistory, ...fields }: NewEmail,
+  { createdAt = tx.now, isHistory, hasInvitation = false, ...fields }: NewEmail,
 ): Promise<Rows['emails']> {
   const threadId =
     fields.threadId ?? (await findThreadId(tx, fields)) ?? randomUUID();
@@ -36,6 +42,7 @@ export async function addEmail(
     createdAt,
     reached: null,
     hasResume: false,
+    hasInvitation,
     automatic: fields.automaticKind !== null,
     linkedRecordType: null,
     linkedRecordId: null,

@@ -78,6 +78,7 @@ export async function queueEmail(
     subject: outgoing.subject,
     bodyText: quotation ? `${signed}\n\n${quotation}`.trimStart() : signed,
     attachmentIds: outgoing.attachmentIds ?? [],
+    hasInvitation: Boolean(outgoing.invitation),
     decoded: 'fully',
     automaticKind: outgoing.automatic ? 'notice' : null,
     providerId: newMessageId(author),

@@ -21,6 +21,8 @@ export const UnsentActions = ({ email }: Props): ReactElement => {
   const { retry, discard } = useUnsentActions();
   const [asking, setAsking] = useState(false);
   const { id, threadId, reached, failure } = email;
+  // An edit sends a new email, which would not carry the calendar event.
+  const isEditable = !reached && !email.hasInvitation;
   const isAlone = useAppSelector(
     state => selectEmailsIn(state, threadId).length === 1,
   );
@@ -76,7 +78,7 @@ export const UnsentActions = ({ email }: Props): ReactElement => {
           />
           <Columns gap={spacing.sm}>
             {giveUp}
-            {!reached && (
+            {isEditable && (
               <Button
                 variant="quiet"
                 label={t('common.edit')}
