@@ -258,6 +258,18 @@ test('a keyboard alone moves a card', async () => {
   await expectOnServer(maya, job, { Amara: 'Applied', Ravi: 'Interview' });
 });
 
+test('Ctrl+Z undoes the move that the toast reports', async () => {
+  const { maya, path } = await setUp('Amara');
+  const page = await openPhone(maya, path, wideWindow);
+  await cardIn(page, 'Applied', 'Amara').click();
+  await tap(page, 'Move to Screening');
+  await expectText(page, 'Moved to Screening');
+
+  await page.keyboard.press('Control+z');
+
+  await cardIn(page, 'Applied', 'Amara').waitFor();
+});
+
 test("a teammate's move arrives without shifting the cards being read", async () => {
   const { maya, cards, path } = await setUp(
     ...Array.from({ length: 30 }, (_, index) => `No${index}`),

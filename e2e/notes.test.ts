@@ -100,3 +100,20 @@ test('a half-typed note survives a restart, and notes written offline sync with 
   await expectText(phone, 'Since deleted');
   await expectText(phone, 'Wants four days a week');
 });
+
+test('Edit note focuses the end of the text', async () => {
+  const maya = await foundAgency(server);
+  const { id } = await addCandidate(maya);
+  await maya.call('createNote', {
+    body: { recordType: 'candidate', recordId: id, body: 'Free from' },
+  });
+  const page = await openPhone(maya, `search/candidate/${id}?section=notes`);
+  await tap(page, /^Actions for Maya/);
+  await tap(page, 'Edit note');
+
+  const focusedInput = page.locator('textarea:focus');
+  await focusedInput.waitFor();
+  await page.keyboard.type(' March');
+
+  expect(await focusedInput.inputValue()).toBe('Free from March');
+});

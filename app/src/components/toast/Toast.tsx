@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Animated } from 'react-native';
 import { makeStyles, radius, shadows, sizes, spacing } from '../../theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -8,6 +9,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { TimerBar } from './TimerBar';
 import type { ActiveToast } from './toastStore';
+import { useUndoShortcut } from './useUndoShortcut';
 
 type Props = { toast: ActiveToast; onDone: () => void };
 
@@ -19,6 +21,7 @@ const ICONS = {
 
 export const Toast = ({ toast, onDone }: Props): ReactElement => {
   const { message, detail, tone = 'success', action, onPress } = toast;
+  const { t } = useTranslation();
   const styles = useStyles();
   const { progress, slideFrom } = useEntrance(true);
   useAnnouncement([message, detail, action?.label].filter(Boolean).join('. '));
@@ -28,6 +31,9 @@ export const Toast = ({ toast, onDone }: Props): ReactElement => {
     onDone();
     handler?.();
   };
+  useUndoShortcut(
+    action?.label === t('common.undo') ? finishWith(action.onPress) : undefined,
+  );
 
   return (
     <Animated.View

@@ -1,4 +1,5 @@
 import {
+  useEffect,
   useImperativeHandle,
   useRef,
   useState,
@@ -15,6 +16,7 @@ import { MentionSpans } from './MentionSpans';
 export const NoteInput = ({
   ref,
   style,
+  autoFocus,
   ...rest
 }: TextEntryProps): ReactElement => {
   const styles = useStyles();
@@ -22,6 +24,14 @@ export const NoteInput = ({
   const input = useRef<TextInput & HTMLTextAreaElement>(null);
   const [scrolled, setScrolled] = useState(0);
   useImperativeHandle(ref, () => input.current as TextInput, []);
+
+  // An effect runs after a closing menu restores focus to its button; the `autoFocus` attribute runs before.
+  useEffect(() => {
+    if (autoFocus && input.current) {
+      input.current.focus();
+      input.current.selectionStart = input.current.value.length;
+    }
+  }, [autoFocus]);
 
   return (
     <View style={styles.frame}>
