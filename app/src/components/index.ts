@@ -38,6 +38,7 @@ export { TextEntry, type TextEntryProps } from './fields/TextEntry';
 export { useAnnouncement } from './hooks/useAnnouncement';
 export { useKeyboardHeight } from './hooks/useKeyboardHeight';
 export { useLargeText } from './hooks/useLargeText';
+export { useNarrowWindow } from './hooks/useNarrowWindow';
 export { useReduceMotion } from './hooks/useReduceMotion';
 export { useWideWindow } from './hooks/useWideWindow';
 

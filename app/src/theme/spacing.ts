@@ -24,5 +24,6 @@ export const sizes = {
   wideSheet: 420,
   signIn: 440,
   form: 640,
+  narrowWindow: 360,
   wideWindow: 900,
 } as const;

@@ -1,6 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, typography, type ColorToken } from '../../theme';
+import {
+  fontScales,
+  spacing,
+  typography,
+  useFontScale,
+  type ColorToken,
+} from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
@@ -17,17 +23,21 @@ export const MetaItem = ({
   label,
   color = 'inkSoft',
   ...textProps
-}: Props): ReactElement => (
-  <View style={styles.item}>
-    <Icon name={icon} size={15} color={color} style={styles.icon} />
-    <Text variant="meta" color={color} style={styles.label} {...textProps}>
-      {label}
-    </Text>
-  </View>
-);
+}: Props): ReactElement => {
+  const fontScale = Math.min(useFontScale(), fontScales.max);
+  // Centres the icon on the label's first line.
+  const lineHeight = typography.meta.lineHeight * fontScale;
+  return (
+    <View style={styles.item}>
+      <Icon name={icon} size={15} color={color} style={{ lineHeight }} />
+      <Text variant="meta" color={color} style={styles.label} {...textProps}>
+        {label}
+      </Text>
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   item: { flexDirection: 'row', flexShrink: 1, gap: spacing.xs },
-  icon: { lineHeight: typography.meta.lineHeight },
   label: { flexShrink: 1 },
 });

@@ -13,7 +13,7 @@ type Props = {
   tab?: boolean;
   onBack?: () => void;
   onClose?: () => void;
-  /** One round action on a tab; up to two icon buttons elsewhere. */
+  /** One round action on a tab; up to three icon buttons elsewhere. */
   children?: ReactNode;
 };
 
@@ -44,14 +44,10 @@ export const TopBar = ({
     );
   }
 
-  // Sides of equal width keep the title in the middle.
-  const side = {
-    minWidth:
-      sizes.touchTarget * Math.max(1, Children.toArray(children).length),
-  };
+  const extraActionCount = Math.max(0, Children.toArray(children).length - 1);
   return (
     <View style={styles.bar}>
-      <View style={[styles.start, side]}>
+      <View style={styles.start}>
         {onBack && (
           <IconButton
             icon="arrow-left"
@@ -67,14 +63,17 @@ export const TopBar = ({
           />
         )}
       </View>
-      <View style={styles.title}>
+      <View
+        style={[styles.spacer, { width: sizes.touchTarget * extraActionCount }]}
+      />
+      <View style={styles.centeredTitle}>
         {title ? (
           <Text role="heading" variant="lead" centered numberOfLines={1}>
             {title}
           </Text>
         ) : null}
       </View>
-      <View style={[styles.end, side]}>{children}</View>
+      <View style={styles.end}>{children}</View>
     </View>
   );
 };
@@ -94,8 +93,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
   },
   title: { flex: 1 },
-  start: { flexDirection: 'row' },
+  centeredTitle: { flexGrow: 1, flexShrink: 1 },
+  // Balances the actions to centre the title, and collapses before the title is truncated.
+  spacer: { flexShrink: 10_000 },
+  start: { minWidth: sizes.touchTarget, flexDirection: 'row' },
   end: {
+    minWidth: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

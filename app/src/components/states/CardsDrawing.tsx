@@ -16,16 +16,20 @@ const PILE = [
   { hue: 'violet', left: 22 },
   { hue: 'teal', left: -8 },
 ] as const;
+const STEP_OFFSET = 28;
 const STEPS = [
-  { hue: 'sky', left: -28 },
+  { hue: 'sky', left: -STEP_OFFSET },
   { hue: 'violet', left: 0 },
-  { hue: 'good', left: 28 },
+  { hue: 'good', left: STEP_OFFSET },
 ] as const;
 
 export const CardsDrawing = ({ stages }: Props): ReactElement => {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.drawing, !stages && styles.onDisc]}>
+    <View
+      aria-hidden
+      style={[styles.drawing, stages ? styles.fullWidth : styles.onDisc]}
+    >
       {(stages ? STEPS : PILE).map(({ hue, left }, index) => (
         <Card key={hue} style={[styles.card, stages && styles.step, { left }]}>
           <IconTile round icon="account" hue={hue} size={30} />
@@ -47,6 +51,7 @@ const useStyles = makeStyles(colors => ({
     justifyContent: 'center',
     gap: spacing.sm,
   },
+  fullWidth: { alignSelf: 'stretch', paddingHorizontal: STEP_OFFSET },
   onDisc: {
     width: 200,
     height: 200,
@@ -62,6 +67,6 @@ const useStyles = makeStyles(colors => ({
     paddingVertical: 9,
     borderRadius: radius.control,
   },
-  step: { width: 256 },
+  step: { width: '100%', maxWidth: 256 },
   lines: { flex: 1, gap: 6 },
 }));

@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Row, RowGroup, Screen, Text, TopBar } from '../../components';
+import {
+  Avatar,
+  IconTile,
+  Row,
+  RowGroup,
+  Screen,
+  Text,
+  TopBar,
+} from '../../components';
 import { SyncBanner } from '../../components/connected';
 import { formatNumber, joinDetails } from '../../format';
 import { useMemberName, usePagedRead } from '../../hooks';
@@ -33,7 +41,18 @@ const CountScreen = ({
           read.data && (
             <RowGroup>
               <Row
-                leading={<Avatar name={name} />}
+                leading={
+                  recruiter ? (
+                    <Avatar name={name} />
+                  ) : (
+                    <IconTile
+                      round
+                      icon="account-multiple-outline"
+                      hue="brand"
+                      size={40}
+                    />
+                  )
+                }
                 title={name}
                 subtitle={joinDetails(
                   from && to && formatDays({ from, to }),

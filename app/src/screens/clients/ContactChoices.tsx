@@ -2,7 +2,6 @@ import { fullName } from '@deskhand/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckboxRow, FieldFrame, Icon, Row, RowGroup } from '../../components';
-import { joinDetails } from '../../format';
 import { useScreens } from '../../navigation/useScreens';
 import { useClientContacts } from './useClientContacts';
 
@@ -36,10 +35,9 @@ export const ContactChoices = ({
           <CheckboxRow
             key={id}
             title={fullName(names)}
-            subtitle={joinDetails(
-              position,
-              email ?? t('triggers.obstacles.noEmail'),
-            )}
+            subtitle={[position, email ?? t('triggers.obstacles.noEmail')]
+              .filter(Boolean)
+              .join('\n')}
             checked={value.includes(id)}
             disabled={!email && !value.includes(id)}
             onChange={checked =>

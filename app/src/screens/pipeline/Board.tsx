@@ -13,12 +13,13 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState, useWideWindow } from '../../components';
 import { ReadFallback } from '../../components/connected';
 import { useAppSelector } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { selectStages } from '../../redux/selectors';
+import { useFontScale } from '../../theme';
 import { arrowKeyProps } from './platformProps';
 import { BoardSkeleton } from './components/BoardSkeleton';
 import { ClientActivityLoader } from './components/ClientActivityLoader';
@@ -45,7 +46,7 @@ export const Board = ({ job, controls }: Props): ReactElement => {
   const { t } = useTranslation();
   const { open } = useScreens();
   const wide = useWideWindow();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const stages = useAppSelector(selectStages);
   const flow = useRef<MoveFlowHandle>(null);
   const [litId, setLitId] = useState<string>();

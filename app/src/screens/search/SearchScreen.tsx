@@ -67,7 +67,6 @@ const SearchScreen = (): ReactElement => {
         search={search}
         results={results}
         selection={selection}
-        outdated={!parsed.query}
         onOpen={openRow}
         header={
           <ResultsHeader

@@ -72,6 +72,7 @@ const TeamScreen = (): ReactElement => {
         renderItem={({ item }) => (
           <Row
             leading={<Avatar name={item.name || item.email} />}
+            numberOfLines={1}
             title={item.name || item.email}
             subtitle={item.name ? item.email : t('team.notJoined')}
             trailing={<StandingPill member={item} />}

@@ -9,6 +9,7 @@ import {
   Text,
   Touchable,
   useLargeText,
+  useNarrowWindow,
 } from '../../../components';
 import { formatNumber } from '../../../format';
 import { useMemberName } from '../../../hooks';
@@ -47,6 +48,8 @@ export const CountsTable = ({
   const { t } = useTranslation();
   const memberName = useMemberName();
   const largeText = useLargeText();
+  const isNarrow = useNarrowWindow();
+  const rowStyle = [styles.row, !isNarrow && styles.paddedRow];
   const columns = columnsAround(measure);
   const ranked = [...counts].sort((a, b) => b[measure] - a[measure]);
   const heading = (tally: Tally): string => t(`activity.tallies.${tally}`);
@@ -78,7 +81,7 @@ export const CountsTable = ({
 
   return (
     <RowGroup>
-      <View aria-hidden style={[styles.row, styles.head]}>
+      <View aria-hidden style={[rowStyle, styles.head]}>
         <View style={styles.member}>
           <Text variant="micro" color="inkSoft" numberOfLines={1}>
             {t('activity.recruiter')}
@@ -98,14 +101,14 @@ export const CountsTable = ({
         ))}
       </View>
       {ranked.map(({ memberId, ...row }) => (
-        <View key={memberId} style={styles.row}>
+        <View key={memberId} style={rowStyle}>
           <Touchable
             feedback="tint"
             aria-label={t('activity.showOnly', { name: memberName(memberId) })}
             style={styles.member}
             onPress={() => onChoose(memberId)}
           >
-            <Avatar name={memberName(memberId)} size={30} />
+            {!isNarrow && <Avatar name={memberName(memberId)} size={30} />}
             <Text variant="strong" numberOfLines={1} style={styles.name}>
               {memberName(memberId, 'first')}
             </Text>
@@ -134,7 +137,8 @@ export const CountsTable = ({
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingRight: spacing.sm },
+  row: { flexDirection: 'row' },
+  paddedRow: { paddingRight: spacing.sm },
   head: { alignItems: 'flex-end', paddingVertical: spacing.sm },
   member: {
     flex: 1,

@@ -1,17 +1,22 @@
 import { awaitsReading } from '@deskhand/core';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card, EmptyState, Text } from '../../../components';
 import { ReadFallback } from '../../../components/connected';
 import { useAppSelector, useRead } from '../../../hooks';
+import { fonts, spacing } from '../../../theme';
 import { useFile } from '../useFile';
 
 type Props = { fileId: string };
 
 const maxParagraphs = 400;
 
+const sectionHeadingPattern =
+  /^(\w+ )?(summary|profile|experience|employment|history|education|qualifications|certifications|skills|languages|projects|interests|references):?$/i;
+
 /** Each paragraph is a view, so the tail of a very long file stays in one piece. */
-function paragraphsOf(text: string): string[] {
+function splitParagraphs(text: string): string[] {
   const lines = text.split(/\n+/);
   const tail = lines.splice(maxParagraphs).join('\n');
   return tail ? [...lines, tail] : lines;
@@ -40,8 +45,12 @@ export const FileText = ({ fileId }: Props): ReactElement => {
 
   return text ? (
     <Card>
-      {paragraphsOf(text).map((paragraph, index) => (
-        <Text key={index} selectable>
+      {splitParagraphs(text).map((paragraph, index) => (
+        <Text
+          key={index}
+          selectable
+          style={sectionHeadingPattern.test(paragraph) && styles.sectionHeading}
+        >
           {paragraph}
         </Text>
       ))}
@@ -57,3 +66,7 @@ export const FileText = ({ fileId }: Props): ReactElement => {
     </ReadFallback>
   );
 };
+
+const styles = StyleSheet.create({
+  sectionHeading: { ...fonts.semiBold, marginTop: spacing.sm },
+});

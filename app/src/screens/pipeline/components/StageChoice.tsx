@@ -21,7 +21,7 @@ type Props = {
   cards: Application[];
   isCurrent: boolean;
   isNext: boolean;
-  /** What else to know of this move, trailingActions its mail. */
+  /** Shown after the note about the trigger email. */
   note: ReactNode;
   onPress(): void;
   onSetTime?(): void;
@@ -59,31 +59,33 @@ export const StageChoice = ({
         aria-label={isCurrent ? undefined : label.filter(Boolean).join(', ')}
         disabled={isCurrent}
         onPress={onPress}
-        style={styles.row}
+        style={[styles.row, onSetTime && styles.beforeAction]}
       >
         <Dot hue={hue} />
-        <View style={styles.name}>
-          <Text
-            variant="lead"
-            color={isCurrent ? 'inkSoft' : 'ink'}
-            style={styles.shrinks}
-          >
-            {stage.name}
-          </Text>
-          {isNext && (
-            <Pill solid hue="brand" label={t('pipeline.sheet.next')} />
-          )}
-        </View>
-        <View style={styles.notes}>
-          {mail && (
-            <MetaItem
-              icon={mail.sends ? 'email-outline' : 'email-off-outline'}
-              color={mail.sends ? mailColor : 'amberInk'}
-              label={mail.shown}
-              numberOfLines={2}
-            />
-          )}
-          {note}
+        <View style={styles.content}>
+          <View style={styles.name}>
+            <Text
+              variant="lead"
+              color={isCurrent ? 'inkSoft' : 'ink'}
+              style={styles.shrinks}
+            >
+              {stage.name}
+            </Text>
+            {isNext && (
+              <Pill solid hue="brand" label={t('pipeline.sheet.next')} />
+            )}
+          </View>
+          <View style={styles.notes}>
+            {mail && (
+              <MetaItem
+                icon={mail.sends ? 'email-outline' : 'email-off-outline'}
+                color={mail.sends ? mailColor : 'amberInk'}
+                label={mail.shown}
+                numberOfLines={2}
+              />
+            )}
+            {note}
+          </View>
         </View>
       </Touchable>
       {onSetTime && (
@@ -118,20 +120,29 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: spacing.cardX,
     paddingVertical: spacing.xs,
   },
+  beforeAction: { paddingRight: spacing.sm },
   current: { backgroundColor: colors.well },
   next: { backgroundColor: colors.brandWash },
+  // The notes wrap below the name when both do not fit on one line.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
   name: {
-    maxWidth: '60%',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
   },
   shrinks: { flexShrink: 1 },
   notes: {
-    flex: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
 }));

@@ -5,6 +5,7 @@ import {
   Text,
   Touchable,
   useLargeText,
+  useNarrowWindow,
   type Action,
   type IconName,
 } from '../../../components';
@@ -17,8 +18,9 @@ type Props = { actions: readonly ActionTile[] };
 export const ActionTiles = ({ actions }: Props): ReactElement => {
   const styles = useStyles();
   const inPairs = useLargeText();
+  const isCompact = useNarrowWindow();
   return (
-    <View style={styles.tiles}>
+    <View style={[styles.tiles, isCompact && styles.compactTiles]}>
       {actions.map(({ label, icon, disabled, onPress }) => {
         const color = disabled ? 'inkSoft' : 'brandInk';
         return (
@@ -28,7 +30,7 @@ export const ActionTiles = ({ actions }: Props): ReactElement => {
             onPress={() => onPress()}
             style={[
               styles.tile,
-              actions.length > 4 && styles.narrowTile,
+              (isCompact || actions.length > 4) && styles.narrowTile,
               inPairs && styles.half,
               disabled && styles.disabled,
             ]}
@@ -51,6 +53,7 @@ const useStyles = makeStyles(colors => ({
     gap: spacing.sm,
     maxWidth: sizes.form,
   },
+  compactTiles: { gap: spacing.xs },
   tile: {
     flexGrow: 1,
     // Equal widths, except that a long label takes the room it needs.
@@ -64,7 +67,7 @@ const useStyles = makeStyles(colors => ({
     borderRadius: radius.control,
     backgroundColor: colors.brandWash,
   },
-  narrowTile: { minWidth: '15%' },
+  narrowTile: { minWidth: '15%', paddingHorizontal: spacing.xs },
   half: { minWidth: '40%' },
   disabled: { backgroundColor: colors.well, opacity: 0.7 },
 }));

@@ -19,8 +19,6 @@ type Props = {
   search: Search;
   results: Results;
   selection: Selection;
-  /** What is typed cannot be read, so these are the results of something earlier. */
-  outdated: boolean;
   header: ReactElement;
   empty: ReactElement;
   onOpen: (row: SearchRow) => void;
@@ -32,7 +30,6 @@ export const ResultList = ({
   search,
   results: { rows, read, offline },
   selection: { picked, toggle },
-  outdated,
   header,
   empty,
   onOpen,
@@ -64,7 +61,7 @@ export const ResultList = ({
   );
 
   return (
-    <View style={[styles.results, outdated && styles.outdated]}>
+    <View style={styles.results}>
       <List
         ref={list}
         layout="grouped"
@@ -85,6 +82,5 @@ export const ResultList = ({
 
 const styles = StyleSheet.create({
   results: { flex: 1 },
-  outdated: { opacity: 0.5 },
   footer: { marginTop: spacing.betweenCards },
 });

@@ -1,16 +1,18 @@
 import { markMatches, type SearchQuery, type SearchRow } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Inline, Tag } from '../../../components';
+import { Inline, Tag, useNarrowWindow } from '../../../components';
 
 type Props = { row: SearchRow; query: SearchQuery };
 
 const MOST_TAGS = 4;
-/** Roughly the letters that fit on one line of a small phone. */
-const LETTERS_PER_LINE = 26;
+/** Approximate character count that fits on one line of tags. */
+const CHARACTERS_PER_LINE = { narrow: 16, regular: 26 };
 
 /** The skills and tags that matched, then as many other skills as fit beside them. */
 export const SkillTags = ({ row, query }: Props): ReactElement | null => {
+  const maxLength =
+    CHARACTERS_PER_LINE[useNarrowWindow() ? 'narrow' : 'regular'];
   const matching = (field: 'skills' | 'tags'): string[] =>
     row[field].filter(label =>
       markMatches(query, field, label).some(part => part.marked),
@@ -22,7 +24,7 @@ export const SkillTags = ({ row, query }: Props): ReactElement | null => {
       (label, index, labels) =>
         index === 0 ||
         matched.includes(label) ||
-        labels.slice(0, index + 1).join('').length <= LETTERS_PER_LINE,
+        labels.slice(0, index + 1).join('').length <= maxLength,
     );
 
   return shown.length === 0 ? null : (

@@ -24,8 +24,8 @@ type Change = 'promote' | 'demote' | 'remove' | 'revoke';
 const looks = {
   promote: { icon: 'shield-account-outline', hue: 'brand' },
   demote: { icon: 'account-outline', hue: 'brand' },
-  remove: { icon: 'account-remove-outline', hue: 'bad' },
-  revoke: { icon: 'email-remove-outline', hue: 'bad' },
+  remove: { icon: 'account-remove-outline', hue: 'bad', titleColor: 'badInk' },
+  revoke: { icon: 'email-remove-outline', hue: 'bad', titleColor: 'badInk' },
 } as const;
 
 function changesFor({ status, role }: Member): Change[] {
