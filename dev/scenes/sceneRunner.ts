@@ -28,6 +28,8 @@ export type SceneRunner = {
 
 const defaultFontSizePx = 16;
 
+const errorResponse = { status: 500, json: { error: { code: 'server_error', message: 'Something went wrong. Try again.' } } };
+
 // A paged list keeps a skeleton after its last row, so those below the viewport are ignored.
 const noVisibleSkeletonExpression = `[...document.querySelectorAll('[aria-label=Loading]')]
   .map(element => element.getBoundingClientRect())
@@ -73,7 +75,7 @@ async function injectApiFault(
 ): Promise<void> {
   await page.route(
     url => !url.pathname.startsWith('/app/'),
-    route => (fault === 'error' ? route.fulfill({ status: 500 }) : undefined),
+    route => (fault === 'error' ? route.fulfill(errorResponse) : undefined),
   );
 }
 
@@ -128,6 +130,9 @@ export async function startSceneRunner(): Promise<SceneRunner> {
         await applyOptions(page, options);
         await openScene(page, scene, server.url + resolvePath(scene, fixtures));
         return await inspect(page);
+      } catch (error) {
+        await page.screenshot({ path: `screenshots/failed/${scene.name}.png` });
+        throw error;
       } finally {
         await pagePool.releasePage(page);
       }

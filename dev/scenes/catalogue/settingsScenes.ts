@@ -118,7 +118,7 @@ export const settingsScenes: Scene[] = [
   {
     name: 'import-result',
     path: '/app/more/import/:importId',
-    expectedText: 'Import finished',
+    expectedText: '3 candidates added',
   },
   {
     name: 'duplicates',
