@@ -28,7 +28,15 @@ export type SceneRunner = {
 
 const defaultFontSizePx = 16;
 
-const errorResponse = { status: 500, json: { error: { code: 'server_error', message: 'Something went wrong. Try again.' } } };
+const errorResponse = {
+  status: 500,
+  json: {
+    error: {
+      code: 'server_error',
+      message: 'Something went wrong. Try again.',
+    },
+  },
+};
 
 // A paged list keeps a skeleton after its last row, so those below the viewport are ignored.
 const noVisibleSkeletonExpression = `[...document.querySelectorAll('[aria-label=Loading]')]

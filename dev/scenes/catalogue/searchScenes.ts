@@ -33,7 +33,7 @@ export const searchScenes: Scene[] = [
     name: 'search-add-sheet',
     path: '/app/search',
     interact: page => tap(page, 'Add'),
-    expectedText: 'Upload a resume',
+    expectedText: 'Add a record',
   },
   {
     name: 'follow-ups',

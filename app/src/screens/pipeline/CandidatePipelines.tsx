@@ -79,6 +79,7 @@ export const CandidatePipelines = ({
         {pipelines.map(({ card, job, stage }) => (
           <Row
             key={card.id}
+            numberOfLines={2}
             title={job.title}
             subtitle={joinDetails(job.clientName, ageOf(card), card.reason)}
             onPress={() => openRecord('job', job.id)}

@@ -12,6 +12,7 @@ import {
   Screen,
   Text,
   TopBar,
+  useLargeText,
 } from '../../components';
 import { ReadFallback, SyncBanner } from '../../components/connected';
 import { useAppSelector, usePagedRead } from '../../hooks';
@@ -44,6 +45,7 @@ const StandingPill = ({ member }: { member: Member }): ReactElement => {
 
 const TeamScreen = (): ReactElement => {
   const { t } = useTranslation();
+  const isLargeText = useLargeText();
   const { back } = useScreens();
   const read = usePagedRead('listMembers', {});
   const people = useAppSelector(selectTeamAndInvitees);
@@ -72,7 +74,7 @@ const TeamScreen = (): ReactElement => {
         renderItem={({ item }) => (
           <Row
             leading={<Avatar name={item.name || item.email} />}
-            numberOfLines={1}
+            numberOfLines={isLargeText ? undefined : 1}
             title={item.name || item.email}
             subtitle={item.name ? item.email : t('team.notJoined')}
             trailing={<StandingPill member={item} />}

@@ -18,6 +18,7 @@ export const ExistingCandidate = ({
     <Row
       style={styles.well}
       leading={<Avatar name={name} />}
+      numberOfLines={2}
       title={name}
       subtitle={joinDetails(
         t('records.owner', { name: owner }),

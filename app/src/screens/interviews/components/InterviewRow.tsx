@@ -25,6 +25,7 @@ export const InterviewRow = ({ interview }: Props): ReactElement => {
   return (
     <Row
       leading={<Avatar name={name} />}
+      numberOfLines={2}
       title={name}
       subtitle={joinDetails(job?.title, job?.clientName)}
       trailing={

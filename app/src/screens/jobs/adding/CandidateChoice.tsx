@@ -54,6 +54,7 @@ export const CandidateChoice = ({
   return (
     <Row
       leading={<Avatar name={name} />}
+      numberOfLines={2}
       title={name}
       subtitle={joinDetails(title, location)}
       action={action}

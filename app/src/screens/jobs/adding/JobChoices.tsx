@@ -44,6 +44,7 @@ const JobChoice = ({
   return (
     <Row
       leading={<Avatar firm name={job.clientName} />}
+      numberOfLines={2}
       title={job.title}
       subtitle={joinDetails(
         job.clientName,

@@ -42,10 +42,17 @@ export const ReviewProfile = ({ card, job }: Props): ReactElement => {
       <View style={styles.head}>
         <Avatar name={fullName(names)} size={52} />
         <View style={styles.words}>
-          <Text role="heading" aria-level={2} variant="heading">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="heading"
+            numberOfLines={2}
+          >
             {fullName(names)}
           </Text>
-          <Text color="inkSoft">{joinDetails(title, candidate?.employer)}</Text>
+          <Text color="inkSoft" numberOfLines={2}>
+            {joinDetails(title, candidate?.employer)}
+          </Text>
         </View>
         <IconButton
           icon="account-outline"

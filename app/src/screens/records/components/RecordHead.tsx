@@ -2,7 +2,7 @@ import { recordName, type Entities, type RecordType } from '@deskhand/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, MetaItem, Text } from '../../../components';
+import { Avatar, MetaItem, Text, useLargeText } from '../../../components';
 import { WaitingMark } from '../../../components/connected';
 import { useMemberName } from '../../../hooks';
 import { spacing } from '../../../theme';
@@ -28,12 +28,15 @@ export const RecordHead = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const owner = useMemberName()(record.ownerId, 'first');
+  const isLargeText = useLargeText();
   const name = recordName(record);
 
   return (
     <View style={styles.head}>
       <View style={styles.identity}>
-        <Avatar name={name} size={68} firm={record.entity === 'client'} />
+        {!isLargeText && (
+          <Avatar name={name} size={68} firm={record.entity === 'client'} />
+        )}
         <View style={styles.words}>
           <Text
             role="heading"
@@ -42,7 +45,7 @@ export const RecordHead = ({
             {name}
           </Text>
           {secondLine && typeof secondLine === 'string' ? (
-            <Text>{secondLine}</Text>
+            <Text numberOfLines={2}>{secondLine}</Text>
           ) : (
             secondLine || null
           )}

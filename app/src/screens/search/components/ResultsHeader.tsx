@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.sm,
+    columnGap: spacing.md,
     marginTop: -spacing.sm,
     marginBottom: -spacing.xs,
   },
