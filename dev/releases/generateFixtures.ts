@@ -81,7 +81,7 @@ const outputDirectory = join(fixturesDirectory, version);
 rmSync(outputDirectory, { recursive: true, force: true });
 mkdirSync(outputDirectory, { recursive: true });
 writeFileSync(join(outputDirectory, 'release.json'), JSON.stringify(release));
-cpSync(files.place, join(outputDirectory, 'files'), { recursive: true });
+cpSync(files.location, join(outputDirectory, 'files'), { recursive: true });
 const connection = new Sqlite(database.file, { readonly: true });
 writeFileSync(
   join(outputDirectory, 'deskhand.sqlite.gz'),

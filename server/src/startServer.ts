@@ -8,7 +8,7 @@ import { createMailboxWatchers } from './features/mailbox/watchers';
 import { tasks } from './features/tasks';
 import { openCheckedFileStore } from './files/checkFileStore';
 import { buildServer } from './http/buildServer';
-import { createListenErrorHandler } from './listenFailure';
+import { createListenErrorHandler } from './network/listenFailure';
 import { createLog } from './log';
 import { startInboundMail } from './mail/inboundListener';
 import { createMailer } from './mail/mailer';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { contactIdsField } from '../contacts/contact';
-import { withoutPlaceholders } from '../mail/outgoing';
+import { forbidPlaceholders } from '../mail/outgoing';
 import { idField, line, paragraphs } from '../records/fields';
 import { syncedFields } from '../records/record';
 
@@ -37,8 +37,8 @@ const interviewFieldsSchema = z.object({
     .int()
     .min(5)
     .max(24 * 60),
-  location: withoutPlaceholders(line(1_000)),
-  message: withoutPlaceholders(paragraphs(5_000)),
+  location: forbidPlaceholders(line(1_000)),
+  message: forbidPlaceholders(paragraphs(5_000)),
   invitesCandidate: z.boolean(),
   invitesOwner: z.boolean(),
   contactIds: contactIdsField,

@@ -46,7 +46,7 @@ const recipientsField = z.preprocess(
   addressList,
 );
 
-export function withoutPlaceholders(text: z.ZodString): z.ZodString {
+export function forbidPlaceholders(text: z.ZodString): z.ZodString {
   return text.refine(written => !findBraces(written), {
     error: ({ input }) => `Fill in or remove ${findBraces(String(input))}`,
   });
@@ -59,10 +59,8 @@ export const newEmailSchema = z
       .refine(to => to.length > 0, 'Add a recipient')
       .prefault([]),
     cc: recipientsField.prefault([]),
-    subject: withoutPlaceholders(line(mailLimits.subjectLength)).default(''),
-    bodyText: withoutPlaceholders(paragraphs(mailLimits.bodyLength)).default(
-      '',
-    ),
+    subject: forbidPlaceholders(line(mailLimits.subjectLength)).default(''),
+    bodyText: forbidPlaceholders(paragraphs(mailLimits.bodyLength)).default(''),
     attachmentIds: z
       .array(idField())
       .max(mailLimits.attachments)

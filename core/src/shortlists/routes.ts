@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineRoutes } from '../api/route';
 import { contactIdsField, contactSchema } from '../contacts/contact';
 import { interviewSchema } from '../interviews/interview';
-import { mailLimits, withoutPlaceholders } from '../mail/outgoing';
+import { mailLimits, forbidPlaceholders } from '../mail/outgoing';
 import { outgoingEmailSchema } from '../mail/routes';
 import { idField, paragraphs, requiredLine } from '../records/fields';
 import { submissionSchema } from './submission';
@@ -12,7 +12,7 @@ export const maxShortlistSize = 20;
 const shortlistEntrySchema = z.object({
   applicationId: idField(),
   /** The sender's comment, added to the candidate's summary. */
-  remark: withoutPlaceholders(paragraphs(2_000)).default(''),
+  remark: forbidPlaceholders(paragraphs(2_000)).default(''),
   /** Attaches their current resume, if they have one. */
   attachResume: z.boolean().default(false),
 });
@@ -21,10 +21,10 @@ export const newShortlistSchema = z.object({
   /** The mail's id. */
   id: idField().optional(),
   contactIds: contactIdsField.min(1, 'Choose a contact'),
-  subject: withoutPlaceholders(
+  subject: forbidPlaceholders(
     requiredLine('Subject required', mailLimits.subjectLength),
   ),
-  bodyText: withoutPlaceholders(paragraphs(10_000)).default(''),
+  bodyText: forbidPlaceholders(paragraphs(10_000)).default(''),
   cards: z
     .array(shortlistEntrySchema)
     .min(1, 'Choose a candidate')

@@ -5,7 +5,7 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { extract, pack, type Pack } from 'tar-stream';
-import { writeWhole } from '../files/writeWhole';
+import { writeFileAtomically } from '../files/atomicWrite';
 import { SetupError } from '../settings';
 
 export type Entry = { name: string; bytes: Buffer };
@@ -58,7 +58,7 @@ export function writeArchive<Result>(
   signal: AbortSignal | undefined,
   writeEntries: EntryWriter<Result>,
 ): Promise<Result> {
-  return writeWhole(path, async partialPath => {
+  return writeFileAtomically(path, async partialPath => {
     const file = await open(partialPath, 'w', 0o600);
     const tar = pack();
     const writing = pipeline(

@@ -14,7 +14,7 @@ import { failOverdueMail } from '../features/outgoing/overdue';
 import { rebuildSearchIndex } from '../features/search/rebuild';
 import { failOverduePausedMail } from '../features/triggers/overdue';
 import type { FileStore } from '../files/fileStore';
-import { randomCode } from '../randomCode';
+import { randomCode } from '../crypto/randomCode';
 import { SetupError } from '../settings';
 import { readArchive } from './archive';
 import type { CheckedBackup } from './checkBackup';

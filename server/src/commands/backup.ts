@@ -49,7 +49,7 @@ export async function runBackup(
   }
   if (missingKeys.length > 0) {
     throw new SetupError(
-      `The backup lacks files that are missing from ${files.place}: ${missingKeys.length}, such as ${missingKeys[0]}.`,
+      `The backup lacks files that are missing from ${files.location}: ${missingKeys.length}, such as ${missingKeys[0]}.`,
     );
   }
 }

@@ -73,7 +73,7 @@ test('passes every check of a healthy server', async () => {
 test('has no side effects on mail or files', async () => {
   await runCli(['doctor'], { ...storage, SMTP_URL: server.mailbox.smtpUrl });
   expect(server.mailbox.messages).toEqual([]);
-  expect(readdirSync(backend.files.place)).toEqual([manager.agency.id]);
+  expect(readdirSync(backend.files.location)).toEqual([manager.agency.id]);
 });
 
 test('notes a port that is in use', async () => {

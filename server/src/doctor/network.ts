@@ -6,7 +6,7 @@ import {
   createListenErrorHandler,
   listenerSettingNames,
   type Listener,
-} from '../listenFailure';
+} from '../network/listenFailure';
 import { readCertificate } from '../mail/inboundCertificate';
 import { verifyMailServer } from '../mail/mailer';
 import { SetupError, type Settings } from '../settings';

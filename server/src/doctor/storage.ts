@@ -38,7 +38,7 @@ export async function* checkFiles(settings: Settings): AsyncGenerator<Finding> {
     await checkFileStore(settings);
     yield createFinding(
       'ok',
-      `Files can be stored, read and removed in ${openFileStore(settings).place}.`,
+      `Files can be stored, read and removed in ${openFileStore(settings).location}.`,
     );
   }
 }
@@ -57,7 +57,7 @@ async function* checkReferencedFiles(
     if (!(await findBytes(files, storageKey))) {
       yield createFinding(
         'problem',
-        `It names files that are not in ${files.place}, such as ${storageKey}. Check DATA_DIR and S3_BUCKET_URL.`,
+        `It names files that are not in ${files.location}, such as ${storageKey}. Check DATA_DIR and S3_BUCKET_URL.`,
       );
       return;
     }

@@ -17,7 +17,7 @@ import { importHandlers } from './imports/routes';
 import { inboxHandlers } from './inbox/routes';
 import { interviewHandlers } from './interviews/routes';
 import { jobHandlers } from './jobs/routes';
-import { leavingHandlers } from './leaving/routes';
+import { offboardingHandlers } from './offboarding/routes';
 import { mailboxHandlers } from './mailbox/routes';
 import { memberHandlers } from './members/routes';
 import { noteHandlers } from './notes/routes';
@@ -49,7 +49,7 @@ export const handlers: Handlers<Routes> = {
   ...inboxHandlers,
   ...interviewHandlers,
   ...jobHandlers,
-  ...leavingHandlers,
+  ...offboardingHandlers,
   ...mailboxHandlers,
   ...memberHandlers,
   ...noteHandlers,

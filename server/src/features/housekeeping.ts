@@ -2,8 +2,8 @@ import { dayMs } from '../clock';
 import { pruneJournal } from '../db/prune';
 import type { WriteTx } from '../db/writeTx';
 import { scheduleTask, type Task } from '../tasks/task';
-import { purgeDeletedRecords } from './deleted/purge';
-import { expireMerges } from './duplicates/forgetting';
+import { purgeDeletedRecords } from './deleted/purgeExpired';
+import { expireMerges } from './duplicates/purge';
 import { sweepUploads } from './files/sweep';
 
 /** Each agency has one of these, for as long as it exists. */

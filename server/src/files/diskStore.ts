@@ -1,18 +1,18 @@
 import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { ByteStore } from './fileStore';
-import { syncFolder, writeWhole } from './writeWhole';
+import { syncDirectory, writeFileAtomically } from './atomicWrite';
 
 export function createDiskStore(root: string): ByteStore {
   return {
-    place: root,
+    location: root,
     async write(storageKey, bytes) {
       const path = join(root, storageKey);
       const made = await mkdir(dirname(path), { recursive: true, mode: 0o700 });
       if (made) {
-        await Promise.all([syncFolder(root), syncFolder(dirname(root))]);
+        await Promise.all([syncDirectory(root), syncDirectory(dirname(root))]);
       }
-      await writeWhole(path, partialPath =>
+      await writeFileAtomically(path, partialPath =>
         writeFile(partialPath, bytes, { flush: true, mode: 0o600 }),
       );
     },

@@ -8,7 +8,7 @@ import { createS3Store } from './s3Store';
 /** Bytes under keys. Reading a key that holds nothing fails with the code ENOENT. */
 export type ByteStore = {
   /** The folder or bucket, for the operator. */
-  place: string;
+  location: string;
   /** All or nothing. Resolves once the bytes would survive a power cut. */
   write(storageKey: string, bytes: Uint8Array): Promise<void>;
   read(storageKey: string): Promise<Buffer>;

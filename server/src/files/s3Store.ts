@@ -25,7 +25,7 @@ export function createS3Store(settings: S3Settings): ByteStore {
   }
 
   return {
-    place: settings.bucketUrl,
+    location: settings.bucketUrl,
     async write(storageKey, bytes) {
       await (await request('PUT', storageKey, bytes)).arrayBuffer();
     },

@@ -5,8 +5,8 @@ import type { z } from 'zod';
 import type { Backend } from '../backend';
 import { notFound, parseOrRefuse } from '../errors';
 import { browserApp } from './browserApp';
-import { sendError } from './errorAnswers';
-import { guardEntrance } from './entrance';
+import { sendError } from './errorResponses';
+import { registerRequestGuard } from './requestGuard';
 import { limits, megabyte } from './limits';
 import { serveOpenApi } from './openApi';
 import { registerRoutes } from './registerRoutes';
@@ -63,7 +63,7 @@ export async function buildServer(
 
   await extend?.(app);
   await app.register(rateLimit, { global: false });
-  guardEntrance(app, backend);
+  registerRequestGuard(app, backend);
   await app.register(multipart, {
     limits: {
       fileSize: limits.uploadMegabytes * megabyte,

@@ -12,7 +12,7 @@ import type { AgencyDb } from '../db/agencyDb';
 import type { MemberRow } from '../db/tables/accounts';
 import type { Work } from '../db/write';
 import type { Caller } from '../features/auth/sessions';
-import type { Shown } from './publicPages';
+import type { PublicResponse } from './publicResponses';
 import type { Receipt } from './receipts';
 import type { Visitor } from './visitors';
 
@@ -60,7 +60,9 @@ type Contexts<Answer> = {
 export type Handler<Name extends RouteName> = (
   context: Input<Name> & Contexts<Result<Name>>[Routes[Name]['access']],
 ) => Promise<
-  Routes[Name] extends { shows: unknown } ? Shown : Result<Name> | ReadyJson
+  Routes[Name] extends { shows: unknown }
+    ? PublicResponse
+    : Result<Name> | ReadyJson
 >;
 
 /** A handler for every route of one part of the route table. */

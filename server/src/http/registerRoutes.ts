@@ -10,7 +10,7 @@ import type { Caller } from '../features/auth/sessions';
 import { handlers } from '../features/handlers';
 import { memberContext, readAttempt } from './context';
 import type { Download } from './handlers';
-import { sendShown, type Shown } from './publicPages';
+import { sendPublicResponse, type PublicResponse } from './publicResponses';
 import { readUpload, sendDownload } from './transfers';
 import { receiveVisitors } from './visitors';
 
@@ -61,7 +61,7 @@ export function registerRoutes(app: FastifyInstance, backend: Backend): void {
             : { backend, visitor: visitorOf(request) }),
         });
         if (route.shows) {
-          return sendShown(request, reply, answer as Shown);
+          return sendPublicResponse(request, reply, answer as PublicResponse);
         }
         return route.response === 'file'
           ? sendDownload(reply, answer as Download)

@@ -2,7 +2,7 @@ import { ApiError, line } from '@deskhand/core';
 import type { MultipartFile } from '@fastify/multipart';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { createByteBudget } from '../byteBudget';
+import { createByteBudget } from '../network/byteBudget';
 import { invalid, tooLarge, tooMany } from '../errors';
 import type { Download, Upload } from './handlers';
 import { limits, megabyte } from './limits';

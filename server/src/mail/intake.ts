@@ -1,5 +1,5 @@
 import type { SMTPServerDataStream } from 'smtp-server';
-import { createByteBudget } from '../byteBudget';
+import { createByteBudget } from '../network/byteBudget';
 import { limits } from './reading/limits';
 
 export class Refusal extends Error {

@@ -57,7 +57,7 @@ function absorb(fields: Record<string, unknown>, found: RowFields): boolean {
   return placed;
 }
 
-function findGaps(type: SheetType, fields: RowFields): string[] {
+function findMissingFields(type: SheetType, fields: RowFields): string[] {
   const { firstName = '', lastName = '', email = null, phone = null } = fields;
   const gaps =
     type === 'clients'
@@ -122,7 +122,7 @@ export function createRowReader(
     const { firstName = '', lastName = '', company = '' } = fields;
     const name =
       type === 'clients' ? company : fullName({ firstName, lastName });
-    const gaps = findGaps(type, fields);
+    const gaps = findMissingFields(type, fields);
     return gaps.length > 0
       ? { number, name, cells, reason: [...gaps, ...warnings].join('. ') }
       : {

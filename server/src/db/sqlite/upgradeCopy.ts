@@ -1,7 +1,7 @@
 import { readdir, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
-import { writeWhole } from '../../files/writeWhole';
+import { writeFileAtomically } from '../../files/atomicWrite';
 import { SetupError } from '../../settings';
 import type { Unscoped } from '../database';
 
@@ -19,7 +19,7 @@ export async function copyBeforeUpgrade(
         await rm(join(directory, name));
       }
     }
-    await writeWhole(join(directory, upgradeCopyName), partialPath =>
+    await writeFileAtomically(join(directory, upgradeCopyName), partialPath =>
       sql`vacuum into ${partialPath}`.execute(root),
     );
   } catch (cause) {

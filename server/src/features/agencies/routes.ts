@@ -3,7 +3,7 @@ import type { Handlers } from '../../http/handlers';
 import { getAgencyChoices } from './choices';
 import { getFirstSteps } from './firstSteps';
 import { createAgency, joinAgency } from './service';
-import { showMembership } from './show';
+import { serializeMembership } from './serialize';
 
 export const agencyHandlers: Handlers<typeof agencyRoutes> = {
   createAgency: ({ body, ...newcomer }) => createAgency(newcomer, body),
@@ -11,7 +11,10 @@ export const agencyHandlers: Handlers<typeof agencyRoutes> = {
   updateAgency: ({ write, member, services, body }) =>
     write(async tx => {
       await tx.updateAgency(body);
-      return showMembership(services.settings, { member, agency: tx.agency });
+      return serializeMembership(services.settings, {
+        member,
+        agency: tx.agency,
+      });
     }),
   getAgencyChoices: async () => getAgencyChoices(),
   getFirstSteps: ({ db }) => getFirstSteps(db),

@@ -10,7 +10,7 @@ import { write, type Work } from '../../db/write';
 import { conflict } from '../../errors';
 import type { Result } from '../../http/handlers';
 import { findEarlierAnswer, once, type Receipt } from '../../http/receipts';
-import { newFeedToken, randomCode } from '../../randomCode';
+import { newFeedToken, randomCode } from '../../crypto/randomCode';
 import { mayCreateAgency } from '../../settings';
 import {
   admitSessions,
@@ -22,7 +22,7 @@ import { scheduleHousekeeping } from '../housekeeping';
 import { acceptInvite, addFounder, getInvite } from '../members/invites';
 import { addDefaultStages } from '../stages/service';
 import { addStarterTemplates } from '../templates/starters';
-import { showMembership } from './show';
+import { serializeMembership } from './serialize';
 
 type Membership = Result<'createAgency'>;
 type Newcomer = {
@@ -64,7 +64,7 @@ function admit(
     backend,
     seat,
     once(receipt, async tx =>
-      showMembership(backend.settings, {
+      serializeMembership(backend.settings, {
         member: await addMember(tx),
         agency: tx.agency,
       }),

@@ -1,7 +1,7 @@
 import type { authRoutes } from '@deskhand/core';
 import type { Backend } from '../../backend';
 import type { Handlers, Result } from '../../http/handlers';
-import { showMembership } from '../agencies/show';
+import { serializeMembership } from '../agencies/serialize';
 import { redeemCode } from './codes';
 import { endOtherSessions, listSessions } from './devices';
 import { sendCode } from './sendCode';
@@ -12,7 +12,7 @@ function showAccount(
   { membership }: Caller,
 ): Result<'getMe'> {
   return membership
-    ? showMembership(settings, membership)
+    ? serializeMembership(settings, membership)
     : { member: null, agency: null };
 }
 

@@ -8,7 +8,7 @@ import { refreshThread } from '../inbox/threads';
 import { queueEmail } from '../outgoing/queue';
 import { findSurviving, getRecord } from '../records/lookup';
 import { logSkip } from '../triggers/skips';
-import { personalise } from '../triggers/wording';
+import { personalise } from '../triggers/personalise';
 
 /** Queues one personalised email per candidate, and returns the skipped candidates with reasons. */
 export async function emailCandidates(

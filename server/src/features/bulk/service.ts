@@ -7,7 +7,7 @@ import type { CandidateRow } from '../../db/tables/records';
 import type { WriteTx } from '../../db/writeTx';
 import { notFound } from '../../errors';
 import type { Result } from '../../http/handlers';
-import { candidates } from '../candidates/keeper';
+import { candidates } from '../candidates/repository';
 import { findSurviving } from '../records/lookup';
 
 function without(tags: string[], unwanted: string[]): string[] {

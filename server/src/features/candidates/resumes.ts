@@ -3,7 +3,7 @@ import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { notFound } from '../../errors';
 import { logActivity, type NewActivity } from '../activity/log';
-import { releaseResume } from '../files/forget';
+import { releaseResume } from '../files/purge';
 import { getResumeFile, type FileRow } from '../files/service';
 
 /** Files a newly chosen resume among the candidate's versions, and gives its timeline entry. */

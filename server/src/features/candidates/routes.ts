@@ -2,7 +2,7 @@ import type { candidateRoutes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
 import { getRecord } from '../records/lookup';
 import { getOverview } from './duplicates';
-import { candidates } from './keeper';
+import { candidates } from './repository';
 import { listResumes } from './resumes';
 import { createCandidate, removeResume, updateCandidate } from './service';
 import { listTerms } from './terms';

@@ -11,10 +11,10 @@ import { logActivity } from '../activity/log';
 import { linkSourceEmail } from '../inbox/linking';
 import { withStoredPhones } from '../records/addresses';
 import { getRecord } from '../records/lookup';
-import type { Edited } from '../records/recordKeeper';
+import type { Edited } from '../records/recordRepository';
 import { fireCandidateCreated } from '../triggers/events';
 import { refuseDuplicate } from './duplicates';
-import { candidates } from './keeper';
+import { candidates } from './repository';
 import { allowForMerges } from './lateEdits';
 import { dropResumeVersion, keepResumeVersion } from './resumes';
 

@@ -1,12 +1,16 @@
 import type { AnswerOf } from '@deskhand/core';
 import type { Services } from '../../backend';
 import { notFound } from '../../errors';
-import { mimes, show, type Shown } from '../../http/publicPages';
+import {
+  mimes,
+  createPublicResponse,
+  type PublicResponse,
+} from '../../http/publicResponses';
 import { listAdverts } from '../feeds/adverts';
 import { nothingHere, type Site } from '../feeds/site';
 import { getFile } from '../files/service';
 
-export async function websiteFeed(site: Site): Promise<Shown> {
+export async function websiteFeed(site: Site): Promise<PublicResponse> {
   const { intro, color, logoFileId } = site.settings;
   const feed: AnswerOf<'getFeed'> = {
     agency: {
@@ -18,10 +22,10 @@ export async function websiteFeed(site: Site): Promise<Shown> {
     },
     jobs: await listAdverts(site, 'publishToWebsite'),
   };
-  return show(mimes.json, JSON.stringify(feed));
+  return createPublicResponse(mimes.json, JSON.stringify(feed));
 }
 
-export async function sitemap(site: Site): Promise<Shown> {
+export async function sitemap(site: Site): Promise<PublicResponse> {
   const { create } = await import('xmlbuilder2');
   const adverts = await listAdverts(site, 'publishToWebsite');
   const urlset = create({ encoding: 'UTF-8' }).ele(
@@ -31,7 +35,7 @@ export async function sitemap(site: Site): Promise<Shown> {
   for (const { url } of [{ url: site.urlTo('getFeed') }, ...adverts]) {
     urlset.ele('url').ele('loc').txt(url);
   }
-  return show(mimes.xml, urlset.end());
+  return createPublicResponse(mimes.xml, urlset.end());
 }
 
 /** Its address holds the file's id, so browsers may keep it for good. */
@@ -39,13 +43,13 @@ export async function logo(
   { files }: Services,
   { db, settings }: Site,
   fileId: string,
-): Promise<Shown> {
+): Promise<PublicResponse> {
   if (fileId !== settings.logoFileId) {
     throw notFound(nothingHere);
   }
   const { mime, storageKey } = await getFile(db, fileId);
   return {
-    ...show(mime, await files.read(storageKey)),
+    ...createPublicResponse(mime, await files.read(storageKey)),
     headers: { 'cache-control': 'public, max-age=31536000, immutable' },
   };
 }

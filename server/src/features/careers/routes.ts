@@ -1,8 +1,8 @@
 import { ApiError, type careersRoutes } from '@deskhand/core';
 import type { Handlers, PublicContext } from '../../http/handlers';
-import type { Shown } from '../../http/publicPages';
+import type { PublicResponse } from '../../http/publicResponses';
 import { findAdvert } from '../feeds/adverts';
-import { readyMade } from '../feeds/readyMade';
+import { getCachedResponse } from '../feeds/responseCache';
 import { getSite, type Site } from '../feeds/site';
 import { receiveApplication } from './applying/receive';
 import { logo, sitemap, websiteFeed } from './documents';
@@ -15,8 +15,8 @@ type Visit = PublicContext & { params: { feedToken: string } };
 /** Finds the agency, and gives a browser any refusal as a page. */
 async function onSite(
   { backend, visitor, params }: Visit,
-  answer: (site: Site) => Promise<Shown>,
-): Promise<Shown> {
+  answer: (site: Site) => Promise<PublicResponse>,
+): Promise<PublicResponse> {
   let site: Site | undefined;
   try {
     site = await getSite(backend, params);
@@ -33,10 +33,12 @@ export const careersHandlers: Handlers<typeof careersRoutes> = {
   getFeed: ({ query, ...visit }) =>
     onSite(visit, site => {
       if (!visit.visitor.prefersHtml) {
-        return readyMade(site, 'json', () => websiteFeed(site));
+        return getCachedResponse(site, 'json', () => websiteFeed(site));
       }
-      const make = (): Promise<Shown> => careersPage(site, query);
-      return query.q ? make() : readyMade(site, `page ${query.embed}`, make);
+      const make = (): Promise<PublicResponse> => careersPage(site, query);
+      return query.q
+        ? make()
+        : getCachedResponse(site, `page ${query.embed}`, make);
     }),
   getJobPage: visit =>
     onSite(visit, async site => {
@@ -54,7 +56,9 @@ export const careersHandlers: Handlers<typeof careersRoutes> = {
     }),
   getThanksPage: visit => onSite(visit, thanksPage),
   getSitemap: visit =>
-    onSite(visit, site => readyMade(site, 'sitemap', () => sitemap(site))),
+    onSite(visit, site =>
+      getCachedResponse(site, 'sitemap', () => sitemap(site)),
+    ),
   getLogo: visit =>
     onSite(visit, site => logo(visit.backend, site, visit.params.id)),
 };

@@ -1,10 +1,18 @@
-import { blankClient, type clientRoutes } from '@deskhand/core';
+import { blankClient, type clientRoutes, type Routes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
 import { getRecord } from '../records/lookup';
-import { clients } from './keeper';
-import { deleteClient, restoreClient } from './service';
+import { clients } from './repository';
+import {
+  deleteClient,
+  restoreClient,
+  restoreContact,
+  restoreJob,
+} from './service';
 
-export const clientHandlers: Handlers<typeof clientRoutes> = {
+/** Handled here because restoring a contact or job also restores its client. */
+type RestoreRoutes = Pick<Routes, 'restoreContact' | 'restoreJob'>;
+
+export const clientHandlers: Handlers<typeof clientRoutes & RestoreRoutes> = {
   createClient: ({ write, body }) =>
     write(tx => clients.create(tx, { ...blankClient, ...body })),
   getClient: ({ db, params }) => getRecord(db, 'client', params.id),
@@ -15,4 +23,7 @@ export const clientHandlers: Handlers<typeof clientRoutes> = {
   deleteClient: ({ write, params }) => write(tx => deleteClient(tx, params.id)),
   restoreClient: ({ write, params }) =>
     write(tx => restoreClient(tx, params.id)),
+  restoreContact: ({ write, params }) =>
+    write(tx => restoreContact(tx, params.id)),
+  restoreJob: ({ write, params }) => write(tx => restoreJob(tx, params.id)),
 };

@@ -2,9 +2,9 @@ import { clientHasJobs, isLive } from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { conflict } from '../../errors';
-import { contacts } from '../contacts/keeper';
-import { jobs } from '../jobs/keeper';
-import { clients } from './keeper';
+import { contacts } from '../contacts/repository';
+import { jobs } from '../jobs/repository';
+import { clients } from './repository';
 
 const isPresent = (record: { deletedAt: string | null }): boolean =>
   !record.deletedAt;
@@ -41,11 +41,20 @@ export async function restoreClient(
   return client;
 }
 
-/** For a contact or job that has just been restored, and needs its client back too. */
-export async function withClientRestored<Restored extends { clientId: string }>(
+export async function restoreContact(
   tx: WriteTx,
-  record: Restored,
-): Promise<Restored> {
-  await restoreClient(tx, record.clientId);
-  return record;
+  contactId: string,
+): Promise<Rows['contacts']> {
+  const contact = await contacts.restore(tx, contactId);
+  await restoreClient(tx, contact.clientId);
+  return contact;
+}
+
+export async function restoreJob(
+  tx: WriteTx,
+  jobId: string,
+): Promise<Rows['jobs']> {
+  const job = await jobs.restore(tx, jobId);
+  await restoreClient(tx, job.clientId);
+  return job;
 }

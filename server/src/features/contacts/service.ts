@@ -11,8 +11,8 @@ import type { WriteTx } from '../../db/writeTx';
 import { linkSourceEmail } from '../inbox/linking';
 import { withStoredPhones } from '../records/addresses';
 import { getRecord } from '../records/lookup';
-import type { Edited } from '../records/recordKeeper';
-import { contacts } from './keeper';
+import type { Edited } from '../records/recordRepository';
+import { contacts } from './repository';
 
 export async function listClientContacts(
   db: AgencyDb,

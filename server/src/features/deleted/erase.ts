@@ -2,11 +2,11 @@ import type { PersonType } from '@deskhand/core';
 import type { WriteTx } from '../../db/writeTx';
 import { scheduleTask } from '../../tasks/task';
 import { logActivity } from '../activity/log';
-import { candidates } from '../candidates/keeper';
-import { contacts } from '../contacts/keeper';
-import { forgetImportsOf } from '../imports/forgetting';
+import { candidates } from '../candidates/repository';
+import { contacts } from '../contacts/repository';
+import { purgeRecordImports } from '../imports/purge';
 import { getHeldRecord, refuseIfMerged } from '../records/lookup';
-import { forgetRecords } from './forget';
+import { purgeRecords } from './purgeRecords';
 import { scrub } from './scrub';
 
 /** Deletes and purges in one step. Activity keeps who did it and when, but not to whom. */
@@ -17,11 +17,11 @@ export async function erasePerson(
 ): Promise<Record<string, never>> {
   const person = await getHeldRecord(tx, type, id);
   refuseIfMerged(person, id);
-  await forgetImportsOf(tx, person);
+  await purgeRecordImports(tx, person);
   if (!person.deletedAt) {
     await (type === 'candidate' ? candidates : contacts).delete(tx, id);
   }
-  await forgetRecords(tx, type, [id]);
+  await purgeRecords(tx, type, [id]);
   await scheduleTask(tx, scrub, {});
   await logActivity(tx, {
     kind: 'record_erased',

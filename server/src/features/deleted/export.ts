@@ -4,7 +4,7 @@ import { asFileName, zipStream } from '../../files/zipStream';
 import type { Download, MemberContext } from '../../http/handlers';
 import { logExport } from '../exports/logExport';
 import { getHeldRecord } from '../records/lookup';
-import { pathOf, readDossier } from './dossier';
+import { getExportPath, readPersonalData } from './personalData';
 
 export async function exportPerson(
   { db, write, services }: MemberContext<Download>,
@@ -12,7 +12,7 @@ export async function exportPerson(
   id: string,
 ): Promise<Download> {
   const person = await getHeldRecord(db, type, id);
-  const { documents, files } = await readDossier(db, type, person);
+  const { documents, files } = await readPersonalData(db, type, person);
   await logExport(
     { write },
     { kind: 'record_exported', recordType: type, recordId: person.id },
@@ -27,7 +27,7 @@ export async function exportPerson(
           Readable.from(Buffer.from(JSON.stringify(document, null, 2))),
       })),
       ...files.map(file => ({
-        path: pathOf(file),
+        path: getExportPath(file),
         open: () => services.files.stream(file.storageKey),
       })),
     ]),

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { eraseRemains } from '../../db/eraseRemains';
 import type { WriteTx } from '../../db/writeTx';
-import { idsIn } from '../../idsIn';
+import { extractUuids } from '../../extractUuids';
 import type { Task, TaskContext } from '../../tasks/task';
 
 const batchSize = 500;
@@ -11,7 +11,7 @@ export async function leaveForScrub(tx: WriteTx): Promise<void> {
   const removed = new Set<string>();
   for (const [table, ids] of tx.touched) {
     // Some rows are keyed by their text, such as a skill, which must not be kept here.
-    for (const id of idsIn([...ids].join())) {
+    for (const id of extractUuids([...ids].join())) {
       if (!(await tx.find(table, id)) && !(await tx.find('forgottenIds', id))) {
         removed.add(id);
       }
@@ -37,7 +37,7 @@ async function blankReceipts(
       .limit(batchSize)
       .execute();
     const telling = receipts.filter(({ answer }) =>
-      idsIn(answer).some(id => forgotten.has(id)),
+      extractUuids(answer).some(id => forgotten.has(id)),
     );
     if (telling.length > 0) {
       await write(async tx => {

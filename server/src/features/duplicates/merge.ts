@@ -3,10 +3,10 @@ import type { CandidateRow } from '../../db/tables/records';
 import type { WriteTx } from '../../db/writeTx';
 import { conflict, invalid } from '../../errors';
 import { logActivity } from '../activity/log';
-import { candidates } from '../candidates/keeper';
+import { candidates } from '../candidates/repository';
 import { saveAddresses } from '../records/addresses';
 import { getRecord } from '../records/lookup';
-import { handOver, recountNotes } from './belongings';
+import { transferOwnedRows, recountNotes } from './ownedRows';
 import { mergeMail } from './mail';
 import { dropRivalCards } from './sharedJobs';
 
@@ -52,7 +52,7 @@ export async function mergeCandidates(
   });
   const droppedCards = await dropRivalCards(tx, survivorId, other.id);
   const mail = await mergeMail(tx, survivorId, other.id);
-  const belongings = await handOver(tx, other, after);
+  const belongings = await transferOwnedRows(tx, other, after);
   await retire(tx, other, survivorId);
 
   const activity = await logActivity(tx, {

@@ -11,10 +11,10 @@ import type { WriteTx } from '../../db/writeTx';
 import { conflict } from '../../errors';
 import type { Result } from '../../http/handlers';
 import { logActivity } from '../activity/log';
-import { candidates } from '../candidates/keeper';
+import { candidates } from '../candidates/repository';
 import { daysLeftToRestore, restoreCutoff } from '../records/deletions';
 import { getRecord } from '../records/lookup';
-import { handOver, recountNotes, type Belonging } from './belongings';
+import { transferOwnedRows, recountNotes, type OwnedRow } from './ownedRows';
 import { splitMail } from './mail';
 import { restoreDroppedCards } from './sharedJobs';
 
@@ -100,7 +100,7 @@ async function revertSurvivor(
 }
 
 /** What came with the other, and the history that their cards have gathered since. */
-function belongsToOther({ belongings }: Merge): (row: Belonging) => boolean {
+function belongsToOther({ belongings }: Merge): (row: OwnedRow) => boolean {
   const ids = new Set(belongings);
   return row =>
     ids.has(row.id) ||
@@ -139,7 +139,7 @@ export async function undoMerge(
   }
   const other = await reviveOther(tx, merged, merge);
   const survivor = await revertSurvivor(tx, merged, merge);
-  await handOver(tx, survivor, other, belongsToOther(merge));
+  await transferOwnedRows(tx, survivor, other, belongsToOther(merge));
   await restoreDroppedCards(tx, merge);
   await splitMail(tx, survivor, other, merge.mail);
   await closeMerge(tx, merge);

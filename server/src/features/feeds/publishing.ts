@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { hasPublicPage, isListed, type Outlet } from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
-import { newFeedToken } from '../../randomCode';
+import { newFeedToken } from '../../crypto/randomCode';
 import { listJobsIn, publicContentOf } from './adverts';
 import { saveFeedSettings } from './settings';
 import { announce, type JobEvent } from './webhooks/tasks';

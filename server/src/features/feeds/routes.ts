@@ -1,6 +1,6 @@
 import type { feedRoutes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
-import { showAgency } from '../agencies/show';
+import { serializeAgency } from '../agencies/serialize';
 import { readBoardFeed } from './boards/service';
 import { showOverview } from './overview';
 import { replaceFeedToken } from './publishing';
@@ -23,7 +23,7 @@ export const feedHandlers: Handlers<typeof feedRoutes> = {
   replaceFeedToken: ({ write, services }) =>
     write(async tx => {
       await replaceFeedToken(tx);
-      return showAgency(services.settings, tx.agency);
+      return serializeAgency(services.settings, tx.agency);
     }),
   createWebhook: ({ write, services, body }) =>
     write(tx => createWebhook(tx, services.settings, body.url)),

@@ -4,7 +4,7 @@ import { AgencyDb } from '../../db/agencyDb';
 import { prepared } from '../../db/prepared';
 import type { Rows } from '../../db/tables';
 import { notFound } from '../../errors';
-import { showAgency } from '../agencies/show';
+import { serializeAgency } from '../agencies/serialize';
 import { getFeedSettings } from './settings';
 
 /** An agency as the public meets it. */
@@ -26,7 +26,7 @@ const selectAgency = prepared((db, { feedToken }: { feedToken: string }) =>
 
 export async function siteOf(db: AgencyDb, services: Services): Promise<Site> {
   const { exposed, inboundDomainIsSet } = services.settings;
-  const { name, feedToken, inboundAddress } = showAgency(
+  const { name, feedToken, inboundAddress } = serializeAgency(
     services.settings,
     db.agency,
   );

@@ -1,8 +1,8 @@
 import { dayMs, timeAfter } from '../../clock';
 import { readColumnValues } from '../../db/columnValues';
 import type { WriteTx } from '../../db/writeTx';
-import { idsIn } from '../../idsIn';
-import { forgetFile } from './forget';
+import { extractUuids } from '../../extractUuids';
+import { purgeFile } from './purge';
 
 const unattachedLifeMs = 30 * dayMs;
 
@@ -27,9 +27,9 @@ export async function sweepUploads(tx: WriteTx): Promise<void> {
   }
   const unattached = new Set(uploads.map(({ id }) => id));
   for await (const values of readColumnValues(tx, attachingColumns)) {
-    values.flatMap(idsIn).forEach(id => unattached.delete(id));
+    values.flatMap(extractUuids).forEach(id => unattached.delete(id));
   }
   for (const file of await tx.findMany('files', unattached)) {
-    await forgetFile(tx, file);
+    await purgeFile(tx, file);
   }
 }

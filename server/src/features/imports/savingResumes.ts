@@ -8,7 +8,7 @@ import {
 } from '@deskhand/core';
 import type { WriteTx } from '../../db/writeTx';
 import type { ResumeDetails } from '../../resumes';
-import { candidates } from '../candidates/keeper';
+import { candidates } from '../candidates/repository';
 import { keepResumeVersion } from '../candidates/resumes';
 import type { FileRow, StoredFile } from '../files/service';
 import { addNewResume } from '../inbox/newResumes';

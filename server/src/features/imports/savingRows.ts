@@ -10,11 +10,11 @@ import { v7 as uuidv7 } from 'uuid';
 import type { ImportedRecord } from '../../db/tables/imports';
 import type { AcceptedRow } from '../../sheets/types';
 import type { RecordRow } from '../records/lookup';
-import type { NewRecord } from '../records/recordKeeper';
+import type { NewRecord } from '../records/recordRepository';
 import type { Batch, Outcome } from './batches';
-import { findGaps } from './gaps';
+import { findMissingFields } from './missingFields';
 import { addImportNotes, noteBodies } from './importNotes';
-import { keeperOf } from './keepers';
+import { getRepository } from './repositories';
 import { companyKey, findSamePerson } from './matching';
 
 type Type = ImportedRecord['type'];
@@ -37,7 +37,7 @@ async function create<Kind extends Type>(
   fields: NewRecord<Kind>,
   notes: string[],
 ): Promise<RecordRow> {
-  const record = await keeperOf(type).createUnlogged(tx, {
+  const record = await getRepository(type).createUnlogged(tx, {
     ...fields,
     // Time-ordered ids keep a batch's rows on the same index pages.
     id: uuidv7(),
@@ -54,8 +54,8 @@ async function fill(
   offered: object,
   note: string,
 ): Promise<Outcome> {
-  const gaps = findGaps(known, offered);
-  const fields = Object.keys(gaps);
+  const missingFields = findMissingFields(known, offered);
+  const fields = Object.keys(missingFields);
   const held = note ? await tx.list('notes', { recordId: known.id }) : [];
   const notes = noteBodies(note).filter(
     body => !held.some(other => other.body === body),
@@ -63,12 +63,14 @@ async function fill(
   if (fields.length + notes.length === 0) {
     return 'skipped';
   }
-  const keeper = keeperOf(type);
+  const repository = getRepository(type);
   const activityId = randomUUID();
-  const record = await keeper.edit(tx, known, gaps, { id: activityId });
+  const record = await repository.edit(tx, known, missingFields, {
+    id: activityId,
+  });
   const noteIds = await addImportNotes(tx, type, record, notes);
   if ('noteCount' in record && notes.length > 0) {
-    await keeper.change(tx, record, {
+    await repository.change(tx, record, {
       noteCount: record.noteCount + notes.length,
     });
   }

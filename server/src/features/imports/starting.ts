@@ -4,7 +4,7 @@ import type { WriteTx } from '../../db/writeTx';
 import { conflict, invalid } from '../../errors';
 import { scheduleTask } from '../../tasks/task';
 import { getFile } from '../files/service';
-import { scheduleForgetting } from './forgetting';
+import { scheduleImportPurge } from './purge';
 import { isZip } from './resumeSources';
 import { refuseForeignTargets } from './sheet';
 import { runImportTask, undoImportTask } from './tasks';
@@ -30,7 +30,7 @@ export async function addDraft(
     undone: 0,
     spared: 0,
   });
-  await scheduleForgetting(tx, draft.id);
+  await scheduleImportPurge(tx, draft.id);
   return draft;
 }
 

@@ -5,11 +5,11 @@ import type { ImportedRecord } from '../../db/tables/imports';
 import type { WriteTx } from '../../db/writeTx';
 import type { TaskContext } from '../../tasks/task';
 import { logActivity } from '../activity/log';
-import { forgetFile } from '../files/forget';
+import { purgeFile } from '../files/purge';
 import { removeLink } from '../inbox/links';
 import { saveAddresses } from '../records/addresses';
 import { findRecord, type RecordRow } from '../records/lookup';
-import { keeperOf } from './keepers';
+import { getRepository } from './repositories';
 import { getImport } from './service';
 
 const blanks: Record<string, unknown> = {
@@ -46,7 +46,7 @@ async function takeBackRecord(
   { type }: ImportedRecord,
   record: RecordRow<ImportedRecord['type']>,
 ): Promise<void> {
-  await keeperOf(type).change(tx, record, { deletedAt: tx.now });
+  await getRepository(type).change(tx, record, { deletedAt: tx.now });
   if (type === 'client') {
     return;
   }
@@ -67,7 +67,7 @@ async function takeBackFill(
     await tx.remove('notes', id);
   }
   await tx.remove('activities', filled.activityId);
-  await keeperOf(type).change(tx, record, {
+  await getRepository(type).change(tx, record, {
     ...Object.fromEntries(filled.fields.map(field => [field, blanks[field]])),
     ...('noteCount' in record && {
       noteCount: record.noteCount - notes.length,
@@ -116,7 +116,7 @@ async function undoLastBatch(tx: WriteTx, importId: string): Promise<boolean> {
   for (const file of await tx.findMany('files', batch.waitingFileIds)) {
     if (file.uploadedBy && !file.candidateId) {
       await tx.remove('newResumes', file.id);
-      await forgetFile(tx, file);
+      await purgeFile(tx, file);
       undone += 1;
     }
   }

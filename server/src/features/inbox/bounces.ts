@@ -1,7 +1,7 @@
 import { distinct } from '@deskhand/core';
 import type { WriteTx } from '../../db/writeTx';
 import type { ReadMail } from '../../mail/reading/types';
-import { explainReply } from '../../mail/sending/plainWords';
+import { explainReply } from '../../mail/sending/smtpReplies';
 
 export async function unflagAddresses(
   tx: WriteTx,

@@ -9,7 +9,7 @@ import {
   resumeAttachment,
   serverForFile,
 } from '../../testing';
-import { forgetMailOf } from './forgetting';
+import { purgeRecordMail } from './purge';
 
 const server = await serverForFile();
 const from = 'ida@example.com';
@@ -99,7 +99,7 @@ test('hides the link to a deleted person, and restores it with the mail that cam
 describe("forgetting a person's mail", () => {
   const forget = ({ agency }, { id }) =>
     write(server.backend, { agencyId: agency.id, memberId: null }, tx =>
-      forgetMailOf(tx, id),
+      purgeRecordMail(tx, id),
     );
 
   test('leaves nothing of it, and does not store it again', async () => {

@@ -1,5 +1,5 @@
 import type { WriteTx } from '../../db/writeTx';
-import { eraseEmail } from '../inbox/forgetting';
+import { eraseEmail } from '../inbox/purge';
 import { refreshThreadsOf } from '../inbox/threads';
 
 /** Erases a candidate's interviews and every invitation email, since those contain the candidate's name. */

@@ -9,7 +9,7 @@ import type { WriteTx } from '../../db/writeTx';
 import { logActivity } from '../activity/log';
 import { getRecord } from '../records/lookup';
 import { listStages } from '../stages/service';
-import { jobs } from './keeper';
+import { jobs } from './repository';
 
 /** Each card keeps its stage, its age and its reason. Nobody enters a stage, so no mail is due. */
 async function copyUnplacedCards(

@@ -1,16 +1,15 @@
 import type { jobRoutes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
-import { withClientRestored } from '../clients/service';
 import { getRecord } from '../records/lookup';
 import { addCandidates } from './addCandidates';
 import { getBackgrounds } from './backgrounds';
 import { createJob } from './create';
-import { jobs } from './keeper';
+import { jobs } from './repository';
 import { countJobs, listJobs } from './queries';
 import { changeJobStatus } from './status';
 import { suggestCandidates } from './suggestions/service';
 
-export const jobHandlers: Handlers<typeof jobRoutes> = {
+export const jobHandlers: Handlers<Omit<typeof jobRoutes, 'restoreJob'>> = {
   listJobs: ({ db, query }) => listJobs(db, query),
   countJobs: ({ db, query }) => countJobs(db, query),
   createJob: ({ write, body }) => write(tx => createJob(tx, body)),
@@ -20,10 +19,6 @@ export const jobHandlers: Handlers<typeof jobRoutes> = {
       jobs.edit(tx, await getRecord(tx, 'job', params.id), body),
     ),
   deleteJob: ({ write, params }) => write(tx => jobs.delete(tx, params.id)),
-  restoreJob: ({ write, params }) =>
-    write(async tx =>
-      withClientRestored(tx, await jobs.restore(tx, params.id)),
-    ),
   changeJobStatus: ({ write, params, body }) =>
     write(async tx =>
       changeJobStatus(tx, await getRecord(tx, 'job', params.id), body.status),

@@ -2,9 +2,9 @@ import { nextStatuses, settleEdit, type JobStatus } from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { conflict } from '../../errors';
-import type { Edited } from '../records/recordKeeper';
+import type { Edited } from '../records/recordRepository';
 import { fireJobStatusChanged } from '../triggers/events';
-import { jobs } from './keeper';
+import { jobs } from './repository';
 
 const described: Record<JobStatus, string> = {
   draft: 'a draft',

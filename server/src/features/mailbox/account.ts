@@ -2,9 +2,9 @@ import { loginKey, type MailboxLogin } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
 import type { MailboxRow } from '../../db/tables/mailbox';
 import { notFound } from '../../errors';
-import { seal, unseal } from '../../secrets';
+import { seal, unseal } from '../../crypto/secrets';
 import type { Settings } from '../../settings';
-import { LostKeyError } from './trouble';
+import { LostKeyError } from './connectionErrors';
 
 export async function findMailbox(db: AgencyDb): Promise<MailboxRow | null> {
   const [mailbox = null] = await db.list('mailboxes');
@@ -36,7 +36,10 @@ export function findPassword(
   return unseal(settings, purpose, mailbox.sealedPassword);
 }
 
-export function passwordOf(settings: Settings, mailbox: MailboxRow): string {
+export function decryptPassword(
+  settings: Settings,
+  mailbox: MailboxRow,
+): string {
   const password = findPassword(settings, mailbox);
   if (password === undefined) {
     throw new LostKeyError();

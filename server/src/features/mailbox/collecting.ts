@@ -7,7 +7,7 @@ import type { MailboxRow } from '../../db/tables/mailbox';
 import { findMessage, searchUids } from '../../mail/imap/messages';
 import { limits } from '../../mail/reading/limits';
 import { receiveMail } from '../inbox/receiving';
-import { healthy } from './trouble';
+import { healthy } from './connectionErrors';
 
 export type Watch = {
   backend: Backend;

@@ -13,10 +13,19 @@ import {
   type Numbering,
 } from '../../mail/imap/connection';
 import type { Settings } from '../../settings';
-import { findMailbox, getMailbox, passwordOf, sealPassword } from './account';
+import {
+  findMailbox,
+  getMailbox,
+  decryptPassword,
+  sealPassword,
+} from './account';
 import { noLease } from './leases';
 import { endOf, reachBack } from './position';
-import { explain, healthAfter, healthy } from './trouble';
+import {
+  describeConnectionError,
+  getHealthAfterError,
+  healthy,
+} from './connectionErrors';
 
 /** Under the time that the app waits for an answer. */
 const signInMs = 12_000;
@@ -93,7 +102,7 @@ export async function prepareConnection(
       const folder = await trySignIn(settings, account);
       return saveAccount(settings, account, folder, olderDays);
     } catch (error) {
-      const { field, message } = explain(error);
+      const { field, message } = describeConnectionError(error);
       throw invalid(field, message, 'mailbox_refused');
     }
   }
@@ -110,7 +119,7 @@ export async function prepareConnection(
         address: config.address,
         ...reachBack(mailbox, now, olderDays),
       }))
-    : verifyLogin(() => passwordOf(settings, existing));
+    : verifyLogin(() => decryptPassword(settings, existing));
 }
 
 export async function prepareCheck(
@@ -119,10 +128,10 @@ export async function prepareCheck(
 ): Promise<Work<MailboxRow>> {
   const mailbox = await getMailbox(db);
   try {
-    const password = passwordOf(settings, mailbox);
+    const password = decryptPassword(settings, mailbox);
     await trySignIn(settings, { ...mailbox, password });
     return reviseMailbox(() => healthy);
   } catch (error) {
-    return reviseMailbox(() => healthAfter(error));
+    return reviseMailbox(() => getHealthAfterError(error));
   }
 }

@@ -5,10 +5,10 @@ import { AgencyDb } from '../../db/agencyDb';
 import { write } from '../../db/write';
 import { withFolder } from '../../mail/imap/connection';
 import { nextNews } from '../../mail/imap/messages';
-import { findMailbox, passwordOf } from './account';
+import { findMailbox, decryptPassword } from './account';
 import { collectMail, type Watch } from './collecting';
 import { endOf } from './position';
-import { healthAfter } from './trouble';
+import { getHealthAfterError } from './connectionErrors';
 
 /** Renews IDLE, serves servers without it, and retries what could not be stored. */
 const recheckMs = 2 * minuteMs;
@@ -56,7 +56,7 @@ async function follow(
   onCaughtUp: () => void,
 ): Promise<never> {
   const { backend, mailbox, save } = watch;
-  const password = passwordOf(backend.settings, mailbox);
+  const password = decryptPassword(backend.settings, mailbox);
   const account = { ...mailbox, password };
   return withFolder(backend.settings, account, signal, async (folder, imap) => {
     if (folder.uidValidity !== mailbox.uidValidity) {
@@ -88,7 +88,7 @@ export async function watchMailbox(
     let caughtUp = false;
     const health = await follow({ ...watch, interruptedUids }, signal, () => {
       caughtUp = true;
-    }).catch(healthAfter);
+    }).catch(getHealthAfterError);
     // Servers routinely drop idle connections, so only a failed reconnection counts as a failure.
     failureCount = caughtUp ? 0 : failureCount + 1;
     if (

@@ -4,7 +4,7 @@ import type { Unscoped } from '../../db/database';
 import type { MemberRow, SessionRow } from '../../db/tables/accounts';
 import type { WriteTx } from '../../db/writeTx';
 import { conflict, invalid } from '../../errors';
-import { randomCode } from '../../randomCode';
+import { randomCode } from '../../crypto/randomCode';
 
 export const inviteLifeDays = 7;
 

@@ -13,7 +13,7 @@ import type { NoteRow } from '../../db/tables/notes';
 import type { WriteTx } from '../../db/writeTx';
 import { refuseIfAny } from '../../errors';
 import { logActivity } from '../activity/log';
-import { candidates } from '../candidates/keeper';
+import { candidates } from '../candidates/repository';
 import { getRecord } from '../records/lookup';
 import { getNote } from './queries';
 import { alertMentioned, chooseAssignee } from './teammates';

@@ -6,7 +6,7 @@ import type { MemberRow } from '../../db/tables/accounts';
 import type { WriteTx } from '../../db/writeTx';
 import { scheduleTask } from '../../tasks/task';
 import { addEmail } from '../inbox/emails';
-import { eraseEmail } from '../inbox/forgetting';
+import { eraseEmail } from '../inbox/purge';
 import { addLink } from '../inbox/links';
 import type { PersonKey } from '../inbox/people';
 import { refreshThread } from '../inbox/threads';

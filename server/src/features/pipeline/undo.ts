@@ -8,7 +8,7 @@ import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { conflict } from '../../errors';
 import type { Result } from '../../http/handlers';
-import { jobs } from '../jobs/keeper';
+import { jobs } from '../jobs/repository';
 import { getRecord } from '../records/lookup';
 import { getStage } from '../stages/service';
 import { statusCause } from '../triggers/causes';

@@ -9,7 +9,9 @@ import { getStage, listStages } from './service';
 type StageRow = Rows['stages'];
 
 /** Only the original stage counts placements, so any further terminal one is a way out. */
-function meaningOf(isTerminal: boolean): Pick<StageRow, 'isTerminal' | 'kind'> {
+function findExplanation(
+  isTerminal: boolean,
+): Pick<StageRow, 'isTerminal' | 'kind'> {
   return { isTerminal, kind: isTerminal ? 'rejected' : 'active' };
 }
 
@@ -68,7 +70,7 @@ export async function createStage(
     name,
     order,
     isInterview: isInterview && !isTerminal,
-    ...meaningOf(isTerminal),
+    ...findExplanation(isTerminal),
   });
   return placeAmong(tx, stage, others, order);
 }
@@ -89,7 +91,7 @@ export async function updateStage(
   const stage = await tx.update('stages', before, {
     name,
     isInterview: isInterview && !isTerminal,
-    ...(changesKind && meaningOf(isTerminal)),
+    ...(changesKind && findExplanation(isTerminal)),
   });
   return placeAmong(tx, stage, others, order);
 }

@@ -1,6 +1,6 @@
 import type { syncRoutes } from '@deskhand/core';
 import type { Handlers, MemberContext, Result } from '../../http/handlers';
-import { showAgency } from '../agencies/show';
+import { serializeAgency } from '../agencies/serialize';
 import { currentCursor, readChanges } from './service';
 
 type ChangePage = Result<'getChanges'>;
@@ -15,7 +15,7 @@ async function readPage(
   const { agencyChanged, ...page } = await readChanges(viewer, since);
   const { db, services } = viewer;
   return agencyChanged
-    ? { ...page, agency: showAgency(services.settings, db.agency) }
+    ? { ...page, agency: serializeAgency(services.settings, db.agency) }
     : page;
 }
 

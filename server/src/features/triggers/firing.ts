@@ -7,7 +7,7 @@ import { getTemplate } from '../templates/service';
 import { agencyDay, countLeft, pausedSentence } from './dailyLimit';
 import { resumeTomorrow } from './resuming';
 import { logSkip } from './skips';
-import { personalise } from './wording';
+import { personalise } from './personalise';
 
 type Occasion = {
   cause: string;

@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { NodemailerError, SendMailOptions } from 'nodemailer';
 import type { Mailer } from '../mailer';
-import { explainReply, saysAddressIsUnknown } from './plainWords';
+import { explainReply, isUnknownAddressReply } from './smtpReplies';
 
 export type Setback = {
   /** Only a `passing` one is tried again by itself. After an `unsure` one, the message may have arrived. */
@@ -33,7 +33,7 @@ function setbackFrom(error: NodemailerError, written: boolean): Setback {
   if (responseCode < 500) {
     return { kind: 'passing', reason, address };
   }
-  const isUnknown = address && saysAddressIsUnknown(response);
+  const isUnknown = address && isUnknownAddressReply(response);
   return { kind: isUnknown ? 'unknownAddress' : 'lasting', reason, address };
 }
 

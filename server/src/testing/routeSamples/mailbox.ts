@@ -2,7 +2,10 @@ import type { MailboxLogin } from '@deskhand/core';
 import { write } from '../../db/write';
 import { noLease } from '../../features/mailbox/leases';
 import { endOf } from '../../features/mailbox/position';
-import { healthAfter, LostKeyError } from '../../features/mailbox/trouble';
+import {
+  getHealthAfterError,
+  LostKeyError,
+} from '../../features/mailbox/connectionErrors';
 import type { RouteSamples, SampleWorld } from '../samples';
 
 /** A mailbox whose password can't be read, so no value that a test swaps in is ever connected to. */
@@ -24,7 +27,7 @@ async function addMailbox({
     await tx.insert('mailboxes', {
       ...login,
       ...endOf({ uidValidity: '1', uidNext: 1 }, tx.now),
-      ...healthAfter(new LostKeyError()),
+      ...getHealthAfterError(new LostKeyError()),
       ...noLease,
       id: 'sample',
       folder: 'INBOX',

@@ -3,7 +3,7 @@ import type { Rows } from '../../../db/tables';
 import type { WriteTx } from '../../../db/writeTx';
 import type { ResumeDetails } from '../../../resumes';
 import { logActivity } from '../../activity/log';
-import { candidates } from '../../candidates/keeper';
+import { candidates } from '../../candidates/repository';
 import { keepResumeVersion } from '../../candidates/resumes';
 import type { FileRow } from '../../files/service';
 import { addEmail } from '../../inbox/emails';

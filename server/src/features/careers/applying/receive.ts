@@ -11,7 +11,10 @@ import {
 } from '@deskhand/core';
 import { write } from '../../../db/write';
 import type { PublicContext } from '../../../http/handlers';
-import { seeOther, type Shown } from '../../../http/publicPages';
+import {
+  createRedirect,
+  type PublicResponse,
+} from '../../../http/publicResponses';
 import type { Form } from '../../../http/transfers';
 import { detectResumeFormat } from '../../../resumes';
 import { scheduleTask } from '../../../tasks/task';
@@ -40,7 +43,7 @@ export async function receiveApplication(
   { backend, visitor }: PublicContext,
   site: Site,
   advert: Advert,
-): Promise<Shown> {
+): Promise<PublicResponse> {
   const { typed, file } = await visitor.readForm(maxResumeBytes);
   const checked = validate(applicantSchema, typed);
   const errors = {
@@ -74,5 +77,5 @@ export async function receiveApplication(
     }),
   );
   await discardUnlessSaved(backend, [stored], writing);
-  return seeOther(pathOf(site.urlTo('getThanksPage')));
+  return createRedirect(pathOf(site.urlTo('getThanksPage')));
 }

@@ -2,7 +2,7 @@ import { tz } from '@date-fns/tz';
 import type { Advert } from '@deskhand/core';
 import { format } from 'date-fns/format';
 import type { Site } from '../../feeds/site';
-import { joinPlace, payText } from '../../feeds/wording';
+import { joinPlace, payText } from '../../feeds/advertText';
 import { pathOf } from './render';
 import type { IconName } from './templates/layout';
 

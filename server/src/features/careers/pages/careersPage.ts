@@ -1,5 +1,5 @@
 import type { Advert, QueryOf } from '@deskhand/core';
-import type { Shown } from '../../../http/publicPages';
+import type { PublicResponse } from '../../../http/publicResponses';
 import { listAdverts } from '../../feeds/adverts';
 import type { Site } from '../../feeds/site';
 import { viewAdvert } from './advertView';
@@ -24,7 +24,7 @@ function matches(advert: Advert, q: string): boolean {
 export async function careersPage(
   site: Site,
   { q = '', embed }: QueryOf<'getFeed'>,
-): Promise<Shown> {
+): Promise<PublicResponse> {
   const all = await listAdverts(site, 'publishToWebsite');
   const found = all.filter(advert => matches(advert, q));
   const total = `${all.length} open ${all.length === 1 ? 'job' : 'jobs'}`;

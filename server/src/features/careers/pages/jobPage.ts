@@ -1,7 +1,7 @@
 import type { Advert, FieldErrors } from '@deskhand/core';
-import type { Shown } from '../../../http/publicPages';
+import type { PublicResponse } from '../../../http/publicResponses';
 import type { Site } from '../../feeds/site';
-import { descriptionHtml } from '../../feeds/wording';
+import { descriptionHtml } from '../../feeds/advertText';
 import { viewAdvert } from './advertView';
 import { jobPostingJson } from './jobPosting';
 import { renderPage } from './render';
@@ -16,7 +16,7 @@ export function jobPage(
   site: Site,
   advert: Advert,
   form: RefusedForm = { typed: {}, errors: {} },
-): Promise<Shown> {
+): Promise<PublicResponse> {
   const job = viewAdvert(site, advert);
   const facts = job.facts.concat(job.pay ? { icon: 'pay', text: job.pay } : []);
   const address = site.inboundAddress;

@@ -1,6 +1,6 @@
 import type { Advert } from '@deskhand/core';
 import type { Site } from '../../feeds/site';
-import { countryName, descriptionHtml } from '../../feeds/wording';
+import { countryName, descriptionHtml } from '../../feeds/advertText';
 
 const employmentTypes = {
   full_time: 'FULL_TIME',

@@ -1,6 +1,6 @@
 import type { ApiError } from '@deskhand/core';
 import { notFound } from '../../../errors';
-import type { Shown } from '../../../http/publicPages';
+import type { PublicResponse } from '../../../http/publicResponses';
 import { nothingHere, type Site } from '../../feeds/site';
 import { renderPage } from './render';
 import type { IconName } from './templates/layout';
@@ -9,11 +9,11 @@ async function notice(
   site: Site | undefined,
   status: number,
   content: { icon: IconName; title: string; detail: string },
-): Promise<Shown> {
+): Promise<PublicResponse> {
   return { ...(await renderPage('notice', site, content)), status };
 }
 
-export function thanksPage(site: Site): Promise<Shown> {
+export function thanksPage(site: Site): Promise<PublicResponse> {
   return notice(site, 200, {
     icon: 'check',
     title: 'Thank you for applying',
@@ -22,7 +22,10 @@ export function thanksPage(site: Site): Promise<Shown> {
 }
 
 /** Says nothing of the job, whose text is private again. One that was never public is simply not found. */
-export async function withdrawnPage(site: Site, jobId: string): Promise<Shown> {
+export async function withdrawnPage(
+  site: Site,
+  jobId: string,
+): Promise<PublicResponse> {
   if (!(await site.db.find('publications', jobId))) {
     throw notFound(nothingHere);
   }
@@ -36,7 +39,7 @@ export async function withdrawnPage(site: Site, jobId: string): Promise<Shown> {
 export function refusalPage(
   site: Site | undefined,
   { status, problem }: ApiError,
-): Promise<Shown> {
+): Promise<PublicResponse> {
   return notice(site, status, {
     icon: status === 404 ? 'pin' : 'clock',
     title: status === 404 ? 'Page not found' : 'Not sent yet',

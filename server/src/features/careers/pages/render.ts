@@ -1,6 +1,10 @@
 import { defaultFeedChoices } from '@deskhand/core';
 import type { Eta } from 'eta';
-import { mimes, show, type Shown } from '../../../http/publicPages';
+import {
+  mimes,
+  createPublicResponse,
+  type PublicResponse,
+} from '../../../http/publicResponses';
 import type { Site } from '../../feeds/site';
 import type { Scheme } from './palette';
 import { templates } from './templates';
@@ -42,7 +46,7 @@ export async function renderPage(
   template: 'careers' | 'job' | 'notice',
   site: Site | undefined,
   content: Content,
-): Promise<Shown> {
+): Promise<PublicResponse> {
   const { color } = site?.settings ?? defaultFeedChoices;
   const eta = await (engine ??= loadEngine());
   const html = eta.render(`@${template}`, {
@@ -50,5 +54,5 @@ export async function renderPage(
     agency: site && mastheadOf(site),
     themeCss: themeCss(color, content.embedded),
   });
-  return show(mimes.html, html);
+  return createPublicResponse(mimes.html, html);
 }

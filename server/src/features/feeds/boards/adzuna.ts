@@ -1,6 +1,6 @@
 import type { Advert } from '@deskhand/core';
 import type { Site } from '../site';
-import { descriptionHtml, joinPlace, payText } from '../wording';
+import { descriptionHtml, joinPlace, payText } from '../advertText';
 import type { XmlTree } from './xml';
 
 function payOf(advert: Advert): XmlTree {

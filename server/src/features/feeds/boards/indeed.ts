@@ -1,6 +1,6 @@
 import type { Advert } from '@deskhand/core';
 import type { Site } from '../site';
-import { descriptionHtml, payText } from '../wording';
+import { descriptionHtml, payText } from '../advertText';
 import type { XmlTree } from './xml';
 
 const jobTypes = {

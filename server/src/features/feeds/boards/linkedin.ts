@@ -1,6 +1,6 @@
 import type { Advert } from '@deskhand/core';
 import type { Site } from '../site';
-import { countryName, descriptionHtml, joinPlace } from '../wording';
+import { countryName, descriptionHtml, joinPlace } from '../advertText';
 import type { XmlTree } from './xml';
 
 const jobTypes = {

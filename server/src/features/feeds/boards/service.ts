@@ -2,9 +2,9 @@ import type { JobBoard } from '@deskhand/core';
 import type { Backend } from '../../../backend';
 import { minuteMs, timeAfter } from '../../../clock';
 import { write } from '../../../db/write';
-import type { Shown } from '../../../http/publicPages';
+import type { PublicResponse } from '../../../http/publicResponses';
 import { listAdverts } from '../adverts';
-import { readyMade } from '../readyMade';
+import { getCachedResponse } from '../responseCache';
 import { getSite, type Site } from '../site';
 import { adzunaFeed } from './adzuna';
 import { indeedFeed } from './indeed';
@@ -37,10 +37,10 @@ async function noteRead(
 export async function readBoardFeed(
   board: JobBoard,
   { backend, params }: { backend: Backend; params: { feedToken: string } },
-): Promise<Shown> {
+): Promise<PublicResponse> {
   const site = await getSite(backend, params);
   await noteRead(backend, site, board);
-  return readyMade(site, board, async () => {
+  return getCachedResponse(site, board, async () => {
     const isOn = site.settings[board];
     const adverts = isOn ? await listAdverts(site, 'postToBoards') : [];
     return showXml(formats[board](site, adverts));

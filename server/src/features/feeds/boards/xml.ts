@@ -1,5 +1,9 @@
 import type { XMLBuilder } from 'xmlbuilder2/lib/interfaces';
-import { mimes, show, type Shown } from '../../../http/publicPages';
+import {
+  mimes,
+  createPublicResponse,
+  type PublicResponse,
+} from '../../../http/publicResponses';
 
 /** A list repeats its element, and null leaves it out. */
 export type XmlTree = {
@@ -26,9 +30,9 @@ function addTree(parent: XMLBuilder, tree: XmlTree): void {
 }
 
 /** Boards want every value as CDATA. */
-export async function showXml(tree: XmlTree): Promise<Shown> {
+export async function showXml(tree: XmlTree): Promise<PublicResponse> {
   const { create } = await import('xmlbuilder2');
   const document = create({ encoding: 'UTF-8', invalidCharReplacement: ' ' });
   addTree(document, tree);
-  return show(mimes.xml, document.end());
+  return createPublicResponse(mimes.xml, document.end());
 }

@@ -1,10 +1,10 @@
 import { wordsCondition, type WordField } from '@deskhand/core';
-import type { Criterion, Wish } from '../../../db/search/weighing';
+import type { Criterion, Requirement } from '../../../db/search/scoring';
 import { roleWords } from '../../../resumes/words/roles';
-import type { Brief } from './brief';
+import type { JobRequirements } from './jobRequirements';
 import { wordingsOf } from './words';
 
-/** Where to look, and the share of a wish's points that finding it there earns. */
+/** Where to look, and the share of a requirement's points that finding it there earns. */
 type Source = { fields: WordField[]; share: number };
 
 /** Nearly half of the skills, or most of the title's subject, or some of each. */
@@ -16,10 +16,10 @@ const profile: Source = { fields: ['skills', 'tags', 'title'], share: 1 };
 const skillsInstead: Source = { fields: ['skills'], share: 0.5 };
 const resumeInstead: Source = { fields: ['longText'], share: 0.6 };
 
-function wishFor(label: string, ...sources: Source[]): Wish {
+function createRequirement(label: string, ...sources: Source[]): Requirement {
   return {
     label,
-    ways: sources.map(({ fields, share }) => ({
+    alternatives: sources.map(({ fields, share }) => ({
       share,
       condition: {
         kind: 'or',
@@ -32,16 +32,16 @@ function wishFor(label: string, ...sources: Source[]): Wish {
 }
 
 /** "Go", "R" and "C" stand in resumes for too many other things. */
-function wishForSkill(skill: string): Wish {
+function createSkillRequirement(skill: string): Requirement {
   return /^\p{L}{1,2}$/u.test(skill)
-    ? wishFor(skill, profile)
-    : wishFor(skill, profile, resumeInstead);
+    ? createRequirement(skill, profile)
+    : createRequirement(skill, profile, resumeInstead);
 }
 
 /** The trade outweighs what narrows it, so a Head Chef is offered for a Sous Chef. */
-function wishForSubject(word: string): Wish {
+function createSubjectRequirement(word: string): Requirement {
   return {
-    ...wishFor(word, title, skillsInstead),
+    ...createRequirement(word, title, skillsInstead),
     weight: roleWords.has(word) ? 4 : 1,
   };
 }
@@ -53,31 +53,35 @@ export function criteriaFor({
   roles,
   levels,
   places,
-}: Brief): (Criterion & { name: keyof Brief })[] {
+}: JobRequirements): (Criterion & { name: keyof JobRequirements })[] {
   return [
-    { name: 'skills', points: 40, wishes: skills.map(wishForSkill) },
+    {
+      name: 'skills',
+      points: 40,
+      requirements: skills.map(createSkillRequirement),
+    },
     {
       name: 'subjects',
       points: 32,
-      wishes: subjects.map(wishForSubject),
+      requirements: subjects.map(createSubjectRequirement),
     },
     {
       name: 'roles',
       points: 14,
       isBonus: true,
-      wishes: roles.map(word => wishFor(word, title)),
+      requirements: roles.map(word => createRequirement(word, title)),
     },
     {
       name: 'places',
       points: 10,
       isBonus: true,
-      wishes: places.map(place => wishFor(place, location)),
+      requirements: places.map(place => createRequirement(place, location)),
     },
     {
       name: 'levels',
       points: 4,
       isBonus: true,
-      wishes: levels.map(word => wishFor(word, title)),
+      requirements: levels.map(word => createRequirement(word, title)),
     },
   ];
 }

@@ -1,23 +1,29 @@
 import type { Suggestion } from '@deskhand/core';
 import type { AgencyDb } from '../../../db/agencyDb';
 import { readOffThread } from '../../../db/search/readerPool';
-import { weighCandidates, type MetWish } from '../../../db/search/weighing';
+import {
+  scoreCandidates,
+  type MetRequirement,
+} from '../../../db/search/scoring';
 import type { Result } from '../../../http/handlers';
 import { getRecord } from '../../records/lookup';
-import { readBrief, type Brief } from './brief';
+import { parseJobRequirements, type JobRequirements } from './jobRequirements';
 import { criteriaFor, pointsToQualify } from './criteria';
 
 const maxSuggestions = 30;
 
-function explain(brief: Brief, met: MetWish[]): Omit<Suggestion, 'candidate'> {
-  const labels = (name: keyof Brief, inFull = true): string[] =>
+function explain(
+  jobRequirements: JobRequirements,
+  met: MetRequirement[],
+): Omit<Suggestion, 'candidate'> {
+  const labels = (name: keyof JobRequirements, inFull = true): string[] =>
     met
       .filter(wish => wish.criterion === name && (wish.share === 1) === inFull)
       .map(wish => wish.label);
   const subjectCount = labels('subjects').length;
   const hasWholeTitle =
     subjectCount + labels('roles').length ===
-    brief.subjects.length + brief.roles.length;
+    jobRequirements.subjects.length + jobRequirements.roles.length;
   const likeness = hasWholeTitle ? 'same' : 'similar';
   return {
     title: subjectCount > 0 ? likeness : null,
@@ -32,15 +38,17 @@ export async function suggestCandidates(
   db: AgencyDb,
   jobId: string,
 ): Promise<Result<'suggestCandidates'>> {
-  const brief = readBrief(await getRecord(db, 'job', jobId));
+  const jobRequirements = parseJobRequirements(
+    await getRecord(db, 'job', jobId),
+  );
   const cards = await db
     .selectFrom('applications')
     .select('candidateId')
     .where('jobId', '=', jobId)
     .execute();
   const inJob = new Set(cards.map(card => card.candidateId));
-  const ranked = await readOffThread(db, 'weighed', weighCandidates, {
-    criteria: criteriaFor(brief),
+  const ranked = await readOffThread(db, 'weighed', scoreCandidates, {
+    criteria: criteriaFor(jobRequirements),
     pointsToQualify,
     // With room for those who are left out below.
     limit: inJob.size + 4 * maxSuggestions,
@@ -51,8 +59,8 @@ export async function suggestCandidates(
     const candidate =
       items.length < maxSuggestions && (await db.find('candidates', id));
     if (candidate && !candidate.doNotContact) {
-      items.push({ candidate, ...explain(brief, met) });
+      items.push({ candidate, ...explain(jobRequirements, met) });
     }
   }
-  return { items, wantedSkills: brief.skills };
+  return { items, wantedSkills: jobRequirements.skills };
 }
