@@ -39,6 +39,12 @@ describe('cleaning', () => {
 });
 
 // prettier-ignore
+describe('scripts without spaces', () => {
+  record({ location: '東京都渋谷区' }, { finds: ['東京', '渋谷', '東京都渋谷区'], misses: ['東区', 'NOT 渋谷'] });
+  record({ longText: '五年Java开发经验，熟悉C++和シニアエンジニア' }, { finds: ['java', '开发', 'c++', 'エンジニア'], misses: ['发开', '"c"'] });
+});
+
+// prettier-ignore
 describe('operators', () => {
   record({ skills: ['Audit', 'Tax'] }, {
     finds: ['audit tax', 'audit & tax', 'audit&&tax', 'audit&tax', '+audit +tax', 'vat|tax', 'vat || tax', 'vat, tax', 'vat AND/OR tax',

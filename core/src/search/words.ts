@@ -8,13 +8,17 @@ const MAX_JOINED_WORDS = 3;
 export const WORD_CHARACTER = '[\\p{L}\\p{N}\\p{M}]';
 /** R&D and FP&A. */
 export const AMPERSAND_WORD = `\\p{L}{1,2}(?:&\\p{L}{1,2}(?!${WORD_CHARACTER}|[+#]))+`;
+/** Kana and Han characters. These scripts have no spaces, so each character is a token and a word matches as a phrase. */
+const CJK_CHARACTER =
+  '[\\u3041-\\u3096\\u30a1-\\u30fa\\u30fc\\u3400-\\u4dbf\\u4e00-\\u9fff]';
 
 const WORD = new RegExp(
   [
+    `${CJK_CHARACTER}\\p{M}*`,
     '\\.net(?!\\p{L})',
     '\\p{L}[+#]+',
     AMPERSAND_WORD,
-    `${WORD_CHARACTER}+`,
+    `(?:(?!${CJK_CHARACTER})${WORD_CHARACTER})+`,
     '&+',
   ].join('|'),
   'gu',

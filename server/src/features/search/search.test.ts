@@ -215,3 +215,10 @@ test.each([
   ).attempt('search', { query });
   expect([status, body.error.message]).toEqual([422, message]);
 });
+
+test('finds a word inside Japanese text', async () => {
+  const maya = await foundAgency(server);
+  await addCandidate(maya, named('Taro', { location: '東京都渋谷区' }));
+  await addCandidate(maya, named('Hana', { location: '京都市東山区' }));
+  expect(await names(maya, { q: '東京' })).toEqual(['Taro']);
+});
