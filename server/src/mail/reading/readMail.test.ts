@@ -87,6 +87,23 @@ describe('text', () => {
     expect(message.bodyText).toBe('Zoë’s résumé');
   });
 
+  test.each([
+    ['quoted-printable', 'r=E9sum=E9'],
+    ['quoted-printable', 'r=C3=A9sum=C3=A9'],
+    ['base64', 'culzdW3p'],
+  ])('decodes the %s body %s without a charset', async (encoding, body) => {
+    const content = part([`Content-Transfer-Encoding: ${encoding}`], body);
+    expect(await textOf(content)).toBe('résumé');
+  });
+
+  test('decodes raw Windows-1252 headers', async () => {
+    const headers = { From: 'Zoë <zoe@example.com>', Subject: 'Résumé' };
+    const { message } = await read(
+      Buffer.from(mail(undefined, headers), 'latin1'),
+    );
+    expect(message).toMatchObject({ fromName: 'Zoë', subject: 'Résumé' });
+  });
+
   test('keeps a message that has nothing but a body', async () => {
     const { message } = await read(part(['To: jobs@example.com'], 'Call me'));
     expect(message).toMatchObject({ from: '', bodyText: 'Call me' });
