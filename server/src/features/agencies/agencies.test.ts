@@ -35,3 +35,8 @@ test('every country, time zone and currency on offer is accepted, and a made-up 
   const body = { timeZone: 'Europe/Atlantis' };
   expect((await maya.attempt('updateAgency', { body })).status).toBe(422);
 });
+
+test('transliterates the name in the inbound address', async () => {
+  const { agency } = await foundAgency(server, { name: 'Sørensen Straße' });
+  expect(agency.inboundAddress).toMatch(/^sorensen-strasse-/);
+});

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, type BodyOf } from '@deskhand/core';
+import { ApiError, cleanText, type BodyOf } from '@deskhand/core';
 import countryToCurrency from 'country-to-currency';
 import type { Backend } from '../../backend';
 import { AgencyDb } from '../../db/agencyDb';
@@ -81,11 +81,8 @@ function admit(
 }
 
 /** Recognisable by the agency's name, and unguessable by its ending. */
-function inboundNameFor(agencyName: string): string {
-  const words = agencyName
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase()
+function createInboundName(agencyName: string): string {
+  const words = cleanText(agencyName)
     .slice(0, 24)
     .match(/[a-z\d]+/g);
   return [...(words ?? ['desk']), randomCode(10).toLowerCase()].join('-');
@@ -109,7 +106,7 @@ async function insertAgency(
       id,
       number: (last ?? 0) + 1,
       name: fields.name,
-      inboundName: inboundNameFor(fields.name),
+      inboundName: createInboundName(fields.name),
       feedToken: newFeedToken(),
       country: fields.country ?? null,
       timeZone: fields.timeZone ?? 'UTC',
