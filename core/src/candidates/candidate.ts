@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  clearableText,
   dayField,
   emailField,
   idField,
@@ -90,12 +91,14 @@ export type Candidate = z.infer<typeof candidateSchema>;
 const word = line(candidateLimits.skillLength);
 export const skillsField = textList(word, candidateLimits.skills);
 
-const withoutBlanks = <Entry extends object>(entries: Entry[]): Entry[] =>
-  entries.filter(entry => Object.values(entry).some(Boolean));
+const removeBlankEntries = <Entry extends object>(
+  entries: Entry[] | null,
+): Entry[] =>
+  (entries ?? []).filter(entry => Object.values(entry).some(Boolean));
 
 const candidateFieldsSchema = z.object({
-  firstName: line(),
-  lastName: line(),
+  firstName: clearableText(line()),
+  lastName: clearableText(line()),
   email: orBlank(emailField),
   phone: orBlank(phoneField),
   title: orBlank(line()),
@@ -109,11 +112,13 @@ const candidateFieldsSchema = z.object({
   employments: z
     .array(employmentSchema)
     .max(candidateLimits.employments)
-    .transform(withoutBlanks),
+    .nullable()
+    .transform(removeBlankEntries),
   education: z
     .array(educationSchema)
     .max(candidateLimits.education)
-    .transform(withoutBlanks),
+    .nullable()
+    .transform(removeBlankEntries),
   languages: textList(word, candidateLimits.languages),
   payNow: orBlank(line()),
   payWanted: orBlank(line()),

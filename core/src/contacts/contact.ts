@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { clientField } from '../clients/client';
 import {
+  clearableText,
   distinct,
   emailField,
   idField,
@@ -33,8 +34,8 @@ export type Contact = z.infer<typeof contactSchema>;
 export const contactIdsField = z.array(idField()).max(20).overwrite(distinct);
 
 const contactFieldsSchema = z.object({
-  firstName: line(),
-  lastName: line(),
+  firstName: clearableText(line()),
+  lastName: clearableText(line()),
   email: orBlank(emailField),
   phone: orBlank(phoneField),
   position: orBlank(line()),

@@ -4,6 +4,7 @@ import type { FieldErrors } from '../api/errors';
 import { skillsField } from '../candidates/candidate';
 import { clientField } from '../clients/client';
 import {
+  clearableText,
   currencyField,
   idField,
   line,
@@ -67,18 +68,18 @@ const essentials = {
 };
 
 const jobTermsSchema = z.object({
-  location: line(),
+  location: clearableText(line()),
   workplace: z.enum(workplaces),
-  city: line(),
-  region: line(),
-  postcode: line(20),
+  city: clearableText(line()),
+  region: clearableText(line()),
+  postcode: clearableText(line(20)),
   country: orBlank(countryField),
   employmentType: z.enum(employmentTypes),
   salaryMin: salary,
   salaryMax: salary,
   salaryPeriod: z.enum(salaryPeriods),
   currency: currencyField,
-  description: paragraphs(20_000),
+  description: clearableText(paragraphs(20_000)),
   skills: skillsField,
   openings: z.number().int().min(1).max(maxOpenings),
   publishToWebsite: z.boolean(),

@@ -42,6 +42,11 @@ export function orBlank(text: Text): OptionalText {
     .pipe(text.nullable());
 }
 
+/** For a field that is stored as `''` when empty: `null` clears it. */
+export function clearableText(text: Text): z.ZodType<string, string | null> {
+  return text.nullable().transform(value => value ?? '');
+}
+
 /** Without blanks, and without repeats in another letter case. */
 export function distinct(values: readonly string[]): string[] {
   const seen = new Set(['']);
@@ -54,8 +59,12 @@ export function distinct(values: readonly string[]): string[] {
 export function textList(
   item: Text,
   maxEntries: number,
-): z.ZodType<string[], string[]> {
-  return z.array(item).max(maxEntries).transform(distinct);
+): z.ZodType<string[], string[] | null> {
+  return z
+    .array(item)
+    .max(maxEntries)
+    .nullable()
+    .transform(values => distinct(values ?? []));
 }
 
 // Letters of any script are fine; what could end an address in a mail header is not.

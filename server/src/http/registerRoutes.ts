@@ -36,13 +36,18 @@ function contextFor(
     : memberContext(backend, request, route, caller);
 }
 
+/** Ids are stored in lower case (see `idField`), but some platforms print UUIDs in upper case. */
+function normalizeParams(params: { id?: string }): object {
+  return params.id ? { ...params, id: params.id.toLowerCase() } : params;
+}
+
 export function registerRoutes(app: FastifyInstance, backend: Backend): void {
   const visitorOf = receiveVisitors(app);
 
   for (const name of Object.keys(routes) as RouteName[]) {
     const route: Route = routes[name];
     const handle = handlers[name] as (context: object) => Promise<unknown>;
-    app.route({
+    app.route<{ Params: { id?: string } }>({
       method: route.method,
       url: route.path,
       schema: schemaOf(route),
@@ -53,7 +58,7 @@ export function registerRoutes(app: FastifyInstance, backend: Backend): void {
         }
         const { params, query, body, caller } = request;
         const answer = await handle({
-          params,
+          params: normalizeParams(params),
           query,
           body,
           ...(caller

@@ -71,3 +71,21 @@ test('completes skills and tags from those in use, the commonest first', async (
   await user.call('restoreCandidate', { params: second });
   expect(await complete('tags')).toEqual(['June']);
 });
+
+test('finds a candidate by the upper-case id that created it', async () => {
+  const id = crypto.randomUUID().toUpperCase();
+  const candidate = await addCandidate(maya, { id });
+  expect(await maya.call('getCandidate', { params: { id } })).toMatchObject({
+    id: candidate.id,
+  });
+});
+
+test('clears a name or a list that is patched with null', async () => {
+  const params = await addCandidate(maya, { skills: ['Java'] });
+  const body = { lastName: null, skills: null, employments: null };
+  expect(await maya.call('updateCandidate', { params, body })).toMatchObject({
+    lastName: '',
+    skills: [],
+    employments: [],
+  });
+});
