@@ -9,6 +9,13 @@ const forbidImports = (files, patterns, paths = []) => ({
   rules: { 'no-restricted-imports': ['error', { patterns, paths }] },
 });
 
+const outsideApp = ['node:*', '**/server/**', '**/dev/**'];
+const nativeAlert = {
+  name: 'react-native',
+  importNames: ['Alert'],
+  message: 'Alert does nothing in browsers. Use Dialog.',
+};
+
 const missingOnHermes = 'Hermes does not have this.';
 
 export default [
@@ -60,16 +67,13 @@ export default [
       },
     ],
   ),
+  forbidImports(['app/src/**'], outsideApp, [nativeAlert]),
   forbidImports(
-    ['app/src/**'],
-    ['node:*', '**/server/**', '**/dev/**'],
     [
-      {
-        name: 'react-native',
-        importNames: ['Alert'],
-        message: 'Alert does nothing in browsers. Use Dialog.',
-      },
+      'app/src/{api,components,context,format,hooks,i18n,redux,services,theme}/**',
     ],
+    [...outsideApp, '**/screens/**'],
+    [nativeAlert],
   ),
   {
     files: ['core/src/**', 'app/src/**'],

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import {
+  addFromSearch,
   expectText,
   fill,
   productForFile,
@@ -19,16 +20,6 @@ const {
 const cardIn = (page, stage, name) =>
   page.getByRole('group', { name: stage }).getByRole('button', { name });
 
-async function addFromSearch(page, kind, fields) {
-  await tap(page, 'Add');
-  await tap(page, new RegExp(`^${kind}\\b`));
-  for (const [label, text] of Object.entries(fields)) {
-    await fill(page, label, text);
-  }
-  await tap(page, `Save ${kind.toLowerCase()}`);
-  await tap(page, 'Back');
-}
-
 test('a new user goes from sign-in to a move that a second device sees and a restart keeps', async () => {
   const settings = {
     DATA_DIR: mkdtempSync(join(tmpdir(), 'deskhand-')),
@@ -39,22 +30,25 @@ test('a new user goes from sign-in to a move that a second device sees and a res
     await server.stop();
     rmSync(settings.DATA_DIR, { recursive: true });
   });
-  const door = { url: server.url, mailbox };
+  const signInTarget = { url: server.url, mailbox };
 
   const phone = await openPhone();
-  await signInOnScreen(phone, door, 'maya@example.com');
+  await signInOnScreen(phone, signInTarget, 'maya@example.com');
   await fill(phone, 'Your name', 'Maya Okafor');
   await fill(phone, 'Agency name', 'North Staffing');
   await tap(phone, 'Create agency');
   await addFromSearch(phone, 'Client', { Name: 'Larkfield Pay' });
+  await tap(phone, 'Back');
   await addFromSearch(phone, 'Candidate', {
     'First name': 'Amara',
     Email: 'amara@example.com',
   });
+  await tap(phone, 'Back');
   await addFromSearch(phone, 'Candidate', {
     'First name': 'Jonas',
     Phone: '07700 900123',
   });
+  await tap(phone, 'Back');
 
   await tap(phone, 'Jobs', 'tab');
   await tap(phone, 'Add job');
@@ -76,7 +70,7 @@ test('a new user goes from sign-in to a move that a second device sees and a res
   await tap(phone, /^Java Developer/);
 
   const tablet = await openPhone();
-  await signInOnScreen(tablet, door, 'maya@example.com', 'jobs');
+  await signInOnScreen(tablet, signInTarget, 'maya@example.com', 'jobs');
   await tap(tablet, /^Java Developer/);
   await cardIn(tablet, 'Applied', 'Amara').waitFor();
 
@@ -101,7 +95,7 @@ test('a new user goes from sign-in to a move that a second device sees and a res
     PORT: new URL(server.url).port,
   });
   const laptop = await openPhone();
-  await signInOnScreen(laptop, door, 'maya@example.com', 'jobs');
+  await signInOnScreen(laptop, signInTarget, 'maya@example.com', 'jobs');
   await tap(laptop, /^Java Developer/);
   await cardIn(laptop, 'Interview', 'Amara').waitFor({ state: 'attached' });
   await cardIn(laptop, 'Applied', 'Jonas').waitFor();

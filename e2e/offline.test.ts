@@ -2,6 +2,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import {
   addCandidate,
   addCard,
+  addFromSearch,
   addMail,
   addOpenJob,
   addRecruiter,
@@ -48,15 +49,6 @@ async function writeNote(page, text) {
   await expect
     .poll(() => page.getByRole('textbox', { name: 'Note' }).inputValue())
     .toBe('');
-}
-
-async function addFromSearch(page, kind, fields) {
-  await tap(page, 'Add');
-  await tap(page, new RegExp(`^${kind}\\b`));
-  for (const [label, text] of Object.entries(fields)) {
-    await fill(page, label, text);
-  }
-  await tap(page, `Save ${kind.toLowerCase()}`);
 }
 
 async function listNoteBodies(user, recordId) {

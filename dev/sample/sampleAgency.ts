@@ -1,5 +1,10 @@
 import { type Candidate, type Job, type Stage } from '@deskhand/core';
-import { addRecruiter, foundAgency, type Door, type User } from '../support';
+import {
+  addRecruiter,
+  foundAgency,
+  type SignInTarget,
+  type User,
+} from '../support';
 import { getAgeHeaders } from './ageHeaders';
 import { candidateNames, testLogins } from './people';
 import { pick, buildResume, buildSampleCandidate } from './sampleCandidate';
@@ -98,7 +103,7 @@ async function addApplication(
 
 /** Builds North Staffing through the API, as its team would have. */
 export async function addSampleAgency(
-  server: Door & { inboundPort: number },
+  server: SignInTarget & { inboundPort: number },
 ): Promise<SampleAgency> {
   const [founder, ...recruiters] = testLogins;
   const manager = await foundAgency(server, {

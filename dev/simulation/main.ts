@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import { startStandIn } from '../standIn/standIn';
-import { fateOf } from './promises';
+import { getOutcome } from './invariants';
 import { simulate } from './simulate';
 
 const { values } = parseArgs({
@@ -22,7 +22,9 @@ const tally = {
 for (let run = 0; run < Number(values.seeds); run += 1) {
   const seed = Number(values.from) + run;
   try {
-    (await simulate(server, seed)).forEach(deed => (tally[fateOf(deed)] += 1));
+    (await simulate(server, seed)).forEach(
+      action => (tally[getOutcome(action)] += 1),
+    );
     tally.passed += 1;
     process.stdout.write('.');
   } catch (error) {
@@ -33,6 +35,6 @@ for (let run = 0; run < Number(values.seeds); run += 1) {
 await server.stop();
 console.log(`\n${tally.passed} seeds passed and ${tally.failed} failed.`);
 console.log(
-  `Saved changes: ${tally.applied} applied, ${tally.overwritten} shown as overwritten, ${tally.refused} shown as refused or waiting behind a refusal.`,
+  `SavedAction changes: ${tally.applied} applied, ${tally.overwritten} shown as overwritten, ${tally.refused} shown as refused or waiting behind a refusal.`,
 );
 process.exitCode = tally.failed > 0 ? 1 : 0;

@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { writeHeaders } from '@deskhand/core';
 import { UnreachableError } from '../../app/src/api/answers';
 import type { Api } from '../../app/src/api/createApi';
-import type { Dice } from './dice';
+import type { Random } from './random';
 
 export const signals = ['good', 'patchy', 'none'] as const;
 
@@ -15,10 +15,10 @@ export class Network {
   writesUnderWay = 0;
   /** What the server answered to each command that it took, whether or not the phone heard. */
   readonly taken = new Map<string, unknown>();
-  readonly #dice: Dice;
+  readonly #random: Random;
 
-  constructor(dice: Dice) {
-    this.#dice = dice;
+  constructor(random: Random) {
+    this.#random = random;
   }
 
   carry(api: Api): Api {
@@ -43,7 +43,7 @@ export class Network {
   }
 
   #falters(): boolean {
-    return this.signal === 'patchy' && this.#dice.chance(lossShare);
+    return this.signal === 'patchy' && this.#random.chance(lossShare);
   }
 
   #mayLose(): void {

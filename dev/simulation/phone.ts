@@ -9,12 +9,17 @@ import {
   openSyncEngine,
   type SyncEngine,
 } from '../../app/src/services/sync/syncEngine';
-import { signIn, type ApiClient, type Door, type User } from '../support';
-import { createDice } from './dice';
+import {
+  signIn,
+  type ApiClient,
+  type SignInTarget,
+  type User,
+} from '../support';
+import { createRandom } from './random';
 import { MemoryStorage } from './memoryStorage';
 import { Network } from './network';
 
-type Server = Door & { clock: { now(): Date } };
+type Server = SignInTarget & { clock: { now(): Date } };
 
 export async function until(
   isMet: () => boolean | Promise<boolean>,
@@ -41,10 +46,10 @@ export class Phone {
   readonly metTwin = new Set<string>();
   readonly #server: Server;
 
-  constructor(server: Server, user: User, dice = createDice(0)) {
+  constructor(server: Server, user: User, random = createRandom(0)) {
     this.#server = server;
     this.user = this.client = user;
-    this.network = new Network(dice);
+    this.network = new Network(random);
   }
 
   get state(): RootState {

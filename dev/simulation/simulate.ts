@@ -1,5 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { recordViewed } from '../../app/src/redux/slice/cacheSlice';
+import { minuteMs } from '../../server/src/clock';
 import {
   addCard,
   addOpenJob,
@@ -7,14 +8,13 @@ import {
   foundAgency,
   type TestServer,
 } from '../support';
-import { chooseDeed } from './deeds';
-import { createDice, type Dice } from './dice';
+import { chooseAction } from './userActions';
+import { createRandom, type Random } from './random';
 import { signals } from './network';
 import { Phone, until } from './phone';
-import { checkPromises, type Saved } from './promises';
+import { checkInvariants, type SavedAction } from './invariants';
 
 const steps = 45;
-const minuteMs = 60_000;
 const clockErrorsMs = [0, -7, 60, -1_440, 525_600].map(
   minutes => minutes * minuteMs,
 );
@@ -31,16 +31,16 @@ async function staffAgency(server: TestServer, seed: number): Promise<Phone[]> {
   );
   return Promise.all(
     [manager, ...recruiters].map(async (user, index) => {
-      const dice = createDice(-(seed * 3 + index));
-      const phone = new Phone(server, user, dice);
-      phone.clockErrorMs = dice.pick(clockErrorsMs) ?? 0;
+      const random = createRandom(-(seed * 3 + index));
+      const phone = new Phone(server, user, random);
+      phone.clockErrorMs = random.pick(clockErrorsMs) ?? 0;
       await phone.start();
       await phone.syncEngine.call('getCandidate', { params: { id } });
       await phone.syncEngine.call('listCandidateApplications', {
         params: { id },
       });
       phone.syncEngine.store.dispatch(recordViewed({ type: 'candidate', id }));
-      phone.network.signal = dice.pick(signals) ?? 'good';
+      phone.network.signal = random.pick(signals) ?? 'good';
       return phone;
     }),
   );
@@ -63,12 +63,12 @@ async function passAMinute(server: TestServer, phones: Phone[]): Promise<void> {
   });
 }
 
-async function mistreat(phone: Phone, dice: Dice): Promise<void> {
-  if (dice.chance(0.2)) {
-    phone.network.signal = dice.pick(signals) ?? 'good';
+async function mistreat(phone: Phone, random: Random): Promise<void> {
+  if (random.chance(0.2)) {
+    phone.network.signal = random.pick(signals) ?? 'good';
   }
-  phone.storage.failing = dice.chance(0.07) ? 'writes' : undefined;
-  if (dice.chance(0.08)) {
+  phone.storage.failing = random.chance(0.07) ? 'writes' : undefined;
+  if (random.chance(0.08)) {
     await phone.restart();
   }
 }
@@ -77,31 +77,34 @@ async function work(
   server: TestServer,
   phones: Phone[],
   seed: number,
-): Promise<Saved[]> {
-  const dice = createDice(seed);
-  const saved: Saved[] = [];
+): Promise<SavedAction[]> {
+  const random = createRandom(seed);
+  const saved: SavedAction[] = [];
   for (let step = 0; step < steps; step += 1) {
-    const phone = dice.pick(phones) as Phone;
-    await (step === seed % steps ? phone.loseSession() : mistreat(phone, dice));
-    const deed = chooseDeed(phone.view, dice, `seed${seed}step${step}`);
-    if (deed?.route === 'updateCandidate') {
+    const phone = random.pick(phones) as Phone;
+    await (step === seed % steps
+      ? phone.loseSession()
+      : mistreat(phone, random));
+    const action = chooseAction(phone.view, random, `seed${seed}step${step}`);
+    if (action?.route === 'updateCandidate') {
       await passAMinute(server, phones);
     }
     const stored =
-      deed && (await phone.syncEngine.outbox.queue(deed.route, deed.request));
-    if (deed && stored?.status === 'queued') {
-      saved.push({ ...deed, key: stored.key, phone });
+      action &&
+      (await phone.syncEngine.outbox.queue(action.route, action.request));
+    if (action && stored?.status === 'queued') {
+      saved.push({ ...action, key: stored.key, phone });
     }
-    await pause(dice.pick([0, 0, 2, 6]));
+    await pause(random.pick([0, 0, 2, 6]));
   }
   return saved;
 }
 
-/** Three phones work in a new agency while everything fails around them. Rejects if a promise was broken. */
+/** Three phones work in a new agency while everything fails around them. Rejects if an invariant is violated. */
 export async function simulate(
   server: TestServer,
   seed: number,
-): Promise<Saved[]> {
+): Promise<SavedAction[]> {
   const phones = await staffAgency(server, seed);
   try {
     const saved = await work(server, phones, seed);
@@ -109,7 +112,7 @@ export async function simulate(
     await passAMinute(server, phones);
     await server.tasks.settle();
     await Promise.all(phones.map(phone => phone.catchUp()));
-    await checkPromises(server, phones, saved);
+    await checkInvariants(server, phones, saved);
     return saved;
   } finally {
     await Promise.all(phones.map(phone => phone.syncEngine.close('nothing')));

@@ -3,7 +3,7 @@ import type { Membership } from '@deskhand/core';
 import { ApiClient } from './apiClient';
 
 /** A server, and a way to read the codes that it mails. */
-export type Door = {
+export type SignInTarget = {
   url: string;
   mailbox: { takeCode(address: string): Promise<string> };
 };
@@ -22,7 +22,7 @@ export const freshEmail = (): string =>
   `${randomUUID().slice(0, 8)}@example.com`;
 
 export async function signIn(
-  { url, mailbox }: Door,
+  { url, mailbox }: SignInTarget,
   email = freshEmail(),
 ): Promise<ApiClient> {
   const visitor = new ApiClient(url);
@@ -35,10 +35,10 @@ export async function signIn(
 }
 
 export async function foundAgency(
-  door: Door,
+  signInTarget: SignInTarget,
   { email, ...fields }: Founder = {},
 ): Promise<User> {
-  const client = await signIn(door, email);
+  const client = await signIn(signInTarget, email);
   const body = {
     name: 'North Staffing',
     memberName: 'Maya Okafor',
@@ -50,7 +50,7 @@ export async function foundAgency(
 }
 
 export async function addRecruiter(
-  door: Door,
+  signInTarget: SignInTarget,
   manager: User,
   memberName = 'Tom Lindqvist',
   email = freshEmail(),
@@ -58,7 +58,7 @@ export async function addRecruiter(
   const { inviteCode } = await manager.call('inviteMember', {
     body: { email },
   });
-  const client = await signIn(door, email);
+  const client = await signIn(signInTarget, email);
   return Object.assign(
     client,
     await client.call('joinAgency', {

@@ -6,7 +6,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from 'playwright-core';
-import type { Door } from './accounts';
+import type { SignInTarget } from './accounts';
 
 function findChromium(): string | undefined {
   const folders = (process.env.PATH ?? '').split(delimiter);
@@ -44,7 +44,7 @@ export async function newPhone(
 /** Signs in as a person would, starting from a path such as `jobs/job/ID`. */
 export async function signInOnScreen(
   page: Page,
-  { url, mailbox }: Door,
+  { url, mailbox }: SignInTarget,
   email: string,
   path = '',
 ): Promise<void> {

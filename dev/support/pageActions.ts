@@ -20,6 +20,20 @@ export function fill(area: Area, name: string, text: string): Promise<void> {
     .fill(text);
 }
 
+/** Creates a record through the Search tab's Add menu. `fields` maps labels to values. */
+export async function addFromSearch(
+  page: Page,
+  kind: 'Candidate' | 'Client' | 'Contact',
+  fields: Record<string, string>,
+): Promise<void> {
+  await tap(page, 'Add');
+  await tap(page, new RegExp(`^${kind}\\b`));
+  for (const [label, text] of Object.entries(fields)) {
+    await fill(page, label, text);
+  }
+  await tap(page, `Save ${kind.toLowerCase()}`);
+}
+
 /** Waits until the text is on show, and fails if it never is. */
 export function expectText(area: Area, text: string | RegExp): Promise<void> {
   return area.getByText(text).filter({ visible: true }).first().waitFor();

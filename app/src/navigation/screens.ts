@@ -11,6 +11,8 @@ import { mailScreens } from '../screens/mail/screens';
 import { mailboxScreens } from '../screens/mailbox/screens';
 import { moreScreens } from '../screens/more/screens';
 import { noteScreens } from '../screens/notes/screens';
+import { pipelineScreens } from '../screens/pipeline/screens';
+import { resumeScreens } from '../screens/resumes/screens';
 import { shortlistScreens } from '../screens/shortlists/screens';
 import { triggerScreens } from '../screens/triggers/screens';
 import type { ScreenTable } from './screenTable';
@@ -30,6 +32,8 @@ export const screens: ScreenTable<ScreenParams> = {
   ...mailboxScreens,
   ...moreScreens,
   ...noteScreens,
+  ...pipelineScreens,
+  ...resumeScreens,
   ...shortlistScreens,
   ...triggerScreens,
 };

@@ -11,6 +11,8 @@ import type { MailParams } from '../screens/mail/screens';
 import type { MailboxParams } from '../screens/mailbox/screens';
 import type { MoreParams } from '../screens/more/screens';
 import type { NoteParams } from '../screens/notes/screens';
+import type { PipelineParams } from '../screens/pipeline/screens';
+import type { ResumeParams } from '../screens/resumes/screens';
 import type { ShortlistParams } from '../screens/shortlists/screens';
 import type { TriggerParams } from '../screens/triggers/screens';
 
@@ -28,6 +30,8 @@ export type ScreenParams = ActivityParams &
   MailboxParams &
   MoreParams &
   NoteParams &
+  PipelineParams &
+  ResumeParams &
   ShortlistParams &
   TriggerParams;
 

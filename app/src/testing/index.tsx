@@ -7,7 +7,7 @@ import {
 } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import type { Fault } from '../../../dev/standIn/faults';
-import type { Door, User } from '../../../dev/support/accounts';
+import type { SignInTarget, User } from '../../../dev/support/accounts';
 import { ApiClient } from '../../../dev/support/apiClient';
 import App from '../App';
 import { saveSession } from '../services/session/savedSession';
@@ -27,7 +27,7 @@ const addresses: { url: string; inboundPort: number } = JSON.parse(
   process.env.STAND_IN,
 );
 
-export const standIn: Door & typeof addresses = {
+export const standIn: SignInTarget & typeof addresses = {
   ...addresses,
   mailbox: {
     async takeCode(email) {

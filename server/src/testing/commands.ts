@@ -8,7 +8,7 @@ import {
   startServerProcess,
   startTestServer,
   type CommandSettings,
-  type Door,
+  type SignInTarget,
   type ServerProcess,
   type TestServer,
 } from '.';
@@ -20,7 +20,9 @@ export function newDataDir(): string {
 }
 
 /** Reads sign-in codes from what the server prints. */
-export function withTerminal(server: ServerProcess): ServerProcess & Door {
+export function withTerminal(
+  server: ServerProcess,
+): ServerProcess & SignInTarget {
   const takeCode = (email: string): Promise<string> =>
     vi.waitUntil(
       () => server.output().match(`${email}: (\\d{6})`)?.[1],
@@ -33,7 +35,7 @@ export function withTerminal(server: ServerProcess): ServerProcess & Door {
 export async function serve(
   DATA_DIR: string,
   settings: NodeJS.ProcessEnv = {},
-): Promise<ServerProcess & Door> {
+): Promise<ServerProcess & SignInTarget> {
   const server = await startServerProcess({ DATA_DIR, ...settings });
   onTestFinished(async () => void (await server.stop('SIGKILL')));
   return withTerminal(server);

@@ -1,3 +1,4 @@
+export { ConnectionNeeded } from './ConnectionNeeded';
 export { DiscardDialog } from './DiscardDialog';
 export { FormScreen } from './FormScreen';
 export { ReadFallback } from './ReadFallback';

@@ -9,13 +9,16 @@ import {
   SelectField,
   type Option,
 } from '../../components';
-import { FormScreen, SyncBanner } from '../../components/connected';
+import {
+  ConnectionNeeded,
+  FormScreen,
+  SyncBanner,
+} from '../../components/connected';
 import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useAppSelector, useFields, useRead, useSharing } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { selectAgency, selectOnline } from '../../redux/selectors';
 import { accountReceived } from '../../redux/slice/accountSlice';
-import { ConnectionNeeded } from '../more/components/ConnectionNeeded';
 
 const choiceFields = ['country', 'timeZone', 'currency'] as const;
 

@@ -12,13 +12,13 @@ import {
 } from '../../components';
 import { useFields } from '../../hooks';
 import { AuthPage } from './components/AuthPage';
-import { useNewcomerApi } from './useNewcomerApi';
+import { useOnboardingApi } from './useOnboardingApi';
 
 const ways = ['create', 'join'] as const;
 
 const SetUpScreen = (): ReactElement => {
   const { t } = useTranslation();
-  const { createAgency, joinAgency, signOut } = useNewcomerApi();
+  const { createAgency, joinAgency, signOut } = useOnboardingApi();
   const [way, setWay] = useState<(typeof ways)[number]>('create');
   const creating = way === 'create';
   const form = useFields({ memberName: '', name: '', inviteCode: '' }, values =>

@@ -19,7 +19,7 @@ import {
   useRecordSections,
 } from '../records';
 import { Profile } from './profile/Profile';
-import { ResumeNewsSheet } from './profile/ResumeNewsSheet';
+import { ResumeChangesSheet } from './profile/ResumeChangesSheet';
 
 const CandidateScreen = ({
   route: { params },
@@ -138,7 +138,7 @@ const CandidateScreen = ({
         onClose={() => setMerging(false)}
       />
       {parsed && (
-        <ResumeNewsSheet
+        <ResumeChangesSheet
           key={parsed.fileId}
           candidate={candidate}
           parsed={parsed}

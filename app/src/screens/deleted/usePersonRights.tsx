@@ -7,7 +7,7 @@ import { useToast } from '../../context/ToastContext';
 import { useAppSelector, useServerAction } from '../../hooks';
 import { selectIsManager, selectOnline } from '../../redux/selectors';
 import { useDownload } from '../files/useDownload';
-import { routeFor } from '../records/routeFor';
+import { getRecordRoute } from '../../api/getRecordRoute';
 
 type Subject = Pick<Deletion, 'recordType' | 'recordId' | 'name'>;
 
@@ -37,7 +37,7 @@ export function usePersonRights(
   const request = { params: { id: recordId } };
 
   const erase = async (): Promise<void> => {
-    await call(routeFor('erase', recordType), request);
+    await call(getRecordRoute('erase', recordType), request);
     setAsking(false);
     onErased();
     showToast({ message: t('privacy.erased') });
@@ -53,7 +53,7 @@ export function usePersonRights(
       detail: t('privacy.exportDetail'),
       icon: 'folder-zip-outline',
       onPress: () =>
-        download(routeFor('export', recordType), request, `${name}.zip`),
+        download(getRecordRoute('export', recordType), request, `${name}.zip`),
       ...whenOffline,
     },
     eraseItem: {

@@ -6,7 +6,7 @@ import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { useServerAction } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
-import { routeFor } from '../records/routeFor';
+import { getRecordRoute } from '../../api/getRecordRoute';
 
 type Restore = { start(): void; busy: boolean; dialog: ReactElement };
 
@@ -24,7 +24,9 @@ export function useRestore(
 
   async function restore(): Promise<void> {
     setAsking(false);
-    await call(routeFor('restore', recordType), { params: { id: recordId } });
+    await call(getRecordRoute('restore', recordType), {
+      params: { id: recordId },
+    });
     showToast({
       message: t('deleted.restored', { name }),
       action: {

@@ -25,7 +25,7 @@ import { BoardAccount } from './components/BoardAccount';
 import { CopyBox } from './components/CopyBox';
 import { selectFeedChoices } from './selectors';
 import { usePublicUrl } from './usePublicUrl';
-import { describeGaps, describeLastRead } from './wording';
+import { describeGaps, describeLastRead } from './statusText';
 
 const BoardFeedScreen = ({
   route: { params },

@@ -6,12 +6,15 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field, Screen, ScrollBody, TopBar } from '../../components';
-import { FormScreen, ReadFallback } from '../../components/connected';
+import {
+  ConnectionNeeded,
+  FormScreen,
+  ReadFallback,
+} from '../../components/connected';
 import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useFields, useRead } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { sizes } from '../../theme';
-import { ConnectionNeeded } from '../more/components/ConnectionNeeded';
 import { LogoField } from './components/LogoField';
 import { Swatches } from './components/Swatches';
 

@@ -19,7 +19,7 @@ import { sizes, spacing } from '../../theme';
 import { ExportRows } from './components/ExportRows';
 import { PastImports } from './components/PastImports';
 import { UploadCard } from './components/UploadCard';
-import { typeLooks } from './looks';
+import { typeIcons } from './icons';
 import { usePickImport } from './usePickImport';
 
 const importTypes = ['candidates', 'resumes', 'contacts', 'clients'] as const;
@@ -49,7 +49,7 @@ const ImportExportScreen = (): ReactElement => {
                 <Row
                   key={type}
                   chevron
-                  {...typeLooks[type]}
+                  {...typeIcons[type]}
                   title={t(`imports.types.${type}`)}
                   subtitle={t(`imports.sources.${type}`)}
                   disabled={!online}

@@ -1,6 +1,6 @@
 import type { NewResume } from '@deskhand/core';
 import { useAppSelector, useRead, type Read } from '../../hooks';
-import { selectNewResumes } from './selectors';
+import { selectNewResumes } from '../../redux/inboxSelectors';
 
 type NewResumes = {
   count: number;

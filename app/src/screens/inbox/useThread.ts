@@ -5,7 +5,7 @@ import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useAppSelector, useRead, type Read } from '../../hooks';
 import { selectRecords } from '../../redux/selectors';
 import { recordViewed } from '../../redux/slice/cacheSlice';
-import { selectEmailsIn } from './selectors';
+import { selectEmailsIn } from '../../redux/inboxSelectors';
 
 type OpenThread = {
   thread: Thread | undefined;

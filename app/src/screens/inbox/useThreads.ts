@@ -7,7 +7,7 @@ import {
 import { shallowEqual } from 'react-redux';
 import { useAppSelector, usePagedRead, type PagedRead } from '../../hooks';
 import { selectMe } from '../../redux/selectors';
-import { selectThreads } from './selectors';
+import { selectThreads } from '../../redux/inboxSelectors';
 
 type Scope = { filter: ThreadFilter } | { recordId: string };
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useAppSelector, useRead } from '../../hooks';
-import { selectThreads } from './selectors';
+import { selectThreads } from '../../redux/inboxSelectors';
 
 /** Badges stop at "99+", so counting does too. */
 export const maxUnreadCount = 100;

@@ -1,11 +1,10 @@
 import type { ScreenTable } from '../../navigation/screenTable';
-import { pipelineScreens, type PipelineParams } from '../pipeline/screens';
 import AddCandidatesScreen from './AddCandidatesScreen';
 import JobScreen from './JobScreen';
 import JobFormScreen from './JobFormScreen';
 import StagesScreen from './stages/StagesScreen';
 
-export type JobParams = PipelineParams & {
+export type JobParams = {
   Job: { id: string; section?: string };
   JobForm:
     | { id?: string; clientId?: string; copyOf?: string; fix?: string }
@@ -15,7 +14,6 @@ export type JobParams = PipelineParams & {
 };
 
 export const jobScreens: ScreenTable<JobParams> = {
-  ...pipelineScreens,
   Job: { component: JobScreen, path: 'job/:id' },
   JobForm: { component: JobFormScreen, path: 'job-form', form: true },
   AddCandidates: {

@@ -21,7 +21,7 @@ import { sizes } from '../../theme';
 import { UploadStatus } from '../files/components/UploadStatus';
 import { AttachedFiles } from './components/AttachedFiles';
 import { RecipientFields } from './components/RecipientFields';
-import { WordingFields } from './components/WordingFields';
+import { MessageFields } from './components/MessageFields';
 import { blankDraft, draftName, isWorthKeeping, selectDrafts } from './drafts';
 import { useAttaching } from './useAttaching';
 import { useMailDraft } from './useMailDraft';
@@ -93,7 +93,7 @@ const ComposeScreen = ({
       <SyncBanner />
       <ScrollBody>
         <RecipientFields writing={writing} />
-        <WordingFields writing={writing} onSend={send} />
+        <MessageFields writing={writing} onSend={send} />
       </ScrollBody>
       <FooterBar>
         <AttachedFiles

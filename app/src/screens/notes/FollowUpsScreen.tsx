@@ -14,7 +14,7 @@ import { useAppSelector } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { sizes, spacing } from '../../theme';
 import { FollowUpRow } from './components/FollowUpRow';
-import { selectFollowUps } from './selectors';
+import { selectFollowUps } from '../../redux/noteSelectors';
 import { useNoteMenu } from './useNoteMenu';
 import { useNotesForMe } from './useNotesForMe';
 import { useToday } from './useToday';

@@ -14,7 +14,7 @@ import { useAppSelector, useMemberName } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { sizes } from '../../theme';
 import { NoteText } from './components/NoteText';
-import { selectUnreadMentions } from './selectors';
+import { selectUnreadMentions } from '../../redux/noteSelectors';
 import { useNotesForMe } from './useNotesForMe';
 import { useOpenNotes } from './useOpenNotes';
 

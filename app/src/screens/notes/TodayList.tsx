@@ -9,7 +9,10 @@ import { useScreens } from '../../navigation/useScreens';
 import { selectMe } from '../../redux/selectors';
 import { useNewResumes } from '../inbox/useNewResumes';
 import { useInterviews } from '../interviews/useInterviews';
-import { selectFollowUps, selectUnreadMentions } from './selectors';
+import {
+  selectFollowUps,
+  selectUnreadMentions,
+} from '../../redux/noteSelectors';
 import { useNotesForMe } from './useNotesForMe';
 import { useToday } from './useToday';
 

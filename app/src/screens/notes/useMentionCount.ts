@@ -1,5 +1,5 @@
 import { useAppSelector } from '../../hooks';
-import { selectUnreadMentions } from './selectors';
+import { selectUnreadMentions } from '../../redux/noteSelectors';
 import { useNotesForMe } from './useNotesForMe';
 
 export function useMentionCount(): number {

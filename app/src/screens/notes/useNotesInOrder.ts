@@ -1,7 +1,7 @@
 import type { Note } from '@deskhand/core';
 import { useMemo, useState } from 'react';
 import { useAppSelector } from '../../hooks';
-import { selectNotesOf, selectUnreadMentions } from './selectors';
+import { selectNotesOf, selectUnreadMentions } from '../../redux/noteSelectors';
 
 /** Pinned notes, then the mentions that were waiting for me on arrival, however old, then the newest. */
 export function useNotesInOrder(recordId: string): Note[] {

@@ -6,7 +6,7 @@ import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useAppSelector, useQueue } from '../../hooks';
 import { selectRecords, selectStages } from '../../redux/selectors';
 import type { RootState } from '../../redux/store';
-import { selectFillNote } from '../triggers/mailWords';
+import { selectFillNote } from '../triggers/mailNotices';
 import { useOvertakenToasts } from './useOvertakenToasts';
 import { useOwnMoves } from './useOwnMoves';
 import { useSkippedToasts } from './useSkippedToasts';

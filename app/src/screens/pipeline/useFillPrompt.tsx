@@ -12,7 +12,7 @@ import { Dialog } from '../../components';
 import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useAppSelector } from '../../hooks';
 import { selectRecords, selectStages } from '../../redux/selectors';
-import { selectFillNote } from '../triggers/mailWords';
+import { selectFillNote } from '../triggers/mailNotices';
 import type { MoveOptions } from './useMoves';
 
 type Move = (cards: Application[], stage: Stage, options: MoveOptions) => void;

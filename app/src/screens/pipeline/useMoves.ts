@@ -7,7 +7,7 @@ import { joinDetails } from '../../format';
 import { useQueue } from '../../hooks';
 import { newId } from '../../services/newId';
 import { selectUpcomingInterviews } from '../interviews/selectors';
-import { undoStops } from '../triggers/mailWords';
+import { undoStops } from '../triggers/mailNotices';
 import { selectMailForMove, selectMailForStatus } from '../triggers/selectors';
 import { buildPartialUndoToast } from './partialUndoToast';
 

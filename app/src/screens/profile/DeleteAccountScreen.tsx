@@ -17,14 +17,14 @@ import { useAppSelector, useServerAction } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { selectAgency, selectMe, selectOnline } from '../../redux/selectors';
 import { sizes } from '../../theme';
-import { ConnectionNeeded } from '../more/components/ConnectionNeeded';
-import { HeirField } from '../team/components/HeirField';
-import { useHeir, type Heir } from '../team/useHeir';
+import { ConnectionNeeded } from '../../components/connected';
+import { SuccessorField } from '../team/components/SuccessorField';
+import { useSuccessor, type Successor } from '../team/useSuccessor';
 
 function standingOf({
   teammates,
   leavesNoManager,
-}: Heir): 'alone' | 'lastManager' | 'inTeam' {
+}: Successor): 'alone' | 'lastManager' | 'inTeam' {
   if (teammates.length === 0) {
     return 'alone';
   }
@@ -39,7 +39,7 @@ const DeleteAccountScreen = (): ReactElement => {
   const { run, busy } = useServerAction();
   const online = useAppSelector(selectOnline);
   const agency = useAppSelector(selectAgency);
-  const heir = useHeir(useAppSelector(selectMe).id);
+  const heir = useSuccessor(useAppSelector(selectMe).id);
   const [agencyName, setAgencyName] = useState('');
   const standing = standingOf(heir);
   const say = (part: 'heading' | 'consequence' | 'action'): string =>
@@ -61,7 +61,7 @@ const DeleteAccountScreen = (): ReactElement => {
           {say('heading')}
         </Text>
         <Text color="inkSoft">{say('consequence')}</Text>
-        {standing === 'inTeam' && <HeirField {...heir} />}
+        {standing === 'inTeam' && <SuccessorField {...heir} />}
         {standing === 'alone' && (
           <Field
             kind="verbatim"

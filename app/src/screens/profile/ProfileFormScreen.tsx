@@ -2,12 +2,11 @@ import { errorsIn, profilePatchSchema } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../components';
-import { FormScreen } from '../../components/connected';
+import { ConnectionNeeded, FormScreen } from '../../components/connected';
 import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useAppSelector, useFields } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { selectMe } from '../../redux/selectors';
-import { ConnectionNeeded } from '../more/components/ConnectionNeeded';
 
 const ProfileFormScreen = (): ReactElement => {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { useQueue, useSubmit } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
-import { routeFor } from './routeFor';
+import { getRecordRoute } from '../../api/getRecordRoute';
 
 export type DeleteOptions = {
   /** What else goes with the record. */
@@ -58,13 +58,13 @@ export function useDeleteRecord<Shown extends Entities[RecordType]>(
     const request = { params: { id: doomed.id } };
     const type: RecordType = doomed.entity;
     setLeaving(doomed);
-    const outcome = await submit(routeFor('delete', type), request);
+    const outcome = await submit(getRecordRoute('delete', type), request);
     if (outcome.status === 'refused') {
       return refuse(outcome.problem.message);
     }
     const undo = (): void => {
       if (outcome.status === 'accepted' || !outbox.withdraw(outcome.key)) {
-        queue(routeFor('restore', type), request);
+        queue(getRecordRoute('restore', type), request);
       }
     };
     close();

@@ -13,12 +13,12 @@ import { ResultList } from './components/ResultList';
 import { ResultsHeader } from './components/ResultsHeader';
 import { SearchTopBar } from './components/SearchTopBar';
 import { SelectionFooter } from './components/SelectionFooter';
-import { lastingState } from './lastingState';
+import { createSessionState } from './createSessionState';
 import { useRecentSearches } from './usePastSearches';
 import { useSearch } from './useSearch';
 import { useSelection } from './useSelection';
 
-const useCriteria = lastingState<SearchCriteria>({ q: '' });
+const useCriteria = createSessionState<SearchCriteria>({ q: '' });
 
 const SearchScreen = (): ReactElement => {
   const { openRecord } = useScreens();

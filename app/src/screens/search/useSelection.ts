@@ -2,7 +2,7 @@ import type { SearchRow } from '@deskhand/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { lastingState } from './lastingState';
+import { createSessionState } from './createSessionState';
 
 export type Selection = {
   /** The ids. Undefined unless candidates are being selected. */
@@ -13,7 +13,7 @@ export type Selection = {
   stop(): void;
 };
 
-const usePicked = lastingState<Selection['picked']>(undefined);
+const usePicked = createSessionState<Selection['picked']>(undefined);
 
 /** It outlasts a change of query, so a shortlist can be gathered from several searches. */
 export function useSelection(): Selection {

@@ -1,6 +1,6 @@
 import { recordTypes, type RecordType } from '@deskhand/core';
 import type { Command } from '../../redux/slice/outboxSlice';
-import { routeFor } from '../records/routeFor';
+import { getRecordRoute } from '../../api/getRecordRoute';
 
 type RecordRef = { recordType: RecordType; recordId: string };
 type Naming = Partial<
@@ -11,7 +11,8 @@ type Naming = Partial<
 export function formTypeOf({ route }: Command): RecordType | undefined {
   return recordTypes.find(
     type =>
-      route === routeFor('create', type) || route === routeFor('update', type),
+      route === getRecordRoute('create', type) ||
+      route === getRecordRoute('update', type),
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDateAndTime } from '../../format';
 import { useMemberName } from '../../hooks';
-import { knownKind } from './activityLooks';
+import { getKnownKind } from './activityIcons';
 import { Sentence } from './Sentence';
 
 type Props = {
@@ -18,7 +18,7 @@ export const ActivitySentence = ({ activity, place }: Props): ReactElement => {
   const { detail, recordType } = activity;
   return (
     <Sentence
-      pattern={t(`${place}.sentences.${knownKind(activity)}`)}
+      pattern={t(`${place}.sentences.${getKnownKind(activity)}`)}
       values={{
         member: memberName(activity.memberId, 'first'),
         record:

@@ -10,8 +10,8 @@ import { selectRecords } from '../../redux/selectors';
 import { spacing } from '../../theme';
 import { FollowUpCheck } from '../notes/components/FollowUpCheck';
 import { NoteCard } from '../notes/components/NoteCard';
-import { selectNotesOf } from '../notes/selectors';
-import { lookOf } from './activityLooks';
+import { selectNotesOf } from '../../redux/noteSelectors';
+import { getActivityIcon } from './activityIcons';
 import { ActivitySentence } from './ActivitySentence';
 import { byDay, type DayEntry } from './byDay';
 import { FieldChanges } from './FieldChanges';
@@ -48,7 +48,7 @@ const Entry = ({
     <>
       {heading ? <SectionLabel label={heading} style={styles.heading} /> : null}
       <TimelineItem
-        {...lookOf(activity)}
+        {...getActivityIcon(activity)}
         title={<ActivitySentence activity={activity} place="timeline" />}
         subtitle={joinDetails(
           job,

@@ -4,11 +4,11 @@ import { parseISO } from 'date-fns/parseISO';
 import { i18n } from '../../i18n';
 import { selectRecords } from '../../redux/selectors';
 import type { RootState } from '../../redux/store';
-import { selectThreads } from '../../screens/inbox/selectors';
+import { selectThreads } from '../../redux/inboxSelectors';
 import {
   selectFollowUps,
   selectUnreadMentions,
-} from '../../screens/notes/selectors';
+} from '../../redux/noteSelectors';
 import type { Notice, Reminder } from '../platformTypes';
 
 const reminderTime = '09:00';

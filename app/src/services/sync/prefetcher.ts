@@ -7,7 +7,7 @@ import {
   type Viewed,
 } from '../../redux/slice/cacheSlice';
 import type { AppStore } from '../../redux/store';
-import { routeFor } from '../../screens/records/routeFor';
+import { getRecordRoute } from '../../api/getRecordRoute';
 import { InterruptibleTimer } from './interruptibleTimer';
 import type { Clock } from './clock';
 import type { Reader } from './reader';
@@ -123,7 +123,7 @@ export class Prefetcher {
     if (type === 'thread') {
       return this.fetchThread(id);
     }
-    await call(routeFor('get', type), { params });
+    await call(getRecordRoute('get', type), { params });
     return Promise.all([
       call('listNotes', { query: { recordType: type, recordId: id, limit } }),
       type === 'job'

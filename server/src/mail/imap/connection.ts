@@ -13,7 +13,7 @@ export type Account = MailboxLogin &
 export type Numbering = { uidValidity: string; uidNext: number };
 
 /** TLS is a must, except towards a private address that the operator has allowed. */
-export async function routeTo(
+async function resolveRoute(
   policy: Policy,
   { host, security }: Pick<MailboxLogin, 'host' | 'security'>,
 ): Promise<Pick<ImapFlowOptions, 'secure' | 'doSTARTTLS' | 'tls'>> {
@@ -45,7 +45,7 @@ export async function withFolder<Result>(
   signal: AbortSignal,
   use: (numbering: Numbering, imap: ImapFlow) => Promise<Result>,
 ): Promise<Result> {
-  const route = await routeTo(policy, account);
+  const route = await resolveRoute(policy, account);
   const library = await import('imapflow');
   signal.throwIfAborted();
   const imap = new library.ImapFlow({

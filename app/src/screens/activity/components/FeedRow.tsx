@@ -5,7 +5,7 @@ import { formatTime, joinDetails } from '../../../format';
 import { useMemberName } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { spacing } from '../../../theme';
-import { lookOf } from '../../timeline/activityLooks';
+import { getActivityIcon } from '../../timeline/activityIcons';
 import { ActivitySentence } from '../../timeline/ActivitySentence';
 import type { DayEntry } from '../../timeline/byDay';
 
@@ -22,7 +22,9 @@ export const FeedRow = memo(
         ) : null}
         <GroupItem first={heading !== undefined} last={lastOfDay}>
           <Row
-            leading={<IconTile round size={34} {...lookOf(activity)} />}
+            leading={
+              <IconTile round size={34} {...getActivityIcon(activity)} />
+            }
             title={<ActivitySentence activity={activity} place="activity" />}
             titleVariant="body"
             subtitle={joinDetails(

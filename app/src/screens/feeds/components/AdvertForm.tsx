@@ -22,7 +22,7 @@ import { useScreens } from '../../../navigation/useScreens';
 import { selectAgency, selectRecords } from '../../../redux/selectors';
 import { ChoiceField } from '../../jobs/form/ChoiceField';
 import { placeFieldsOf } from '../placeFields';
-import { BoardNeeds } from './BoardNeeds';
+import { BoardRequirements } from './BoardRequirements';
 
 type Props = { job: Job };
 
@@ -115,7 +115,7 @@ export const AdvertForm = ({ job }: Props): ReactElement => {
         {...form.control('country')}
         value={country}
       />
-      <BoardNeeds job={edited} action={editJob} />
+      <BoardRequirements job={edited} action={editJob} />
     </FormScreen>
   );
 };

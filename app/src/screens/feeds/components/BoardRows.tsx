@@ -7,7 +7,7 @@ import { joinDetails } from '../../../format';
 import { useAppSelector } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { selectFeedChoices } from '../selectors';
-import { describeLastRead } from '../wording';
+import { describeLastRead } from '../statusText';
 
 type Overview = AnswerOf<'getFeedOverview'>;
 type Props = { overview: Overview | undefined };

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Row, RowGroup, SectionLabel } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { selectOnline } from '../../../redux/selectors';
-import { describeLastTry } from '../wording';
+import { describeLastTry } from '../statusText';
 import { NewWebhookSheet } from './NewWebhookSheet';
 import { WebhookSheet } from './WebhookSheet';
 

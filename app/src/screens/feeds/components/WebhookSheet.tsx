@@ -12,7 +12,7 @@ import {
 } from '../../../components';
 import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useServerAction } from '../../../hooks';
-import { describeLastTry } from '../wording';
+import { describeLastTry } from '../statusText';
 import { CopyBox } from './CopyBox';
 
 type Props = {

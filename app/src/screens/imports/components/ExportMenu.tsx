@@ -9,8 +9,8 @@ import { MenuSheet } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { selectOnline } from '../../../redux/selectors';
 import { useDownload } from '../../files/useDownload';
-import { routeFor } from '../../records/routeFor';
-import { typeLooks } from '../looks';
+import { getRecordRoute } from '../../../api/getRecordRoute';
+import { typeIcons } from '../icons';
 
 type Props = {
   criteria: SearchCriteria;
@@ -35,13 +35,13 @@ export const ExportMenu = ({
       {...sheet}
       title={t('imports.export.csv')}
       items={types.map(type => ({
-        ...typeLooks[type],
+        ...typeIcons[type],
         label: t(`imports.types.${type}`),
         detail: t(online ? scope : 'common.needsConnection'),
         disabled: !online,
         onPress: () =>
           download(
-            `${routeFor('export', SEARCH_TYPES[type])}s`,
+            `${getRecordRoute('export', SEARCH_TYPES[type])}s`,
             { query },
             `${type}.csv`,
           ),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, ProgressBar, Text } from '../../../components';
 import { formatShortTime, joinDetails } from '../../../format';
 import { useMemberName } from '../../../hooks';
-import { statusLooks } from '../looks';
+import { statusIcons } from '../icons';
 
 type Props = { run: Import };
 
@@ -28,7 +28,7 @@ export const ImportStatus = ({ run }: Props): ReactElement => {
   return (
     <Card>
       <EmptyState
-        {...statusLooks[status]}
+        {...statusIcons[status]}
         title={title}
         detail={joinDetails(
           fileName,

@@ -6,7 +6,7 @@ import { ReadFallback } from '../../../components/connected';
 import { formatShortTime, joinDetails } from '../../../format';
 import { useMemberName, usePagedRead } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
-import { statusLooks, typeLooks } from '../looks';
+import { statusIcons, typeIcons } from '../icons';
 
 export const PastImports = (): ReactNode => {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export const PastImports = (): ReactNode => {
             <Row
               key={id}
               chevron
-              {...typeLooks[type]}
+              {...typeIcons[type]}
               title={fileName ?? t(`imports.types.${type}`)}
               subtitle={joinDetails(
                 status === 'done' && t('imports.added', { count: created }),
@@ -46,7 +46,7 @@ export const PastImports = (): ReactNode => {
                 status !== 'done' && (
                   <View>
                     <Pill
-                      hue={statusLooks[status].hue}
+                      hue={statusIcons[status].hue}
                       label={t(`imports.statuses.${status}`)}
                     />
                   </View>

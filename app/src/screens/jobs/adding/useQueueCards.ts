@@ -4,7 +4,7 @@ import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useToast } from '../../../context/ToastContext';
 import { useQueue } from '../../../hooks';
 import { newId } from '../../../services/newId';
-import { undoStops } from '../../triggers/mailWords';
+import { undoStops } from '../../triggers/mailNotices';
 import { selectMailForAdding } from '../../triggers/selectors';
 
 /** Queues a card for each person and offers Undo. Resolves with whether they are on the device. */

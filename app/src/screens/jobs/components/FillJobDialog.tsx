@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../../components';
 import { useAppSelector } from '../../../hooks';
-import { selectFillNote } from '../../triggers/mailWords';
+import { selectFillNote } from '../../triggers/mailNotices';
 
 type Props = {
   visible: boolean;

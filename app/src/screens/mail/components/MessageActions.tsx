@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Chip, ChipRow } from '../../../components';
 import { useAppSelector, useRead } from '../../../hooks';
 import { selectAgency, selectMe } from '../../../redux/selectors';
-import { selectEmailsIn } from '../../inbox/selectors';
+import { selectEmailsIn } from '../../../redux/inboxSelectors';
 import { draftName } from '../drafts';
 import {
   forwardDraft,

@@ -5,7 +5,7 @@ import { Banner, Button, Columns, Dialog } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { spacing } from '../../../theme';
-import { selectEmailsIn } from '../../inbox/selectors';
+import { selectEmailsIn } from '../../../redux/inboxSelectors';
 import { draftName } from '../drafts';
 import { useCompose } from '../useCompose';
 import { useUnsentActions } from '../useUnsentActions';

@@ -3,13 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Field, IconButton, SelectField } from '../../../components';
-import { FormScreen } from '../../../components/connected';
+import { ConnectionNeeded, FormScreen } from '../../../components/connected';
 import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useToast } from '../../../context/ToastContext';
 import { useFields } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { spacing } from '../../../theme';
-import { ConnectionNeeded } from '../../more/components/ConnectionNeeded';
 import {
   validateSetup,
   olderDayOptions,

@@ -7,7 +7,7 @@ import { useToast } from '../../../context/ToastContext';
 import { daysSince, formatDay } from '../../../format';
 import { useMemberName, useQueue } from '../../../hooks';
 import { spacing } from '../../../theme';
-import type { FollowUp } from '../selectors';
+import type { FollowUp } from '../../../redux/noteSelectors';
 import { useOpenNotes } from '../useOpenNotes';
 import { outcomeLooks } from './OutcomePill';
 

@@ -5,7 +5,7 @@ import { Avatar, Icon, MetaItem, Pill, Text } from '../../../components';
 import { WaitingMark } from '../../../components/connected';
 import { makeStyles, radius, spacing } from '../../../theme';
 import { avatarSize, nameLines, outcomeOf, type CardShape } from '../cardSize';
-import { formatStart } from '../cardWords';
+import { formatStart } from '../cardLabels';
 import { isStale } from '../lanes';
 import type { ClientActivity } from '../useClientActivity';
 import { CardPrompt } from './CardPrompt';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { MetaItem } from '../../../components';
 import { i18n } from '../../../i18n';
 import { useSecondsHeld } from '../../triggers/useSecondsHeld';
-import { cardActionLabels } from '../cardWords';
+import { cardActionLabels } from '../cardLabels';
 
 type Props = { card: Application };
 

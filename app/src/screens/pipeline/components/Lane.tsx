@@ -16,7 +16,7 @@ import { makeStyles, radius, spacing } from '../../../theme';
 import { scrollsOnlyDown, selfContained } from '../platformProps';
 import { placeCards, type CardShape } from '../cardSize';
 import { sameCards, type LaneOfCards } from '../lanes';
-import { useKeptPlace } from '../useKeptPlace';
+import { useScrollAnchor } from '../useScrollAnchor';
 import { useSettling } from '../useSettling';
 import { DeferredMount } from './DeferredMount';
 import { LaneHead } from './LaneHead';
@@ -69,7 +69,7 @@ export const Lane = memo((props: Props): ReactElement => {
     () => placeCards(cards, stage, shape),
     [cards, stage, shape],
   );
-  const keptPlace = useKeptPlace({ list, scrolledTo, cards, placeOf });
+  const keptPlace = useScrollAnchor({ list, scrolledTo, cards, placeOf });
 
   const litIndex = litId ? cards.findIndex(({ id }) => id === litId) : -1;
   useEffect(() => {

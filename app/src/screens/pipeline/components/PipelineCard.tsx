@@ -6,7 +6,7 @@ import { daysSince } from '../../../format';
 import { i18n } from '../../../i18n';
 import { makeStyles, radius, shadows } from '../../../theme';
 import { cardGap, cardHeight, cardPadding, type CardShape } from '../cardSize';
-import { cardActionLabels, formatAge } from '../cardWords';
+import { cardActionLabels, formatAge } from '../cardLabels';
 import { selfContained } from '../platformProps';
 import { useClientActivity } from '../useClientActivity';
 import { CardFace } from './CardFace';

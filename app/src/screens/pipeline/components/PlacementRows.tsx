@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Row, RowGroup } from '../../../components';
 import { formatMoney, joinDetails } from '../../../format';
 import { useScreens } from '../../../navigation/useScreens';
-import { formatStart } from '../cardWords';
+import { formatStart } from '../cardLabels';
 import { useCandidatePipelines } from '../useCandidatePipelines';
 
 type Props = { card: Application; job: Job; onLeave(): void };

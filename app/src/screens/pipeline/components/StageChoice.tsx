@@ -13,7 +13,7 @@ import {
 } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { makeStyles, spacing, type Hue } from '../../../theme';
-import { selectMoveNote } from '../../triggers/mailWords';
+import { selectMoveNote } from '../../triggers/mailNotices';
 
 type Props = {
   stage: Stage;

@@ -14,7 +14,7 @@ import {
   type Hue,
 } from '../../../theme';
 import type { LaneOfCards } from '../lanes';
-import { Throb } from './Throb';
+import { PulseOnMount } from './PulseOnMount';
 
 type Props = {
   lanes: LaneOfCards[];
@@ -52,7 +52,7 @@ const Stop = memo(
     if (count !== last.count) {
       setLast({ count, rose: count > last.count });
     }
-    const Circle = last.rose ? Throb : View;
+    const Circle = last.rose ? PulseOnMount : View;
 
     const linkWidth = width - circle - spacing.md;
     return (

@@ -17,7 +17,7 @@ import { useRecord } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { makeStyles, spacing } from '../../../theme';
 import { scrollsOnlyDown } from '../platformProps';
-import { formatAge } from '../cardWords';
+import { formatAge } from '../cardLabels';
 import { ReviewBackground } from './ReviewBackground';
 
 type Props = { card: Application; job: Job };

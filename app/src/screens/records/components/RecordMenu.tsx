@@ -6,7 +6,7 @@ import { useToast } from '../../../context/ToastContext';
 import { useMemberName, useQueue } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { usePersonRights } from '../../deleted/usePersonRights';
-import { routeFor } from '../routeFor';
+import { getRecordRoute } from '../../../api/getRecordRoute';
 import { OwnerSheet } from './OwnerSheet';
 
 export type MenuItems = ComponentProps<typeof MenuSheet>['items'];
@@ -43,7 +43,7 @@ export const RecordMenu = ({
     const request = { params: { id: record.id }, body: { ownerId } };
     if (
       ownerId !== record.ownerId &&
-      (await queue(routeFor('update', record.entity), request))
+      (await queue(getRecordRoute('update', record.entity), request))
     ) {
       showToast({
         message: t('records.ownerChanged', { name: memberName(ownerId) }),

@@ -11,7 +11,7 @@ import {
 import { useSyncEngine } from '../../../context/SyncEngineContext';
 import type { Command } from '../../../redux/slice/outboxSlice';
 import { useFieldText } from '../../timeline/useFieldText';
-import { useWayForward } from '../useWayForward';
+import { useRecoveryAction } from '../useRecoveryAction';
 import { CommandHead } from './CommandHead';
 import { LabelledValue } from './LabelledValue';
 import { OpenExisting } from './OpenExisting';
@@ -24,7 +24,7 @@ export const RefusedCard = ({
   const { t } = useTranslation();
   const { outbox } = useSyncEngine();
   const text = useFieldText();
-  const wayForward = useWayForward(command);
+  const wayForward = useRecoveryAction(command);
   const [discarding, setDiscarding] = useState(false);
   const { key, request, problem } = command;
 

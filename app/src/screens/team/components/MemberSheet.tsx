@@ -12,9 +12,9 @@ import {
 import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useAppSelector, useServerAction } from '../../../hooks';
 import { selectOnline } from '../../../redux/selectors';
-import { useHeir } from '../useHeir';
+import { useSuccessor } from '../useSuccessor';
 import { useInvite } from '../useInvite';
-import { HeirField } from './HeirField';
+import { SuccessorField } from './SuccessorField';
 import { InviteCode } from './InviteCode';
 
 type Props = { member: Member; visible: boolean; onClose: () => void };
@@ -43,7 +43,7 @@ export const MemberSheet = ({
   const { call } = useSyncEngine();
   const { run, busy } = useServerAction();
   const online = useAppSelector(selectOnline);
-  const heir = useHeir(member.id);
+  const heir = useSuccessor(member.id);
   const invite = useInvite();
   const [asked, setAsked] = useState<{ change: Change; open: boolean }>({
     change: 'remove',
@@ -134,7 +134,7 @@ export const MemberSheet = ({
           },
         ]}
       >
-        {change === 'remove' && <HeirField {...heir} />}
+        {change === 'remove' && <SuccessorField {...heir} />}
       </Dialog>
     </>
   );

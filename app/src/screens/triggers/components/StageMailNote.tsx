@@ -2,7 +2,7 @@ import type { Application, Stage } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { MetaItem } from '../../../components';
 import { useAppSelector } from '../../../hooks';
-import { selectMoveNote } from '../mailWords';
+import { selectMoveNote } from '../mailNotices';
 
 type Props = { card: Application; stage: Stage };
 

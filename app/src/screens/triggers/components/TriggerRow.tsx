@@ -13,7 +13,7 @@ import { stageHue } from '../../pipeline/stageHue';
 
 type Props = { trigger: Trigger };
 
-function lookOf(
+function getActivityIcon(
   { event, targetValue }: Trigger,
   stages: Stage[],
 ): { title: string; hue: Hue } {
@@ -44,7 +44,7 @@ export const TriggerRow = ({ trigger }: Props): ReactElement => {
   const { run } = useServerAction();
   const online = useAppSelector(selectOnline);
   const template = useAppSelector(state => state.cache.template[templateId]);
-  const look = lookOf(trigger, useAppSelector(selectStages));
+  const look = getActivityIcon(trigger, useAppSelector(selectStages));
 
   return (
     <Row

@@ -7,8 +7,8 @@ const nouns = {
   job: 'Job',
 } as const;
 
-/** The route that does the same thing for each type of record. */
-export function routeFor<Verb extends string, Type extends RecordType>(
+/** Returns the route name for `verb` and record `type`, such as `deleteCandidate`. */
+export function getRecordRoute<Verb extends string, Type extends RecordType>(
   verb: Verb,
   type: Type,
 ): `${Verb}${(typeof nouns)[Type]}` {

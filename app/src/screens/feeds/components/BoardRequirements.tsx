@@ -6,11 +6,14 @@ import { Row, RowGroup, SectionLabel, type Action } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { selectAgency } from '../../../redux/selectors';
 import { selectBoardsOn } from '../selectors';
-import { describeGaps } from '../wording';
+import { describeGaps } from '../statusText';
 
 type Props = { job: Job; action: Action };
 
-export const BoardNeeds = ({ job, action }: Props): ReactElement | null => {
+export const BoardRequirements = ({
+  job,
+  action,
+}: Props): ReactElement | null => {
   const { t } = useTranslation();
   const { country } = useAppSelector(selectAgency);
   const boards = useAppSelector(selectBoardsOn);

@@ -7,14 +7,14 @@ import {
   deviceTimeZone,
 } from '../../services/device/deviceLocale';
 
-type Newcomer = {
+type OnboardingApi = {
   createAgency(body: { name: string; memberName: string }): Promise<void>;
   joinAgency(body: { inviteCode: string; memberName: string }): Promise<void>;
   signOut(): void;
 };
 
 /** The device's country and time zone, leaving out one that the server would not know. */
-function devicePlace(): { country?: string; timeZone?: string } {
+function getDeviceRegion(): { country?: string; timeZone?: string } {
   const place = { country: deviceCountry(), timeZone: deviceTimeZone() };
   const unknown = errorsIn(newAgencySchema, place);
   return Object.fromEntries(
@@ -22,8 +22,8 @@ function devicePlace(): { country?: string; timeZone?: string } {
   );
 }
 
-/** What someone who is signed in but has no agency can do. */
-export function useNewcomerApi(): Newcomer {
+/** API calls for a signed-in user who has no agency yet. */
+export function useOnboardingApi(): OnboardingApi {
   const {
     session: { serverUrl, token },
     changeSession,
@@ -57,10 +57,10 @@ export function useNewcomerApi(): Newcomer {
         }
       });
 
-    const actions: Newcomer = {
+    const actions: OnboardingApi = {
       createAgency: body =>
         attempt(
-          api.call('createAgency', { body: { ...body, ...devicePlace() } }),
+          api.call('createAgency', { body: { ...body, ...getDeviceRegion() } }),
         ),
       joinAgency: body => attempt(api.call('joinAgency', { body })),
       signOut() {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../components';
-import { useAppSelector } from '../../../hooks';
-import { selectOnline } from '../../../redux/selectors';
+import { Banner } from '..';
+import { useAppSelector } from '../../hooks';
+import { selectOnline } from '../../redux/selectors';
 
 /** Heads a form that only the server can save. */
 export const ConnectionNeeded = (): ReactElement | null => {

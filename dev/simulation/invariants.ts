@@ -7,33 +7,33 @@ import {
   type EntityName,
 } from '@deskhand/core';
 import type { ApiClient, TestServer } from '../support';
-import type { Deed } from './deeds';
+import type { UserAction } from './userActions';
 import type { Phone } from './phone';
 
-/** A deed that the app called saved. */
-export type Saved = Deed & { key: string; phone: Phone };
+/** An action that the app reported as saved. */
+export type SavedAction = UserAction & { key: string; phone: Phone };
 
-const wasTaken = ({ phone, key }: Saved): boolean =>
+const wasAccepted = ({ phone, key }: SavedAction): boolean =>
   phone.network.taken.has(key);
 
-const answerTo = ({
+const getResponse = ({
   phone,
   key,
-}: Saved): Partial<AnswerOf<'moveApplication'>> =>
+}: SavedAction): Partial<AnswerOf<'moveApplication'>> =>
   phone.network.taken.get(key) ?? {};
 
-/** What became of a saved deed, as far as its author can tell. */
-export function fateOf(
-  deed: Saved,
+/** The outcome of `action`, as visible on the phone that queued it. */
+export function getOutcome(
+  action: SavedAction,
 ): 'applied' | 'overwritten' | 'refused' | 'lost' {
-  const { phone, key } = deed;
+  const { phone, key } = action;
   const { commands, conflicts } = phone.state.outbox;
-  if (answerTo(deed).overwritten?.length) {
+  if (getResponse(action).overwritten?.length) {
     return conflicts.some(conflict => conflict.key === key)
       ? 'overwritten'
       : 'lost';
   }
-  if (wasTaken(deed) || phone.metTwin.has(key)) {
+  if (wasAccepted(action) || phone.metTwin.has(key)) {
     return 'applied';
   }
   return phone.slidBack.has(key) ||
@@ -48,24 +48,27 @@ async function checkCache({
 }: Phone): Promise<Change[]> {
   // A cursor ends in a version, so this one reads every record that the agency has had.
   const since = cache.cursor?.replace(/\d+$/, '0');
-  const began = Number(cache.firstCursor?.match(/\d+$/));
+  const firstVersion = Number(cache.firstCursor?.match(/\d+$/));
   const { changes } = await client.call('getChanges', { query: { since } });
-  const reached = Number(cache.cursor?.match(/\d+$/));
+  const lastVersion = Number(cache.cursor?.match(/\d+$/));
   for (const { type, id, version, record } of changes) {
-    const held = cache[type as EntityName][id] ?? null;
-    if (held || (version > began && version <= reached)) {
-      assert.deepEqual(held, record, `A phone's ${type} is not the server's`);
+    const cached = cache[type as EntityName][id] ?? null;
+    if (cached || (version > firstVersion && version <= lastVersion)) {
+      assert.deepEqual(cached, record, `A phone's ${type} is not the server's`);
     }
   }
   return changes;
 }
 
-function checkEdits(saved: Saved[], candidate: AnswerOf<'getCandidate'>): void {
-  const edits = saved.flatMap(deed =>
-    deed.route === 'updateCandidate' &&
-    deed.request.params.id === candidate.id &&
-    wasTaken(deed)
-      ? deed.request.body
+function checkEdits(
+  saved: SavedAction[],
+  candidate: AnswerOf<'getCandidate'>,
+): void {
+  const edits = saved.flatMap(action =>
+    action.route === 'updateCandidate' &&
+    action.request.params.id === candidate.id &&
+    wasAccepted(action)
+      ? action.request.body
       : [],
   );
   assert.deepEqual(
@@ -75,37 +78,37 @@ function checkEdits(saved: Saved[], candidate: AnswerOf<'getCandidate'>): void {
   );
 }
 
-function checkHistory(saved: Saved[], history: Activity[]): void {
-  const idsOf = (kind: Activity['kind']): string[] =>
+function checkHistory(saved: SavedAction[], history: Activity[]): void {
+  const listIds = (kind: Activity['kind']): string[] =>
     history.filter(entry => entry.kind === kind).map(({ id }) => id);
-  const moveIds = saved.flatMap(deed =>
-    deed.route === 'moveApplication' &&
-    answerTo(deed).application?.moveId === deed.request.body.moveId
-      ? deed.request.body.moveId
+  const moveIds = saved.flatMap(action =>
+    action.route === 'moveApplication' &&
+    getResponse(action).application?.moveId === action.request.body.moveId
+      ? action.request.body.moveId
       : [],
   );
   const notes = saved.filter(
-    deed => deed.route === 'createNote' && wasTaken(deed),
+    action => action.route === 'createNote' && wasAccepted(action),
   );
   assert.deepEqual(
-    idsOf('stage_moved').sort(),
+    listIds('stage_moved').sort(),
     moveIds.sort(),
     'A move was lost or doubled',
   );
   assert.equal(
-    idsOf('note_added').length,
+    listIds('note_added').length,
     notes.length,
     'A note was lost or doubled',
   );
 }
 
-function checkMail({ mailbox }: TestServer, saved: Saved[]): void {
-  const countOf = (subject: string | undefined): number =>
+function checkMail({ mailbox }: TestServer, saved: SavedAction[]): void {
+  const countMessages = (subject: string | undefined): number =>
     mailbox.messages.filter(mail => mail.subject === subject).length;
-  for (const deed of saved) {
-    if (deed.route === 'sendEmail') {
+  for (const action of saved) {
+    if (action.route === 'sendEmail') {
       assert.equal(
-        countOf(deed.request.body?.subject),
+        countMessages(action.request.body?.subject),
         1,
         'A mail was lost or doubled',
       );
@@ -125,13 +128,17 @@ async function readCandidate(
   return [candidate, items];
 }
 
-export async function checkPromises(
+export async function checkInvariants(
   server: TestServer,
   phones: Phone[],
-  saved: Saved[],
+  saved: SavedAction[],
 ): Promise<void> {
-  for (const deed of saved) {
-    assert.notEqual(fateOf(deed), 'lost', `A saved ${deed.route} vanished`);
+  for (const action of saved) {
+    assert.notEqual(
+      getOutcome(action),
+      'lost',
+      `A saved ${action.route} vanished`,
+    );
   }
   const [changes = []] = await Promise.all(phones.map(checkCache));
   const history: Activity[] = [];

@@ -17,7 +17,7 @@ const listProps = {
   },
 };
 
-/** Keeps the cards in view still while others come and go above them. */
-export const useKeptPlace = (
+/** Preserves the visible cards' position when cards are inserted or removed above them. */
+export const useScrollAnchor = (
   _lane: Lane,
 ): Pick<ScrollViewProps, 'maintainVisibleContentPosition'> => listProps;

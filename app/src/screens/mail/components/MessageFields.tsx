@@ -16,7 +16,7 @@ import { useTemplateChoice } from '../useTemplateChoice';
 
 type Props = { writing: Writing; onSend: () => void };
 
-export const WordingFields = ({ writing, onSend }: Props): ReactElement => {
+export const MessageFields = ({ writing, onSend }: Props): ReactElement => {
   const { t } = useTranslation();
   const { draft, subjects, errors, change } = writing;
   const { signature } = useAppSelector(selectMe);

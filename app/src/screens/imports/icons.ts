@@ -2,9 +2,9 @@ import type { Import, SearchType } from '@deskhand/core';
 import type { IconName } from '../../components';
 import type { Hue } from '../../theme';
 
-type Look = { icon: IconName; hue: Hue };
+type IconStyle = { icon: IconName; hue: Hue };
 
-export const typeLooks: Record<Import['type'] | SearchType, Look> = {
+export const typeIcons: Record<Import['type'] | SearchType, IconStyle> = {
   candidates: { icon: 'account-multiple-outline', hue: 'brand' },
   resumes: { icon: 'file-document-multiple-outline', hue: 'sky' },
   contacts: { icon: 'card-account-phone-outline', hue: 'teal' },
@@ -12,7 +12,7 @@ export const typeLooks: Record<Import['type'] | SearchType, Look> = {
   jobs: { icon: 'briefcase-outline', hue: 'pink' },
 };
 
-export const statusLooks: Record<Import['status'], Look> = {
+export const statusIcons: Record<Import['status'], IconStyle> = {
   draft: { icon: 'clock-outline', hue: 'slate' },
   running: { icon: 'tray-arrow-down', hue: 'brand' },
   done: { icon: 'check', hue: 'good' },

@@ -2,9 +2,9 @@ import type { Activity } from '@deskhand/core';
 import type { IconName } from '../../components';
 import type { Hue } from '../../theme';
 
-type Look = { icon: IconName; hue: Hue };
+type IconStyle = { icon: IconName; hue: Hue };
 
-const looks: Record<Activity['kind'], Look> = {
+const iconsByKind: Record<Activity['kind'], IconStyle> = {
   email_sent: { icon: 'email-fast-outline', hue: 'sky' },
   email_received: { icon: 'email-outline', hue: 'sky' },
   email_skipped: { icon: 'email-off-outline', hue: 'amber' },
@@ -35,10 +35,10 @@ const looks: Record<Activity['kind'], Look> = {
 };
 
 /** A newer server can log kinds that this app has never heard of; they read as plain edits. */
-export function knownKind({ kind }: Activity): Activity['kind'] {
-  return kind in looks ? kind : 'record_updated';
+export function getKnownKind({ kind }: Activity): Activity['kind'] {
+  return kind in iconsByKind ? kind : 'record_updated';
 }
 
-export function lookOf(activity: Activity): Look {
-  return looks[knownKind(activity)];
+export function getActivityIcon(activity: Activity): IconStyle {
+  return iconsByKind[getKnownKind(activity)];
 }

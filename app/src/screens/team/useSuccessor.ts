@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useAppSelector } from '../../hooks';
 import { selectMe, selectTeam } from '../../redux/selectors';
 
-export type Heir = {
+export type Successor = {
   /** Everyone who would stay. */
   teammates: Member[];
   leavesNoManager: boolean;
@@ -11,8 +11,8 @@ export type Heir = {
   choose(id: string): void;
 };
 
-/** Who takes over a leaver's work. Until someone is chosen it is whoever removes them, or else a manager. */
-export function useHeir(leaverId: string): Heir {
+/** The member who is assigned the records of `leaverId`. Defaults to the member removing them, or else a manager. */
+export function useSuccessor(leaverId: string): Successor {
   const me = useAppSelector(selectMe);
   const teammates = useAppSelector(selectTeam).filter(
     ({ id }) => id !== leaverId,

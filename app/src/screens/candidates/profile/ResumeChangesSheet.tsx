@@ -10,7 +10,10 @@ import { useProposals } from '../useProposals';
 type Props = { candidate: Candidate; parsed: ParsedResume };
 
 /** Opens once, if a new resume says anything that the profile does not. */
-export const ResumeNewsSheet = ({ candidate, parsed }: Props): ReactElement => {
+export const ResumeChangesSheet = ({
+  candidate,
+  parsed,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const queue = useQueue();
   const proposals = useProposals(candidate, parsed, field =>

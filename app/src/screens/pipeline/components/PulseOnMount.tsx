@@ -8,8 +8,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { motion } from '../../../theme';
 
-/** A view that swells once when it mounts. */
-export const Throb = ({ style, children }: ViewProps): ReactElement => {
+/** A view that scales up and back once when it mounts. */
+export const PulseOnMount = ({ style, children }: ViewProps): ReactElement => {
   const scale = useSharedValue(1);
   const swelling = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],

@@ -1,7 +1,7 @@
 import type { Note } from '@deskhand/core';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectMe, selectRecords } from '../../redux/selectors';
-import type { RootState } from '../../redux/store';
+import { selectMe, selectRecords } from './selectors';
+import type { RootState } from './store';
 
 export type FollowUp = Note & { dueOn: string };
 

@@ -1,8 +1,8 @@
 import { useLayoutEffect, useRef } from 'react';
-import type * as Phone from './useKeptPlace';
+import type * as Phone from './useScrollAnchor';
 
 // react-native-web has no maintainVisibleContentPosition.
-export const useKeptPlace: typeof Phone.useKeptPlace = ({
+export const useScrollAnchor: typeof Phone.useScrollAnchor = ({
   list,
   scrolledTo,
   cards,

@@ -1,7 +1,7 @@
 import type { EmailMessage, NewResume, Thread } from '@deskhand/core';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectRecords } from '../../redux/selectors';
-import type { RootState } from '../../redux/store';
+import { selectRecords } from './selectors';
+import type { RootState } from './store';
 
 export const selectThreads: (state: RootState) => Thread[] = createSelector(
   [(state: RootState) => selectRecords(state).thread],

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, SelectField } from '../../../components';
-import type { Heir } from '../useHeir';
+import type { Successor } from '../useSuccessor';
 
-export const HeirField = ({ teammates, id, choose }: Heir): ReactElement => {
+export const SuccessorField = ({
+  teammates,
+  id,
+  choose,
+}: Successor): ReactElement => {
   const { t } = useTranslation();
   return (
     <SelectField

@@ -7,7 +7,7 @@ import { useAppSelector, useQueue, useServerAction } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { selectOnline } from '../../redux/selectors';
 import type { Command } from '../../redux/slice/outboxSlice';
-import { routeFor } from '../records/routeFor';
+import { getRecordRoute } from '../../api/getRecordRoute';
 import { formTypeOf, recordsNeededBy } from './refusedRecords';
 
 const forms = {
@@ -17,8 +17,10 @@ const forms = {
   job: 'JobForm',
 } as const;
 
-/** The likeliest way to get a refused command through. */
-export function useWayForward(command: Command): Action & { busy?: boolean } {
+/** The action most likely to resolve a rejected `command`. */
+export function useRecoveryAction(
+  command: Command,
+): Action & { busy?: boolean } {
   const { t } = useTranslation();
   const { open } = useScreens();
   const { outbox, call } = useSyncEngine();
@@ -32,7 +34,9 @@ export function useWayForward(command: Command): Action & { busy?: boolean } {
   async function restoreAndResend(): Promise<void> {
     // Restoring one that was never deleted changes nothing.
     for (const { recordType, recordId } of needed) {
-      await call(routeFor('restore', recordType), { params: { id: recordId } });
+      await call(getRecordRoute('restore', recordType), {
+        params: { id: recordId },
+      });
     }
     outbox.retry(key);
   }

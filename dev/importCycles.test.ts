@@ -1,0 +1,63 @@
+import { readdirSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { build } from 'esbuild';
+import { expect, test } from 'vitest';
+
+/** Maps each file to the files that it imports. */
+type ImportGraph = Record<string, string[]>;
+
+/** Type-only imports are left out, since they are erased before run time. */
+async function readImportGraph(directory: string): Promise<ImportGraph> {
+  const contents = readdirSync(directory, { recursive: true, encoding: 'utf8' })
+    .filter(path => /\.tsx?$/.test(path) && !/\.(test|d)\.|testing/.test(path))
+    .map(path => `import ${JSON.stringify(`./${path}`)};`)
+    .join('\n');
+  const { metafile } = await build({
+    stdin: { contents, resolveDir: resolve(directory) },
+    bundle: true,
+    format: 'esm',
+    packages: 'external',
+    ignoreAnnotations: true,
+    metafile: true,
+    write: false,
+  });
+  return Object.fromEntries(
+    Object.entries(metafile.inputs).map(([file, { imports }]) => [
+      file,
+      imports.filter(({ external }) => !external).map(({ path }) => path),
+    ]),
+  );
+}
+
+function findCycles(graph: ImportGraph): string[][] {
+  const cycles: string[][] = [];
+  const visited = new Set<string>();
+  function visitFile(file: string, ancestors: string[]): void {
+    if (ancestors.includes(file)) {
+      cycles.push(ancestors.slice(ancestors.indexOf(file)));
+    } else if (!visited.has(file)) {
+      visited.add(file);
+      for (const importedFile of graph[file] ?? []) {
+        visitFile(importedFile, [...ancestors, file]);
+      }
+    }
+  }
+  Object.keys(graph).forEach(file => visitFile(file, []));
+  return cycles;
+}
+
+test('findCycles reports the files of a cycle', () => {
+  expect(findCycles({ a: ['b'], b: ['c'], c: ['b'] })).toEqual([['b', 'c']]);
+});
+
+test('readImportGraph resolves relative imports', async () => {
+  const graph = await readImportGraph('core/src');
+  expect(graph['core/src/index.ts']).toContain('core/src/api/index.ts');
+});
+
+test.each(['core/src', 'server/src', 'app/src'])(
+  '%s has no import cycle',
+  async directory => {
+    expect(findCycles(await readImportGraph(directory))).toEqual([]);
+  },
+);
