@@ -7,7 +7,7 @@ import { recordViewed } from '../../app/src/redux/slice/cacheSlice';
 import { version } from '../../package.json';
 import { printProgress } from '../../server/src/backup/progress';
 import { writeBackup } from '../../server/src/backup/writeBackup';
-import { Phone, until } from '../simulation/phone';
+import { Phone, waitUntil } from '../simulation/phone';
 import {
   createAgencyFixture,
   stageId,
@@ -27,7 +27,7 @@ async function createPhoneStorage(
 ): Promise<ReleaseFixture['phoneStorage']> {
   const phone = new Phone(server, manager);
   await phone.start();
-  await until(() => phone.state.cache.cursor !== null);
+  await waitUntil(() => phone.state.cache.cursor !== null);
   const params = { id: candidate.id };
   await phone.syncEngine.call('getCandidate', { params });
   await phone.syncEngine.call('getPipeline', {

@@ -9,7 +9,7 @@ import { trimCache } from '../../app/src/redux/trimCache';
 import { searchDevice } from '../../app/src/screens/search/searchDevice';
 import { addCandidate, addMail, addOpenJob, foundAgency } from '../support';
 import { wordFile } from '../support/wordFile';
-import { until } from './phone';
+import { waitUntil } from './phone';
 import { phonesForFile } from './testing';
 
 const { server, openPhone, phoneWithCandidate } = await phonesForFile();
@@ -33,14 +33,17 @@ async function uploadResume(phone, id, line) {
     params: { id },
     body: { resumeFileId: file.id },
   });
-  await until(() => phone.state.cache.resumes[id]?.fileId === file.id);
+  await waitUntil(() => phone.state.cache.resumes[id]?.fileId === file.id);
 }
 
 /** Views `count` copies of candidate `id`, and returns their ids in viewing order. */
 function viewCopies(phone, id, count) {
   const copyIds = Array.from({ length: count }, (_, index) => `copy ${index}`);
   for (const copyId of copyIds) {
-    phone.syncEngine.receive({ ...phone.state.cache.candidate[id], id: copyId });
+    phone.syncEngine.receive({
+      ...phone.state.cache.candidate[id],
+      id: copyId,
+    });
     viewCandidate(phone, copyId);
   }
   return copyIds;
@@ -56,7 +59,7 @@ test('a viewed record has its notes and mail after an offline cold start', async
   const phone = await openPhone(maya);
   viewCandidate(phone, id);
   expect(selectIsPrefetched(phone.state, id)).toBe(false);
-  await until(() => selectIsPrefetched(phone.state, id));
+  await waitUntil(() => selectIsPrefetched(phone.state, id));
 
   phone.network.signal = 'none';
   await phone.syncEngine.close('nothing');
@@ -135,7 +138,9 @@ test("newer threads do not evict a viewed record's threads", async () => {
     buildThread(1, [{ recordId: id }]),
     ...Array.from({ length: 400 }, (_, index) => buildThread(index + 2, [])),
   ]);
-  await until(() => phone.catchUp().then(() => !phone.view.thread['thread 2']));
+  await waitUntil(() =>
+    phone.catchUp().then(() => !phone.view.thread['thread 2']),
+  );
   expect(phone.view.thread).toHaveProperty(['thread 1']);
 });
 

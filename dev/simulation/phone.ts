@@ -21,11 +21,11 @@ import { Network } from './network';
 
 type Server = SignInTarget & { clock: { now(): Date } };
 
-export async function until(
-  isMet: () => boolean | Promise<boolean>,
+export async function waitUntil(
+  predicate: () => boolean | Promise<boolean>,
 ): Promise<void> {
   const signal = AbortSignal.timeout(30_000);
-  while (!(await isMet())) {
+  while (!(await predicate())) {
     await pause(5, undefined, { signal });
   }
 }
@@ -105,17 +105,17 @@ export class Phone {
   async drain(): Promise<void> {
     this.network.signal = 'good';
     this.storage.failing = undefined;
-    await until(() =>
+    await waitUntil(() =>
       Boolean(sendable(this.state.outbox.commands).next().done),
     );
   }
 
   /** Waits until the feed has brought a change made now, and so all before it. */
   async catchUp(): Promise<void> {
-    await until(() => this.state.cache.cursor !== null);
+    await waitUntil(() => this.state.cache.cursor !== null);
     const { id } = await this.client.call('createClient', {
       body: { name: 'Marker' },
     });
-    await until(() => id in this.state.cache.client);
+    await waitUntil(() => id in this.state.cache.client);
   }
 }

@@ -11,7 +11,7 @@ import {
 import { chooseAction } from './userActions';
 import { createRandom, type Random } from './random';
 import { signals } from './network';
-import { Phone, until } from './phone';
+import { Phone, waitUntil } from './phone';
 import { checkInvariants, type SavedAction } from './invariants';
 
 const steps = 45;
@@ -50,7 +50,7 @@ async function staffAgency(server: TestServer, seed: number): Promise<Phone[]> {
 async function passAMinute(server: TestServer, phones: Phone[]): Promise<void> {
   const countTaken = (): number =>
     phones.reduce((sum, { network }) => sum + network.taken.size, 0);
-  await until(async () => {
+  await waitUntil(async () => {
     const taken = countTaken();
     await server.tasks.settle();
     const isQuiet =

@@ -6,7 +6,7 @@ import {
 } from '../../app/src/redux/slice/cacheSlice';
 import { draftChanged } from '../../app/src/redux/slice/outboxSlice';
 import { addRecruiter } from '../support';
-import { until } from './phone';
+import { waitUntil } from './phone';
 import { phonesForFile } from './testing';
 
 const { server, openPhone, phoneWithCandidate } = await phonesForFile();
@@ -186,7 +186,7 @@ describe('the end of a session', () => {
 test("an offline start has the agency's details as they were last heard", async () => {
   const { phone } = await phoneWithCandidate();
   await phone.client.call('updateAgency', { body: { name: 'South Staffing' } });
-  await until(() => phone.state.account.agency.name === 'South Staffing');
+  await waitUntil(() => phone.state.account.agency.name === 'South Staffing');
   phone.network.signal = 'none';
   await phone.syncEngine.close('nothing');
   await phone.start();

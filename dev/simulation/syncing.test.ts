@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { addCard, addOpenJob, addRecruiter, stageId } from '../support';
-import { until } from './phone';
+import { waitUntil } from './phone';
 import { phonesForFile } from './testing';
 
 const { server, phoneWithCandidate } = await phonesForFile();
@@ -46,7 +46,7 @@ test('when its cursor expires, a phone keeps its outbox and reads its viewed rec
   });
 
   await phone.drain();
-  await until(
+  await waitUntil(
     () =>
       phone.state.cache.cursor?.includes('recruiter') &&
       phone.state.cache.prefetchQueue.length === 0,
@@ -60,7 +60,7 @@ test('a server that cannot take changes for now says why, and gets them later', 
   const { phone, writeNote, notesOnServer } = await phoneWithCandidate();
   await setFaults(phone, { route: 'createNote', fail: 503 });
   await writeNote('Patient');
-  await until(
+  await waitUntil(
     () => phone.state.connection.holdUp === 'The stand-in was told to fail.',
   );
   await setFaults(phone);
@@ -81,7 +81,7 @@ test('a move that keeps meeting server errors is kept for a retry', async () => 
     params: { id },
     body,
   });
-  await until(() => phone.slidBack.has(key));
+  await waitUntil(() => phone.slidBack.has(key));
   phone.syncEngine.outbox.retry(key);
   await phone.drain();
   expect(phone.state.cache.application[id]).toMatchObject(body);

@@ -51,5 +51,5 @@ export type Engine = {
   /** Yields every row of `table` in batches. `trx` must come from `readSteadily`. */
   readTable(trx: Unscoped, table: string): AsyncIterable<RawRow[]>;
   /** Clears what removed rows left in the database's own files, as far as the engine allows. */
-  eraseRemains(root: Unscoped): Promise<void>;
+  scrubStorage(root: Unscoped): Promise<void>;
 };

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { AgencyDb } from './agencyDb';
-import { eraseRemains } from './eraseRemains';
+import { scrubStorage } from './scrubStorage';
 import { internals } from './internals';
 import { listTables } from './listTables';
 import { removeSomeDocuments } from './search/indexWriter';
@@ -62,5 +62,5 @@ export async function eraseAgencyData(
       .where('id', '=', tx.agency.id)
       .execute();
   });
-  await eraseRemains(db);
+  await scrubStorage(db);
 }

@@ -1,5 +1,6 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import Negotiator from 'negotiator';
 import { hourMs } from '../clock';
 import { createLimit } from './limits';
 import { readForm, type Form } from './transfers';
@@ -13,19 +14,10 @@ export type Visitor = {
 
 const formsPerHour = { visitor: 20, agency: 500 };
 
-function prefersHtml(accept = ''): boolean {
-  const [best] = accept
-    .toLowerCase()
-    .split(',')
-    .map(range => ({
-      type: range.replace(/;.*/, '').trim(),
-      quality: Number(/\bq=([\d.]+)/.exec(range)?.[1] ?? 1),
-    }))
-    .filter(({ type }) =>
-      ['text/html', 'application/json', '*/*'].includes(type),
-    )
-    .sort((a, b) => b.quality - a.quality);
-  return best?.type === 'text/html';
+function prefersHtml({ headers }: FastifyRequest): boolean {
+  // JSON is first, so that it is chosen when the Accept header is a wildcard or missing.
+  const mediaTypes = ['application/json', 'text/html'];
+  return new Negotiator({ headers }).mediaType(mediaTypes) === 'text/html';
 }
 
 const feedTokenOf = ({ params }: FastifyRequest): string =>
@@ -47,7 +39,7 @@ export function receiveVisitors(
     keyGenerator: feedTokenOf,
   });
   return request => ({
-    prefersHtml: prefersHtml(request.headers.accept),
+    prefersHtml: prefersHtml(request),
     async readForm(maxFileBytes) {
       await limitVisitor(request);
       await limitAgency(request);

@@ -6,7 +6,7 @@ import type { SectionKind } from './outline/headingLines';
 import type { Outline } from './outline/outline';
 import { findHeadingKind } from './phrases/headings';
 import { findPeriod } from './phrases/periods';
-import { isProse, namesRole } from './phrases/wording';
+import { isProse, namesRole } from './phrases/phraseKinds';
 import { resumeTitle } from './words/headings';
 import {
   letterClosing,

@@ -2,12 +2,12 @@ import { readDoc } from './formats/doc';
 import { readDocx } from './formats/docx';
 import { readPdf } from './formats/pdf';
 import { parseDocument } from './parseDocument';
-import { answerRequests } from './processes/answerRequests';
+import { serveRequests } from './processes/serveRequests';
 import type { ReadRequest, TextReading } from './types';
 
 const readers = { pdf: readPdf, docx: readDocx, doc: readDoc };
 
-answerRequests<ReadRequest, TextReading>(async ({ bytes, format, hints }) => {
+serveRequests<ReadRequest, TextReading>(async ({ bytes, format, hints }) => {
   try {
     const document = await readers[format](bytes);
     const reading = parseDocument(document, hints);

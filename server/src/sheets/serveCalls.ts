@@ -1,4 +1,4 @@
-import { answerRequests } from '../resumes/processes/answerRequests';
+import { serveRequests } from '../resumes/processes/serveRequests';
 import { FileRefusal } from './fileRefusal';
 
 export type Calls = Record<string, (...values: never[]) => unknown>;
@@ -6,7 +6,7 @@ export type Answer = { result: unknown } | { refusal: string };
 
 /** The child's side of `withReader`. */
 export function serveCalls(calls: Calls): void {
-  answerRequests<{ name: string; values: never[] }, Answer>(
+  serveRequests<{ name: string; values: never[] }, Answer>(
     async ({ name, values }) => {
       try {
         return { result: await calls[name]?.(...values) };

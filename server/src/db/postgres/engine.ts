@@ -61,5 +61,5 @@ export const postgres: Engine = {
     } while (rows.length > 0);
   },
   // Autovacuum frees removed rows, and no client can have them overwritten sooner.
-  eraseRemains: async () => {},
+  scrubStorage: async () => {},
 };

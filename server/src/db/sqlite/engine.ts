@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import type { Engine, RawRow } from '../engine';
-import { eraseRemains } from './erasing';
+import { scrubStorage } from './scrubStorage';
 import { fts5 } from './search';
 
 export const sqlite: Engine = {
@@ -37,5 +37,5 @@ export const sqlite: Engine = {
       lastRowId = rows.at(-1)?.sqliteRowId;
     }
   },
-  eraseRemains,
+  scrubStorage,
 };

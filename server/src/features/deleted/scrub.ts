@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { eraseRemains } from '../../db/eraseRemains';
+import { scrubStorage } from '../../db/scrubStorage';
 import type { WriteTx } from '../../db/writeTx';
 import { extractUuids } from '../../extractUuids';
 import type { Task, TaskContext } from '../../tasks/task';
@@ -59,7 +59,7 @@ export async function scrubTraces(context: TaskContext): Promise<void> {
     return;
   }
   await blankReceipts(context, new Set(ids));
-  await eraseRemains(db);
+  await scrubStorage(db);
   while (ids.length > 0) {
     await write(async tx => {
       for (const id of ids.splice(-batchSize)) {

@@ -1,4 +1,4 @@
-import { answerRequests } from '../../resumes/processes/answerRequests';
+import { serveRequests } from '../../resumes/processes/serveRequests';
 import { readMail } from './readMail';
 
-answerRequests((raw: Buffer) => readMail(raw).catch(() => null));
+serveRequests((raw: Buffer) => readMail(raw).catch(() => null));

@@ -1,6 +1,6 @@
 import type { Piece } from '../outline/pieces';
 import { findPeriod } from '../phrases/periods';
-import { isProse, roleLeaning } from '../phrases/wording';
+import { isProse, scoreAsJobTitle } from '../phrases/phraseKinds';
 
 const email = /\S{1,64} ?@ ?\S+|\be-?mail\b:?/;
 const webAddress =
@@ -60,7 +60,7 @@ export function groupAddressLines(pieces: Piece[]): Piece[][] {
       !isAddress &&
       piece.lineIndex - previous.lineIndex <= 1 &&
       Math.abs(piece.size - previous.size) < 1 &&
-      roleLeaning(previous.text) < 2;
+      scoreAsJobTitle(previous.text) < 2;
     if (!continues) {
       groups.push([]);
     }

@@ -6,7 +6,7 @@ import type { Outline } from '../outline/outline';
 import type { Piece } from '../outline/pieces';
 import type { SectionLine } from '../outline/sections';
 import { isPlace } from '../phrases/address';
-import { roleLeaning } from '../phrases/wording';
+import { scoreAsJobTitle } from '../phrases/phraseKinds';
 import { countWords, startsLowerCase, trimSeparators } from '../text';
 import { namesQualification } from './education';
 import { findProseJobs } from './proseJobs';
@@ -38,12 +38,12 @@ function toJob(parts: Piece[], { period }: Entry, order: number): Job {
   const likeliest = maxBy(
     unlabelled,
     part =>
-      roleLeaning(part.text) +
+      scoreAsJobTitle(part.text) +
       (part === expected ? 0.9 : 0) -
       (unlabelled.indexOf(part) > 1 ? 1 : 0),
   );
   const isTitle =
-    likeliest && roleLeaning(likeliest.text) > (parts.length > 1 ? -1 : 0);
+    likeliest && scoreAsJobTitle(likeliest.text) > (parts.length > 1 ? -1 : 0);
   const title =
     parts.find(({ label }) => label === 'title') ??
     (isTitle ? likeliest : undefined);
@@ -61,7 +61,7 @@ function toJob(parts: Piece[], { period }: Entry, order: number): Job {
     maxBy(
       others,
       part =>
-        Math.min(-roleLeaning(part.text), 2) -
+        Math.min(-scoreAsJobTitle(part.text), 2) -
         1.2 * others.indexOf(part) +
         (hasAddress(part) ? 1.5 : 0),
     );
@@ -85,7 +85,7 @@ function toJobs(entries: Entry[]): Job[] {
   const parts = entries.map(entry => splitIntoParts(entry.pieces));
   const order = sumBy(parts, ([first, second]) =>
     first && second
-      ? Math.sign(roleLeaning(first.text) - roleLeaning(second.text))
+      ? Math.sign(scoreAsJobTitle(first.text) - scoreAsJobTitle(second.text))
       : 0,
   );
   const jobs = entries.map((entry, index) =>
@@ -116,7 +116,7 @@ export function findJobs(outline: Outline): Job[] {
     Boolean(
       start &&
       title &&
-      roleLeaning(title.text) > 0 &&
+      scoreAsJobTitle(title.text) > 0 &&
       !namesQualification(`${title.text} ${employer?.text}`),
     );
   const listed = toJobs(findEntries(outline, 'experience'));

@@ -1,6 +1,6 @@
 import { uniqueBy } from '../lists';
 import { isContactLine, type Outline } from '../outline/outline';
-import { isProse } from '../phrases/wording';
+import { isProse } from '../phrases/phraseKinds';
 import { foundIn, type Found } from './found';
 
 const webAddress =

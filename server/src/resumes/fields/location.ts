@@ -3,7 +3,7 @@ import { isContactLine, type Outline } from '../outline/outline';
 import type { Piece } from '../outline/pieces';
 import { readAddress, type Address } from '../phrases/address';
 import { echoOfName } from '../phrases/personName';
-import { roleLeaning } from '../phrases/wording';
+import { scoreAsJobTitle } from '../phrases/phraseKinds';
 import { groupAddressLines, holdsContactDetail } from './addressLines';
 import { doubtful, foundIn, type Found } from './found';
 import type { FoundName } from './name';
@@ -60,7 +60,7 @@ function namesWorkplace({ text }: Piece): boolean {
     .split(',')
     .some(
       part =>
-        roleLeaning(part.replace(/.* at /, '')) < -1 &&
+        scoreAsJobTitle(part.replace(/.* at /, '')) < -1 &&
         !/\d|house|lodge|farm|^ ?co\b|county/i.test(part),
     );
 }

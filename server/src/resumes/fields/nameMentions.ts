@@ -4,7 +4,7 @@ import { isPlace } from '../phrases/address';
 import { isGivenName } from '../phrases/nameWords';
 import { isPeriod } from '../phrases/periods';
 import { readPersonName, type PersonName } from '../phrases/personName';
-import { namesRole } from '../phrases/wording';
+import { namesRole } from '../phrases/phraseKinds';
 import { countWords, keyOf, wordsOf } from '../text';
 
 /** Text shaped like a name. `piece` is the largest of the `pieces` that it is written in. */

@@ -4,7 +4,7 @@ import { guessHeadingKind } from '../phrases/headings';
 import { isGivenName } from '../phrases/nameWords';
 import type { PersonName } from '../phrases/personName';
 import { isKnownSkill } from '../phrases/skillVocabulary';
-import { isRoleWord } from '../phrases/wording';
+import { isRoleWord } from '../phrases/phraseKinds';
 import { keyOf, wordsOf } from '../text';
 import { unnamelyWords } from '../words/names';
 import { legalForm, organisationWords } from '../words/organisations';

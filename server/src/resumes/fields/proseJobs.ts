@@ -1,6 +1,6 @@
 import type { SectionLine } from '../outline/sections';
 import { findPeriod } from '../phrases/periods';
-import { isProse, roleLeaning } from '../phrases/wording';
+import { isProse, scoreAsJobTitle } from '../phrases/phraseKinds';
 import type { Job } from './employments';
 
 const sentenceEnd =
@@ -26,7 +26,8 @@ export function findProseJobs(lines: SectionLine[]): Job[] {
         const title = [...rest.matchAll(titlePattern)]
           .map(match => match[1] ?? '')
           .find(
-            text => roleLeaning(text) > 0 || (period && /^\p{Lu}/u.test(text)),
+            text =>
+              scoreAsJobTitle(text) > 0 || (period && /^\p{Lu}/u.test(text)),
           );
         const isCurrent = /\b(?:currently|now|I am|I work)\b/i.test(sentence);
         return employer && title

@@ -3,7 +3,7 @@ import {
   readPersonName,
   type PersonName,
 } from '../phrases/personName';
-import { roleLeaning } from '../phrases/wording';
+import { scoreAsJobTitle } from '../phrases/phraseKinds';
 import type { ResumeHints } from '../types';
 import { isSharedMailbox } from '../phrases/emailAddresses';
 import { doubtful, foundIn, type Found } from './found';
@@ -23,7 +23,7 @@ export function fillFromSender(
     .replace(/ (?:via|through) .*/i, '')
     .slice(0, 100);
   const senderName =
-    Math.abs(roleLeaning(displayName)) > 1
+    Math.abs(scoreAsJobTitle(displayName)) > 1
       ? undefined
       : readPersonName(displayName);
   const echo = name

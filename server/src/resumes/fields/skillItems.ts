@@ -1,7 +1,7 @@
 import { findHeadingKind } from '../phrases/headings';
 import { findLabelKind } from '../phrases/labels';
 import { findMentions, isKnownSkill, isTool } from '../phrases/skillVocabulary';
-import { opensWithVerb } from '../phrases/wording';
+import { opensWithVerb } from '../phrases/phraseKinds';
 import { countWords, trimSeparators, wordsOf } from '../text';
 import { spokenLanguages } from '../words/spokenLanguages';
 import { findKnownSkills, findListedInProse } from './proseSkills';

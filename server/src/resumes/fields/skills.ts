@@ -3,7 +3,7 @@ import { shareOf, uniqueBy } from '../lists';
 import type { Outline } from '../outline/outline';
 import type { SectionLine } from '../outline/sections';
 import { isKnownSkill, skillKey } from '../phrases/skillVocabulary';
-import { isProse } from '../phrases/wording';
+import { isProse } from '../phrases/phraseKinds';
 import { countWords } from '../text';
 import { doubtful, foundIn, type Found } from './found';
 import { readListedSkills } from './listedSkills';

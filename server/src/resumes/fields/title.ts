@@ -10,8 +10,8 @@ import {
   isProse,
   isRoleWord,
   namesRole,
-  roleLeaning,
-} from '../phrases/wording';
+  scoreAsJobTitle,
+} from '../phrases/phraseKinds';
 import { countWords, keyOf, wordsOf } from '../text';
 import { resumeTitle } from '../words/headings';
 import type { Job } from './employments';
@@ -27,7 +27,7 @@ function isWrappedTitle(upper: SectionLine, lower: SectionLine): boolean {
     /^[\p{L} &/-]+$/u.test(upper.text) &&
     countWords(lower.text) <= 2 &&
     !isPlace(upper.text) &&
-    roleLeaning(upper.text) >= 0 &&
+    scoreAsJobTitle(upper.text) >= 0 &&
     // A line that ends with a role word is a complete title.
     !isRoleWord(wordsOf(upper.text).at(-1) ?? '') &&
     namesRole(lower.text)
@@ -116,7 +116,7 @@ function findLabelled(
     foundIn(
       piece.line,
       readRole(piece.text, 1) ?? piece.text,
-      roleLeaning(piece.text) > 0 ? confidence : doubtful,
+      scoreAsJobTitle(piece.text) > 0 ? confidence : doubtful,
     )
   );
 }
@@ -147,7 +147,7 @@ export function findTitle(
     );
   const isClear =
     title &&
-    (isRepeated || (roleLeaning(title.text) > 0 && (start ?? employer)));
+    (isRepeated || (scoreAsJobTitle(title.text) > 0 && (start ?? employer)));
   const candidates = [
     findLabelled(outline, 'title', 0.9),
     name && (findHeadline(outline, name) ?? findUnknownHeadline(outline, name)),

@@ -1,5 +1,5 @@
 import type { Employment } from '@deskhand/core';
-import { roleLeaning } from '../phrases/wording';
+import { scoreAsJobTitle } from '../phrases/phraseKinds';
 import type { Job } from './employments';
 import { doubtful, foundIn, type Found } from './found';
 
@@ -11,8 +11,8 @@ function isClear({ title, employer, start }: Job): boolean {
     start &&
     (employer.line.section === 'experience' ||
       employer.line === title.line ||
-      roleLeaning(employer.text) < 0) &&
-    roleLeaning(title.text) - roleLeaning(employer.text) >= 1,
+      scoreAsJobTitle(employer.text) < 0) &&
+    scoreAsJobTitle(title.text) - scoreAsJobTitle(employer.text) >= 1,
   );
 }
 

@@ -36,11 +36,13 @@ function hasOnlyText(page: number): boolean {
 
 /** Text that runs up or down the page is laid out apart from the rest. */
 function layOutGlyphs(glyphs: Glyph[]): Line[] {
-  return [...new Set(glyphs.map(glyph => glyph.pen.quarterTurns))]
+  return [...new Set(glyphs.map(glyph => glyph.drawingStyle.quarterTurns))]
     .sort()
     .flatMap(turns =>
       layOutPage(
-        joinGlyphs(glyphs.filter(glyph => glyph.pen.quarterTurns === turns)),
+        joinGlyphs(
+          glyphs.filter(glyph => glyph.drawingStyle.quarterTurns === turns),
+        ),
         turns === 0 ? 0 : Infinity,
       ),
     );
@@ -72,6 +74,7 @@ export function readPdf(bytes: Uint8Array): ResumeDocument {
     lines: joinPages(pages.map(layOutGlyphs)),
     links,
     hasUnreadPages,
-    scanned: shareOf(pages[0] ?? [], glyph => glyph.pen.invisible) > 0.8,
+    scanned:
+      shareOf(pages[0] ?? [], glyph => glyph.drawingStyle.invisible) > 0.8,
   };
 }

@@ -16,11 +16,11 @@ function splitIntoStrokes(glyphs: Glyph[]): Glyph[][] {
   const strokes: Glyph[][] = [];
   let previous: Glyph | undefined;
   for (const glyph of glyphs) {
-    const { size, baseline } = glyph.pen;
+    const { size, baseline } = glyph.drawingStyle;
     if (
       previous &&
-      Math.abs(baseline - previous.pen.baseline) <
-        0.45 * Math.max(size, previous.pen.size) &&
+      Math.abs(baseline - previous.drawingStyle.baseline) <
+        0.45 * Math.max(size, previous.drawingStyle.size) &&
       glyph.left > previous.left - size / 2 &&
       glyph.left < previous.right + 2.5 * size
     ) {
@@ -38,7 +38,7 @@ function measureTracking(stroke: Glyph[]): number {
   const gaps: number[] = [];
   stroke.slice(0, trackingSample).forEach((glyph, index) => {
     const gap = glyph.left - (stroke[index - 1]?.right ?? -Infinity);
-    if (!glyph.spacesBefore && gap < widestTracking * glyph.pen.size) {
+    if (!glyph.spacesBefore && gap < widestTracking * glyph.drawingStyle.size) {
       gaps.push(gap);
     }
   });
@@ -48,8 +48,15 @@ function measureTracking(stroke: Glyph[]): number {
 function splitStroke(stroke: Glyph[], drawsSpaces: boolean): Fragment[] {
   const tracking = measureTracking(stroke);
   const fragments: Fragment[] = [];
-  for (const { text, left, right, spacesBefore, guessedSpace, pen } of stroke) {
-    const { size, bold, italic, baseline } = pen;
+  for (const {
+    text,
+    left,
+    right,
+    spacesBefore,
+    guessedSpace,
+    drawingStyle,
+  } of stroke) {
+    const { size, bold, italic, baseline } = drawingStyle;
     const fragment = fragments.at(-1);
     const run = fragment?.runs.at(-1);
     const gap =
@@ -82,7 +89,7 @@ function splitStroke(stroke: Glyph[], drawsSpaces: boolean): Fragment[] {
       fragment.runs.push({ text, size, bold, italic });
     }
     fragment.right = Math.max(fragment.right, right);
-    if (size > fragment.size && !pen.isIcon) {
+    if (size > fragment.size && !drawingStyle.isIcon) {
       Object.assign(fragment, { size, baseline });
     }
   }

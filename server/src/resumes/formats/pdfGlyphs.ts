@@ -1,6 +1,11 @@
 import { icon } from '../layout/buildLine';
 import { pdfium, scratch, scratchFloat } from './pdfium';
-import { readFace, readPen, type Face, type Pen } from './pdfPens';
+import {
+  readFace,
+  readDrawingStyle,
+  type Face,
+  type DrawingStyle,
+} from './pdfDrawingStyles';
 
 /** Positions are as the text is read: x grows along it and y down the page. */
 export type Glyph = {
@@ -10,7 +15,7 @@ export type Glyph = {
   spacesBefore: number;
   /** PDFium thinks that a word starts here, though no space is drawn. */
   guessedSpace: boolean;
-  pen: Pen;
+  drawingStyle: DrawingStyle;
 };
 
 /** PDFium's marks for a drawn hyphen, and the ligatures that TeX and Calibri leave unmapped. */
@@ -50,12 +55,15 @@ function readExtent(
 
 /** An icon comes out as a stray letter, unless it carries a label for screen readers, such as "tel:0113…". */
 function markIcons(glyphs: Glyph[]): Glyph[] {
-  const labels = new Map<Pen, string>();
-  for (const { pen, text } of glyphs.filter(glyph => glyph.pen.isIcon)) {
-    labels.set(pen, (labels.get(pen) ?? '') + text);
+  const labels = new Map<DrawingStyle, string>();
+  for (const { drawingStyle, text } of glyphs.filter(
+    glyph => glyph.drawingStyle.isIcon,
+  )) {
+    labels.set(drawingStyle, (labels.get(drawingStyle) ?? '') + text);
   }
   return glyphs.map(glyph =>
-    glyph.pen.isIcon && !/^[a-z]{3,12}:./i.test(labels.get(glyph.pen) ?? '')
+    glyph.drawingStyle.isIcon &&
+    !/^[a-z]{3,12}:./i.test(labels.get(glyph.drawingStyle) ?? '')
       ? { ...glyph, text: icon }
       : glyph,
   );
@@ -67,7 +75,7 @@ export function readGlyphs(textPage: number, maxCharacters: number): Glyph[] {
   const faces = new Map<number, Face>();
   const glyphs: Glyph[] = [];
   let penObject = 0;
-  let pen: Pen | null = null;
+  let drawingStyle: DrawingStyle | null = null;
   let spacesBefore = 0;
   let guessedSpace = false;
 
@@ -91,11 +99,15 @@ export function readGlyphs(textPage: number, maxCharacters: number): Glyph[] {
       const font = pdfium.FPDFTextObj_GetFont(object);
       const face = faces.get(font) ?? readFace(font);
       faces.set(font, face);
-      pen = readPen(textPage, index, object, face);
+      drawingStyle = readDrawingStyle(textPage, index, object, face);
       penObject = object;
     }
-    if (pen) {
-      const [left, right] = readExtent(textPage, index, pen.quarterTurns);
+    if (drawingStyle) {
+      const [left, right] = readExtent(
+        textPage,
+        index,
+        drawingStyle.quarterTurns,
+      );
       const text = spelling ?? String.fromCodePoint(code);
       glyphs.push({
         text,
@@ -103,7 +115,7 @@ export function readGlyphs(textPage: number, maxCharacters: number): Glyph[] {
         right,
         spacesBefore,
         guessedSpace,
-        pen,
+        drawingStyle,
       });
       guessedSpace = false;
       spacesBefore = 0;

@@ -2,7 +2,7 @@ import type { Line } from '../document';
 import { findHeadingKind } from '../phrases/headings';
 import { splitLabel } from '../phrases/labels';
 import { findPeriod, isPeriod } from '../phrases/periods';
-import { isProse, roleLeaning } from '../phrases/wording';
+import { isProse, scoreAsJobTitle } from '../phrases/phraseKinds';
 import { countWords, startsLowerCase } from '../text';
 import { isBrokenAddress } from './brokenAddresses';
 import type { Row } from './rows';
@@ -129,7 +129,7 @@ export function findJoiner({
     room < firstWordWidth &&
     countWords(last.text) >= 3 &&
     countWords(text) <= 3 &&
-    Math.abs(roleLeaning(last.text)) < 2 &&
+    Math.abs(scoreAsJobTitle(last.text)) < 2 &&
     !/\d{4}/.test(last.text + text);
   return hangsFromBullet ||
     isMidSentence ||

@@ -1,6 +1,6 @@
 import { isSameStyle } from '../layout/buildLine';
 import { isPlace } from '../phrases/address';
-import { namesRole } from '../phrases/wording';
+import { namesRole } from '../phrases/phraseKinds';
 import type { LabelKind } from '../words/labels';
 import { splitIntoParts } from './entryParts';
 import { headerLabels, readRows, type Entry, type Row } from './entryRows';

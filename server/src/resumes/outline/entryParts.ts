@@ -1,5 +1,5 @@
 import { isPlace } from '../phrases/address';
-import { isRoleWord, roleLeaning } from '../phrases/wording';
+import { isRoleWord, scoreAsJobTitle } from '../phrases/phraseKinds';
 import { keyOf, trimSeparators } from '../text';
 import { legalForm } from '../words/organisations';
 import { regionCodes } from '../words/regions';
@@ -33,7 +33,7 @@ function splitAtCommas(text: string): string[] {
       const endsPartnership =
         /^\S+ (?:&|and) \p{Lu}/u.test(part) &&
         /^\S+$/.test(parts.at(-1) ?? '') &&
-        roleLeaning(parts.at(-1) ?? '') === 0;
+        scoreAsJobTitle(parts.at(-1) ?? '') === 0;
       parts.push(
         isSuffix || endsPartnership ? `${parts.pop()}, ${part}` : part,
       );
@@ -55,7 +55,7 @@ function openBrackets(text: string): string {
   return text.replace(/ ?\(([^()]*)\)/g, (whole, inside: string) =>
     isAside(inside)
       ? ''
-      : roleLeaning(inside) > 2 && roleLeaning(text) <= 0
+      : scoreAsJobTitle(inside) > 2 && scoreAsJobTitle(text) <= 0
         ? ` - ${inside} - `
         : whole,
   );
@@ -65,14 +65,21 @@ function openBrackets(text: string): string {
 function splitAfterLegalForm(text: string): string[] {
   const [, employer, role] =
     /^(.* (?:ltd|limited|llc|plc|inc|gmbh)\.?) (.*)/i.exec(text) ?? [];
-  return employer && role && roleLeaning(role) > 2 ? [employer, role] : [text];
+  return employer && role && scoreAsJobTitle(role) > 2
+    ? [employer, role]
+    : [text];
 }
 
 /** Splits `text` that has no separator: "Chef in Hotel Sol" at the preposition, "Site Manager Acme Ltd" after the role. */
 function splitAfterRole(text: string): string[] {
   const [, role, employer] =
     /^(.*) (?:for|with|in|en|em|n[ao]|à|w) (\p{Lu}.*)/u.exec(text) ?? [];
-  if (role && employer && roleLeaning(role) > 0 && roleLeaning(employer) < 0) {
+  if (
+    role &&
+    employer &&
+    scoreAsJobTitle(role) > 0 &&
+    scoreAsJobTitle(employer) < 0
+  ) {
     return [role, employer];
   }
   const words = text.split(' ');
@@ -111,7 +118,7 @@ export function splitIntoParts(pieces: Piece[]): Piece[] {
       ),
   );
   const names = parts.filter(
-    ({ text }) => roleLeaning(text) > 0 || !isPlace(text),
+    ({ text }) => scoreAsJobTitle(text) > 0 || !isPlace(text),
   );
   const [only, second] = names;
   if (!only || second) {

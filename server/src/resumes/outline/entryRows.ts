@@ -1,6 +1,6 @@
 import { isAddress } from '../phrases/address';
 import { findPeriod, isPeriod, type Period } from '../phrases/periods';
-import { isProse, namesRole } from '../phrases/wording';
+import { isProse, namesRole } from '../phrases/phraseKinds';
 import type { LabelKind } from '../words/labels';
 import type { SectionKind } from './headingLines';
 import type { Outline } from './outline';

@@ -5,10 +5,14 @@ import {
   readHeadingHint,
 } from '../phrases/headings';
 import { findLabelKind } from '../phrases/labels';
-import { roleLeaning } from '../phrases/wording';
+import { scoreAsJobTitle } from '../phrases/phraseKinds';
 import { countWords, isUpperCase, trimSeparators } from '../text';
 import type { HeadingKind } from '../words/headings';
-import { looksLikeHeading, prominence, type HouseStyle } from './houseStyle';
+import {
+  looksLikeHeading,
+  prominence,
+  type DocumentStyle,
+} from './documentStyle';
 
 /** `top` is whatever stands before the first heading of its flow. */
 export type SectionKind = HeadingKind | 'unknown' | 'top';
@@ -53,7 +57,7 @@ export function readHeading(line: Line): Heading | undefined {
 /** A heading in words that no list holds, known by looking like the others. */
 export function readLookalike(
   line: Line,
-  style: HouseStyle,
+  style: DocumentStyle,
   open: Heading | undefined,
 ): Heading | undefined {
   const [cell, ...rest] = line.cells;
@@ -68,11 +72,14 @@ export function readLookalike(
     return undefined;
   }
   const isLarger = cell.size > style.bodySize + 0.4;
-  if (roleLeaning(cell.text) > 2 || !(isLarger || line.spaceAbove)) {
+  if (scoreAsJobTitle(cell.text) > 2 || !(isLarger || line.spaceAbove)) {
     return undefined;
   }
   const kind = guessHeadingKind(cell.text) ?? readHeadingHint(cell.text);
-  if (kind && (roleLeaning(cell.text) > -1 || countWords(cell.text) === 1)) {
+  if (
+    kind &&
+    (scoreAsJobTitle(cell.text) > -1 || countWords(cell.text) === 1)
+  ) {
     return { kind, line, cell, rest };
   }
   const standsOut =

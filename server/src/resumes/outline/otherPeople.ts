@@ -1,4 +1,4 @@
-import { isProse, namesRole } from '../phrases/wording';
+import { isProse, namesRole } from '../phrases/phraseKinds';
 import type { Piece } from './pieces';
 import type { SectionLine } from './sections';
 

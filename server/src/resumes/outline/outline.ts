@@ -1,7 +1,7 @@
 import type { Line, Link, ResumeDocument } from '../document';
 import { withCells } from '../layout/buildLine';
 import { limits } from '../limits';
-import { findBodySize } from './houseStyle';
+import { findBodySize } from './documentStyle';
 import { findOthersPieces } from './otherPeople';
 import { splitIntoPieces, type Piece } from './pieces';
 import { assignSections, type SectionLine } from './sections';

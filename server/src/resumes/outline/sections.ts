@@ -9,24 +9,24 @@ import {
   type SectionKind,
 } from './headingLines';
 import {
-  findHouseStyle,
+  detectDocumentStyle,
   looksLikeHeading,
   prominence,
-  type HouseStyle,
-} from './houseStyle';
+  type DocumentStyle,
+} from './documentStyle';
 
 export type SectionLine = Line & { section: SectionKind; isHeading: boolean };
 
 const kindsWithCaptions: SectionKind[] = ['experience', 'skills', 'projects'];
 
-const isPlain = (cell: Cell, { bodySize }: HouseStyle): boolean =>
+const isPlain = (cell: Cell, { bodySize }: DocumentStyle): boolean =>
   prominence(cell) < bodySize + 0.5;
 
 /** A heading that shares its line opens a section only where the document sets its headings that way. */
 function opensInline(
   { cell, kind, line }: Heading,
   open: Heading | undefined,
-  style: HouseStyle,
+  style: DocumentStyle,
 ): boolean {
   if (!looksLikeHeading(cell, style)) {
     return kind === 'references' && /s$/i.test(cell.text) && open !== undefined;
@@ -51,7 +51,7 @@ function opensInline(
 function opensSection(
   heading: Heading,
   open: Heading | undefined,
-  style: HouseStyle,
+  style: DocumentStyle,
 ): boolean {
   const { cell, kind, line } = heading;
   const isListItem =
@@ -101,7 +101,7 @@ function toLines({ line, cell, rest, kind: section }: Heading): SectionLine[] {
 /** Gives each line the section that it stands in. */
 export function assignSections(lines: Line[]): SectionLine[] {
   const headings = lines.map(readHeading);
-  const style = findHouseStyle(lines, headings);
+  const style = detectDocumentStyle(lines, headings);
   // An unknown heading is more likely the headline, unless none is known and the contact details have gone by.
   const emailIndex = headings.some(Boolean)
     ? -1

@@ -1,7 +1,7 @@
 import { capitalise, isUpperCase } from '../text';
 import { regionCodes } from '../words/regions';
 import { findTown, readParts, type Part } from './addressParts';
-import { roleLeaning } from './wording';
+import { scoreAsJobTitle } from './phraseKinds';
 
 /** `place` is the town and region without street or postcode. `signs` counts the marks of an address. */
 export type Address = {
@@ -102,7 +102,7 @@ export function isAddress(text: string): boolean {
     first?.kind === 'town' ||
     (first?.kind === 'street' &&
       /^(?!(?:19|20)\d\d )\d/.test(text) &&
-      roleLeaning(text) === 0);
+      scoreAsJobTitle(text) === 0);
   return (
     opensAddress &&
     rest.every(

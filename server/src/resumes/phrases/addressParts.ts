@@ -1,7 +1,7 @@
 import { keyOf, trimSeparators, wordsOf } from '../text';
 import { unnamelyWords } from '../words/names';
 import { regionCodes, regions, streetWords, towns } from '../words/regions';
-import { roleLeaning } from './wording';
+import { scoreAsJobTitle } from './phraseKinds';
 
 export type Part = {
   text: string;
@@ -93,7 +93,7 @@ function readWords(text: string): Part[] {
     words.length > 4 ||
     /[^\p{L}\p{M}\d .'’/#-]/u.test(text) ||
     wordsOf(text).some(word => word.length > 3 && unnamelyWords.has(word)) ||
-    Math.abs(roleLeaning(text)) > 1;
+    Math.abs(scoreAsJobTitle(text)) > 1;
   if (hasNumber) {
     return [
       {

@@ -6,7 +6,7 @@ import {
   wordsOf,
 } from '../text';
 import { postNominals } from '../words/names';
-import { isProse, namesRole, roleLeaning } from './wording';
+import { isProse, namesRole, scoreAsJobTitle } from './phraseKinds';
 
 const endOfRole =
   / [-–@] |(?:(?<=\w{5})\.|[,:;])(?: |$)| \(| (?:at|with|who|looking|seeking|speciali[sz]ing|based|offering|passionate|having|bei|chez|con|mit|avec) /i;
@@ -48,7 +48,7 @@ export function readRole(text: string, partsTried: number): string | undefined {
       part =>
         countWords(part) <= 7 &&
         namesRole(part) &&
-        roleLeaning(part) > 0 &&
+        scoreAsJobTitle(part) > 0 &&
         !isProse(part) &&
         !notATitle.test(part) &&
         !wordsOf(part).every(word => postNominals.has(word)),

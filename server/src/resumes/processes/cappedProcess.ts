@@ -12,7 +12,7 @@ export type CappedProcess<Request, Answer> = {
 
 const outsideSignals = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
-/** Starts a script that calls `answerRequests`, below the server's priority. */
+/** Starts a script that calls `serveRequests`, below the server's priority. */
 export function startCappedProcess<Request extends object, Answer>(
   script: string,
   caps: ProcessCaps,

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { addCandidate, foundAgency, serverForFile } from '../../testing';
-import { eraseRemains } from './erasing';
+import { scrubStorage } from './scrubStorage';
 
 const server = await serverForFile();
 
@@ -23,7 +23,7 @@ test("erases a deleted record's words from the file and keeps the others", async
   for (const { id, lastName } of doomed) {
     await maya.call('deleteCandidate', { params: { id } });
     expect(await fileHolds(lastName.toLowerCase())).toBe(true);
-    await eraseRemains(server.backend.database.root);
+    await scrubStorage(server.backend.database.root);
     expect(await fileHolds(lastName.toLowerCase())).toBe(false);
   }
   expect((await maya.call('search', { query: { q: 'amara' } })).total).toBe(1);

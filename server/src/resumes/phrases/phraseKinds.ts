@@ -21,7 +21,7 @@ export function namesRole(text: string): boolean {
 }
 
 /** Above 0 for what reads like a job title, below 0 for an employer. The last word counts most: "Bank Nurse", "Driver Hire Group". */
-export function roleLeaning(text: string): number {
+export function scoreAsJobTitle(text: string): number {
   const words = wordsOf(text.replace(/\([^()]*\)/g, ''));
   const last = words.at(-1) ?? '';
   const opensWithRole =

@@ -9,7 +9,7 @@ import {
 } from './pdfium';
 
 /** How one piece of text is drawn. */
-export type Pen = TextStyle & {
+export type DrawingStyle = TextStyle & {
   isIcon: boolean;
   /** Drawn without ink, as a scanner's OCR layer is. */
   invisible: boolean;
@@ -18,7 +18,7 @@ export type Pen = TextStyle & {
   baseline: number;
 };
 
-export type Face = Pick<Pen, 'bold' | 'italic' | 'isIcon'>;
+export type Face = Pick<DrawingStyle, 'bold' | 'italic' | 'isIcon'>;
 
 const smallestLegibleSize = 3;
 const renderMode = { fillAndStroke: 2, invisible: 3 };
@@ -38,12 +38,12 @@ export function readFace(font: number): Face {
 }
 
 /** Null for text that no reader would read: specks of keywords and slanting watermarks. */
-export function readPen(
+export function readDrawingStyle(
   textPage: number,
   index: number,
   object: number,
   face: Face,
-): Pen | null {
+): DrawingStyle | null {
   pdfium.FPDFText_GetMatrix(textPage, index, scratch);
   const turns = Math.atan2(scratchFloat(1), scratchFloat(0)) / (Math.PI / 2);
   const scale = Math.hypot(scratchFloat(2), scratchFloat(3));

@@ -2,7 +2,7 @@ import { Worker } from 'node:worker_threads';
 import { workerPath } from '../../builtFiles';
 
 /** The child's side of `startCappedProcess`. A handler that throws ends the process. */
-export function answerRequests<Request, Answer>(
+export function serveRequests<Request, Answer>(
   handle: (request: Request) => Promise<Answer>,
 ): void {
   new Worker(workerPath('watchdog'), {

@@ -46,7 +46,7 @@ async function emptyWriteAheadLog(root: Unscoped): Promise<void> {
   }
 }
 
-export async function eraseRemains(root: Unscoped): Promise<void> {
+export async function scrubStorage(root: Unscoped): Promise<void> {
   await rewriteSearchIndex(root);
   await emptyWriteAheadLog(root);
 }

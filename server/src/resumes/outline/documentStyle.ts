@@ -4,8 +4,8 @@ import { maxBy } from '../lists';
 import { countWords, isUpperCase } from '../text';
 import type { Heading } from './headingLines';
 
-/** How this document sets its text. `models` are the headings beyond doubt. */
-export type HouseStyle = {
+/** The document's typography. `models` are the headings identified with certainty. */
+export type DocumentStyle = {
   bodySize: number;
   models: Cell[];
   /** Employers or schools are set just like the headings. */
@@ -27,7 +27,7 @@ export function prominence(cell: Cell): number {
 
 export function looksLikeHeading(
   cell: Cell,
-  { models }: Pick<HouseStyle, 'models'>,
+  { models }: Pick<DocumentStyle, 'models'>,
 ): boolean {
   return models.some(
     model =>
@@ -49,10 +49,10 @@ function guessModels(lines: Line[], bodySize: number): Cell[] {
 }
 
 /** `headings` holds, for each line, the heading that its words would make. */
-export function findHouseStyle(
+export function detectDocumentStyle(
   lines: Line[],
   headings: (Heading | undefined)[],
-): HouseStyle {
+): DocumentStyle {
   const bodySize = findBodySize(lines);
   const known = ['experience', 'education', 'summary'].flatMap(
     kind =>
