@@ -72,6 +72,17 @@ test('resumes picked together become candidates, or wait for review', async () =
   await expectText(page, 'vague.docx');
 });
 
+test('Go to Search works in an import that was started from Search', async () => {
+  const page = await openPhone(await foundAgency(server), 'search/imports');
+  await choose(page, /^Candidates From/, {
+    'list.csv': 'Name,Email\nInes Varga,ines@example.com',
+  });
+  await tap(page, 'Start import');
+  await tap(page, /Go to Search/);
+  await page.getByRole('button', { name: /^Ines Varga/ }).waitFor();
+  await expect.poll(() => page.url()).toBe(`${server.url}/app/search`);
+});
+
 test('a manager exports a search', async () => {
   const maya = await foundAgency(server);
   await addCandidate(maya, { lastName: 'Varga', title: 'Welder' });

@@ -18,6 +18,7 @@ type Screens = {
   open: Open;
   replace: Open;
   openRecord(type: RecordType, id: string): void;
+  /** Shows the root screen of `tab`, which may be the current tab. */
   openTab(tab: TabName): void;
   back(): void;
 };
@@ -49,7 +50,10 @@ export function useScreens(): Screens {
       replace: (name: string, params?: object) =>
         navigation.dispatch(StackActions.replace(name, params)),
       openRecord: (type, id) => open(recordScreens[type], { id }),
-      openTab: tab => navigation.dispatch(CommonActions.navigate(tab)),
+      openTab: tab =>
+        navigation.dispatch(
+          CommonActions.navigate(tab, { screen: 'First', pop: true }),
+        ),
       back: () => navigation.goBack(),
     } as Screens;
   }, [navigation, openBesideList]);
