@@ -54,9 +54,9 @@ export const EmptyState = ({
         </Text>
       ) : null}
     </View>
-    {action && (
+    {(action || secondaryAction) && (
       <View style={[styles.actions, !compact && !icon && styles.broad]}>
-        <Button variant={compact ? 'tint' : 'solid'} {...action} />
+        {action && <Button variant={compact ? 'tint' : 'solid'} {...action} />}
         {secondaryAction && <Button variant="quiet" {...secondaryAction} />}
         {children}
       </View>

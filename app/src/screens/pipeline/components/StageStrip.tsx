@@ -10,6 +10,7 @@ import {
   makeStyles,
   radius,
   spacing,
+  useFontScale,
   washOf,
   type Hue,
 } from '../../../theme';
@@ -102,9 +103,10 @@ export const StageStrip = ({
 }: Props): ReactElement => {
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
+  const minWidth = narrowestStop * Math.min(useFontScale(), fontScales.large);
   const room = useWindowDimensions().width - 2 * spacing.xs;
   // When they don't all fit, half a stop at the edge shows that the strip scrolls.
-  const fitting = Math.min(Math.floor(room / narrowestStop), stopsInView);
+  const fitting = Math.min(Math.floor(room / minWidth), stopsInView);
   const scrolls = lanes.length > fitting;
   const width = room / (scrolls ? fitting - 0.5 : lanes.length);
 
