@@ -26,7 +26,7 @@ const clearStorageScript = `(async () => {
 
 /** Reuses the pages of one account, because a new browser context costs more CPU than a scene does. */
 export class PagePool {
-  private readonly idlePages: Page[] = [];
+  private readonly idlePages: { page: Page; reuseKey?: string }[] = [];
   private storageState?: Promise<StorageState>;
 
   /** Without `email`, the pages are signed out. */
@@ -36,12 +36,24 @@ export class PagePool {
     private readonly email?: string,
   ) {}
 
-  async acquirePage(): Promise<Page> {
+  /** Returns a page whose app is still loaded if it was released with the same `reuseKey`, and a blank one otherwise. */
+  async acquirePage(reuseKey: string): Promise<Page> {
     this.storageState ??= this.createStorageState();
-    return this.idlePages.pop() ?? this.createPage(await this.storageState);
+    const idlePage = this.idlePages.pop();
+    if (!idlePage) {
+      return this.createPage(await this.storageState);
+    }
+    if (idlePage.reuseKey !== reuseKey) {
+      await this.resetPage(idlePage.page);
+    }
+    return idlePage.page;
   }
 
-  async releasePage(page: Page): Promise<void> {
+  releasePage(page: Page, reuseKey?: string): void {
+    this.idlePages.push({ page, reuseKey });
+  }
+
+  private async resetPage(page: Page): Promise<void> {
     // Unload the app before reconnecting, so that its outbox is never sent.
     if (!(await page.evaluate('navigator.onLine'))) {
       await page.goto('about:blank');
@@ -51,7 +63,6 @@ export class PagePool {
     // A document of the app's origin that runs no script.
     await page.goto(`${this.server.url}/health`);
     await page.evaluate(clearStorageScript);
-    this.idlePages.push(page);
   }
 
   private async createPage(storageState?: StorageState): Promise<Page> {

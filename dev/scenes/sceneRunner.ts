@@ -17,7 +17,7 @@ export type SceneOptions = Partial<Display> & {
 export type SceneRunner = {
   browser: Browser;
   fixtures: SceneFixtures;
-  /** Opens `scene` with an empty device cache, and calls `inspect` once it has rendered. */
+  /** Opens `scene`, and calls `inspect` once it has rendered. */
   runScene<Result>(
     scene: Scene,
     inspect: (page: Page) => Promise<Result>,
@@ -95,11 +95,22 @@ async function waitForContent(page: Page, scene: Scene): Promise<void> {
   await waitForStableDom(page);
 }
 
+/** Navigates inside the app if it is loaded, which is several times faster than a reload. */
+async function navigateTo(page: Page, url: string): Promise<void> {
+  if (page.url().includes('/app/') && url.includes('/app/')) {
+    await page.evaluate(`history.replaceState(null, '', ${JSON.stringify(url)})`);
+    await page.evaluate("dispatchEvent(new PopStateEvent('popstate'))");
+    await waitForStableDom(page);
+  } else {
+    await page.goto(url);
+  }
+}
+
 async function openScene(page: Page, scene: Scene, url: string): Promise<void> {
   if (scene.apiFault) {
     await injectApiFault(page, scene.apiFault);
   }
-  await page.goto(url);
+  await navigateTo(page, url);
   if (scene.interact) {
     await waitForContent(page, scene);
     await scene.interact(page);
@@ -133,7 +144,8 @@ export async function startSceneRunner(): Promise<SceneRunner> {
     fixtures,
     async runScene(scene, inspect, options = {}) {
       const pagePool = pagePools[scene.account ?? 'sample'];
-      const page = await pagePool.acquirePage();
+      const reuseKey = JSON.stringify([options, scene.apiFault]);
+      const page = await pagePool.acquirePage(reuseKey);
       try {
         await applyOptions(page, options);
         await openScene(page, scene, server.url + resolvePath(scene, fixtures));
@@ -142,7 +154,8 @@ export async function startSceneRunner(): Promise<SceneRunner> {
         await page.screenshot({ path: `screenshots/failed/${scene.name}.png` });
         throw error;
       } finally {
-        await pagePool.releasePage(page);
+        // An interaction can leave drafts or unsent commands behind.
+ pagePool.releasePage(page, scene.interact ? undefined : reuseKey);
       }
     },
     async stop() {
