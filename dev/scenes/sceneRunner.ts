@@ -98,7 +98,9 @@ async function waitForContent(page: Page, scene: Scene): Promise<void> {
 /** Navigates inside the app if it is loaded, which is several times faster than a reload. */
 async function navigateTo(page: Page, url: string): Promise<void> {
   if (page.url().includes('/app/') && url.includes('/app/')) {
-    await page.evaluate(`history.replaceState(null, '', ${JSON.stringify(url)})`);
+    await page.evaluate(
+      `history.replaceState(null, '', ${JSON.stringify(url)})`,
+    );
     await page.evaluate("dispatchEvent(new PopStateEvent('popstate'))");
     await waitForStableDom(page);
   } else {
@@ -155,7 +157,7 @@ export async function startSceneRunner(): Promise<SceneRunner> {
         throw error;
       } finally {
         // An interaction can leave drafts or unsent commands behind.
- pagePool.releasePage(page, scene.interact ? undefined : reuseKey);
+        pagePool.releasePage(page, scene.interact ? undefined : reuseKey);
       }
     },
     async stop() {

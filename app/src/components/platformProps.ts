@@ -13,7 +13,7 @@ export const keepFocusProps: object = {};
 
 export const scrollKeyboardProps: Pick<
   ScrollViewProps,
-  'keyboardDismissMode' | 'keyboardShouldPersistTaps'
+  'keyboardDismissMode' | 'keyboardShouldPersistTaps' | 'tabIndex'
 > = {
   keyboardDismissMode: 'on-drag',
   keyboardShouldPersistTaps: 'handled',

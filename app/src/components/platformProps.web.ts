@@ -25,4 +25,6 @@ export const keepFocusProps: typeof Phone.keepFocusProps = {
 // In a browser, "on-drag" would also blur a field that is being scrolled into view.
 export const scrollKeyboardProps: typeof Phone.scrollKeyboardProps = {
   keyboardShouldPersistTaps: 'handled',
+  // Lets a keyboard scroll content that has no controls.
+  tabIndex: 0,
 };
