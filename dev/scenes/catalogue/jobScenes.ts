@@ -75,7 +75,7 @@ export const jobScenes: Scene[] = [
   },
   {
     name: 'job-status-sheet',
-    path: '/app/jobs/job/:jobId',
+    path: '/app/jobs/job/:jobId?section=details',
     interact: page => tap(page, /^Status, /),
     expectedText: 'Change status',
   },

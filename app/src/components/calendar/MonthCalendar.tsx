@@ -2,7 +2,7 @@ import { createContext, useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { formatFullDate, toDay } from '../../format';
-import { fontScales, makeStyles, radius } from '../../theme';
+import { fontScales, makeStyles, radius, spacing } from '../../theme';
 import { chosenProps } from '../platformProps';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -23,6 +23,9 @@ const LIBRARY_THEME = {
   calendarBackground: 'transparent',
   weekVerticalMargin: 1,
 };
+
+// Extends into the sheet's gutter, so that each day is 44 wide on a 320-wide phone.
+const calendarStyle = { marginHorizontal: -spacing.gutter };
 
 const Day = ({ date }: { date?: DateData }): ReactElement | null => {
   const styles = useStyles();
@@ -78,6 +81,7 @@ export const MonthCalendar = (props: MonthCalendarProps): ReactElement => (
   <Selection value={props}>
     <Calendar
       hideExtraDays
+      style={calendarStyle}
       current={props.range?.to}
       firstDay={FIRST_WEEKDAY}
       theme={LIBRARY_THEME}
