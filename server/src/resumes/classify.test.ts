@@ -19,7 +19,7 @@ test.each(
       '# How to write your CV\n## Profile\nKeep it short.\n## Experience\nStart with your latest job.\n## Education\nList your grades.\n## Skills\nBe specific.',
   }),
 )('%s is not a resume, and none of its fields is trusted', (_, text) => {
-  const { isResume, fields } = parseTyped(text);
+  const { isResume, fields } = parseTyped(text, { fileName: 'CV.docx' });
   expect(isResume).toBe(false);
   expect(
     Object.values(fields).filter(field => field.confidence >= 0.5),
@@ -31,6 +31,8 @@ test.each(
     'without headings':
       'Gemma Hartley\n07700 900118\n\n2019 - now Cleaner, Pellam Hospital\n2015 - 2019 Packer, Orlan',
     "a school leaver's": `${letterhead}\n## Education\nExe School, 8 GCSEs\n## Interests\nNetball`,
+    'only contact details and skills':
+      'Jane Doe\nEmail: jane@example.com\nSkills: Java, Python',
     'made anonymous':
       '# Candidate 4471\n## Profile\nA steady hand.\n## Experience\nWelder, Orlan, 2019 - 2024\n## Skills\nMIG',
     'behind its cover letter': `Dear Ms Marsh,\nI hope that you will consider me.\nYours sincerely\n${letterhead}\n## Experience\nWelder, Orlan, 2019 - 2024\n## Skills\nMIG`,
@@ -40,3 +42,13 @@ test.each(
 )('knows a resume that is %s', (_, text) => {
   expect(parseTyped(text).isResume).toBe(true);
 });
+
+test.each([
+  ['Gemma_Hartley_CV.docx', true],
+  ['Contact details.docx', false],
+])(
+  'classifies a document without sections by its file name %s',
+  (fileName, expected) => {
+    expect(parseTyped(letterhead, { fileName }).isResume).toBe(expected);
+  },
+);

@@ -19,6 +19,7 @@ type Findings = {
   name: FoundName | undefined;
   hasContact: boolean;
   jobs: Job[];
+  fileName?: string;
 };
 
 const sectionWeights: Partial<Record<SectionKind, number>> = {
@@ -32,12 +33,12 @@ const sectionWeights: Partial<Record<SectionKind, number>> = {
   interests: 0.5,
   references: 0.5,
 };
-const leastResumeScore = 4;
+const minResumeScore = 4;
 
 /** A resume is about one person and lays out their history; letters, adverts and invoices give themselves away by their wording. */
 export function isResume(
   { lines }: Outline,
-  { name, hasContact, jobs }: Findings,
+  { name, hasContact, jobs, fileName = '' }: Findings,
 ): boolean {
   // An advert's "Ward Clerk" can pass for a name.
   const hasName =
@@ -48,10 +49,11 @@ export function isResume(
     ({ text }) =>
       findHeadingKind(/^[^:\t]{4,30}(?=[:\t])/.exec(text)?.[0] ?? '') ?? [],
   );
-  const sections = sumBy(
-    [...new Set([...lines.map(line => line.section), ...captions])],
-    kind => sectionWeights[kind] ?? 0,
-  );
+  const sectionKinds = new Set([
+    ...lines.map(line => line.section),
+    ...captions,
+  ]);
+  const sections = sumBy([...sectionKinds], kind => sectionWeights[kind] ?? 0);
   const datedJobs = jobs.filter(job => job.start);
   const datedLines =
     datedJobs.length > 1
@@ -92,5 +94,10 @@ export function isResume(
     (hasName ? 0 : datedLines > 0 ? 1 : 5) +
     Math.min(phrases.size, 6) * (hasHistory ? 0.5 : 1.5) +
     (hasHistory ? 0 : letterMarks * 2);
-  return evidenceFor - evidenceAgainst >= leastResumeScore;
+  // A resume of a few lines cannot reach `minResumeScore`.
+  const isShortResume =
+    evidenceAgainst === 0 &&
+    hasContact &&
+    (sectionKinds.has('skills') || resumeTitle.test(fileName));
+  return isShortResume || evidenceFor - evidenceAgainst >= minResumeScore;
 }

@@ -60,6 +60,7 @@ export function parseDocument(
     name: writtenName,
     hasContact: (writtenEmail ?? phone) !== undefined,
     jobs,
+    fileName: hints.fileName,
   });
 
   return {
