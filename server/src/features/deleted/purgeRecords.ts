@@ -5,13 +5,13 @@ import { purgeMergedRecords } from '../duplicates/purge';
 import { purgeRecordFiles } from '../files/purge';
 import { purgeRecordMail } from '../inbox/purge';
 import { eraseInterviews } from '../interviews/erasure';
-import { forgetNotes } from '../notes/recordNotes';
+import { purgeNotes } from '../notes/recordNotes';
 import { purgeCards } from '../pipeline/purge';
 import { saveAddresses } from '../records/addresses';
 import { removeDeletion } from '../records/deletions';
 import { tableOf } from '../records/lookup';
 import { eraseSubmissions } from '../shortlists/submissions';
-import { forgetFirings } from '../triggers/log';
+import { purgeFirings } from '../triggers/log';
 import { leaveForScrub } from './scrub';
 
 async function purgeRecord(
@@ -26,7 +26,7 @@ async function purgeRecord(
   if (type === 'candidate') {
     await purgeMergedRecords(tx, id);
     await purgeRecordFiles(tx, id);
-    await forgetFirings(tx, id);
+    await purgeFirings(tx, id);
     await eraseSubmissions(tx, id);
     await eraseInterviews(tx, id);
     await purgeCards(tx, { candidateId: id });
@@ -34,7 +34,7 @@ async function purgeRecord(
   if (type === 'job') {
     await purgeCards(tx, { jobId: id });
   }
-  await forgetNotes(tx, id);
+  await purgeNotes(tx, id);
   await purgeActivities(tx, type, id);
   await removeDeletion(tx, type, id);
   await tx.remove(tableOf(type), id);

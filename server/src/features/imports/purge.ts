@@ -5,7 +5,7 @@ import type { WriteTx } from '../../db/writeTx';
 import { scheduleTask, type Task } from '../../tasks/task';
 import { purgeFile } from '../files/purge';
 import type { RecordRow } from '../records/lookup';
-import { forgetRejectedRowsOf, listRejectedRows } from './rejectedRows';
+import { purgeRejectedRows, listRejectedRows } from './rejectedRows';
 import { couldBeResume } from './resumeSources';
 
 type Payload = { importId: string };
@@ -72,7 +72,7 @@ export async function purgeRecordImports(
   tx: WriteTx,
   person: RecordRow<'candidate' | 'contact'>,
 ): Promise<void> {
-  await forgetRejectedRowsOf(tx, person);
+  await purgeRejectedRows(tx, person);
   for (const run of await tx.list('imports')) {
     if (run.status === 'running') {
       await scheduleTask(tx, removeUploadsTask, { importId: run.id });

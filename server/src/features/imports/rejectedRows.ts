@@ -77,7 +77,7 @@ export async function downloadRejectedRows(
 }
 
 /** Removes every row that holds the person's name, or one of their emails or phones. */
-export async function forgetRejectedRowsOf(
+export async function purgeRejectedRows(
   tx: WriteTx,
   person: Reachable & { firstName: string; lastName: string },
 ): Promise<void> {

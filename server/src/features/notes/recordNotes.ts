@@ -21,10 +21,7 @@ export async function refreshNotes(
   }
 }
 
-export async function forgetNotes(
-  tx: WriteTx,
-  recordId: string,
-): Promise<void> {
+export async function purgeNotes(tx: WriteTx, recordId: string): Promise<void> {
   for (const { id } of await tx.list('notes', { recordId })) {
     await tx.remove('notes', id);
   }

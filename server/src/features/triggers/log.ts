@@ -51,7 +51,7 @@ export async function listTriggerLog(
   return { ...page, items };
 }
 
-export async function forgetFirings(
+export async function purgeFirings(
   tx: WriteTx,
   candidateId: string,
 ): Promise<void> {
