@@ -9,6 +9,7 @@ import {
 import { problemOf, UnreachableError } from '../api/answers';
 import { useScreenFocused } from '../components/hooks/useScreenFocused';
 import { useSyncEngine } from '../context/SyncEngineContext';
+import { selectIsDraining } from '../redux/selectors';
 import { useAppSelector } from './useAppSelector';
 
 export type ReadStatus = 'loading' | 'ready' | 'offline' | 'missing' | 'failed';
@@ -104,7 +105,9 @@ export function useLoaded<Data>(
     let seen = store.getState().cache.cursor;
     const timer = setInterval(() => {
       const { cursor } = store.getState().cache;
-      if (cursor !== seen && !running.current) {
+      // Every sent command advances the cursor, so a reload during a drain is stale at once.
+      const isDraining = selectIsDraining(store.getState());
+      if (cursor !== seen && !running.current && !isDraining) {
         seen = cursor;
         reload();
       }

@@ -8,7 +8,7 @@ import {
 } from '@deskhand/core';
 import { createNextState, createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { madeOf, ruleOf } from './commands';
-import { idsCreatedBy } from './commands/order';
+import { idsCreatedBy, sendable } from './commands/order';
 import type { CacheState } from './slice/cacheSlice';
 import { isUnsent, type Command } from './slice/outboxSlice';
 import type { RootState } from './store';
@@ -84,6 +84,12 @@ export const selectHoldUp = ({
   outbox,
 }: RootState): string | null =>
   outbox.commands.some(isUnsent) ? connection.holdUp : null;
+
+/** Whether the sender is working through more than one command. */
+export const selectIsDraining = ({ connection, outbox }: RootState): boolean =>
+  connection.online &&
+  connection.holdUp === null &&
+  [...sendable(outbox.commands)].length > 1;
 
 export const selectAgency = (state: RootState): Agency => state.account.agency;
 
