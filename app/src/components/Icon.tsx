@@ -1,5 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { ColorToken } from '../theme';
@@ -14,20 +14,17 @@ type Props = {
   style?: StyleProp<TextStyle>;
 };
 
-export const Icon = ({
-  name,
-  size = 20,
-  color = 'inkSoft',
-  style,
-}: Props): ReactElement => {
-  const { colors } = useTheme();
-  return (
-    <MaterialDesignIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={colors[color]}
-      style={style}
-    />
-  );
-};
+export const Icon = memo(
+  ({ name, size = 20, color = 'inkSoft', style }: Props): ReactElement => {
+    const { colors } = useTheme();
+    return (
+      <MaterialDesignIcons
+        aria-hidden
+        name={name}
+        size={size}
+        color={colors[color]}
+        style={style}
+      />
+    );
+  },
+);

@@ -12,3 +12,4 @@ export { useRefusedBody } from './useRefusedBody';
 export { useServerAction } from './useServerAction';
 export { useSharing } from './useSharing';
 export { useSubmit } from './useSubmit';
+export { useVisibleSelector } from './useVisibleSelector';

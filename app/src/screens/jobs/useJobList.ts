@@ -1,8 +1,6 @@
 import type { Job, JobStatus } from '@deskhand/core';
 import { shallowEqual } from 'react-redux';
-import { useWideWindow } from '../../components';
-import { useScreenFocused } from '../../components/hooks/useScreenFocused';
-import { useAppSelector, usePagedRead, type PagedRead } from '../../hooks';
+import { usePagedRead, useVisibleSelector, type PagedRead } from '../../hooks';
 import { selectRecords } from '../../redux/selectors';
 
 export type JobFilter = {
@@ -11,7 +9,6 @@ export type JobFilter = {
   statuses?: readonly JobStatus[];
 };
 
-const keepAsIs = (): boolean => true;
 const newestFirst = (a: Job, b: Job): number =>
   a.createdAt + a.id < b.createdAt + b.id ? 1 : -1;
 
@@ -32,17 +29,14 @@ export function useJobList(filter: JobFilter): {
   const read = usePagedRead('listJobs', {
     query: { ...scope, status: statuses?.join(',') },
   });
-  // Every move changes its job, and a list hidden behind the board must not slow that down.
-  const focused = useScreenFocused();
-  const covered = !useWideWindow() && !focused;
   // An older job that happens to be on the device waits for its page, or the list would shift as that loads.
   const readBackTo = (read.hasMore && read.items.at(-1)?.createdAt) || '';
-  const jobs = useAppSelector(
+  const jobs = useVisibleSelector(
     state =>
       Object.values(selectRecords(state).job)
         .filter(job => job.createdAt >= readBackTo && passes(job, filter))
         .sort(newestFirst),
-    covered ? keepAsIs : shallowEqual,
+    shallowEqual,
   );
   return { jobs, read };
 }

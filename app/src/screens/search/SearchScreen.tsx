@@ -1,10 +1,15 @@
 import type { SearchCriteria, SearchRow } from '@deskhand/core';
-import { useCallback, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { Keyboard } from 'react-native';
 import { Screen } from '../../components';
 import { SyncBanner } from '../../components/connected';
 import { useScreens } from '../../navigation/useScreens';
-import { ExportSearchButton } from '../imports/components/ExportSearchButton';
 import { FilterBar } from './components/FilterBar';
 import { NoResults } from './components/NoResults';
 import { OfflineBanner } from './components/OfflineBanner';
@@ -14,6 +19,7 @@ import { ResultsHeader } from './components/ResultsHeader';
 import { SearchTopBar } from './components/SearchTopBar';
 import { SelectionFooter } from './components/SelectionFooter';
 import { createSessionState } from './createSessionState';
+import type { SearchFilters } from './filters';
 import { useRecentSearches } from './usePastSearches';
 import { useSearch } from './useSearch';
 import { useSelection } from './useSelection';
@@ -28,6 +34,21 @@ const SearchScreen = (): ReactElement => {
   const selection = useSelection();
   const { remember } = useRecentSearches();
 
+  // These props do not change with a keystroke, so it renders only the query box and the results.
+  const { type, ownerId, tag, jobId } = criteria;
+  const filters = useMemo(
+    () => ({ type, ownerId, tag, jobId }),
+    [type, ownerId, tag, jobId],
+  );
+  const setFilters = useCallback(
+    (next: SearchFilters) => setCriteria(({ q }) => ({ ...next, q })),
+    [setCriteria],
+  );
+  const closeFilterMenu = useCallback(() => setFilterMenuOpen(false), []);
+  const exportCriteria = useDeferredValue(
+    results.rows.length > 0 ? search.criteria : undefined,
+  );
+
   const openRow = useCallback(
     (row: SearchRow) => {
       if (search.query.hasTerms) {
@@ -41,11 +62,7 @@ const SearchScreen = (): ReactElement => {
 
   return (
     <Screen>
-      <SearchTopBar selection={selection}>
-        {results.rows.length > 0 && (
-          <ExportSearchButton criteria={search.criteria} />
-        )}
-      </SearchTopBar>
+      <SearchTopBar selection={selection} exportCriteria={exportCriteria} />
       <QueryBox
         typed={criteria.q}
         parsed={parsed}
@@ -53,10 +70,10 @@ const SearchScreen = (): ReactElement => {
         onSubmit={() => parsed.query?.hasTerms && remember(criteria.q)}
       />
       <FilterBar
-        criteria={criteria}
-        onChange={setCriteria}
+        filters={filters}
+        onChange={setFilters}
         menuOpen={filterMenuOpen}
-        onCloseMenu={() => setFilterMenuOpen(false)}
+        onCloseMenu={closeFilterMenu}
       />
       <SyncBanner
         hideOffline

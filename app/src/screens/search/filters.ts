@@ -1,6 +1,8 @@
 import type { SearchCriteria } from '@deskhand/core';
 import type { IconName } from '../../components';
 
+export type SearchFilters = Omit<SearchCriteria, 'q'>;
+
 export const filterNames = ['ownerId', 'tag', 'jobId'] as const;
 
 export type FilterName = (typeof filterNames)[number];
@@ -11,6 +13,6 @@ export const filterIcons: Record<FilterName, IconName> = {
   jobId: 'briefcase-outline',
 };
 
-export function listActiveFilters(criteria: SearchCriteria): FilterName[] {
-  return filterNames.filter(name => criteria[name]);
+export function listActiveFilters(filters: SearchFilters): FilterName[] {
+  return filterNames.filter(name => filters[name]);
 }

@@ -1,7 +1,7 @@
 import { distinct, maxPageSize } from '@deskhand/core';
 import { useEffect, useMemo } from 'react';
 import type { Option } from '../../components';
-import { useAppSelector, usePagedRead, useRead } from '../../hooks';
+import { useAppSelector, usePagedRead, useRead, useVisibleSelector } from '../../hooks';
 import { selectRecords, selectTeam } from '../../redux/selectors';
 import type { FilterName } from './filters';
 
@@ -10,7 +10,8 @@ export function useFilterOptions(
   isChoosing: boolean,
 ): Record<FilterName, Option[]> {
   const team = useAppSelector(selectTeam);
-  const view = useAppSelector(selectRecords);
+  const cachedCandidates = useVisibleSelector(state => selectRecords(state).candidate);
+  const cachedJobs = useVisibleSelector(state => selectRecords(state).job);
   const limit = maxPageSize;
   const terms = useRead(
     'listTerms',
@@ -27,12 +28,12 @@ export function useFilterOptions(
   return useMemo(() => {
     const tags = distinct([
       ...(terms.data?.items ?? []).map(term => term.label),
-      ...Object.values(view.candidate).flatMap(candidate => candidate.tags),
+      ...Object.values(cachedCandidates).flatMap(candidate => candidate.tags),
     ]);
     return {
       ownerId: team.map(({ id, name }) => ({ value: id, label: name })),
       tag: tags.map(tag => ({ value: tag, label: tag })),
-      jobId: Object.values(view.job)
+      jobId: Object.values(cachedJobs)
         .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
         .map(job => ({
           value: job.id,
@@ -40,5 +41,5 @@ export function useFilterOptions(
           detail: job.clientName,
         })),
     };
-  }, [team, terms.data, view.candidate, view.job]);
+  }, [team, terms.data, cachedCandidates, cachedJobs]);
 }

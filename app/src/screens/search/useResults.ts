@@ -1,6 +1,7 @@
 import type { SearchRow } from '@deskhand/core';
 import { useMemo, useState } from 'react';
-import { useAppSelector, usePagedRead, type PagedRead } from '../../hooks';
+import { shallowEqual } from 'react-redux';
+import { useAppSelector, usePagedRead, useVisibleSelector, type PagedRead } from '../../hooks';
 import {
   selectOnline,
   selectRecords,
@@ -12,22 +13,27 @@ export type Results = {
   criteria: Search['criteria'];
   rows: SearchRow[];
   total: number;
-  /** The rows come from this device. */
   offline: boolean;
+  /** The rows come from this device. */
+  usesCache: boolean;
   read: PagedRead<'search'>;
 };
 
 const PAGE_SIZE = 30;
 
-/** The ids changed here since an answer came, so that a row does not blink between syncing and the next answer. */
-function useIdsChangedSince(answer: unknown): ReadonlySet<string> {
-  const waiting = useAppSelector(selectWaitingIds);
-  const [seen, setSeen] = useState({ answer, waiting, ids: waiting });
-  if (seen.answer !== answer || seen.waiting !== waiting) {
-    const earlier = seen.answer === answer ? seen.ids : [];
-    setSeen({ answer, waiting, ids: new Set([...earlier, ...waiting]) });
+/** Returns the ids changed locally since `response`, so that a row does not flicker between syncing and the next response. */
+function useIdsChangedSince(response: unknown): ReadonlySet<string> {
+  // Applications are not searchable, so a move must not render the results.
+  const pendingIds = useAppSelector(
+    state => [...selectWaitingIds(state)].filter(id => !state.cache.application[id]),
+    shallowEqual,
+  );
+  const [tracked, setTracked] = useState(() => ({ response, pendingIds, changedIds: new Set(pendingIds) }));
+  if (tracked.response !== response || tracked.pendingIds !== pendingIds) {
+    const earlierIds = tracked.response === response ? tracked.changedIds : [];
+    setTracked({ response, pendingIds, changedIds: new Set([...earlierIds, ...pendingIds]) });
   }
-  return seen.ids;
+  return tracked.changedIds;
 }
 
 export function useResults(search: Search): Results {
@@ -37,7 +43,7 @@ export function useResults(search: Search): Results {
     { live: true, keepPrevious: true },
   );
   const offline = !useAppSelector(selectOnline) || read.status === 'offline';
-  const view = useAppSelector(selectRecords);
+  const view = useVisibleSelector(selectRecords);
   const changedIds = useIdsChangedSince(read.data);
 
   // On a slow network, the first response can take up to the 15 s timeout.
@@ -56,6 +62,7 @@ export function useResults(search: Search): Results {
     rows,
     total: rows.length + notLoaded,
     offline,
+    usesCache,
     read,
   };
 }

@@ -1,6 +1,6 @@
 import type { SearchRow } from '@deskhand/core';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { createSessionState } from './createSessionState';
 
@@ -43,10 +43,13 @@ export function useSelection(): Selection {
     }, [isSelecting, setPicked]),
   );
 
-  return {
-    picked,
-    toggle,
-    pick: ids => setPicked(before => new Set([...(before ?? []), ...ids])),
-    stop: () => setPicked(undefined),
-  };
+  return useMemo(
+    () => ({
+      picked,
+      toggle,
+      pick: ids => setPicked(before => new Set([...(before ?? []), ...ids])),
+      stop: () => setPicked(undefined),
+    }),
+    [picked, toggle, setPicked],
+  );
 }

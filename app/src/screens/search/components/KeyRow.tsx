@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { keepFocusProps, Text, Touchable } from '../../../components';
@@ -7,7 +7,7 @@ import type { QueryKey } from '../insertKey';
 
 type Props = { onKey: (key: QueryKey) => void };
 
-export const KeyRow = ({ onKey }: Props): ReactElement => {
+export const KeyRow = memo(({ onKey }: Props): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
   const keys: { key: QueryKey; sign?: string; name?: string }[] = [
@@ -44,7 +44,7 @@ export const KeyRow = ({ onKey }: Props): ReactElement => {
       ))}
     </View>
   );
-};
+});
 
 const useStyles = makeStyles(colors => ({
   row: { flexDirection: 'row', marginHorizontal: -3 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components';
@@ -9,7 +9,7 @@ import { listHeldRecords } from '../searchDevice';
 
 type Props = { onRetry: () => void };
 
-export const OfflineBanner = ({ onRetry }: Props): ReactElement => {
+export const OfflineBanner = memo(({ onRetry }: Props): ReactElement => {
   const { t } = useTranslation();
   const count = useAppSelector(
     state => listHeldRecords(selectRecords(state)).length,
@@ -23,7 +23,7 @@ export const OfflineBanner = ({ onRetry }: Props): ReactElement => {
       style={styles.banner}
     />
   );
-};
+});
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },

@@ -3,7 +3,13 @@ import {
   queryLength,
   type ParsedQuery,
 } from '@deskhand/core';
-import { useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { SearchBox, Text } from '../../../components';
@@ -40,16 +46,26 @@ export const QueryBox = ({
   const length = queryLength(typed);
   const reading = parsed.query?.reading;
 
-  function pressKey(key: QueryKey): void {
-    const next = insertKey(
-      typed,
-      caret.current ?? { start: typed.length, end: typed.length },
-      key,
-    );
-    caret.current = { start: next.caret, end: next.caret };
-    setSteeredCaret(caret.current);
-    onChange(next.text);
-  }
+  // A ref keeps `pressKey` stable, so that a keystroke does not render `KeyRow`.
+  const latestText = useRef(typed);
+  useLayoutEffect(() => {
+    latestText.current = typed;
+  }, [typed]);
+
+  const pressKey = useCallback(
+    (key: QueryKey): void => {
+      const text = latestText.current;
+      const next = insertKey(
+        text,
+        caret.current ?? { start: text.length, end: text.length },
+        key,
+      );
+      caret.current = { start: next.caret, end: next.caret };
+      setSteeredCaret(caret.current);
+      onChange(next.text);
+    },
+    [onChange],
+  );
 
   return (
     <View style={styles.box}>

@@ -1,6 +1,12 @@
 import type { SearchRow } from '@deskhand/core';
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  type ReactElement,
+} from 'react';
 import {
   StyleSheet,
   View,
@@ -24,22 +30,31 @@ type Props = {
   onOpen: (row: SearchRow) => void;
 };
 
+const firstBatchSize = 5;
+
 const keyOf = ({ type, id }: SearchRow): string => `${type} ${id}`;
 
 export const ResultList = ({
   search,
-  results: { rows, read, offline },
+  results: { rows, read, offline, usesCache },
   selection: { picked, toggle },
   header,
   empty,
   onOpen,
 }: Props): ReactElement => {
   const list = useRef<FlatList<SearchRow>>(null);
+  const scrollOffset = useRef(0);
   const openId = useIdBesideList();
   const hasMore = read.hasMore && !offline;
+  // Cached results render with the keystroke, so rows after the first batch follow in a background render.
+  const deferredSearch = useDeferredValue<Search | null>(search, null);
+  const isFirstBatch = usesCache && deferredSearch !== search;
   useScrollToTop(list);
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    // Scrolling forces a synchronous layout.
+    if (scrollOffset.current > 0) {
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    }
   }, [search]);
 
   const renderRow = useCallback<ListRenderItem<SearchRow>>(
@@ -65,10 +80,14 @@ export const ResultList = ({
       <List
         ref={list}
         layout="grouped"
-        data={rows}
+        data={isFirstBatch ? rows.slice(0, firstBatchSize) : rows}
+        windowSize={5}
         keyExtractor={keyOf}
         renderItem={renderRow}
         underDock={!picked}
+        onScroll={({ nativeEvent }) => {
+          scrollOffset.current = nativeEvent.contentOffset.y;
+        }}
         onRefresh={read.reload}
         onEndReached={hasMore ? read.loadMore : undefined}
         ListHeaderComponent={header}

@@ -1,6 +1,7 @@
 import type { SearchQuery, SearchRow } from '@deskhand/core';
 import { Fragment, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { keepFocusProps, MetaItem, Text, Touchable } from '../../../components';
 import { WaitingMark } from '../../../components/connected';
 import { formatRelativeTime } from '../../../format';
@@ -21,6 +22,14 @@ type Props = {
   onPress: (row: SearchRow) => void;
   onLongPress?: (row: SearchRow) => void;
 };
+
+/** Rows are rebuilt on every store change, so they are compared by value. */
+const arePropsEqual = (
+  { row: previousRow, ...previousProps }: Props,
+  { row, ...props }: Props,
+): boolean =>
+  shallowEqual(previousProps, props) &&
+  (previousRow === row || JSON.stringify(previousRow) === JSON.stringify(row));
 
 export const ResultRow = memo(
   ({
@@ -103,6 +112,7 @@ export const ResultRow = memo(
       </Touchable>
     );
   },
+  arePropsEqual,
 );
 
 const useStyles = makeStyles(colors => ({

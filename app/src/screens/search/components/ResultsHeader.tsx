@@ -35,6 +35,8 @@ export const ResultsHeader = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const [saving, setSaving] = useState(false);
+  // The sheet's form is costly to mount, so it waits until Save is pressed for this query.
+  const [queryToSave, setQueryToSave] = useState<string>();
   const isNarrowed = query.hasTerms || listActiveFilters(criteria).length > 0;
   const isHome = !isNarrowed && !criteria.type;
   const count = t(`search.total.${criteria.type ?? 'all'}`, {
@@ -71,7 +73,10 @@ export const ResultsHeader = ({
                 small
                 label={t('common.save')}
                 aria-label={t('search.saved.open')}
-                onPress={() => setSaving(true)}
+                onPress={() => {
+                  setQueryToSave(criteria.q);
+                  setSaving(true);
+                }}
               />
             )}
             {!selection.picked &&
@@ -85,12 +90,13 @@ export const ResultsHeader = ({
           </View>
         )}
       </View>
-      <SaveSearchSheet
-        key={criteria.q}
-        criteria={criteria}
-        visible={saving}
-        onClose={() => setSaving(false)}
-      />
+      {queryToSave === criteria.q && (
+        <SaveSearchSheet
+          criteria={criteria}
+          visible={saving}
+          onClose={() => setSaving(false)}
+        />
+      )}
     </>
   );
 };
