@@ -1,10 +1,10 @@
 import './i18n';
 import type { ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { GestureRoot } from './components/layout/GestureRoot';
 import { CrashBoundary } from './components/states/CrashBoundary';
 import { SessionProvider } from './context/SessionContext';
 import { ThemeProvider } from './context/ThemeContext';
@@ -12,7 +12,7 @@ import { ToastProvider } from './context/ToastContext';
 import { Root } from './navigation/Root';
 
 const App = (): ReactElement => (
-  <GestureHandlerRootView>
+  <GestureRoot>
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ThemeProvider>
         <CrashBoundary>
@@ -24,7 +24,7 @@ const App = (): ReactElement => (
         </CrashBoundary>
       </ThemeProvider>
     </SafeAreaProvider>
-  </GestureHandlerRootView>
+  </GestureRoot>
 );
 
 export default App;

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
@@ -9,6 +9,7 @@ import {
 } from '../components';
 import { useAppSelector } from '../hooks';
 import { selectIsManager } from '../redux/selectors';
+import type { LazyScreen } from './createLazyScreen';
 import { ListBesideDetail } from './ListBesideDetail';
 import { screens } from './screens';
 import { tabs } from './tabs';
@@ -49,7 +50,7 @@ export const TabStack = ({ route: { name: tab } }: Props): ReactElement => {
           <Stack.Screen
             key={name}
             name={name}
-            component={component as ComponentType}
+            component={component as LazyScreen<object>}
             options={{
               animation: reduceMotion
                 ? 'fade'

@@ -1,9 +1,9 @@
-import type { ComponentType } from 'react';
+import type { LazyScreen } from './createLazyScreen';
 
 /** An area's screens, each with its address in browsers and links. Params are text, so they fit in one. */
 export type ScreenTable<Params> = {
   [Name in keyof Params]: {
-    component: ComponentType<{ route: { params: Params[Name] } }>;
+    component: LazyScreen<{ route: { params: Params[Name] } }>;
     path: string;
     /** Rises from the bottom instead of sliding in. */
     form?: boolean;

@@ -1,14 +1,11 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '../components';
-import ActivityScreen from '../screens/activity/ActivityScreen';
-import InboxScreen from '../screens/inbox/InboxScreen';
-import JobsScreen from '../screens/jobs/JobsScreen';
-import MoreScreen from '../screens/more/MoreScreen';
 import SearchScreen from '../screens/search/SearchScreen';
+import { createLazyScreen, type LazyScreen } from './createLazyScreen';
 import type { TabName } from './types';
 
 type Tab = {
-  FirstScreen: ComponentType;
+  FirstScreen: ComponentType | LazyScreen<object>;
   icon: IconName;
   activeIcon: IconName;
   /** In a wide window it fills the width, instead of standing beside a detail. */
@@ -17,26 +14,29 @@ type Tab = {
 };
 
 export const tabs: Record<TabName, Tab> = {
+  // The app starts on Search, so it is not lazy.
   Search: { FirstScreen: SearchScreen, icon: 'magnify', activeIcon: 'magnify' },
   Jobs: {
-    FirstScreen: JobsScreen,
+    FirstScreen: createLazyScreen(() => import('../screens/jobs/JobsScreen')),
     icon: 'briefcase-outline',
     activeIcon: 'briefcase',
   },
   Inbox: {
-    FirstScreen: InboxScreen,
+    FirstScreen: createLazyScreen(() => import('../screens/inbox/InboxScreen')),
     icon: 'email-outline',
     activeIcon: 'email',
   },
   Activity: {
-    FirstScreen: ActivityScreen,
+    FirstScreen: createLazyScreen(
+      () => import('../screens/activity/ActivityScreen'),
+    ),
     icon: 'chart-box-outline',
     activeIcon: 'chart-box',
     fillsWindow: true,
     managersOnly: true,
   },
   More: {
-    FirstScreen: MoreScreen,
+    FirstScreen: createLazyScreen(() => import('../screens/more/MoreScreen')),
     icon: 'dots-horizontal-circle-outline',
     activeIcon: 'dots-horizontal-circle',
   },

@@ -12,11 +12,15 @@ import { ApiClient } from '../../../dev/support/apiClient';
 import App from '../App';
 import { saveSession } from '../services/session/savedSession';
 import { BareTextWatch } from './BareTextWatch';
+import { preloadScreens } from './preloadScreens';
 
 export * from '../../../dev/support/accounts';
 export * from '../../../dev/support/records';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// With a cold cache, compiling a screen on demand could exceed `asyncUtilTimeout`.
+beforeAll(preloadScreens, 300_000);
 
 // A real server answers when it likes, so updates outside `act` are expected.
 beforeEach(() => {

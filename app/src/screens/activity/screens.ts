@@ -1,7 +1,6 @@
 import type { FeedFilter, Tally } from '@deskhand/core';
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import CountScreen from './CountScreen';
-import FunnelScreen from './FunnelScreen';
 
 export type ActivityParams = {
   ActivityCount: FeedFilter & { tally: Tally };
@@ -10,9 +9,13 @@ export type ActivityParams = {
 
 export const activityScreens: ScreenTable<ActivityParams> = {
   ActivityCount: {
-    component: CountScreen,
+    component: createLazyScreen(() => import('./CountScreen')),
     path: 'count/:tally',
     managersOnly: true,
   },
-  Funnel: { component: FunnelScreen, path: 'funnel', managersOnly: true },
+  Funnel: {
+    component: createLazyScreen(() => import('./FunnelScreen')),
+    path: 'funnel',
+    managersOnly: true,
+  },
 };

@@ -1,7 +1,5 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import CandidateScreen from './CandidateScreen';
-import CandidateFormScreen from './CandidateFormScreen';
-import ResumeScreen from './ResumeScreen';
 
 type FormParams = {
   id?: string;
@@ -25,11 +23,17 @@ export type CandidateParams = {
 };
 
 export const candidateScreens: ScreenTable<CandidateParams> = {
-  Candidate: { component: CandidateScreen, path: 'candidate/:id' },
+  Candidate: {
+    component: createLazyScreen(() => import('./CandidateScreen')),
+    path: 'candidate/:id',
+  },
   CandidateForm: {
-    component: CandidateFormScreen,
+    component: createLazyScreen(() => import('./CandidateFormScreen')),
     path: 'candidate-form',
     form: true,
   },
-  Resume: { component: ResumeScreen, path: 'resume/:fileId' },
+  Resume: {
+    component: createLazyScreen(() => import('./ResumeScreen')),
+    path: 'resume/:fileId',
+  },
 };

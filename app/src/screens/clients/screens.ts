@@ -1,10 +1,5 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import ClientContactsScreen from './ClientContactsScreen';
-import ClientJobsScreen from './ClientJobsScreen';
-import ClientScreen from './ClientScreen';
-import ClientFormScreen from './ClientFormScreen';
-import ContactScreen from './ContactScreen';
-import ContactFormScreen from './ContactFormScreen';
 
 export type ClientParams = {
   Client: { id: string; section?: string };
@@ -26,16 +21,29 @@ export type ClientParams = {
 };
 
 export const clientScreens: ScreenTable<ClientParams> = {
-  Client: { component: ClientScreen, path: 'client/:id' },
+  Client: {
+    component: createLazyScreen(() => import('./ClientScreen')),
+    path: 'client/:id',
+  },
   ClientContacts: {
-    component: ClientContactsScreen,
+    component: createLazyScreen(() => import('./ClientContactsScreen')),
     path: 'client/:id/contacts',
   },
-  ClientJobs: { component: ClientJobsScreen, path: 'client/:id/jobs' },
-  ClientForm: { component: ClientFormScreen, path: 'client-form', form: true },
-  Contact: { component: ContactScreen, path: 'contact/:id' },
+  ClientJobs: {
+    component: createLazyScreen(() => import('./ClientJobsScreen')),
+    path: 'client/:id/jobs',
+  },
+  ClientForm: {
+    component: createLazyScreen(() => import('./ClientFormScreen')),
+    path: 'client-form',
+    form: true,
+  },
+  Contact: {
+    component: createLazyScreen(() => import('./ContactScreen')),
+    path: 'contact/:id',
+  },
   ContactForm: {
-    component: ContactFormScreen,
+    component: createLazyScreen(() => import('./ContactFormScreen')),
     path: 'contact-form',
     form: true,
   },

@@ -1,10 +1,13 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import RecentlyDeletedScreen from './RecentlyDeletedScreen';
 
 export type DeletedParams = {
   RecentlyDeleted: undefined;
 };
 
 export const deletedScreens: ScreenTable<DeletedParams> = {
-  RecentlyDeleted: { component: RecentlyDeletedScreen, path: 'deleted' },
+  RecentlyDeleted: {
+    component: createLazyScreen(() => import('./RecentlyDeletedScreen')),
+    path: 'deleted',
+  },
 };

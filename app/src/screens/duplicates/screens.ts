@@ -1,6 +1,5 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import DuplicatesScreen from './DuplicatesScreen';
-import MergeScreen from './MergeScreen';
 
 export type DuplicateParams = {
   Duplicates: undefined;
@@ -8,6 +7,12 @@ export type DuplicateParams = {
 };
 
 export const duplicateScreens: ScreenTable<DuplicateParams> = {
-  Duplicates: { component: DuplicatesScreen, path: 'duplicates' },
-  Merge: { component: MergeScreen, path: 'merge/:id/:otherId' },
+  Duplicates: {
+    component: createLazyScreen(() => import('./DuplicatesScreen')),
+    path: 'duplicates',
+  },
+  Merge: {
+    component: createLazyScreen(() => import('./MergeScreen')),
+    path: 'merge/:id/:otherId',
+  },
 };

@@ -1,8 +1,5 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import AdvertScreen from './AdvertScreen';
-import BoardFeedScreen from './BoardFeedScreen';
-import CareersLookScreen from './CareersLookScreen';
-import FeedsScreen from './FeedsScreen';
 
 export type FeedParams = {
   Feeds: undefined;
@@ -12,17 +9,25 @@ export type FeedParams = {
 };
 
 export const feedScreens: ScreenTable<FeedParams> = {
-  Feeds: { component: FeedsScreen, path: 'feeds', managersOnly: true },
+  Feeds: {
+    component: createLazyScreen(() => import('./FeedsScreen')),
+    path: 'feeds',
+    managersOnly: true,
+  },
   CareersLook: {
-    component: CareersLookScreen,
+    component: createLazyScreen(() => import('./CareersLookScreen')),
     path: 'careers-page',
     form: true,
     managersOnly: true,
   },
   BoardFeed: {
-    component: BoardFeedScreen,
+    component: createLazyScreen(() => import('./BoardFeedScreen')),
     path: 'feeds/:board',
     managersOnly: true,
   },
-  Advert: { component: AdvertScreen, path: 'advert/:id', form: true },
+  Advert: {
+    component: createLazyScreen(() => import('./AdvertScreen')),
+    path: 'advert/:id',
+    form: true,
+  },
 };

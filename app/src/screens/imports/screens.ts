@@ -1,8 +1,6 @@
 import type { SheetType } from '@deskhand/core';
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import ImportExportScreen from './ImportExportScreen';
-import ImportScreen from './ImportScreen';
-import SheetReviewScreen from './SheetReviewScreen';
 
 export type ImportParams = {
   ImportExport: undefined;
@@ -11,11 +9,17 @@ export type ImportParams = {
 };
 
 export const importScreens: ScreenTable<ImportParams> = {
-  ImportExport: { component: ImportExportScreen, path: 'imports' },
+  ImportExport: {
+    component: createLazyScreen(() => import('./ImportExportScreen')),
+    path: 'imports',
+  },
   SheetReview: {
-    component: SheetReviewScreen,
+    component: createLazyScreen(() => import('./SheetReviewScreen')),
     path: 'import-sheet/:type/:fileId',
     form: true,
   },
-  Import: { component: ImportScreen, path: 'import/:id' },
+  Import: {
+    component: createLazyScreen(() => import('./ImportScreen')),
+    path: 'import/:id',
+  },
 };

@@ -1,5 +1,5 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import ThreadScreen from './ThreadScreen';
 
 export type InboxParams = {
   /** `savedId` is a candidate who was just saved from it, and is in no job yet. */
@@ -7,5 +7,8 @@ export type InboxParams = {
 };
 
 export const inboxScreens: ScreenTable<InboxParams> = {
-  Thread: { component: ThreadScreen, path: 'thread/:id' },
+  Thread: {
+    component: createLazyScreen(() => import('./ThreadScreen')),
+    path: 'thread/:id',
+  },
 };

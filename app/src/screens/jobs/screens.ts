@@ -1,8 +1,5 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import AddCandidatesScreen from './AddCandidatesScreen';
-import JobScreen from './JobScreen';
-import JobFormScreen from './JobFormScreen';
-import StagesScreen from './stages/StagesScreen';
 
 export type JobParams = {
   Job: { id: string; section?: string };
@@ -14,12 +11,23 @@ export type JobParams = {
 };
 
 export const jobScreens: ScreenTable<JobParams> = {
-  Job: { component: JobScreen, path: 'job/:id' },
-  JobForm: { component: JobFormScreen, path: 'job-form', form: true },
+  Job: {
+    component: createLazyScreen(() => import('./JobScreen')),
+    path: 'job/:id',
+  },
+  JobForm: {
+    component: createLazyScreen(() => import('./JobFormScreen')),
+    path: 'job-form',
+    form: true,
+  },
   AddCandidates: {
-    component: AddCandidatesScreen,
+    component: createLazyScreen(() => import('./AddCandidatesScreen')),
     path: 'add-candidates/:jobId',
     form: true,
   },
-  Stages: { component: StagesScreen, path: 'stages', managersOnly: true },
+  Stages: {
+    component: createLazyScreen(() => import('./stages/StagesScreen')),
+    path: 'stages',
+    managersOnly: true,
+  },
 };

@@ -1,7 +1,5 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import TemplateFormScreen from '../templates/TemplateFormScreen';
-import TemplatesScreen from '../templates/TemplatesScreen';
-import ComposeScreen from './ComposeScreen';
 
 export type MailParams = {
   /** `draft` names what is being written; `useCompose` starts one. */
@@ -11,14 +9,20 @@ export type MailParams = {
 };
 
 export const mailScreens: ScreenTable<MailParams> = {
-  Compose: { component: ComposeScreen, path: 'compose', form: true },
+  Compose: {
+    component: createLazyScreen(() => import('./ComposeScreen')),
+    path: 'compose',
+    form: true,
+  },
   Templates: {
-    component: TemplatesScreen,
+    component: createLazyScreen(() => import('../templates/TemplatesScreen')),
     path: 'templates',
     managersOnly: true,
   },
   TemplateForm: {
-    component: TemplateFormScreen,
+    component: createLazyScreen(
+      () => import('../templates/TemplateFormScreen'),
+    ),
     path: 'template',
     form: true,
     managersOnly: true,

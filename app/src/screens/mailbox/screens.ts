@@ -1,7 +1,5 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import ForwardingScreen from './ForwardingScreen';
-import MailboxFormScreen from './MailboxFormScreen';
-import MailboxScreen from './MailboxScreen';
 
 export type MailboxParams = {
   Mailbox: undefined;
@@ -11,15 +9,19 @@ export type MailboxParams = {
 };
 
 export const mailboxScreens: ScreenTable<MailboxParams> = {
-  Mailbox: { component: MailboxScreen, path: 'mailbox', managersOnly: true },
+  Mailbox: {
+    component: createLazyScreen(() => import('./MailboxScreen')),
+    path: 'mailbox',
+    managersOnly: true,
+  },
   MailboxForm: {
-    component: MailboxFormScreen,
+    component: createLazyScreen(() => import('./MailboxFormScreen')),
     path: 'mailbox-form',
     form: true,
     managersOnly: true,
   },
   Forwarding: {
-    component: ForwardingScreen,
+    component: createLazyScreen(() => import('./ForwardingScreen')),
     path: 'forwarding',
     managersOnly: true,
   },

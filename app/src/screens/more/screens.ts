@@ -1,11 +1,5 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import AgencyScreen from '../agency/AgencyScreen';
-import DeleteAccountScreen from '../profile/DeleteAccountScreen';
-import ProfileFormScreen from '../profile/ProfileFormScreen';
-import ProfileScreen from '../profile/ProfileScreen';
-import SyncScreen from '../sync/SyncScreen';
-import TeamScreen from '../team/TeamScreen';
-import AboutScreen from './AboutScreen';
 
 export type MoreParams = {
   Profile: undefined;
@@ -18,20 +12,36 @@ export type MoreParams = {
 };
 
 export const moreScreens: ScreenTable<MoreParams> = {
-  Profile: { component: ProfileScreen, path: 'profile' },
+  Profile: {
+    component: createLazyScreen(() => import('../profile/ProfileScreen')),
+    path: 'profile',
+  },
   ProfileForm: {
-    component: ProfileFormScreen,
+    component: createLazyScreen(() => import('../profile/ProfileFormScreen')),
     path: 'profile-form',
     form: true,
   },
-  DeleteAccount: { component: DeleteAccountScreen, path: 'delete-account' },
+  DeleteAccount: {
+    component: createLazyScreen(() => import('../profile/DeleteAccountScreen')),
+    path: 'delete-account',
+  },
   Agency: {
-    component: AgencyScreen,
+    component: createLazyScreen(() => import('../agency/AgencyScreen')),
     path: 'agency',
     form: true,
     managersOnly: true,
   },
-  About: { component: AboutScreen, path: 'about' },
-  Team: { component: TeamScreen, path: 'team', managersOnly: true },
-  Sync: { component: SyncScreen, path: 'sync' },
+  About: {
+    component: createLazyScreen(() => import('./AboutScreen')),
+    path: 'about',
+  },
+  Team: {
+    component: createLazyScreen(() => import('../team/TeamScreen')),
+    path: 'team',
+    managersOnly: true,
+  },
+  Sync: {
+    component: createLazyScreen(() => import('../sync/SyncScreen')),
+    path: 'sync',
+  },
 };

@@ -1,6 +1,5 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import FollowUpsScreen from './FollowUpsScreen';
-import MentionsScreen from './MentionsScreen';
 
 export type NoteParams = {
   FollowUps: undefined;
@@ -8,6 +7,12 @@ export type NoteParams = {
 };
 
 export const noteScreens: ScreenTable<NoteParams> = {
-  FollowUps: { component: FollowUpsScreen, path: 'follow-ups' },
-  Mentions: { component: MentionsScreen, path: 'mentions' },
+  FollowUps: {
+    component: createLazyScreen(() => import('./FollowUpsScreen')),
+    path: 'follow-ups',
+  },
+  Mentions: {
+    component: createLazyScreen(() => import('./MentionsScreen')),
+    path: 'mentions',
+  },
 };

@@ -1,7 +1,6 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import PlacementScreen from './PlacementScreen';
 import type { ReviewParams } from './review/reviewParams';
-import ReviewStageScreen from './review/ReviewStageScreen';
 
 export type PipelineParams = {
   ReviewStage: ReviewParams;
@@ -10,12 +9,12 @@ export type PipelineParams = {
 
 export const pipelineScreens: ScreenTable<PipelineParams> = {
   ReviewStage: {
-    component: ReviewStageScreen,
+    component: createLazyScreen(() => import('./review/ReviewStageScreen')),
     path: 'review-stage/:jobId/:stageId',
     form: true,
   },
   Placement: {
-    component: PlacementScreen,
+    component: createLazyScreen(() => import('./PlacementScreen')),
     path: 'placement/:jobId/:id',
     form: true,
   },

@@ -1,6 +1,5 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import NewResumesScreen from './NewResumesScreen';
-import ReviewScreen from './ReviewScreen';
 
 export type ResumeParams = {
   Review: { fileId: string; emailId: string };
@@ -8,6 +7,14 @@ export type ResumeParams = {
 };
 
 export const resumeScreens: ScreenTable<ResumeParams> = {
-  Review: { component: ReviewScreen, path: 'review/:fileId', form: true },
-  NewResumes: { component: NewResumesScreen, path: 'new-resumes', form: true },
+  Review: {
+    component: createLazyScreen(() => import('./ReviewScreen')),
+    path: 'review/:fileId',
+    form: true,
+  },
+  NewResumes: {
+    component: createLazyScreen(() => import('./NewResumesScreen')),
+    path: 'new-resumes',
+    form: true,
+  },
 };

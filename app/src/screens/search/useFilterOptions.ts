@@ -1,7 +1,12 @@
 import { distinct, maxPageSize } from '@deskhand/core';
 import { useEffect, useMemo } from 'react';
 import type { Option } from '../../components';
-import { useAppSelector, usePagedRead, useRead, useVisibleSelector } from '../../hooks';
+import {
+  useAppSelector,
+  usePagedRead,
+  useRead,
+  useVisibleSelector,
+} from '../../hooks';
 import { selectRecords, selectTeam } from '../../redux/selectors';
 import type { FilterName } from './filters';
 
@@ -10,7 +15,9 @@ export function useFilterOptions(
   isChoosing: boolean,
 ): Record<FilterName, Option[]> {
   const team = useAppSelector(selectTeam);
-  const cachedCandidates = useVisibleSelector(state => selectRecords(state).candidate);
+  const cachedCandidates = useVisibleSelector(
+    state => selectRecords(state).candidate,
+  );
   const cachedJobs = useVisibleSelector(state => selectRecords(state).job);
   const limit = maxPageSize;
   const terms = useRead(

@@ -1,7 +1,12 @@
 import type { SearchRow } from '@deskhand/core';
 import { useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { useAppSelector, usePagedRead, useVisibleSelector, type PagedRead } from '../../hooks';
+import {
+  useAppSelector,
+  usePagedRead,
+  useVisibleSelector,
+  type PagedRead,
+} from '../../hooks';
 import {
   selectOnline,
   selectRecords,
@@ -25,13 +30,22 @@ const PAGE_SIZE = 30;
 function useIdsChangedSince(response: unknown): ReadonlySet<string> {
   // Applications are not searchable, so a move must not render the results.
   const pendingIds = useAppSelector(
-    state => [...selectWaitingIds(state)].filter(id => !state.cache.application[id]),
+    state =>
+      [...selectWaitingIds(state)].filter(id => !state.cache.application[id]),
     shallowEqual,
   );
-  const [tracked, setTracked] = useState(() => ({ response, pendingIds, changedIds: new Set(pendingIds) }));
+  const [tracked, setTracked] = useState(() => ({
+    response,
+    pendingIds,
+    changedIds: new Set(pendingIds),
+  }));
   if (tracked.response !== response || tracked.pendingIds !== pendingIds) {
     const earlierIds = tracked.response === response ? tracked.changedIds : [];
-    setTracked({ response, pendingIds, changedIds: new Set([...earlierIds, ...pendingIds]) });
+    setTracked({
+      response,
+      pendingIds,
+      changedIds: new Set([...earlierIds, ...pendingIds]),
+    });
   }
   return tracked.changedIds;
 }

@@ -1,8 +1,5 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import BulkEmailScreen from '../bulk/email/BulkEmailScreen';
-import InterviewScreen from '../interviews/InterviewScreen';
-import InterviewsScreen from '../interviews/InterviewsScreen';
-import ShortlistScreen from './ShortlistScreen';
 
 export type ShortlistParams = {
   /** `cardIds` are joined by commas. */
@@ -15,15 +12,22 @@ export type ShortlistParams = {
 
 export const shortlistScreens: ScreenTable<ShortlistParams> = {
   Shortlist: {
-    component: ShortlistScreen,
+    component: createLazyScreen(() => import('./ShortlistScreen')),
     path: 'shortlist/:jobId/:cardIds',
     form: true,
   },
-  BulkEmail: { component: BulkEmailScreen, path: 'bulk-email', form: true },
+  BulkEmail: {
+    component: createLazyScreen(() => import('../bulk/email/BulkEmailScreen')),
+    path: 'bulk-email',
+    form: true,
+  },
   Interview: {
-    component: InterviewScreen,
+    component: createLazyScreen(() => import('../interviews/InterviewScreen')),
     path: 'interview/:jobId/:cardId',
     form: true,
   },
-  Interviews: { component: InterviewsScreen, path: 'interviews' },
+  Interviews: {
+    component: createLazyScreen(() => import('../interviews/InterviewsScreen')),
+    path: 'interviews',
+  },
 };

@@ -1,6 +1,5 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import TriggerFormScreen from './TriggerFormScreen';
-import TriggersScreen from './TriggersScreen';
 
 export type TriggerParams = {
   Triggers: undefined;
@@ -8,9 +7,13 @@ export type TriggerParams = {
 };
 
 export const triggerScreens: ScreenTable<TriggerParams> = {
-  Triggers: { component: TriggersScreen, path: 'triggers', managersOnly: true },
+  Triggers: {
+    component: createLazyScreen(() => import('./TriggersScreen')),
+    path: 'triggers',
+    managersOnly: true,
+  },
   TriggerForm: {
-    component: TriggerFormScreen,
+    component: createLazyScreen(() => import('./TriggerFormScreen')),
     path: 'trigger',
     form: true,
     managersOnly: true,
