@@ -44,6 +44,10 @@ const SearchScreen = (): ReactElement => {
     (next: SearchFilters) => setCriteria(({ q }) => ({ ...next, q })),
     [setCriteria],
   );
+  const setQueryText = useCallback(
+    (q: string) => setCriteria(previous => ({ ...previous, q })),
+    [setCriteria],
+  );
   const closeFilterMenu = useCallback(() => setFilterMenuOpen(false), []);
   const exportCriteria = useDeferredValue(
     results.rows.length > 0 ? search.criteria : undefined,
@@ -66,7 +70,7 @@ const SearchScreen = (): ReactElement => {
       <QueryBox
         typed={criteria.q}
         parsed={parsed}
-        onChange={q => setCriteria({ ...criteria, q })}
+        onChange={setQueryText}
         onSubmit={() => parsed.query?.hasTerms && remember(criteria.q)}
       />
       <FilterBar
