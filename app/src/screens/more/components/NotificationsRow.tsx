@@ -42,7 +42,7 @@ export const NotificationsRow = (): ReactElement => {
         icon={permission === 'granted' ? 'bell-outline' : 'bell-off-outline'}
         hue="slate"
         title={t('notifications.title')}
-        value={t(`notifications.${permission}.value`)}
+        subtitle={t(`notifications.${permission}.value`)}
         onPress={() => setExplaining(true)}
       />
       <Dialog
