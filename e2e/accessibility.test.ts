@@ -1,0 +1,59 @@
+import { afterAll, expect, test, vi } from 'vitest';
+import { getScene, scenes } from '../dev/scenes/catalogue';
+import { setDisplay } from '../dev/scenes/display';
+import { startSceneRunner } from '../dev/scenes/sceneRunner';
+import { waitForStableDom } from '../dev/scenes/waitForStableDom';
+import { expectText, tap } from './support';
+import {
+  countMovedElements,
+  findAxeViolations,
+  findHorizontalOverflow,
+  findSmallTargets,
+} from './support/accessibility';
+
+vi.setConfig({ maxConcurrency: 3 });
+
+const runner = await startSceneRunner();
+afterAll(runner.stop);
+
+test.concurrent.each(scenes)('$name is accessible at 320 wide', async scene => {
+  const problems = await runner.runScene(
+    scene,
+    async page => {
+      const smallTargets = await findSmallTargets(page);
+      const overflow = await findHorizontalOverflow(page);
+      const lightViolations = await findAxeViolations(page);
+      await setDisplay(page, { viewportName: '320', colorScheme: 'dark' });
+      const darkViolations = await findAxeViolations(page, [
+        'color-contrast',
+        'link-in-text-block',
+      ]);
+      return { smallTargets, overflow, lightViolations, darkViolations };
+    },
+    { viewportName: '320' },
+  );
+
+  expect(problems).toEqual({
+    smallTargets: [],
+    overflow: [],
+    lightViolations: [],
+    darkViolations: [],
+  });
+});
+
+test('nothing slides during a move when the user prefers reduced motion', async () => {
+  const movedElementCount = await runner.runScene(
+    getScene('board'),
+    page =>
+      countMovedElements(page, async () => {
+        await page.context().setOffline(true);
+        await tap(page, /^Noor Haddad/);
+        await tap(page, /^Move to Screening/);
+        await expectText(page, 'Moved to Screening');
+        await waitForStableDom(page);
+      }),
+    { reducedMotion: 'reduce' },
+  );
+
+  expect(movedElementCount).toBe(0);
+});
