@@ -37,7 +37,7 @@ export async function newPhone(
     timezoneId: 'Europe/London',
     ...options,
   });
-  context.setDefaultTimeout(20_000);
+  context.setDefaultTimeout(45_000);
   return context.newPage();
 }
 
