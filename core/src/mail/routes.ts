@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { listOf, nothingSchema, pageQueryFields } from '../api/lists';
+import {
+  listOf,
+  nothingSchema,
+  pageQueryFields,
+  shortListQuerySchema,
+} from '../api/lists';
 import { defineRoutes } from '../api/route';
 import { candidateSchema } from '../candidates/candidate';
 import { contactSchema } from '../contacts/contact';
@@ -20,6 +25,7 @@ export const templateRoutes = defineRoutes({
     method: 'GET',
     path: '/templates',
     access: 'member',
+    query: shortListQuerySchema,
     response: listOf(templateSchema),
   },
   getTemplate: {

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { listOf, nothingSchema, pageQueryFields } from '../api/lists';
+import {
+  listOf,
+  nothingSchema,
+  pageQueryFields,
+  shortListQuerySchema,
+} from '../api/lists';
 import { defineRoutes } from '../api/route';
 import { templateSchema } from '../mail/template';
 import { triggerLogEntrySchema } from './firing';
@@ -15,6 +20,7 @@ export const triggerRoutes = defineRoutes({
     method: 'GET',
     path: '/triggers',
     access: 'member',
+    query: shortListQuerySchema,
     response: listOf(triggerSchema).extend({
       templates: z.array(templateSchema),
       /** How many more trigger emails the caller can send today. */

@@ -56,7 +56,7 @@ export async function readPage<
 }
 
 /** One page of a short list that has been read whole. */
-export function pageOf<Row extends { id: string }>(
+export function slicePage<Row extends { id: string }>(
   rows: Row[],
   { cursor, limit }: PageQuery,
 ): Page<Row> {

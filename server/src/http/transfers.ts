@@ -15,8 +15,9 @@ export type Form = { typed: Record<string, string>; file?: FormFile };
 const hold = createByteBudget(limits.heldUploadMegabytes * megabyte);
 
 function readFile({ file, filename = '' }: MultipartFile): Promise<FormFile> {
+  // FormData sends a double quote in `filename` as %22.
   const name = line(maxFileNameLength).parse(
-    filename.slice(-maxFileNameLength),
+    filename.replaceAll('%22', '"').slice(-maxFileNameLength),
   );
   return hold(file, async chunks => {
     if (!chunks) {

@@ -198,3 +198,8 @@ test('a repeated or refused upload leaves no bytes behind', async () => {
   const { dataDir } = server.backend.settings;
   expect(readdirSync(join(dataDir, 'files', ines.agency.id))).toHaveLength(1);
 });
+
+test('keeps double quotes in an uploaded file name', async () => {
+  const file = await upload('Rosa "Ro" Delgado.docx', resume);
+  expect(file.name).toBe('Rosa "Ro" Delgado.docx');
+});

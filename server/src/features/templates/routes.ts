@@ -1,4 +1,5 @@
 import type { templateRoutes } from '@deskhand/core';
+import { slicePage } from '../../db/paging';
 import type { Handlers } from '../../http/handlers';
 import {
   createTemplate,
@@ -9,10 +10,8 @@ import {
 } from './service';
 
 export const templateHandlers: Handlers<typeof templateRoutes> = {
-  listTemplates: async ({ db }) => ({
-    items: await listTemplates(db),
-    nextCursor: null,
-  }),
+  listTemplates: async ({ db, query }) =>
+    slicePage(await listTemplates(db), query),
   getTemplate: ({ db, params }) => getTemplate(db, params.id),
   createTemplate: ({ write, body }) => write(tx => createTemplate(tx, body)),
   updateTemplate: ({ write, params, body }) =>

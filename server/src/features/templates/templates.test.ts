@@ -24,3 +24,8 @@ test('updateTemplate names an unknown placeholder', async () => {
     problem: { fields: { subject: "{{job.pay}} isn't a placeholder" } },
   });
 });
+
+test('listTemplates returns at most `limit` items', async () => {
+  const { items } = await maya.call('listTemplates', { query: { limit: 2 } });
+  expect(items).toHaveLength(2);
+});

@@ -1,4 +1,5 @@
 import type { triggerRoutes } from '@deskhand/core';
+import { slicePage } from '../../db/paging';
 import type { Handlers } from '../../http/handlers';
 import { listTriggerLog } from './log';
 import {
@@ -9,8 +10,11 @@ import {
 } from './service';
 
 export const triggerHandlers: Handlers<typeof triggerRoutes> = {
-  listTriggers: ({ db, member, services }) =>
-    listTriggers(db, member.id, services.clock.now().toISOString()),
+  listTriggers: async ({ db, member, query, services }) => {
+    const now = services.clock.now().toISOString();
+    const triggerList = await listTriggers(db, member.id, now);
+    return { ...triggerList, ...slicePage(triggerList.items, query) };
+  },
   createTrigger: ({ write, body }) => write(tx => createTrigger(tx, body)),
   updateTrigger: ({ write, params, body }) =>
     write(tx => updateTrigger(tx, params.id, body)),
