@@ -10,6 +10,7 @@ export default defineConfig({
       '**/node_modules',
       'server/src/{db/sqlite,mail/reading,resumes,sheets}/**',
     ],
+    isolate: false,
     globalSetup: ['scripts/buildServer.mjs', 'dev/support/postgresSetup.ts'],
     testTimeout: 180_000,
     hookTimeout: 180_000,

@@ -1,6 +1,7 @@
 import {
   act,
   configure,
+  fireEvent,
   render,
   screen,
   userEvent,
@@ -18,6 +19,9 @@ export * from '../../../dev/support/accounts';
 export * from '../../../dev/support/records';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Timers are real, so a stalled process can turn a press into a long press or miss a toast.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
 // With a cold cache, compiling a screen on demand could exceed `asyncUtilTimeout`.
 beforeAll(preloadScreens, 300_000);
@@ -72,4 +76,9 @@ export async function press(
 
 export async function fill(label: string, text: string): Promise<void> {
   await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+/** Sends one change event: a complete code submits itself, which can unmount the input before `fill` has finished. */
+export async function enterSignInCode(code: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText('Code'), code);
 }

@@ -3,6 +3,7 @@ import { deviceStorage } from '../../services/device/deviceStorage';
 import { tokenStorage } from '../../services/session/tokenStorage';
 import {
   addRecruiter,
+  enterSignInCode,
   fill,
   foundAgency,
   freshEmail,
@@ -20,7 +21,7 @@ async function askForCode(email) {
 }
 
 test('a new user signs in, creates an agency and lands on Home, with the token only in the keychain', async () => {
-  await fill('Code', await askForCode(freshEmail()));
+  await enterSignInCode(await askForCode(freshEmail()));
   await fill('Your name', 'Maya Okafor');
   await fill('Agency name', 'North Staffing');
   await press('Create agency');
@@ -50,7 +51,7 @@ test('a mistyped email is named beside the field and stays in it', async () => {
 
 test('a wrong code says so and offers a new one', async () => {
   const code = await askForCode(freshEmail());
-  await fill('Code', code === '111111' ? '222222' : '111111');
+  await enterSignInCode(code === '111111' ? '222222' : '111111');
 
   expect(
     await screen.findByText('That code is wrong or has expired.'),
@@ -81,7 +82,7 @@ test('an invitee joins with the code and gets no Activity tab', async () => {
   const { inviteCode } = await manager.call('inviteMember', {
     body: { email },
   });
-  await fill('Code', await askForCode(email));
+  await enterSignInCode(await askForCode(email));
   await fill('Your name', 'Tom Lindqvist');
   await press('Join with a code', 'tab');
   await fill('Invite code', 'AAAA-AAAA');

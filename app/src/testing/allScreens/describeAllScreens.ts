@@ -1,7 +1,14 @@
 import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Platform, ScrollView } from 'react-native';
-import { fill, freshEmail, press, renderApp, standIn } from '..';
+import {
+  enterSignInCode,
+  fill,
+  freshEmail,
+  press,
+  renderApp,
+  standIn,
+} from '..';
 import { linking } from '../../navigation/linking';
 import { screens } from '../../navigation/screens';
 import { tabNames } from '../../navigation/tabs';
@@ -103,7 +110,7 @@ export function describeAllScreens(): void {
       await fill('Work email', email);
       await press('Sign in');
       await screen.findByText('Check your email');
-      await fill('Code', await standIn.mailbox.takeCode(email));
+      await enterSignInCode(await standIn.mailbox.takeCode(email));
 
       await expectScreen('Agency name');
     });
