@@ -24,13 +24,11 @@ test("a visitor applies with JavaScript off, and the card arrives on the owner's
   await visitor.goto(`${server.url}/feed/${maya.agency.feedToken}`);
   await tap(visitor, /Senior Java Developer/, 'link');
   const attach = (buffer: Buffer) =>
-    visitor
-      .getByLabel(/^Resume/)
-      .setInputFiles({
-        name: 'rosa.docx',
-        mimeType: 'application/octet-stream',
-        buffer,
-      });
+    visitor.getByLabel(/^Resume/).setInputFiles({
+      name: 'rosa.docx',
+      mimeType: 'application/octet-stream',
+      buffer,
+    });
   await fill(visitor, 'First name', 'Rosa');
   await fill(visitor, 'Email', 'rosa@example.com');
   await visitor.getByRole('checkbox').check();

@@ -60,11 +60,12 @@ export function TabDock<Key extends string>({
     );
   }
   return typing ? null : (
-<>
-<View style={[styles.backdrop, { height: bottom + radius.dock }]} />
-    <View role="tablist" style={[styles.surface, styles.dock, { bottom }]}>
-      {tabs}
-    </View></>
+    <>
+      <View style={[styles.backdrop, { height: bottom + radius.dock }]} />
+      <View role="tablist" style={[styles.surface, styles.dock, { bottom }]}>
+        {tabs}
+      </View>
+    </>
   );
 }
 
@@ -77,7 +78,12 @@ const useStyles = makeStyles(colors => ({
   },
   // Hides the strip of scrolling content below the dock.
   backdrop: {
- position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.canvas },
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.canvas,
+  },
   dock: {
     ...shadows.dock,
     position: 'absolute',

@@ -40,7 +40,7 @@ test('an open record that a teammate merges away becomes the survivor, where the
   await press('Undo');
   await press('Undo merge');
   await waitFor(() =>
-    expect(screen.queryByText('Merged with Ama Osei')).toBeNull(),
+    expect(screen.queryByText('Merged with Ama Osei')).not.toBeOnTheScreen(),
   );
   expect((await maya.call('getCandidate', { params: ama })).id).toBe(ama.id);
 });

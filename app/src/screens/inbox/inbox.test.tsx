@@ -67,7 +67,9 @@ test('an unknown sender prefills a new candidate, or is linked to a record', asy
   await press('Link to a record');
   await press(/Amara Osei/);
   await screen.findByText('Linked to Amara Osei');
-  await waitFor(() => expect(screen.queryByText('Create contact')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Create contact')).not.toBeOnTheScreen(),
+  );
   await waitFor(async () =>
     expect(
       (await maya.call('listThreads', { query: { recordId } })).items,

@@ -14,7 +14,7 @@ import {
 } from '../../testing';
 
 const expectGone = text =>
-  waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 
 test("the list filters by status and owner, and follows a teammate's changes", async () => {
   const maya = await foundAgency(standIn);
