@@ -10,7 +10,7 @@ const samples = {
   job: {
     title: 'Senior Java Developer',
     location: 'Leeds',
-    clientName: 'Larkfield Pay',
+    clientName: 'Example Ltd',
   },
 };
 
