@@ -6,6 +6,9 @@ import { build } from 'esbuild';
 const root = fileURLToPath(new URL('..', import.meta.url));
 const sourceDir = join(root, 'server/src');
 
+// Each of these has hundreds of small modules, which are slow to load unbundled.
+const bundledPackages = ['date-fns', 'kysely', 'libphonenumber-js'];
+
 /** Bundles the command and each `*.worker.ts`, since threads cannot load TypeScript. */
 export default async function buildServer() {
   const { dependencies } = JSON.parse(
@@ -19,7 +22,9 @@ export default async function buildServer() {
       })),
       outdir: join(root, 'dist/server'),
       outExtension: { '.js': '.mjs' },
-      external: Object.keys(dependencies),
+      external: Object.keys(dependencies).filter(
+        name => !bundledPackages.includes(name),
+      ),
       absWorkingDir: root,
       bundle: true,
       platform: 'node',
