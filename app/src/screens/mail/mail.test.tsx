@@ -52,7 +52,7 @@ test('a template takes placeholders from chips, and refuses an unknown one', asy
   await write('Name', 'Welcome');
   await write('Subject', 'About {{job.name}}');
   await press('Insert Client');
-  await screen.findByText('Larkfield Pay');
+  await screen.findByText('Example Ltd');
   await press('Save template');
   await screen.findByText("{{job.name}} isn't a placeholder");
 
