@@ -1,7 +1,7 @@
 import { workerPath } from '../builtFiles';
 import { detectResumeFormat } from './formats/detectResumeFormat';
 import { limits } from './limits';
-import { createProcessPool } from './processes/processPool';
+import { createProcessPool } from '../processes/processPool';
 import type {
   ReadRequest,
   ResumeHints,
@@ -33,7 +33,7 @@ export function createResumeReader(): ResumeReader {
   return {
     async read(bytes, hints) {
       const format =
-        bytes.length <= limits.fileBytes && (await detectResumeFormat(bytes));
+        bytes.length <= limits.fileBytes && detectResumeFormat(bytes);
       if (!format) {
         return unreadable;
       }

@@ -1,6 +1,6 @@
 import { readScan, startOcr } from './formats/ocr';
 import { parseDocument } from './parseDocument';
-import { serveRequests } from './processes/serveRequests';
+import { serveRequests } from '../processes/serveRequests';
 import type { ReadRequest, ResumeReading } from './types';
 
 const ocr = await startOcr();

@@ -2,7 +2,7 @@ import { readDoc } from './formats/doc';
 import { readDocx } from './formats/docx';
 import { readPdf } from './formats/pdf';
 import { parseDocument } from './parseDocument';
-import { serveRequests } from './processes/serveRequests';
+import { serveRequests } from '../processes/serveRequests';
 import type { ReadRequest, TextReading } from './types';
 
 const readers = { pdf: readPdf, docx: readDocx, doc: readDoc };

@@ -1,6 +1,6 @@
 import { workerPath } from '../builtFiles';
 import { invalid } from '../errors';
-import { startCappedProcess } from '../resumes/processes/cappedProcess';
+import { startCappedProcess } from '../processes/cappedProcess';
 import { limits } from './limits';
 import type { Answer, Calls } from './serveCalls';
 

@@ -1,4 +1,4 @@
-import { serveRequests } from '../resumes/processes/serveRequests';
+import { serveRequests } from '../processes/serveRequests';
 import { FileRefusal } from './fileRefusal';
 
 export type Calls = Record<string, (...values: never[]) => unknown>;

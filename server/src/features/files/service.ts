@@ -24,7 +24,7 @@ export async function storeBytes(
   agencyId: string,
   { name, bytes, sender = null }: Arrival,
 ): Promise<StoredFile> {
-  const format = await detectResumeFormat(bytes);
+  const format = detectResumeFormat(bytes);
   return {
     name,
     sender,

@@ -114,10 +114,10 @@ describe('an Outlook .msg file', () => {
     expect(Buffer.from(attachments[1].bytes)).toEqual(pdf);
   });
 
-  test('is not detected as the Word file that it contains', async () => {
+  test('is not detected as the Word file that it contains', () => {
     const wordStreamName = Buffer.from('WordDocument', 'utf16le');
     expect(
-      await detectResumeFormat(Buffer.concat([msgFile, wordStreamName])),
+      detectResumeFormat(Buffer.concat([msgFile, wordStreamName])),
     ).toBeNull();
   });
 

@@ -54,7 +54,7 @@ async function getFileName(part: Attachment): Promise<string | undefined> {
   if (name) {
     return name;
   }
-  const format = !isMessage(part) && (await detectResumeFormat(part.content));
+  const format = !isMessage(part) && detectResumeFormat(part.content);
   return format ? `attachment.${format}` : undefined;
 }
 

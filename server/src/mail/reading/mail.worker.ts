@@ -1,4 +1,4 @@
-import { serveRequests } from '../../resumes/processes/serveRequests';
+import { serveRequests } from '../../processes/serveRequests';
 import { readMail } from './readMail';
 
 serveRequests((raw: Buffer) => readMail(raw).catch(() => null));

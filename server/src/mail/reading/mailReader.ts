@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { workerPath } from '../../builtFiles';
-import { createProcessPool } from '../../resumes/processes/processPool';
+import { createProcessPool } from '../../processes/processPool';
 import { limits } from './limits';
 import type { ReadMail } from './types';
 

@@ -40,7 +40,7 @@ export async function extractZippedDocuments(
   for (const archive of files.filter(({ name }) => /\.zip$/i.test(name))) {
     for (const [path, bytes] of Object.entries(unzipDocuments(archive.bytes))) {
       // fflate returns an encrypted, uncompressed entry as ciphertext.
-      if (await detectResumeFormat(bytes)) {
+      if (detectResumeFormat(bytes)) {
         documents.push({
           name: sanitizeFileName(path),
           bytes,

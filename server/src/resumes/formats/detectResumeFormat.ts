@@ -7,9 +7,7 @@ const compoundFileSignature = Buffer.from('d0cf11e0a1b11ae1', 'hex');
  * Tells the format from signatures and part names. Nothing is unpacked, because this runs in the server's own
  * process, and a cut-off or locked file must still be known for what it was meant to be.
  */
-export async function detectResumeFormat(
-  bytes: Uint8Array,
-): Promise<ResumeFormat | null> {
+export function detectResumeFormat(bytes: Uint8Array): ResumeFormat | null {
   const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   const startsWith = (signature: Buffer): boolean =>
     file.subarray(0, signature.length).equals(signature);

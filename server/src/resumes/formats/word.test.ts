@@ -76,7 +76,7 @@ test('finds a link that is written as a field', () => {
 
 test('reads a Word 97 file, page header included', async () => {
   const bytes = readFileSync(new URL('../testing/word97.doc', import.meta.url));
-  expect(await detectResumeFormat(bytes)).toBe('doc');
+  expect(detectResumeFormat(bytes)).toBe('doc');
   expect(parseDocument(await readDoc(bytes), { country: 'GB' })).toMatchObject({
     isResume: true,
     resume: {

@@ -31,7 +31,7 @@ async function checkResume(file: Form['file']): Promise<FieldErrors> {
   if (file.tooLarge) {
     return { file: resumeTooLarge };
   }
-  const format = await detectResumeFormat(file.bytes);
+  const format = detectResumeFormat(file.bytes);
   return format ? {} : { file: 'Choose a PDF or Word file' };
 }
 

@@ -1,6 +1,6 @@
 import { strToU8, zipSync } from 'fflate';
 import { expect, onTestFinished, test } from 'vitest';
-import { workerPath } from '../../builtFiles';
+import { workerPath } from '../builtFiles';
 import { limits } from '../limits';
 import { createProcessPool } from './processPool';
 

@@ -1,5 +1,5 @@
 import { Worker } from 'node:worker_threads';
-import { workerPath } from '../../builtFiles';
+import { workerPath } from '../builtFiles';
 
 /** The child's side of `startCappedProcess`. A handler that throws ends the process. */
 export function serveRequests<Request, Answer>(
