@@ -1,7 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 import { expect, onTestFinished, test } from 'vitest';
 import { workerPath } from '../builtFiles';
-import { limits } from '../limits';
+import { limits } from '../resumes/limits';
 import { createProcessPool } from './processPool';
 
 function startPool(caps, worker = 'resumeText') {
