@@ -1,7 +1,7 @@
 import EmailForwardParser from 'email-forward-parser';
-import type { ParsedMail } from 'mailparser';
-import { automaticKindOf } from './automatic';
-import { mailboxesIn, oneLine, senderOf } from './headers';
+import type { Email } from 'postal-mime';
+import { detectAutomaticKind } from './automatic';
+import { listMailboxes, sanitizeLine, getSender } from './headers';
 import type { Author } from './types';
 
 const forwardParser = new EmailForwardParser();
@@ -10,25 +10,25 @@ const forwardParser = new EmailForwardParser();
 const searchedLength = 3_000;
 
 /** Who a message's files may have come from: the author it forwards, its Reply-To, then its sender. */
-export function authorsOf(
-  mail: ParsedMail,
+export function listAuthors(
+  mail: Email,
   bodyText: string,
   isAttached: boolean,
 ): Author[] {
-  const sender = senderOf(mail);
+  const sender = getSender(mail);
   const { from: forwarded } = forwardParser.read(
     bodyText.slice(0, searchedLength),
-    oneLine(mail.subject ?? '') || null,
+    sanitizeLine(mail.subject ?? '') || null,
   ).email;
   const relayed = [
     {
-      name: oneLine(forwarded.name ?? ''),
-      email: oneLine(forwarded.address ?? '').toLowerCase(),
+      name: sanitizeLine(forwarded.name ?? ''),
+      email: sanitizeLine(forwarded.address ?? '').toLowerCase(),
     },
-    ...mailboxesIn(mail.replyTo).slice(0, 1),
+    ...listMailboxes(mail.replyTo).slice(0, 1),
   ].filter(({ email }) => email !== sender.email);
   return [
     ...relayed.map(author => ({ ...author, relayed: true })),
-    ...(automaticKindOf(mail) ? [] : [{ ...sender, relayed: isAttached }]),
+    ...(detectAutomaticKind(mail) ? [] : [{ ...sender, relayed: isAttached }]),
   ].filter(({ email }) => email.includes('@'));
 }

@@ -1,10 +1,10 @@
 import { isNoReplyAddress, type AutomaticKind } from '@deskhand/core';
-import type { ParsedMail } from 'mailparser';
-import { headerOf, senderOf } from './headers';
+import type { Email } from 'postal-mime';
+import { findHeader, getSender } from './headers';
 
-type Signs = Record<string, RegExp>;
+type HeaderPatterns = Record<string, RegExp>;
 
-const autoReplySigns: Signs = {
+const autoReplyHeaders: HeaderPatterns = {
   'auto-submitted': /^auto-replied/i,
   precedence: /^auto[_-]reply/i,
   'x-precedence': /^auto[_-]reply/i,
@@ -14,28 +14,38 @@ const autoReplySigns: Signs = {
 };
 
 // List headers are no sign: a shared address such as jobs@ is often a group, which adds them to people's mail.
-const noticeSigns: Signs = {
+const noticeHeaders: HeaderPatterns = {
   'auto-submitted': /^(?!no\b)./i,
   precedence: /^(bulk|junk)/i,
   'content-type': /^multipart\/report/i,
 };
 
 /** Some Exchange servers mark their replies in no other way. */
-const awaySubject =
+const autoReplySubject =
   /^(automatic reply|auto[ -]?(reply|response)|out of office auto ?reply|automatische antwort|réponse automatique|respuesta automática|automatisch antwoord|risposta automatica) ?:/i;
 
-/** What the headers say of a message that is no delivery report. Null if a person wrote it. */
-export function automaticKindOf(mail: ParsedMail): AutomaticKind | null {
-  const shows = (signs: Signs): boolean =>
-    Object.entries(signs).some(([name, sign]) => {
-      const value = headerOf(mail, name);
-      return value !== undefined && sign.test(value);
-    });
-  if (shows(autoReplySigns) || awaySubject.test(mail.subject ?? '')) {
+function hasMatchingHeader(mail: Email, patterns: HeaderPatterns): boolean {
+  return Object.entries(patterns).some(([name, pattern]) => {
+    const value = findHeader(mail, name);
+    return value !== undefined && pattern.test(value);
+  });
+}
+
+/** Classifies a message that is not a delivery report. Returns null if a person wrote it. */
+export function detectAutomaticKind(mail: Email): AutomaticKind | null {
+  if (
+    hasMatchingHeader(mail, autoReplyHeaders) ||
+    autoReplySubject.test(mail.subject ?? '')
+  ) {
     return 'auto_reply';
   }
-  if (shows(noticeSigns) || isNoReplyAddress(senderOf(mail).email)) {
+  if (
+    hasMatchingHeader(mail, noticeHeaders) ||
+    isNoReplyAddress(getSender(mail).email)
+  ) {
     return 'notice';
   }
-  return shows({ 'return-path': /^< ?>$/ }) ? 'auto_reply' : null;
+  return hasMatchingHeader(mail, { 'return-path': /^< ?>$/ })
+    ? 'auto_reply'
+    : null;
 }

@@ -1,9 +1,8 @@
 import { compile, type DomNode } from 'html-to-text';
-import type { ParsedMail } from 'mailparser';
-import { headerOf } from './headers';
+import type { Email } from 'postal-mime';
 
 const ownLine = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
-const unseen = [
+const hiddenSelectors = [
   'img',
   'title',
   '[hidden]',
@@ -11,8 +10,8 @@ const unseen = [
   '[style*="display: none" i]',
 ];
 
-const labelOf = (node: DomNode): string =>
-  node.data ?? (node.children ?? []).map(labelOf).join('');
+const getTextContent = (node: DomNode): string =>
+  node.data ?? (node.children ?? []).map(getTextContent).join('');
 
 const htmlToText = compile({
   wordwrap: false,
@@ -25,7 +24,7 @@ const htmlToText = compile({
     link(element, walk, builder) {
       walk(element.children, builder);
       const target: string = element.attribs?.href ?? '';
-      const label = labelOf(element).trim();
+      const label = getTextContent(element).trim();
       const isSpelledOut = label.includes('.') && target.includes(label);
       if (/^https?:/i.test(target) && label && !isSpelledOut) {
         builder.addInline(` <${target}>`);
@@ -33,7 +32,7 @@ const htmlToText = compile({
     },
   },
   selectors: [
-    ...unseen.map(selector => ({ selector, format: 'skip' })),
+    ...hiddenSelectors.map(selector => ({ selector, format: 'skip' })),
     ...[1, 2, 3, 4, 5, 6].map(level => ({
       selector: `h${level}`,
       options: { uppercase: false },
@@ -49,11 +48,11 @@ const htmlToText = compile({
 });
 
 /** Empty, or no more than "Your mail program cannot show HTML". */
-function isStandIn(text: string): boolean {
+function isPlaceholder(text: string): boolean {
   return text === '' || (text.length < 300 && /\bhtml\b/i.test(text));
 }
 
-function tidy(text: string): string {
+function normalizeWhitespace(text: string): string {
   return text
     .split(/\r\n?|\n/)
     .map(line => line.replace(/[^\P{Cc}\t]|[\u200b\ufeff]/gu, '').trimEnd())
@@ -63,10 +62,9 @@ function tidy(text: string): string {
     .trim();
 }
 
-export function bodyTextOf(mail: ParsedMail): string {
-  const isHtml = /^text\/html/i.test(headerOf(mail, 'content-type') ?? '');
-  const text = tidy(mail.text ?? '');
-  return mail.html && (isHtml || isStandIn(text))
-    ? tidy(htmlToText(mail.html))
+export function getBodyText(mail: Email): string {
+  const text = normalizeWhitespace(mail.text ?? '');
+  return mail.html && isPlaceholder(text)
+    ? normalizeWhitespace(htmlToText(mail.html))
     : text;
 }

@@ -131,3 +131,74 @@ describe('an Outlook .msg file', () => {
     expect(message).toMatchObject({ decoded: 'partly', bodyText: 'FYI' });
   });
 });
+
+describe("Outlook's winmail.dat", () => {
+  const fromHex = hex => Buffer.from(hex, 'hex');
+
+  function encodeUInt32(value) {
+    const bytes = Buffer.alloc(4);
+    bytes.writeUInt32LE(value);
+    return bytes;
+  }
+
+  function createAttribute(id, data) {
+    const [attachmentLevel, checksum] = [fromHex('02'), fromHex('0000')];
+    return Buffer.concat([
+      attachmentLevel,
+      encodeUInt32(id),
+      encodeUInt32(data.length),
+      data,
+      checksum,
+    ]);
+  }
+
+  function createTnef({ properties = Buffer.alloc(0) } = {}) {
+    return Buffer.concat([
+      fromHex('789f3e220100'),
+      createAttribute(0x00069002, Buffer.alloc(14)),
+      createAttribute(0x00018010, Buffer.from('RESUME~1.PDF\0')),
+      createAttribute(0x0006800f, pdf),
+      createAttribute(0x00069005, properties),
+    ]);
+  }
+
+  test('yields its resume, attributed to the sender', async () => {
+    const { attachments } = await readMailWith({ 'winmail.dat': createTnef() });
+    expect(attachments[1]).toMatchObject({
+      name: 'RESUME~1.PDF',
+      authors: [{ email: 'tom@example.com', relayed: false }],
+    });
+    expect(Buffer.from(attachments[1].bytes)).toEqual(pdf);
+  });
+
+  test('yields the long file name where there is one', async () => {
+    const name = Buffer.from('Résumé de Zoë.pdf\0', 'utf16le');
+    const properties = Buffer.concat([
+      ...[1, 0x3707001f, 1, name.length].map(encodeUInt32),
+      name,
+    ]);
+    const mail = await readMailWith({
+      'winmail.dat': createTnef({ properties }),
+    });
+    expect(listNames(mail)).toEqual(['winmail.dat', 'Résumé de Zoë.pdf']);
+  });
+
+  test('does not yield a hidden attachment', async () => {
+    const properties = Buffer.concat([1, 0x7ffe000b, 1].map(encodeUInt32));
+    const mail = await readMailWith({
+      'winmail.dat': createTnef({ properties }),
+    });
+    expect(listNames(mail)).toEqual(['winmail.dat']);
+  });
+
+  test('marks the message as partly decoded when an attachment is truncated', async () => {
+    const mail = await readMailWith({
+      'winmail.dat': createTnef().subarray(0, -20),
+    });
+    expect(mail.message.decoded).toBe('partly');
+  });
+
+  test('is not detected as the PDF that it contains', () => {
+    expect(detectResumeFormat(createTnef())).toBeNull();
+  });
+});

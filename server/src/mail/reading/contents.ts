@@ -1,69 +1,71 @@
-import type { Attachment, ParsedMail } from 'mailparser';
+import type { Attachment, Email } from 'postal-mime';
 import { detectResumeFormat } from '../../resumes/formats/detectResumeFormat';
-import { authorsOf } from './authors';
-import { bodyTextOf } from './bodyText';
-import { oneLine, sanitizeFileName, senderOf } from './headers';
+import { listAuthors } from './authors';
+import { getBodyText } from './bodyText';
+import { sanitizeLine, sanitizeFileName, getSender } from './headers';
 import { limits } from './limits';
 import { convertMsgToMime } from './outlookMessage';
-import { parseMime } from './parseMime';
+import { getAttachmentBytes, parseMime } from './parseMime';
+import { extractTnefFiles, isTnef } from './tnef';
 import type { MailedFile } from './types';
 
 export type Contents = {
   text: string;
   files: MailedFile[];
-  /** False if an attached message was left unopened. */
+  /** False if an attached message or a part of a winmail.dat was not extracted. */
   complete: boolean;
 };
 
-function isOutlookMessage({ contentType, filename = '' }: Attachment): boolean {
+function isOutlookMessage({ mimeType, filename }: Attachment): boolean {
   return (
-    contentType === 'application/vnd.ms-outlook' || /\.msg$/i.test(filename)
+    mimeType === 'application/vnd.ms-outlook' || /\.msg$/i.test(filename ?? '')
   );
 }
 
 function isMessage(part: Attachment): boolean {
   return (
-    /^message\/(rfc822|global)$/.test(part.contentType) ||
+    /^message\/(rfc822|global)$/.test(part.mimeType) ||
     /\.eml$/i.test(part.filename ?? '') ||
     isOutlookMessage(part)
   );
 }
 
-async function parseAttachedMessage(part: Attachment): Promise<ParsedMail> {
+function isImage({ mimeType, filename }: Attachment): boolean {
+  return (
+    mimeType.startsWith('image/') || /\.(gif|jpe?g|png)$/i.test(filename ?? '')
+  );
+}
+
+async function parseAttachedMessage(part: Attachment): Promise<Email> {
+  const bytes = getAttachmentBytes(part);
   return parseMime(
-    isOutlookMessage(part)
-      ? await convertMsgToMime(part.content)
-      : part.content,
+    isOutlookMessage(part) ? await convertMsgToMime(bytes) : bytes,
   );
 }
 
 /** Neither `inline` nor a Content-ID marks a logo: Apple Mail sends resumes inline, and Gmail gives every file an id. */
-function withoutLogos({ html, attachments }: ParsedMail): Attachment[] {
-  const shown = new Set(
-    (html || '').replaceAll('%40', '@').match(/(?<=\bcid:)[^\s"'>)]+/gi),
+function omitLogos({ html = '', attachments }: Email): Attachment[] {
+  const referencedIds = new Set(
+    html.replaceAll('%40', '@').match(/(?<=\bcid:)[^\s"'>)]+/gi),
   );
-  return attachments.filter(
-    ({ cid = '', contentType }) =>
-      !(contentType.startsWith('image/') && shown.has(cid)),
-  );
+  return attachments.filter(part => {
+    const contentId = part.contentId?.replace(/^<|>$/g, '') ?? '';
+    return !(isImage(part) && referencedIds.has(contentId));
+  });
 }
 
-/** Parts without a name are mail programs' own business, unless they could be a resume. */
-async function getFileName(part: Attachment): Promise<string | undefined> {
-  const name = sanitizeFileName(part.filename ?? '');
-  if (name) {
-    return name;
-  }
-  const format = !isMessage(part) && detectResumeFormat(part.content);
+/** An unnamed part is a mail program's metadata, such as a signature, unless it could be a resume. */
+function getDefaultFileName(bytes: Buffer): string | undefined {
+  const format = detectResumeFormat(bytes);
   return format ? `attachment.${format}` : undefined;
 }
 
-function asForwarded(mail: ParsedMail, text: string): string {
-  const { name, email } = senderOf(mail);
+function formatAttachedMessage(mail: Email, text: string): string {
+  const { name, email } = getSender(mail);
   return [
     '----- Attached message -----',
-    oneLine(`From: ${name} <${email}>`),
-    oneLine(`Subject: ${mail.subject ?? ''}`),
+    sanitizeLine(`From: ${name} <${email}>`),
+    sanitizeLine(`Subject: ${mail.subject ?? ''}`),
     '',
     text,
   ].join('\n');
@@ -71,20 +73,33 @@ function asForwarded(mail: ParsedMail, text: string): string {
 
 /** The text and the files that a reader should see, with those of attached messages following each in place. */
 export async function readContents(
-  mail: ParsedMail,
+  mail: Email,
   bodyText: string,
   depth = 0,
 ): Promise<Contents> {
-  const parts = withoutLogos(mail);
-  const authors = parts.length > 0 ? authorsOf(mail, bodyText, depth > 0) : [];
+  const parts = omitLogos(mail);
+  const authors =
+    parts.length > 0 ? listAuthors(mail, bodyText, depth > 0) : [];
   const texts = [bodyText];
   const files: MailedFile[] = [];
   let complete = true;
 
-  for (const part of parts) {
-    const name = await getFileName(part);
+  function addFile(path: string, bytes: Buffer): void {
+    const name = sanitizeFileName(path) || getDefaultFileName(bytes);
     if (name) {
-      files.push({ name, bytes: part.content, authors });
+      files.push({ name, bytes, authors });
+    }
+  }
+
+  for (const part of parts) {
+    const bytes = getAttachmentBytes(part);
+    if (part.filename || !isMessage(part)) {
+      addFile(part.filename ?? '', bytes);
+    }
+    if (isTnef(bytes)) {
+      const extracted = extractTnefFiles(bytes);
+      extracted.files.forEach(file => addFile(file.name, file.bytes));
+      complete &&= extracted.complete;
     }
     if (!isMessage(part)) {
       continue;
@@ -96,8 +111,12 @@ export async function readContents(
       complete = false;
       continue;
     }
-    const inner = await readContents(attached, bodyTextOf(attached), depth + 1);
-    texts.push(inner.text && asForwarded(attached, inner.text));
+    const inner = await readContents(
+      attached,
+      getBodyText(attached),
+      depth + 1,
+    );
+    texts.push(inner.text && formatAttachedMessage(attached, inner.text));
     files.push(...inner.files);
     complete &&= inner.complete;
   }

@@ -1,5 +1,6 @@
-import type { ParsedMail } from 'mailparser';
-import { headerOf, messageIdsIn, oneLine } from './headers';
+import type { Email } from 'postal-mime';
+import { findHeader, parseMessageIds, sanitizeLine } from './headers';
+import { getAttachmentBytes } from './parseMime';
 
 export type DeliveryReport = {
   kind: 'bounce' | 'delay' | 'notice';
@@ -17,33 +18,36 @@ const failureWords = /undeliver|not delivered|fail|returned|rejected/i;
 const delayWords = /delay|warning|still being retried/i;
 
 /** The unfolded values of one field in a block of headers. */
-function fieldValues(block: string, name: string): string[] {
+function listFieldValues(block: string, name: string): string[] {
   const field = new RegExp(`^${name}:(.*(?:\\r?\\n[ \\t].*)*)`, 'gim');
-  return Array.from(block.matchAll(field), match => oneLine(match[1] ?? ''));
-}
-
-function partText(mail: ParsedMail, type: RegExp): string | undefined {
-  const part = mail.attachments.find(({ contentType }) =>
-    type.test(contentType),
+  return Array.from(block.matchAll(field), match =>
+    sanitizeLine(match[1] ?? ''),
   );
-  return part?.content.toString('utf8', 0, searchedLength);
 }
 
-function isReport(mail: ParsedMail): boolean {
-  const from = headerOf(mail, 'from') ?? '';
-  const type = headerOf(mail, 'content-type') ?? '';
+function findPartText(mail: Email, type: RegExp): string | undefined {
+  const part = mail.attachments.find(({ mimeType }) => type.test(mimeType));
+  return part && getAttachmentBytes(part).toString('utf8', 0, searchedLength);
+}
+
+function isReport(mail: Email): boolean {
+  const from = findHeader(mail, 'from') ?? '';
+  const type = findHeader(mail, 'content-type') ?? '';
   return (
     (/^multipart\/report/i.test(type) && /delivery-status/i.test(type)) ||
-    headerOf(mail, 'x-failed-recipients') !== undefined ||
+    findHeader(mail, 'x-failed-recipients') !== undefined ||
     /\bmailer-daemon\b/i.test(from) ||
     (/\bpostmaster@/i.test(from) &&
       (failureWords.test(mail.subject ?? '') ||
-        partText(mail, statusType) !== undefined))
+        findPartText(mail, statusType) !== undefined))
   );
 }
 
-function kindOf(status: string, subject: string): DeliveryReport['kind'] {
-  const actions = fieldValues(status, 'action').join().toLowerCase();
+function classifyReport(
+  status: string,
+  subject: string,
+): DeliveryReport['kind'] {
+  const actions = listFieldValues(status, 'action').join().toLowerCase();
   if (!actions) {
     // What follows the colon may be our own subject.
     return delayWords.test(subject.split(':')[0] ?? '') ? 'delay' : 'bounce';
@@ -54,15 +58,15 @@ function kindOf(status: string, subject: string): DeliveryReport['kind'] {
   return actions.includes('delayed') ? 'delay' : 'notice';
 }
 
-function failedRecipients(mail: ParsedMail, status: string): string[] {
+function listFailedRecipients(mail: Email, status: string): string[] {
   const reported = status
     .split(/\r?\n\r?\n/)
     .filter(block => /^action: *failed/im.test(block))
-    .flatMap(block => fieldValues(block, '(?:final|original)-recipient'));
+    .flatMap(block => listFieldValues(block, '(?:final|original)-recipient'));
   // Exim names them in a header, and qmail on lines of their own.
   return [
     ...reported,
-    headerOf(mail, 'x-failed-recipients'),
+    findHeader(mail, 'x-failed-recipients'),
     ...(status.match(/^<\S{3,254}>:/gm) ?? []),
   ]
     .join()
@@ -73,22 +77,22 @@ function failedRecipients(mail: ParsedMail, status: string): string[] {
 
 /** Reads an RFC 3464 report, or the plain text that Exim and qmail send instead. */
 export function readDeliveryReport(
-  mail: ParsedMail,
+  mail: Email,
   bodyText: string,
 ): DeliveryReport | undefined {
   if (!isReport(mail)) {
     return undefined;
   }
   const text = bodyText.slice(0, searchedLength);
-  const status = partText(mail, statusType) ?? text;
-  const returned = partText(mail, returnedType) ?? text;
-  const [diagnosis] = fieldValues(status, 'diagnostic-code');
-  const [returnedId] = fieldValues(returned, 'message-id');
+  const status = findPartText(mail, statusType) ?? text;
+  const returned = findPartText(mail, returnedType) ?? text;
+  const [diagnosis] = listFieldValues(status, 'diagnostic-code');
+  const [returnedId] = listFieldValues(returned, 'message-id');
   return {
-    kind: kindOf(status, mail.subject ?? ''),
-    originalId: messageIdsIn(returnedId ?? mail.inReplyTo)[0],
-    recipients: failedRecipients(mail, status),
-    reason: oneLine(
+    kind: classifyReport(status, mail.subject ?? ''),
+    originalId: parseMessageIds(returnedId ?? mail.inReplyTo)[0],
+    recipients: listFailedRecipients(mail, status),
+    reason: sanitizeLine(
       diagnosis?.replace(/^[\w-]+;/, '') ??
         /\b5[0-7]\d[ -].*/.exec(text)?.[0] ??
         "The recipient's mail server returned it.",

@@ -1,4 +1,4 @@
-import type { AddressObject, ParsedMail } from 'mailparser';
+import type { Address, Email } from 'postal-mime';
 
 type Mailbox = { name: string; email: string };
 
@@ -7,7 +7,7 @@ const maxMailboxes = 100;
 const maxReferences = 20;
 
 /** Without control characters, nor the direction overrides that can make "fdp.exe" read as "exe.pdf". */
-export function oneLine(text: string): string {
+export function sanitizeLine(text: string): string {
   return text
     .replace(/[\u202a-\u202e\u2066-\u2069]/g, '')
     .replace(/[ \p{Cc}]+/gu, ' ')
@@ -17,39 +17,33 @@ export function oneLine(text: string): string {
 
 /** The last segment of `path`, safe to display. */
 export function sanitizeFileName(path: string): string {
-  return oneLine(path.split(/[\\/]/).at(-1) ?? '').normalize();
+  return sanitizeLine(path.split(/[\\/]/).at(-1) ?? '').normalize();
 }
 
-/** A header's value as it was written, or undefined if the message lacks it. */
-export function headerOf(mail: ParsedMail, name: string): string | undefined {
-  const header = mail.headerLines.find(({ key }) => key === name);
-  return header?.line.slice(header.line.indexOf(':') + 1).trim();
+/** The undecoded value of the first header called `name`, which must be in lower case. */
+export function findHeader(mail: Email, name: string): string | undefined {
+  return mail.headers.find(({ key }) => key === name)?.value;
 }
 
-export function mailboxesIn(
-  header: AddressObject | AddressObject[] = [],
-): Mailbox[] {
-  return [header]
+export function listMailboxes(addresses: Address | Address[] = []): Mailbox[] {
+  return [addresses]
     .flat()
-    .flatMap(({ value }) => value)
     .flatMap(entry => entry.group ?? entry)
     .filter(({ address }) => address?.includes('@'))
     .slice(0, maxMailboxes)
-    .map(({ name, address = '' }) => ({
-      name: oneLine(name).replace(/^'(.*)'$/, '$1'),
-      email: oneLine(address).toLowerCase(),
+    .map(({ name, address }) => ({
+      name: sanitizeLine(name).replace(/^'(.*)'$/, '$1'),
+      email: sanitizeLine(address).toLowerCase(),
     }));
 }
 
-export function senderOf(mail: ParsedMail): Mailbox {
-  const [sender] = mailboxesIn(mail.from);
-  return (
-    sender ?? { name: oneLine(mail.from?.value[0]?.name ?? ''), email: '' }
-  );
+export function getSender(mail: Email): Mailbox {
+  const [sender] = listMailboxes(mail.from);
+  return sender ?? { name: sanitizeLine(mail.from?.name ?? ''), email: '' };
 }
 
 /** Some mailers leave out the brackets, and some add words around them. */
-export function messageIdsIn(header = ''): string[] {
+export function parseMessageIds(header = ''): string[] {
   return (
     header.match(/<[^<>\s\p{Cc}]{1,900}>/gu) ??
     (/^[^<>\s\p{Cc}]{1,900}$/u.test(header) ? [`<${header}>`] : [])
@@ -57,11 +51,11 @@ export function messageIdsIn(header = ''): string[] {
 }
 
 /** The Message-IDs that a message answers, oldest first: the start of the conversation and its latest turns. */
-export function referencesOf(mail: ParsedMail): string[] {
+export function listReferences(mail: Email): string[] {
   const ids = [
     ...new Set([
-      ...messageIdsIn(headerOf(mail, 'references')),
-      ...messageIdsIn(mail.inReplyTo),
+      ...parseMessageIds(findHeader(mail, 'references')),
+      ...parseMessageIds(mail.inReplyTo),
     ]),
   ];
   return [...ids.slice(0, 1), ...ids.slice(1).slice(1 - maxReferences)];

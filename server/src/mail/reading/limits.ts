@@ -5,6 +5,8 @@ export const limits = {
   messageBytes: 36 * MB,
   characters: 200_000,
   attachments: 100,
+  /** MIME parts of any kind. */
+  parts: 1_000,
   /** The total size of the documents extracted from its ZIP archives. */
   unzippedBytes: 36 * MB,
   /** Messages attached to messages. */

@@ -96,6 +96,17 @@ describe('text', () => {
     expect(await textOf(content)).toBe('résumé');
   });
 
+  test.each([
+    ['UTF-8', Buffer.from('Zoë’s résumé')],
+    ['Windows-1252', Buffer.from('Zo\xeb\x92s r\xe9sum\xe9', 'latin1')],
+  ])('decodes a %s body that is labelled us-ascii', async (_charset, body) => {
+    const headers = mail(
+      part(['Content-Type: text/plain; charset="US-ASCII"']),
+    );
+    const { message } = await read(Buffer.concat([Buffer.from(headers), body]));
+    expect(message.bodyText).toBe('Zoë’s résumé');
+  });
+
   test('decodes raw Windows-1252 headers', async () => {
     const headers = { From: 'Zoë <zoe@example.com>', Subject: 'Résumé' };
     const { message } = await read(

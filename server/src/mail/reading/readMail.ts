@@ -1,40 +1,40 @@
 import { hash } from 'node:crypto';
-import type { ParsedMail } from 'mailparser';
-import { automaticKindOf } from './automatic';
-import { bodyTextOf } from './bodyText';
+import type { Email } from 'postal-mime';
+import { detectAutomaticKind } from './automatic';
+import { getBodyText } from './bodyText';
 import { readContents, type Contents } from './contents';
 import { readDeliveryReport } from './deliveryReport';
 import {
-  headerOf,
-  mailboxesIn,
-  messageIdsIn,
-  oneLine,
-  referencesOf,
-  senderOf,
+  findHeader,
+  listMailboxes,
+  parseMessageIds,
+  sanitizeLine,
+  listReferences,
+  getSender,
 } from './headers';
 import { limits } from './limits';
-import { parseMime } from './parseMime';
+import { getAttachmentBytes, parseMime } from './parseMime';
 import type { ReadMail } from './types';
 import { extractZippedDocuments } from './zipArchives';
 
 const mailHeaders = ['from', 'to', 'subject', 'date', 'content-type'];
 
 /** Where lines end in a bare CR, the whole message is taken for one header. */
-function hasHeaders({ headers, headerLines }: ParsedMail): boolean {
+function hasHeaders({ headers, headerLines }: Email): boolean {
   return (
-    mailHeaders.some(name => headers.has(name)) &&
+    headers.some(({ key }) => mailHeaders.includes(key)) &&
     !headerLines.some(({ line }) => /\r\r[^\n]/.test(line))
   );
 }
 
 /** Relays add headers to each delivery, so the bytes cannot tell a repeat. Nor can the id: some mailers reuse theirs. */
-function fingerprintOf(mail: ParsedMail, bodyText: string): string {
+function computeFingerprint(mail: Email, bodyText: string): string {
   const identity = [
-    mail.messageId ?? headerOf(mail, 'date'),
-    senderOf(mail).email,
+    mail.messageId ?? findHeader(mail, 'date'),
+    getSender(mail).email,
     mail.subject,
     bodyText,
-    mail.attachments.map(part => part.checksum),
+    mail.attachments.map(part => hash('sha256', getAttachmentBytes(part))),
   ];
   return hash('sha256', JSON.stringify(identity), 'base64url');
 }
@@ -42,8 +42,8 @@ function fingerprintOf(mail: ParsedMail, bodyText: string): string {
 /** Null for bytes in which no message can be made out. */
 export async function readMail(raw: Buffer): Promise<ReadMail | null> {
   const mail = await parseMime(raw);
-  const sender = senderOf(mail);
-  const bodyText = bodyTextOf(mail);
+  const sender = getSender(mail);
+  const bodyText = getBodyText(mail);
   if (!hasHeaders(mail)) {
     return null;
   }
@@ -60,24 +60,24 @@ export async function readMail(raw: Buffer): Promise<ReadMail | null> {
     files.length <= limits.attachments;
   // A multipart whose boundary never comes parses without complaint, as nothing.
   const hasMissingParts =
-    /^multipart\//i.test(headerOf(mail, 'content-type') ?? '') &&
+    /^multipart\//i.test(findHeader(mail, 'content-type') ?? '') &&
     mail.text === undefined &&
     !mail.html &&
     mail.attachments.length === 0;
 
   return {
-    fingerprint: fingerprintOf(mail, bodyText),
+    fingerprint: computeFingerprint(mail, bodyText),
     message: {
       from: sender.email,
       fromName: sender.name,
-      replyTo: mailboxesIn(mail.replyTo)[0]?.email ?? null,
-      to: mailboxesIn(mail.to).map(({ email }) => email),
-      cc: mailboxesIn(mail.cc).map(({ email }) => email),
-      subject: oneLine(mail.subject ?? ''),
+      replyTo: listMailboxes(mail.replyTo)[0]?.email ?? null,
+      to: listMailboxes(mail.to).map(({ email }) => email),
+      cc: listMailboxes(mail.cc).map(({ email }) => email),
+      subject: sanitizeLine(mail.subject ?? ''),
       bodyText: contents.text.slice(0, limits.characters),
-      providerId: messageIdsIn(mail.messageId)[0] ?? null,
-      references: referencesOf(mail).concat(report?.originalId ?? []),
-      automaticKind: report?.kind ?? automaticKindOf(mail),
+      providerId: parseMessageIds(mail.messageId)[0] ?? null,
+      references: listReferences(mail).concat(report?.originalId ?? []),
+      automaticKind: report?.kind ?? detectAutomaticKind(mail),
       decoded:
         contents.complete && isWithinLimits && !hasMissingParts
           ? 'fully'

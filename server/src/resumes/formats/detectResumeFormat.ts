@@ -1,6 +1,7 @@
 import type { ResumeFormat } from '../types';
 
 const zipSignature = Buffer.from('504b0304', 'hex');
+export const tnefSignature = Buffer.from('789f3e22', 'hex');
 const compoundFileSignature = Buffer.from('d0cf11e0a1b11ae1', 'hex');
 
 /**
@@ -26,6 +27,10 @@ export function detectResumeFormat(bytes: Uint8Array): ResumeFormat | null {
       return 'doc';
     }
     return file.includes('EncryptedPackage', 0, 'utf16le') ? 'docx' : null;
+  }
+  // A winmail.dat may contain a PDF near its start.
+  if (startsWith(tnefSignature)) {
+    return null;
   }
   return file.subarray(0, 1024).includes('%PDF-') ? 'pdf' : null;
 }
