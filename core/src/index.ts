@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './activity';
 export * from './api';
+export * from './backgrounds';
 export * from './bulk';
 export * from './candidates';
 export * from './clients';
@@ -19,6 +20,7 @@ export * from './notes';
 export * from './pipeline';
 export * from './records';
 export * from './resumes';
+export * from './routeTable';
 export * from './search';
 export * from './shortlists';
 export * from './stages';

@@ -26,3 +26,5 @@ export function listOf<Item extends z.ZodType>(
 }
 
 export const nothingSchema = z.object({});
+
+export const commaSeparated = z.string().transform(text => text.split(','));

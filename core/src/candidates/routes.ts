@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { listOf, pageQueryFields } from '../api/lists';
 import { defineRoutes } from '../api/route';
-import { fileRefSchema } from '../files/fileRef';
+import { fileRefSchema } from '../records/fileRef';
 import { line } from '../records/fields';
 import { recordRoutes } from '../records/recordRoutes';
 import {

@@ -1,3 +1,3 @@
-import { fileRefSchema } from './fileRef';
+import { fileRefSchema } from '../records/fileRef';
 
 export const fileEntities = { file: fileRefSchema };

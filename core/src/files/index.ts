@@ -1,2 +1,1 @@
-export * from './fileRef';
 export * from './routes';

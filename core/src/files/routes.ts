@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineRoutes } from '../api/route';
 import { parsedResumeSchema } from '../resumes/parsedResume';
-import { fileRefSchema } from './fileRef';
+import { fileRefSchema } from '../records/fileRef';
 
 export const fileRoutes = defineRoutes({
   uploadFile: {

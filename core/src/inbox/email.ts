@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { fileRefSchema } from '../files/fileRef';
+import { fileRefSchema } from '../records/fileRef';
 import { syncedFields } from '../records/record';
 
 export const personTypeSchema = z.enum(['candidate', 'contact']);

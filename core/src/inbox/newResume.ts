@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { FileRef } from '../files/fileRef';
+import type { FileRef } from '../records/fileRef';
 import { syncedFields } from '../records/record';
 
 /** A resume that nobody has saved or dismissed yet. Its id is the file's. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { listOf, nothingSchema, pageQueryFields } from '../api/lists';
 import { defineRoutes } from '../api/route';
 import { candidateSchema } from '../candidates/candidate';
-import { fileRefSchema } from '../files/fileRef';
+import { fileRefSchema } from '../records/fileRef';
 import { jobSchema } from '../jobs/job';
 import { idField } from '../records/fields';
 import { parsedResumeSchema } from '../resumes/parsedResume';

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import { defineRoutes } from '../api/route';
-import { interviewSchema } from '../interviews/interview';
 import { jobSchema } from '../jobs/job';
 import { idField, line, orBlank } from '../records/fields';
 import { overwrittenField } from '../records/record';
-import { submissionSchema } from '../shortlists/submission';
 import { applicationSchema, placementSchema } from './application';
 
+export const maxCardsPerAdd = 500;
 export const maxCardsPerMove = 2_000;
 
 const moveIdField = { moveId: idField().optional() };
@@ -58,16 +57,23 @@ export const pipelineRoutes = defineRoutes({
     response: applicationSchema,
     status: 201,
   },
-  listCandidateApplications: {
-    summary: 'Every application of a candidate, with their jobs',
-    method: 'GET',
-    path: '/candidates/:id/applications',
+  addCandidates: {
+    summary: 'Add several candidates to a job, except those already in it',
+    method: 'POST',
+    path: '/jobs/:id/candidates',
     access: 'member',
+    body: z.object({
+      cards: z
+        .array(z.object({ id: idField().optional(), candidateId: idField() }))
+        .min(1, 'Choose a candidate')
+        .max(
+          maxCardsPerAdd,
+          `Add up to ${maxCardsPerAdd} candidates at a time`,
+        ),
+    }),
     response: z.object({
-      items: z.array(applicationSchema),
-      jobs: z.array(jobSchema),
-      submissions: z.array(submissionSchema),
-      interviews: z.array(interviewSchema),
+      applications: z.array(applicationSchema),
+      job: jobSchema,
     }),
   },
   removeApplication: {

@@ -1,4 +1,5 @@
 export * from './fields';
+export * from './fileRef';
 export * from './person';
 export * from './phones';
 export * from './record';

@@ -3,6 +3,7 @@ import type { Handlers } from '../http/handlers';
 import { activityHandlers } from './activity/routes';
 import { agencyHandlers } from './agencies/routes';
 import { authHandlers } from './auth/routes';
+import { backgroundHandlers } from './backgrounds/routes';
 import { bulkHandlers } from './bulk/routes';
 import { candidateHandlers } from './candidates/routes';
 import { careersHandlers } from './careers/routes';
@@ -35,6 +36,7 @@ export const handlers: Handlers<Routes> = {
   ...activityHandlers,
   ...agencyHandlers,
   ...authHandlers,
+  ...backgroundHandlers,
   ...bulkHandlers,
   ...candidateHandlers,
   ...careersHandlers,

@@ -3,7 +3,7 @@ import type { Handlers } from '../../http/handlers';
 import { getAgencyChoices } from './choices';
 import { getFirstSteps } from './firstSteps';
 import { createAgency, joinAgency } from './service';
-import { serializeMembership } from './serialize';
+import { serializeMembership } from '../members/serializeMembership';
 
 export const agencyHandlers: Handlers<typeof agencyRoutes> = {
   createAgency: ({ body, ...newcomer }) => createAgency(newcomer, body),

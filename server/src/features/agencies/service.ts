@@ -22,7 +22,7 @@ import { scheduleHousekeeping } from '../housekeeping';
 import { acceptInvite, addFounder, getInvite } from '../members/invites';
 import { addDefaultStages } from '../stages/service';
 import { addStarterTemplates } from '../templates/starters';
-import { serializeMembership } from './serialize';
+import { serializeMembership } from '../members/serializeMembership';
 
 type Membership = Result<'createAgency'>;
 type Newcomer = {

@@ -1,7 +1,7 @@
 import type { authRoutes } from '@deskhand/core';
 import type { Backend } from '../../backend';
 import type { Handlers, Result } from '../../http/handlers';
-import { serializeMembership } from '../agencies/serialize';
+import { serializeMembership } from '../members/serializeMembership';
 import { redeemCode } from './codes';
 import { endOtherSessions, listSessions } from './devices';
 import { sendCode } from './sendCode';

@@ -2,7 +2,7 @@ import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { notFound } from '../../errors';
-import { logActivity, type NewActivity } from '../activity/log';
+import { logActivity, type NewActivity } from '../records/activityLog';
 import { releaseResume } from '../files/purge';
 import { getResumeFile, type FileRow } from '../files/service';
 

@@ -7,7 +7,7 @@ import {
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { refuseIfAny } from '../../errors';
-import { logActivity } from '../activity/log';
+import { logActivity } from '../records/activityLog';
 import { linkSourceEmail } from '../inbox/linking';
 import { withStoredPhones } from '../records/addresses';
 import { getRecord } from '../records/lookup';

@@ -1,7 +1,7 @@
 import type { PersonType } from '@deskhand/core';
 import type { WriteTx } from '../../db/writeTx';
 import { scheduleTask } from '../../tasks/task';
-import { logActivity } from '../activity/log';
+import { logActivity } from '../records/activityLog';
 import { candidates } from '../candidates/repository';
 import { contacts } from '../contacts/repository';
 import { purgeRecordImports } from '../imports/purge';

@@ -5,12 +5,12 @@ import { purgeMergedRecords } from '../duplicates/purge';
 import { purgeRecordFiles } from '../files/purge';
 import { purgeRecordMail } from '../inbox/purge';
 import { eraseInterviews } from '../interviews/erasure';
-import { purgeNotes } from '../notes/recordNotes';
+import { purgeNotes } from '../records/recordNotes';
 import { purgeCards } from '../pipeline/purge';
 import { saveAddresses } from '../records/addresses';
 import { removeDeletion } from '../records/deletions';
 import { tableOf } from '../records/lookup';
-import { eraseSubmissions } from '../shortlists/submissions';
+import { eraseSubmissions } from '../outgoing/submissions';
 import { purgeFirings } from '../triggers/log';
 import { leaveForScrub } from './scrub';
 

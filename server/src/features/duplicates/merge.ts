@@ -2,7 +2,7 @@ import { listUnkept, mergeDetails, type BodyOf } from '@deskhand/core';
 import type { CandidateRow } from '../../db/tables/records';
 import type { WriteTx } from '../../db/writeTx';
 import { conflict, invalid } from '../../errors';
-import { logActivity } from '../activity/log';
+import { logActivity } from '../records/activityLog';
 import { candidates } from '../candidates/repository';
 import { saveAddresses } from '../records/addresses';
 import { getRecord } from '../records/lookup';

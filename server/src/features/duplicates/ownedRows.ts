@@ -2,7 +2,7 @@ import type { Rows, TableName } from '../../db/tables';
 import type { CandidateRow } from '../../db/tables/records';
 import type { WriteTx } from '../../db/writeTx';
 import { candidates } from '../candidates/repository';
-import { refreshNotes } from '../notes/recordNotes';
+import { refreshNotes } from '../records/recordNotes';
 
 /** Tables whose rows move with a candidate on merge and undo, with the column that references the candidate. */
 const ownerColumns = {

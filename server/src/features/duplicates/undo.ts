@@ -10,7 +10,7 @@ import type { CandidateRow } from '../../db/tables/records';
 import type { WriteTx } from '../../db/writeTx';
 import { conflict } from '../../errors';
 import type { Result } from '../../http/handlers';
-import { logActivity } from '../activity/log';
+import { logActivity } from '../records/activityLog';
 import { candidates } from '../candidates/repository';
 import { daysLeftToRestore, restoreCutoff } from '../records/deletions';
 import { getRecord } from '../records/lookup';

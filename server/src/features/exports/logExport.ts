@@ -1,5 +1,5 @@
 import type { Download, MemberContext } from '../../http/handlers';
-import { logActivity, type NewActivity } from '../activity/log';
+import { logActivity, type NewActivity } from '../records/activityLog';
 
 // A write's result is kept for repeats of the request, which an export must not be.
 const nothingToKeep: Download = {

@@ -1,6 +1,6 @@
 import type { feedRoutes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
-import { serializeAgency } from '../agencies/serialize';
+import { serializeAgency } from '../members/serializeMembership';
 import { readBoardFeed } from './boards/service';
 import { showOverview } from './overview';
 import { replaceFeedToken } from './publishing';

@@ -4,7 +4,7 @@ import { AgencyDb } from '../../db/agencyDb';
 import { prepared } from '../../db/prepared';
 import type { Rows } from '../../db/tables';
 import { notFound } from '../../errors';
-import { serializeAgency } from '../agencies/serialize';
+import { serializeAgency } from '../members/serializeMembership';
 import { getFeedSettings } from './settings';
 
 /** An agency as the public meets it. */

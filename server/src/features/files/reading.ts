@@ -2,7 +2,7 @@ import { awaitsReading } from '@deskhand/core';
 import type { WriteTx } from '../../db/writeTx';
 import type { ResumeReading } from '../../resumes';
 import type { TaskContext } from '../../tasks/task';
-import { indexRecord } from '../search/indexing';
+import { indexRecord } from '../records/searchIndex';
 import { getFile, type FileRow, type StoredFile } from './service';
 
 const underWay = new Map<string, Promise<ResumeReading>>();

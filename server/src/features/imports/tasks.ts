@@ -1,7 +1,7 @@
 import { ApiError } from '@deskhand/core';
 import type { WriteTx } from '../../db/writeTx';
 import type { Task } from '../../tasks/task';
-import { logActivity } from '../activity/log';
+import { logActivity } from '../records/activityLog';
 import { removeRejectedRowsTask, removeUploadsTask } from './purge';
 import { importResumes } from './resumeImport';
 import { getImport } from './service';

@@ -4,7 +4,7 @@ import { isClosing } from '../../db/isClosing';
 import type { ImportedRecord } from '../../db/tables/imports';
 import type { WriteTx } from '../../db/writeTx';
 import type { TaskContext } from '../../tasks/task';
-import { logActivity } from '../activity/log';
+import { logActivity } from '../records/activityLog';
 import { purgeFile } from '../files/purge';
 import { removeLink } from '../inbox/links';
 import { saveAddresses } from '../records/addresses';

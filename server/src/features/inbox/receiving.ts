@@ -5,7 +5,7 @@ import { write } from '../../db/write';
 import type { WriteTx } from '../../db/writeTx';
 import type { Author, ReadMail } from '../../mail/reading/types';
 import { scheduleTask } from '../../tasks/task';
-import { logActivity } from '../activity/log';
+import { logActivity } from '../records/activityLog';
 import {
   addFile,
   discardUnlessSaved,

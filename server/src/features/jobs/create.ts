@@ -6,7 +6,7 @@ import {
 } from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
-import { logActivity } from '../activity/log';
+import { logActivity } from '../records/activityLog';
 import { getRecord } from '../records/lookup';
 import { listStages } from '../stages/service';
 import { jobs } from './repository';

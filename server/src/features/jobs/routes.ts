@@ -1,8 +1,6 @@
 import type { jobRoutes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
 import { getRecord } from '../records/lookup';
-import { addCandidates } from './addCandidates';
-import { getBackgrounds } from './backgrounds';
 import { createJob } from './create';
 import { jobs } from './repository';
 import { countJobs, listJobs } from './queries';
@@ -23,8 +21,5 @@ export const jobHandlers: Handlers<Omit<typeof jobRoutes, 'restoreJob'>> = {
     write(async tx =>
       changeJobStatus(tx, await getRecord(tx, 'job', params.id), body.status),
     ),
-  addCandidates: ({ write, params, body }) =>
-    write(tx => addCandidates(tx, params.id, body)),
   suggestCandidates: ({ db, params }) => suggestCandidates(db, params.id),
-  getBackgrounds: ({ db, query }) => getBackgrounds(db, query.candidateIds),
 };

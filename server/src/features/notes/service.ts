@@ -12,7 +12,7 @@ import type { MemberRow } from '../../db/tables/accounts';
 import type { NoteRow } from '../../db/tables/notes';
 import type { WriteTx } from '../../db/writeTx';
 import { refuseIfAny } from '../../errors';
-import { logActivity } from '../activity/log';
+import { logActivity } from '../records/activityLog';
 import { candidates } from '../candidates/repository';
 import { getRecord } from '../records/lookup';
 import { getNote } from './queries';

@@ -2,9 +2,9 @@ import { distinct } from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import type { Setback } from '../../mail/sending/transmit';
-import { logActivity } from '../activity/log';
+import { logActivity } from '../records/activityLog';
 import { flagAddress } from '../inbox/bounces';
-import { confirmSubmissions } from '../shortlists/submissions';
+import { confirmSubmissions } from './submissions';
 
 type EmailRow = Rows['emails'];
 

@@ -10,7 +10,7 @@ import { eraseEmail } from '../inbox/purge';
 import { addLink } from '../inbox/links';
 import type { PersonKey } from '../inbox/people';
 import { refreshThread } from '../inbox/threads';
-import { deleteSubmissions } from '../shortlists/submissions';
+import { deleteSubmissions } from './submissions';
 import { sendEmailTask } from './sending';
 
 type EmailRow = Rows['emails'];

@@ -6,27 +6,13 @@ import {
 } from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
-import { notFound, recordDeleted } from '../../errors';
-import { findSurviving, getRecord } from '../records/lookup';
+import { notFound } from '../../errors';
+import { findSurviving } from '../records/lookup';
 
 export type Card = Rows['applications'];
 
 /** A card that a request names, with the id of the move to make or to undo. */
 export type NamedMove = { card: Card; moveId?: string };
-
-export async function getCardInJob(
-  tx: WriteTx,
-  id: string,
-): Promise<{ card: Card; job: Rows['jobs'] }> {
-  const card = await findSurviving(tx, 'applications', id);
-  if (!card) {
-    throw notFound('This candidate is no longer in this job.');
-  }
-  if (card.deletedAt) {
-    throw recordDeleted('This candidate has been deleted.');
-  }
-  return { card, job: await getRecord(tx, 'job', card.jobId) };
-}
 
 /** One card that a teammate has just removed must not hold up the rest of a bulk move. */
 export async function getNamedMoves(

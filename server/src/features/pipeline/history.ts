@@ -1,7 +1,7 @@
 import type { JobStatus } from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
-import { logActivity, type NewActivity } from '../activity/log';
+import { logActivity, type NewActivity } from '../records/activityLog';
 import { fireStageEntered } from '../triggers/events';
 import { stopTriggerMail, type MailFate } from '../triggers/stopping';
 import type { Card } from './cards';

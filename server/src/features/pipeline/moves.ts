@@ -10,14 +10,10 @@ import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import type { Result } from '../../http/handlers';
 import { changeJobStatus } from '../jobs/status';
+import { getCardInJob } from '../records/cardLookup';
 import { getRecord } from '../records/lookup';
 import { getStage, listStages } from '../stages/service';
-import {
-  getCardInJob,
-  getNamedMoves,
-  type Card,
-  type NamedMove,
-} from './cards';
+import { getNamedMoves, type Card, type NamedMove } from './cards';
 import {
   enterStage,
   logCardActivity,

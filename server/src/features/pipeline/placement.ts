@@ -2,8 +2,9 @@ import { settleEdit, type BodyOf } from '@deskhand/core';
 import type { WriteTx } from '../../db/writeTx';
 import { conflict } from '../../errors';
 import type { Result } from '../../http/handlers';
+import { getCardInJob } from '../records/cardLookup';
 import { getStage } from '../stages/service';
-import { getCardInJob, type Card } from './cards';
+import { type Card } from './cards';
 import { logCardActivity } from './history';
 
 export async function updatePlacement(

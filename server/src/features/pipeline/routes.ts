@@ -1,16 +1,17 @@
 import type { pipelineRoutes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
+import { addCandidates } from './addCandidates';
 import { readBoard } from './board';
 import { moveApplication, moveApplications } from './moves';
 import { updatePlacement } from './placement';
-import { addToJob, listCandidateApplications, removeFromJob } from './service';
+import { addToJob, removeFromJob } from './service';
 import { undoMove, undoMoves } from './undo';
 
 export const pipelineHandlers: Handlers<typeof pipelineRoutes> = {
   getPipeline: ({ db, params }) => readBoard(db, params.id),
-  listCandidateApplications: ({ db, params }) =>
-    listCandidateApplications(db, params.id),
   createApplication: ({ write, body }) => write(tx => addToJob(tx, body)),
+  addCandidates: ({ write, params, body }) =>
+    write(tx => addCandidates(tx, params.id, body)),
   removeApplication: ({ write, params }) =>
     write(tx => removeFromJob(tx, params.id)),
   updatePlacement: ({ write, params, body }) =>

@@ -4,16 +4,16 @@ import {
   takesCandidates,
   type BodyOf,
 } from '@deskhand/core';
-import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { conflict, notFound } from '../../errors';
 import type { Result } from '../../http/handlers';
 import { cancelApplicationInterviews } from '../interviews/service';
+import { getCardInJob } from '../records/cardLookup';
 import { getRecord } from '../records/lookup';
 import { listStages } from '../stages/service';
 import { stopTriggerMail } from '../triggers/stopping';
-import { getCardInJob, shiftJobCount } from './cards';
+import { shiftJobCount } from './cards';
 import { enterStage, logCardActivity } from './history';
 
 export async function addToJob(
@@ -56,27 +56,6 @@ export async function addToJob(
   await shiftJobCount(tx, job, null, stage.id);
   await enterStage(tx, application, stage);
   return application;
-}
-
-export async function listCandidateApplications(
-  db: AgencyDb,
-  candidateId: string,
-): Promise<Result<'listCandidateApplications'>> {
-  const { id } = await getRecord(db, 'candidate', candidateId);
-  const cards = await db.list('applications', { candidateId: id });
-  const jobs = (
-    await db.findMany(
-      'jobs',
-      cards.map(card => card.jobId),
-    )
-  ).filter(job => !job.deletedAt);
-  const jobIds = new Set(jobs.map(job => job.id));
-  return {
-    items: cards.filter(card => jobIds.has(card.jobId)),
-    jobs,
-    submissions: await db.list('submissions', { candidateId: id }),
-    interviews: await db.list('interviews', { candidateId: id }),
-  };
 }
 
 export async function removeFromJob(

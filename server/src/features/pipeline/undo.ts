@@ -9,16 +9,12 @@ import type { WriteTx } from '../../db/writeTx';
 import { conflict } from '../../errors';
 import type { Result } from '../../http/handlers';
 import { jobs } from '../jobs/repository';
+import { getCardInJob } from '../records/cardLookup';
 import { getRecord } from '../records/lookup';
 import { getStage } from '../stages/service';
 import { statusCause } from '../triggers/causes';
 import { stopTriggerMail, type MailFate } from '../triggers/stopping';
-import {
-  getCardInJob,
-  getNamedMoves,
-  type Card,
-  type NamedMove,
-} from './cards';
+import { getNamedMoves, type Card, type NamedMove } from './cards';
 import { findOwnMove, undoEnterStage } from './history';
 
 type Undone = MailFate & { card: Card; statusBeforeFill?: JobStatus };

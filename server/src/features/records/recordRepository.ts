@@ -6,10 +6,10 @@ import {
 } from '@deskhand/core';
 import type { NewRow, WriteTx } from '../../db/writeTx';
 import { notFound, refuseIfAny } from '../../errors';
-import { logActivity, type NewActivity } from '../activity/log';
+import { logActivity, type NewActivity } from './activityLog';
 import { getActiveMember } from '../members/service';
-import { refreshNotes } from '../notes/recordNotes';
-import { indexRecord } from '../search/indexing';
+import { refreshNotes } from './recordNotes';
+import { indexRecord } from './searchIndex';
 import { addDeletion, removeDeletion, restoreCutoff } from './deletions';
 import {
   getHeldRecord,

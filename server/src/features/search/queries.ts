@@ -13,7 +13,7 @@ import {
 } from '../../db/search/ranking';
 import { tableOf, type RecordRow } from '../records/lookup';
 import { writeCursor } from './cursor';
-import { findResumeText, toSearchable } from './searchable';
+import { findResumeText, toSearchable } from '../records/searchable';
 
 export type Search = RankingRequest & { query: SearchQuery };
 export type SearchPage = Page<SearchRow> & { total: number };

@@ -4,7 +4,7 @@ import { listDocumentsAfter } from '../../db/search/indexWriter';
 import { write } from '../../db/write';
 import type { WriteTx } from '../../db/writeTx';
 import { findRecord } from '../records/lookup';
-import { indexRecord } from './indexing';
+import { indexRecord } from '../records/searchIndex';
 
 const batchSize = 500;
 

@@ -1,6 +1,6 @@
 import type { syncRoutes } from '@deskhand/core';
 import type { Handlers, MemberContext, Result } from '../../http/handlers';
-import { serializeAgency } from '../agencies/serialize';
+import { serializeAgency } from '../members/serializeMembership';
 import { currentCursor, readChanges } from './service';
 
 type ChangePage = Result<'getChanges'>;

@@ -1,7 +1,7 @@
 import { triggerHoldMs } from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
-import { positionIn } from '../activity/log';
+import { positionIn } from '../records/activityLog';
 import { queueEmail } from '../outgoing/queue';
 import { getTemplate } from '../templates/service';
 import { agencyDay, countLeft, pausedSentence } from './dailyLimit';

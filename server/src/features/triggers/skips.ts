@@ -2,7 +2,7 @@ import { findMailObstacle, type MailObstacle } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
-import { logActivity } from '../activity/log';
+import { logActivity } from '../records/activityLog';
 import { findBounce } from '../outgoing/bounces';
 
 const sentences: Record<MailObstacle, string> = {

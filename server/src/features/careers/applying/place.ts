@@ -2,7 +2,7 @@ import { fullName, jobReference, takesCandidates } from '@deskhand/core';
 import type { Rows } from '../../../db/tables';
 import type { WriteTx } from '../../../db/writeTx';
 import type { ResumeDetails } from '../../../resumes';
-import { logActivity } from '../../activity/log';
+import { logActivity } from '../../records/activityLog';
 import { candidates } from '../../candidates/repository';
 import { keepResumeVersion } from '../../candidates/resumes';
 import type { FileRow } from '../../files/service';

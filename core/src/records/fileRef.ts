@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { syncedFields } from '../records/record';
+import { syncedFields } from './record';
 
 export const maxResumeBytes = 10 * 1024 * 1024;
 export const resumeTooLarge = 'A resume can be at most 10 MB.';

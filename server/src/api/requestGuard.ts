@@ -6,8 +6,8 @@ import {
   requireMembership,
   type Caller,
 } from '../features/auth/sessions';
-import { createRequestLimit } from './limits';
-import { refuseOutsiders } from './localOnly';
+import { createRequestLimit } from '../http/limits';
+import { refuseOutsiders } from '../http/localOnly';
 
 declare module 'fastify' {
   interface FastifyRequest {

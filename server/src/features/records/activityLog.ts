@@ -1,6 +1,6 @@
 import type { Rows, TableName } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
-import { touchRecord } from '../search/indexing';
+import { touchRecord } from './searchIndex';
 
 type ActivityRow = Rows['activities'];
 

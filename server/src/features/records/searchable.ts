@@ -1,6 +1,6 @@
 import type { RecordType, SearchableRecord } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
-import type { RecordRow } from '../records/lookup';
+import type { RecordRow } from './lookup';
 
 export function toSearchable(
   type: RecordType,

@@ -5,6 +5,7 @@ import {
   memberRoutes,
 } from '../accounts/routes';
 import { activityRoutes } from '../activity/routes';
+import { backgroundRoutes } from '../backgrounds/routes';
 import { bulkRoutes } from '../bulk/routes';
 import { candidateRoutes } from '../candidates/routes';
 import { clientRoutes } from '../clients/routes';
@@ -46,6 +47,7 @@ export const routes = {
   ...pipelineRoutes,
   ...shortlistRoutes,
   ...interviewRoutes,
+  ...backgroundRoutes,
   ...noteRoutes,
   ...fileRoutes,
   ...inboxRoutes,

@@ -10,7 +10,7 @@ import {
   writeDocument,
 } from '../../db/search/indexWriter';
 import type { WriteTx } from '../../db/writeTx';
-import type { RecordRow } from '../records/lookup';
+import type { RecordRow } from './lookup';
 import { findResumeText, resumeFileIdOf, toSearchable } from './searchable';
 
 function indexedParts(record: SearchableRecord): unknown[] {

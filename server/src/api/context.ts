@@ -13,8 +13,8 @@ import {
   requireMembership,
   type Caller,
 } from '../features/auth/sessions';
-import type { MemberContext, Upload } from './handlers';
-import { once, receiptFor, type Receipt } from './receipts';
+import type { MemberContext, Upload } from '../http/handlers';
+import { once, receiptFor, type Receipt } from '../http/receipts';
 
 export const writeHeadersSchema = z.object({
   [writeHeaders.key]: z.string().max(200).optional(),

@@ -1,5 +1,5 @@
 import type { WriteTx } from '../../db/writeTx';
-import { logActivity } from '../activity/log';
+import { logActivity } from '../records/activityLog';
 
 /** Sets `sentAt` and logs an activity for each submission of `emailId`, after SMTP acceptance. */
 export async function confirmSubmissions(

@@ -2,7 +2,7 @@ import type { BodyOf } from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import type { Result } from '../../http/handlers';
-import { addToJob } from '../pipeline/service';
+import { addToJob } from './service';
 import { findSurviving, getRecord } from '../records/lookup';
 
 /** Someone a teammate has just added or deleted is passed over, rather than holding up the rest. */

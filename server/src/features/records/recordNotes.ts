@@ -1,6 +1,6 @@
 import { recordName } from '@deskhand/core';
 import type { WriteTx } from '../../db/writeTx';
-import type { RecordRow } from '../records/lookup';
+import type { RecordRow } from './lookup';
 
 /** Notes carry their record's name, for Today, and go and return with the record. */
 export async function refreshNotes(

@@ -7,7 +7,7 @@ import {
   startTestServer,
 } from '../testing';
 import { samples } from '../testing/allSamples';
-import { limits, megabyte } from './limits';
+import { limits, megabyte } from '../http/limits';
 
 const server = await serverForFile();
 const manager = await foundAgency(server);

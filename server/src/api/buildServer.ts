@@ -4,10 +4,10 @@ import Fastify, { errorCodes, type FastifyInstance } from 'fastify';
 import type { z } from 'zod';
 import type { Backend } from '../backend';
 import { notFound, parseOrRefuse } from '../errors';
-import { browserApp } from './browserApp';
-import { sendError } from './errorResponses';
+import { browserApp } from '../http/browserApp';
+import { sendError } from '../http/errorResponses';
 import { registerRequestGuard } from './requestGuard';
-import { limits, megabyte } from './limits';
+import { limits, megabyte } from '../http/limits';
 import { serveOpenApi } from './openApi';
 import { registerRoutes } from './registerRoutes';
 

@@ -9,10 +9,13 @@ import type { Backend } from '../backend';
 import type { Caller } from '../features/auth/sessions';
 import { handlers } from '../features/handlers';
 import { memberContext, readAttempt } from './context';
-import type { Download } from './handlers';
-import { sendPublicResponse, type PublicResponse } from './publicResponses';
-import { readUpload, sendDownload } from './transfers';
-import { receiveVisitors } from './visitors';
+import type { Download } from '../http/handlers';
+import {
+  sendPublicResponse,
+  type PublicResponse,
+} from '../http/publicResponses';
+import { readUpload, sendDownload } from '../http/transfers';
+import { receiveVisitors } from '../http/visitors';
 
 function schemaOf({ query, body, response, status }: Route): FastifySchema {
   return {

@@ -1,12 +1,16 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { SMTPServer, type SMTPServerEnvelope } from 'smtp-server';
-import type { Backend } from '../backend';
-import { receiveMail } from '../features/inbox/receiving';
-import { followCertificate } from './inboundCertificate';
-import { createIntake, Refusal, tryLater } from './intake';
-import { limits } from './reading/limits';
-import { findRecipient, keepForPostmaster, type Recipient } from './recipients';
+import type { Backend } from '../../backend';
+import { receiveMail } from './receiving';
+import { followCertificate } from '../../mail/inboundCertificate';
+import { createIntake, Refusal, tryLater } from '../../mail/intake';
+import { limits } from '../../mail/reading/limits';
+import {
+  findRecipient,
+  keepForPostmaster,
+  type Recipient,
+} from '../../mail/recipients';
 
 export type InboundListener = { port: number; stop(): Promise<void> };
 
