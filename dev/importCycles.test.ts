@@ -29,6 +29,25 @@ async function readImportGraph(directory: string): Promise<ImportGraph> {
   );
 }
 
+/** Maps each direct subdirectory of `directory` to the other subdirectories that it imports. */
+function groupBySubdirectory(
+  graph: ImportGraph,
+  directory: string,
+): ImportGraph {
+  const pattern = new RegExp(`^${directory}/([^/]+)/`);
+  const getSubdirectory = (file: string) => pattern.exec(file)?.[1];
+  const groupedGraph: ImportGraph = {};
+  for (const [file, importedFiles] of Object.entries(graph)) {
+    const source = getSubdirectory(file);
+    for (const target of importedFiles.map(getSubdirectory)) {
+      if (source && target && source !== target) {
+        (groupedGraph[source] ??= []).push(target);
+      }
+    }
+  }
+  return groupedGraph;
+}
+
 function findCycles(graph: ImportGraph): string[][] {
   const cycles: string[][] = [];
   const visited = new Set<string>();
@@ -50,6 +69,13 @@ test('findCycles reports the files of a cycle', () => {
   expect(findCycles({ a: ['b'], b: ['c'], c: ['b'] })).toEqual([['b', 'c']]);
 });
 
+test('groupBySubdirectory keeps only imports between subdirectories', () => {
+  const graph = {
+    'src/a/x.ts': ['src/a/y.ts', 'src/b/nested/z.ts', 'lib/c/w.ts'],
+  };
+  expect(groupBySubdirectory(graph, 'src')).toEqual({ a: ['b'] });
+});
+
 test('readImportGraph resolves relative imports', async () => {
   const graph = await readImportGraph('core/src');
   expect(graph['core/src/index.ts']).toContain('core/src/api/index.ts');
@@ -59,5 +85,13 @@ test.each(['core/src', 'server/src', 'app/src'])(
   '%s has no import cycle',
   async directory => {
     expect(findCycles(await readImportGraph(directory))).toEqual([]);
+  },
+);
+
+test.each(['app/src/screens'])(
+  'the subdirectories of %s have no import cycle',
+  async directory => {
+    const graph = await readImportGraph(directory);
+    expect(findCycles(groupBySubdirectory(graph, directory))).toEqual([]);
   },
 );

@@ -6,7 +6,7 @@ import {
   recordViewed,
 } from '../../app/src/redux/slice/cacheSlice';
 import { trimCache } from '../../app/src/redux/trimCache';
-import { searchDevice } from '../../app/src/screens/search/searchDevice';
+import { searchDevice } from '../../app/src/hooks/search/searchDevice';
 import { addCandidate, addMail, addOpenJob, foundAgency } from '../support';
 import { wordFile } from '../support/wordFile';
 import { waitUntil } from './phone';

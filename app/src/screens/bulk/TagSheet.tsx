@@ -2,7 +2,7 @@ import { candidatePatchSchema, validate } from '@deskhand/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet } from '../../components';
-import { TermsField } from '../candidates/form/TermsField';
+import { TermsField } from '../../components/connected/TermsField';
 
 type Props = {
   visible: boolean;

@@ -5,11 +5,11 @@ import { Dialog } from '../../components';
 import { useToast } from '../../context/ToastContext';
 import { useAppSelector } from '../../hooks';
 import { selectOnline } from '../../redux/selectors';
-import { AddToJobSheet } from '../jobs/AddToJobSheet';
+import { AddToJobSheet } from '../addToJob/AddToJobSheet';
 import type { ActionTile } from '../records/components/ActionTiles';
 import { OwnerSheet } from '../records/components/OwnerSheet';
 import { countCandidates } from './countCandidates';
-import { useBulkEmailSelection } from './email/useBulkEmailSelection';
+import { useBulkEmailSelection } from '../bulkEmail/useBulkEmailSelection';
 import { TagSheet } from './TagSheet';
 import { useBulkChange } from './useBulkChange';
 

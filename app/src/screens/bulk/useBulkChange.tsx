@@ -12,7 +12,7 @@ import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useToast } from '../../context/ToastContext';
 import { formatNumber } from '../../format';
 import { countCandidates } from './countCandidates';
-import { splitIntoBatches } from './splitIntoBatches';
+import { splitIntoBatches } from '../../api/splitIntoBatches';
 
 type Action = BulkChange['action'];
 type Progress = { action: Action; sent: number; total: number };

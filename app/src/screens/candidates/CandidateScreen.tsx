@@ -10,7 +10,7 @@ import { selectOnline } from '../../redux/selectors';
 import { MergeWithSheet } from '../duplicates/MergeWithSheet';
 import { useSurvivor } from '../duplicates/useSurvivor';
 import { useResumeUpload } from '../files/useResumeUpload';
-import { AddToJobSheet } from '../jobs/AddToJobSheet';
+import { AddToJobSheet } from '../addToJob/AddToJobSheet';
 import { useContactActions } from '../notes/useContactActions';
 import {
   RecordFallback,

@@ -1,6 +1,6 @@
 import { isLive } from '@deskhand/core';
 import { useMemo } from 'react';
-import { useJobList } from '../jobs/useJobList';
+import { useJobList } from '../../hooks/useJobList';
 
 export type ClientJobs = ReturnType<typeof useJobList>;
 

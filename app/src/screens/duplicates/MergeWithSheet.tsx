@@ -14,7 +14,7 @@ import { ReadFallback } from '../../components/connected';
 import { joinDetails } from '../../format';
 import { useScreens } from '../../navigation/useScreens';
 import { spacing } from '../../theme';
-import { useSearch } from '../search/useSearch';
+import { useSearch } from '../../hooks/search/useSearch';
 
 type Props = { candidate: Candidate; visible: boolean; onClose: () => void };
 

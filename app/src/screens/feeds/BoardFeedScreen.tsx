@@ -22,7 +22,7 @@ import { useScreens } from '../../navigation/useScreens';
 import { selectOnline } from '../../redux/selectors';
 import { sizes } from '../../theme';
 import { BoardAccount } from './components/BoardAccount';
-import { CopyBox } from './components/CopyBox';
+import { CopyBox } from '../../components/connected/CopyBox';
 import { selectFeedChoices } from './selectors';
 import { usePublicUrl } from './usePublicUrl';
 import { describeGaps, describeLastRead } from './statusText';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useAppSelector, useRead } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { selectRecords } from '../../redux/selectors';
-import { WithCards } from '../pipeline/WithCards';
+import { WithCards } from '../records/WithCards';
 import { RecordFallback } from '../records';
 import { InterviewForm } from './components/InterviewForm';
 

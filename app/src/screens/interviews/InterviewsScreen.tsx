@@ -15,7 +15,7 @@ import { useAppSelector } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { selectMe } from '../../redux/selectors';
 import { sizes, spacing } from '../../theme';
-import { OwnerToggle } from '../jobs/components/OwnerToggle';
+import { OwnerToggle } from '../../components/connected/OwnerToggle';
 import { InterviewRow } from './components/InterviewRow';
 import { useInterviews } from './useInterviews';
 

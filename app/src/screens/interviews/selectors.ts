@@ -6,7 +6,7 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 import { selectRecords } from '../../redux/selectors';
 import type { RootState } from '../../redux/store';
-import { indexByCard } from '../pipeline/indexByCard';
+import { indexByCard } from '../../redux/indexByCard';
 
 export type InterviewWithCard = Interview & { card: Application };
 

@@ -15,7 +15,7 @@ import { useScreens } from '../../navigation/useScreens';
 import { sizes } from '../../theme';
 import { RecordFallback } from '../records';
 import { AddingNote } from '../triggers/components/AddingNote';
-import { CandidateChoices } from './adding/CandidateChoices';
+import { CandidateChoices } from '../addToJob/CandidateChoices';
 
 const AddCandidatesScreen = ({
   route: {

@@ -26,7 +26,7 @@ import { NotesSection } from '../notes/NotesSection';
 import { Board } from '../pipeline/Board';
 import { BoardTools } from '../pipeline/components/BoardTools';
 import { widthOfLanes } from '../pipeline/components/DraggableLanes';
-import { JobBar } from '../pipeline/components/JobBar';
+import { JobBar } from './components/JobBar';
 import { useBoardControls } from '../pipeline/useBoardControls';
 import { RecordFallback } from '../records';
 import { Timeline } from '../timeline/Timeline';

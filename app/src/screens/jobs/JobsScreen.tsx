@@ -4,7 +4,7 @@ import { EmptyState, RoundAction, Screen, TopBar } from '../../components';
 import { useScreens } from '../../navigation/useScreens';
 import { JobFilters } from './components/JobFilters';
 import { JobList } from './components/JobList';
-import type { JobFilter } from './useJobList';
+import type { JobFilter } from '../../hooks/useJobList';
 
 const JobsScreen = (): ReactElement => {
   const { t } = useTranslation();

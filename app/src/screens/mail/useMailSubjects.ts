@@ -1,7 +1,7 @@
 import type { Candidate, Contact, Job, MailSubjects } from '@deskhand/core';
 import { useAppSelector, useRead } from '../../hooks';
 import { selectAgency, selectMe, selectRecords } from '../../redux/selectors';
-import { senderFields } from '../inbox/senderName';
+import { senderFields } from '../../format/senderName';
 import type { MailDraft } from './drafts';
 import { selectPersonFinder } from './selectors';
 

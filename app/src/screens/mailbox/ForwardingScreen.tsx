@@ -17,7 +17,7 @@ import { useAppSelector, useRead } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { selectAgency } from '../../redux/selectors';
 import { sizes } from '../../theme';
-import { CopyBox } from '../feeds/components/CopyBox';
+import { CopyBox } from '../../components/connected/CopyBox';
 import { TeamVisibilityWarning } from './components/TeamVisibilityWarning';
 
 const steps = [

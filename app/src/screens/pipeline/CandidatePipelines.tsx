@@ -15,7 +15,7 @@ import { daysSince, joinDetails } from '../../format';
 import { useAppSelector } from '../../hooks';
 import { useScreens } from '../../navigation/useScreens';
 import { selectStages } from '../../redux/selectors';
-import { stageHue } from './stageHue';
+import { stageHue } from '../../theme/stageHue';
 import { useCandidatePipelines } from './useCandidatePipelines';
 
 type Props = {

@@ -14,7 +14,7 @@ import { joinDetails } from '../../format';
 import { useFields, useSubmit } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { useScreens } from '../../navigation/useScreens';
-import { WithCards } from './WithCards';
+import { WithCards } from '../records/WithCards';
 
 type Props = { card: Application; job: Job };
 

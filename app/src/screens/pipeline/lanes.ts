@@ -2,7 +2,7 @@ import { fullName, type Application, type Stage } from '@deskhand/core';
 import { matchesTyped } from '../../components';
 import { daysSince } from '../../format';
 import type { Hue } from '../../theme';
-import { stageHue } from './stageHue';
+import { stageHue } from '../../theme/stageHue';
 
 export const sorts = ['latest', 'longest', 'name'] as const;
 
@@ -36,10 +36,6 @@ export const isStale = (daysInStage: number, stage: Stage): boolean =>
 
 const hidesCards = ({ text, stale, noted }: BoardFilter): boolean =>
   text.trim() !== '' || stale || noted;
-
-export const sameCards = (a: Application[], b: Application[]): boolean =>
-  a === b ||
-  (a.length === b.length && a.every((card, index) => card === b[index]));
 
 type Order = (a: Application, b: Application) => number;
 

@@ -4,7 +4,7 @@ import { useAppSelector } from '../../hooks';
 import { selectStages } from '../../redux/selectors';
 import { arrangeLanes, noFilter, type LaneOfCards } from './lanes';
 import type { BoardControls } from './useBoardControls';
-import { useJobCards } from './useJobCards';
+import { useJobCards } from '../../hooks/useJobCards';
 
 export type BoardState = BoardControls & {
   cards: Application[];

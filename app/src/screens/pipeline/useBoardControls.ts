@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 import { useAppSelector, useRead, type Read } from '../../hooks';
 import { selectRecords, selectStages } from '../../redux/selectors';
 import type { BoardFilter } from './lanes';
-import { selectJobCards } from './useJobCards';
+import { selectJobCards } from '../../hooks/useJobCards';
 
 export type BoardControls = {
   read: Read<unknown>;

@@ -1,7 +1,7 @@
 import type { Application, Job, Stage } from '@deskhand/core';
 import { useAppSelector, useRead, type Read } from '../../hooks';
 import { selectRecords } from '../../redux/selectors';
-import { useCandidateCards } from './useJobCards';
+import { useCandidateCards } from '../../hooks/useJobCards';
 
 type Pipeline = { card: Application; job: Job; stage: Stage };
 

@@ -12,7 +12,7 @@ import {
 } from '../../components';
 import { joinDetails } from '../../format';
 import { useScreens } from '../../navigation/useScreens';
-import { useSearch } from '../search/useSearch';
+import { useSearch } from '../../hooks/search/useSearch';
 
 type Props = { recordType: PersonType; recordId: string; email: string };
 

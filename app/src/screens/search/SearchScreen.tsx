@@ -21,7 +21,7 @@ import { SelectionFooter } from './components/SelectionFooter';
 import { createSessionState } from './createSessionState';
 import type { SearchFilters } from './filters';
 import { useRecentSearches } from './usePastSearches';
-import { useSearch } from './useSearch';
+import { useSearch } from '../../hooks/search/useSearch';
 import { useSelection } from './useSelection';
 
 const useCriteria = createSessionState<SearchCriteria>({ q: '' });

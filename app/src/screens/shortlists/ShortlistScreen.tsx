@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/types';
-import { WithCards } from '../pipeline/WithCards';
+import { WithCards } from '../records/WithCards';
 import { ShortlistForm } from './components/ShortlistForm';
 
 const ShortlistScreen = ({

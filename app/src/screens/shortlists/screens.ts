@@ -17,7 +17,7 @@ export const shortlistScreens: ScreenTable<ShortlistParams> = {
     form: true,
   },
   BulkEmail: {
-    component: createLazyScreen(() => import('../bulk/email/BulkEmailScreen')),
+    component: createLazyScreen(() => import('../bulkEmail/BulkEmailScreen')),
     path: 'bulk-email',
     form: true,
   },

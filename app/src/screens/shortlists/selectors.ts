@@ -9,7 +9,7 @@ import { formatDate } from '../../format';
 import { i18n } from '../../i18n';
 import { selectRecords } from '../../redux/selectors';
 import type { RootState } from '../../redux/store';
-import { indexByCard } from '../pipeline/indexByCard';
+import { indexByCard } from '../../redux/indexByCard';
 
 /** Sorted by `sentAt` ascending, with unsent submissions last. */
 const selectSortedSubmissions = createSelector(

@@ -2,7 +2,7 @@ import type { Activity } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Span, Text } from '../../components';
-import { useFieldText } from './useFieldText';
+import { useFieldText } from '../../hooks/useFieldText';
 
 type Props = { changes: NonNullable<Activity['detail']['changes']> };
 

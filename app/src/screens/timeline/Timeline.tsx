@@ -15,7 +15,7 @@ import { getActivityIcon } from './activityIcons';
 import { ActivitySentence } from './ActivitySentence';
 import { byDay, type DayEntry } from './byDay';
 import { FieldChanges } from './FieldChanges';
-import { useFieldText } from './useFieldText';
+import { useFieldText } from '../../hooks/useFieldText';
 import { withNewNotes } from './withNewNotes';
 
 type Props = Pick<

@@ -9,7 +9,7 @@ import { formatNumber, joinDetails } from '../../../format';
 import { useAppSelector } from '../../../hooks';
 import { selectStages } from '../../../redux/selectors';
 import { inkOf, radius, spacing, washOf } from '../../../theme';
-import { stageHue } from '../../pipeline/stageHue';
+import { stageHue } from '../../../theme/stageHue';
 
 type StepProps = {
   step: FunnelStep;

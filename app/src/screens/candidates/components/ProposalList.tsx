@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowGroup, SectionLabel, Span } from '../../../components';
-import { useDetailText } from '../useDetailText';
+import { useDetailText } from '../../../hooks/useDetailText';
 import type { Proposals } from '../useProposals';
 import { ChoiceRow } from './ChoiceRow';
 

@@ -12,7 +12,7 @@ import {
   LinkButton,
 } from '../../../components';
 import type { CandidateForm } from '../form';
-import type { HistoryEntry } from '../history';
+import type { HistoryEntry } from '../../../format/history';
 import { MonthField } from './MonthField';
 
 type Props = { form: CandidateForm; field: 'employments' | 'education' };

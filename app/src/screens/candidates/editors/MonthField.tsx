@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Field, type FieldProps } from '../../../components';
-import { showMonth, toStoredMonth } from '../history';
+import { showMonth, toStoredMonth } from '../../../format/history';
 
 type Props = FieldProps & { value: string; onChangeText(text: string): void };
 

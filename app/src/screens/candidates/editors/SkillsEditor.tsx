@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TagField } from '../../../components';
 import type { CandidateForm } from '../form';
-import { TermsField } from '../form/TermsField';
+import { TermsField } from '../../../components/connected/TermsField';
 
 type Props = { form: CandidateForm };
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { CandidateForm } from '../form';
-import { TermsField } from '../form/TermsField';
+import { TermsField } from '../../../components/connected/TermsField';
 import { AnswerField } from './AnswerField';
 
 type Props = { form: CandidateForm };

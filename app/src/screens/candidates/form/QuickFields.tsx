@@ -4,7 +4,7 @@ import { CandidateField } from './CandidateField';
 import { doubtProps } from './doubtProps';
 import { EmailAndPhone } from './EmailAndPhone';
 import { ResumeExtras } from './ResumeExtras';
-import { TermsField } from './TermsField';
+import { TermsField } from '../../../components/connected/TermsField';
 import type { CandidateForm } from './useCandidateForm';
 
 type Props = { form: CandidateForm };

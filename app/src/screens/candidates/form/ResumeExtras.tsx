@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowGroup, SectionLabel } from '../../../components';
 import { ChoiceRow } from '../components/ChoiceRow';
-import { useDetailText } from '../useDetailText';
+import { useDetailText } from '../../../hooks/useDetailText';
 import { isBlank } from './formValues';
 import type { CandidateForm } from './useCandidateForm';
 

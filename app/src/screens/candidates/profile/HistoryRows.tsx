@@ -2,7 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, RowGroup } from '../../../components';
 import { joinDetails } from '../../../format';
-import { namesOf, showPeriod, type HistoryEntry } from '../history';
+import {
+  namesOf,
+  showPeriod,
+  type HistoryEntry,
+} from '../../../format/history';
 
 type Props = { entries: HistoryEntry[] };
 

@@ -9,7 +9,7 @@ import type { ResumeUpload } from '../../files/useResumeUpload';
 import { CandidatePipelines } from '../../pipeline/CandidatePipelines';
 import { MoveFlow, type MoveFlowHandle } from '../../pipeline/MoveFlow';
 import { SameEmail, type SectionScroll } from '../../records';
-import { rolesOf } from '../history';
+import { rolesOf } from '../../../format/history';
 import { ContactRows, type ContactProps } from './ContactRows';
 import { Facts } from './Facts';
 import { HistoryRows } from './HistoryRows';

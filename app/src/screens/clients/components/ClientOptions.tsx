@@ -11,7 +11,7 @@ import {
   RowGroup,
 } from '../../../components';
 import { ReadFallback } from '../../../components/connected';
-import { useSearch } from '../../search/useSearch';
+import { useSearch } from '../../../hooks/search/useSearch';
 import type { ClientChoice } from './NewClientSheet';
 
 type Props = {

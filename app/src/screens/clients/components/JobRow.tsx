@@ -6,7 +6,7 @@ import { joinDetails } from '../../../format';
 import { useAppSelector } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { selectStages } from '../../../redux/selectors';
-import { JobStatusPill } from '../../jobs/components/JobStatusPill';
+import { JobStatusPill } from '../../../components/labels/JobStatusPill';
 
 type Props = { job: Job };
 

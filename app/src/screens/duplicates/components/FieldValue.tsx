@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../../format';
 import { useRead } from '../../../hooks';
-import { useFieldText } from '../../timeline/useFieldText';
+import { useFieldText } from '../../../hooks/useFieldText';
 
 type Props = { candidate: Candidate; field: ChoiceField };
 

@@ -10,7 +10,7 @@ import {
   Text,
 } from '../../../components';
 import { spacing } from '../../../theme';
-import { useDetailText } from '../../candidates/useDetailText';
+import { useDetailText } from '../../../hooks/useDetailText';
 import { useFieldLabel } from './FieldValue';
 
 type Props = { merged: Candidate; clashes: ChoiceField[] };

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Pill, Row, RowGroup, SectionLabel } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { selectStages } from '../../../redux/selectors';
-import { stageHue } from '../../pipeline/stageHue';
+import { stageHue } from '../../../theme/stageHue';
 import { useCandidatePipelines } from '../../pipeline/useCandidatePipelines';
 import type { Pair } from '../pair';
 

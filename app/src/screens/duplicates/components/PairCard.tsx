@@ -10,7 +10,7 @@ import { useAppSelector, useServerAction } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { selectOnline } from '../../../redux/selectors';
 import { spacing } from '../../../theme';
-import { useFieldText } from '../../timeline/useFieldText';
+import { useFieldText } from '../../../hooks/useFieldText';
 
 type Props = { pair: DuplicatePair; onMarked: () => Promise<void> };
 

@@ -20,7 +20,7 @@ import { FormScreen } from '../../../components/connected';
 import { useAppSelector, useFields, useRead, useSubmit } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { selectAgency, selectRecords } from '../../../redux/selectors';
-import { ChoiceField } from '../../jobs/form/ChoiceField';
+import { ChoiceField } from '../../../components/fields/ChoiceField';
 import { placeFieldsOf } from '../placeFields';
 import { BoardRequirements } from './BoardRequirements';
 

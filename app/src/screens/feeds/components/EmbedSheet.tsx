@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, Sheet, Text } from '../../../components';
-import { CopyBox } from './CopyBox';
+import { CopyBox } from '../../../components/connected/CopyBox';
 
 type Props = { url: string; visible: boolean; onClose: () => void };
 

@@ -13,7 +13,7 @@ import {
 import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useServerAction } from '../../../hooks';
 import { describeLastTry } from '../statusText';
-import { CopyBox } from './CopyBox';
+import { CopyBox } from '../../../components/connected/CopyBox';
 
 type Props = {
   webhook: Webhook;

@@ -14,7 +14,7 @@ import { openWebLink } from '../../../services/contactLinks';
 import { spacing } from '../../../theme';
 import { usePublicUrl } from '../usePublicUrl';
 import { AgencyMark } from './AgencyMark';
-import { CopyBox } from './CopyBox';
+import { CopyBox } from '../../../components/connected/CopyBox';
 import { EmbedSheet } from './EmbedSheet';
 
 type Props = { jobCount: number | undefined };

@@ -2,7 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../context/ToastContext';
-import { AddToJobSheet } from '../../jobs/AddToJobSheet';
+import { AddToJobSheet } from '../../addToJob/AddToJobSheet';
 
 type Props = { savedId: string | undefined };
 

@@ -14,7 +14,7 @@ import { useAppSelector, useQueue } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { selectTeam } from '../../../redux/selectors';
 import { spacing } from '../../../theme';
-import { senderFields } from '../senderName';
+import { senderFields } from '../../../format/senderName';
 import { PersonRow } from './LinkedPeople';
 
 type Props = {

@@ -17,7 +17,7 @@ import { useToast } from '../../../context/ToastContext';
 import { joinDetails } from '../../../format';
 import { useQueue } from '../../../hooks';
 import { spacing } from '../../../theme';
-import { useSearch } from '../../search/useSearch';
+import { useSearch } from '../../../hooks/search/useSearch';
 
 type Props = { visible: boolean; onClose: () => void; threadId: string };
 type Choose = (recordType: PersonType, person: SearchRow) => void;

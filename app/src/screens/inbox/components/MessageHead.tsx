@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Text, Touchable } from '../../../components';
 import { daysSince, formatShortTime, formatTime } from '../../../format';
 import { spacing } from '../../../theme';
-import { senderName } from '../senderName';
+import { senderName } from '../../../format/senderName';
 
 type Props = { email: EmailMessage; folded: boolean; onPress: () => void };
 

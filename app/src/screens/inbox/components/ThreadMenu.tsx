@@ -6,7 +6,7 @@ import { useToast } from '../../../context/ToastContext';
 import { useQueue } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { copyText } from '../../../services/sharing';
-import { senderName } from '../senderName';
+import { senderName } from '../../../format/senderName';
 
 type Props = {
   visible: boolean;

@@ -18,7 +18,7 @@ import { i18n } from '../../../i18n';
 import { useIdBesideList, useScreens } from '../../../navigation/useScreens';
 import { makeStyles, spacing } from '../../../theme';
 import { selectFailedEmails } from '../../mail/selectors';
-import { senderName } from '../senderName';
+import { senderName } from '../../../format/senderName';
 
 type Props = { thread: Thread; hideLinks?: boolean };
 

@@ -14,7 +14,7 @@ import { joinDetails } from '../../../format';
 import { useIdBesideList, useScreens } from '../../../navigation/useScreens';
 import { spacing } from '../../../theme';
 import { JobFlags } from './JobFlags';
-import { JobStatusPill } from './JobStatusPill';
+import { JobStatusPill } from '../../../components/labels/JobStatusPill';
 import { StageBar } from './StageBar';
 
 type Props = { job: Job };

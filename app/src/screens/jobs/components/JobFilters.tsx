@@ -6,8 +6,8 @@ import { Chip, ChipRow, Text, useWideWindow } from '../../../components';
 import { formatNumber, joinDetails } from '../../../format';
 import { spacing } from '../../../theme';
 import { useJobCounts } from '../useJobCounts';
-import type { JobFilter } from '../useJobList';
-import { OwnerToggle } from './OwnerToggle';
+import type { JobFilter } from '../../../hooks/useJobList';
+import { OwnerToggle } from '../../../components/connected/OwnerToggle';
 
 type Props = { filter: JobFilter; onChange: (filter: JobFilter) => void };
 

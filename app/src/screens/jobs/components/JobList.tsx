@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ListRenderItem } from 'react-native';
 import { List, SkeletonRows } from '../../../components';
 import { ReadFallback, SyncBanner } from '../../../components/connected';
-import { useJobList, type JobFilter } from '../useJobList';
+import { useJobList, type JobFilter } from '../../../hooks/useJobList';
 import { JobCard } from './JobCard';
 
 type Props = { filter: JobFilter; emptyState: ReactElement };

@@ -6,7 +6,7 @@ import { Banner, Dialog } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { selectStages } from '../../../redux/selectors';
 import { spacing } from '../../../theme';
-import { useJobCards } from '../../pipeline/useJobCards';
+import { useJobCards } from '../../../hooks/useJobCards';
 import { useMoves } from '../../pipeline/useMoves';
 import { selectMailForMove } from '../../triggers/selectors';
 

@@ -8,7 +8,7 @@ import { formatNumber } from '../../../format';
 import { useAppSelector } from '../../../hooks';
 import { selectStages } from '../../../redux/selectors';
 import { inkOf, makeStyles, radius, spacing } from '../../../theme';
-import { stageHue } from '../../pipeline/stageHue';
+import { stageHue } from '../../../theme/stageHue';
 
 type Props = { job: Job };
 

@@ -14,7 +14,10 @@ import { selectMailForStatus } from '../../triggers/selectors';
 import { useChangeStatus } from '../useChangeStatus';
 import { useCopyItem } from '../useCopyItem';
 import { FillJobDialog } from './FillJobDialog';
-import { JobStatusPill, statusHues } from './JobStatusPill';
+import {
+  JobStatusPill,
+  statusHues,
+} from '../../../components/labels/JobStatusPill';
 
 type Props = {
   job: Job;

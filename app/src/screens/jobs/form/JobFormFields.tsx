@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Columns, Field, SelectField, Stepper } from '../../../components';
 import { useAppSelector, type Fields } from '../../../hooks';
 import { selectTeam } from '../../../redux/selectors';
-import { TermsField } from '../../candidates/form/TermsField';
+import { TermsField } from '../../../components/connected/TermsField';
 import { ClientField } from '../../clients/ClientField';
-import { ChoiceField } from './ChoiceField';
+import { ChoiceField } from '../../../components/fields/ChoiceField';
 import type { JobValues } from './jobValues';
 
 type Props = {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Dot, IconButton, Row } from '../../../components';
-import { stageHue } from '../../pipeline/stageHue';
+import { stageHue } from '../../../theme/stageHue';
 
 type Props = {
   stage: Stage;

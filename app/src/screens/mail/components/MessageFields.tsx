@@ -10,7 +10,7 @@ import {
 import { joinDetails } from '../../../format';
 import { useAppSelector } from '../../../hooks';
 import { selectMe } from '../../../redux/selectors';
-import { JobField } from '../../resumes/components/JobField';
+import { JobField } from '../../../components/connected/JobField';
 import type { Writing } from '../useMailDraft';
 import { useTemplateChoice } from '../useTemplateChoice';
 

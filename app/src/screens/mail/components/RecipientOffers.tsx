@@ -8,7 +8,7 @@ import {
   Row,
   RowGroup,
 } from '../../../components';
-import { useSearch } from '../../search/useSearch';
+import { useSearch } from '../../../hooks/search/useSearch';
 
 type Props = { typed: string; onChoose: (address: string) => void };
 

@@ -15,7 +15,8 @@ import { Icon, List, Text } from '../../../components';
 import { makeStyles, radius, spacing } from '../../../theme';
 import { scrollsOnlyDown, selfContained } from '../platformProps';
 import { placeCards, type CardShape } from '../cardSize';
-import { sameCards, type LaneOfCards } from '../lanes';
+import { areCardsEqual } from '../../../hooks/useJobCards';
+import type { LaneOfCards } from '../lanes';
 import { useScrollAnchor } from '../useScrollAnchor';
 import { useSettling } from '../useSettling';
 import { DeferredMount } from './DeferredMount';
@@ -44,7 +45,7 @@ const BareCell = ({ children }: PropsWithChildren): ReactNode => children;
 const sameLane = (
   { cards: before, ...was }: Props,
   { cards: after, ...is }: Props,
-): boolean => shallowEqual(was, is) && sameCards(before, after);
+): boolean => shallowEqual(was, is) && areCardsEqual(before, after);
 
 export const Lane = memo((props: Props): ReactElement => {
   const {

@@ -11,7 +11,7 @@ import {
 import { useToast } from '../../../context/ToastContext';
 import { useScreens } from '../../../navigation/useScreens';
 import { spacing } from '../../../theme';
-import { useBulkEmailSelection } from '../../bulk/email/useBulkEmailSelection';
+import { useBulkEmailSelection } from '../../bulkEmail/useBulkEmailSelection';
 import type { BoardState } from '../useBoard';
 
 type Props = {

@@ -8,7 +8,7 @@ import { selectStages } from '../../../redux/selectors';
 import { spacing } from '../../../theme';
 import { arrowKeyProps } from '../platformProps';
 import { nextStage } from '../lanes';
-import { stageHue } from '../stageHue';
+import { stageHue } from '../../../theme/stageHue';
 import { wouldFill } from '../useFillPrompt';
 import { ReasonChips } from './ReasonChips';
 import { StageChoice } from './StageChoice';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Row, RowGroup } from '../../../components';
 import { joinDetails } from '../../../format';
-import { showPeriod } from '../../candidates/history';
+import { showPeriod } from '../../../format/history';
 import { FileText } from '../../files/components/FileText';
 
 type Props = { candidate: Candidate };

@@ -9,7 +9,7 @@ import { selectStages } from '../../../redux/selectors';
 import { sizes } from '../../../theme';
 import { RecordFallback } from '../../records';
 import { arrangeLanes, nextStage } from '../lanes';
-import { useJobCards } from '../useJobCards';
+import { useJobCards } from '../../../hooks/useJobCards';
 import { ReviewDeck } from './ReviewDeck';
 import { filterOf } from './reviewParams';
 import { ReviewProgress } from './ReviewProgress';

@@ -16,7 +16,7 @@ import {
 } from '../../candidates/form';
 import { FileText } from '../../files/components/FileText';
 import type { Review } from '../useReview';
-import { JobField } from './JobField';
+import { JobField } from '../../../components/connected/JobField';
 import { ReviewNotices } from './ReviewNotices';
 
 export type Saved = {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, FileRow, Row, RowGroup, IconTile } from '../../../components';
 import { formatRelativeTime, joinDetails } from '../../../format';
 import { useScreens } from '../../../navigation/useScreens';
-import { senderName } from '../../inbox/senderName';
+import { senderName } from '../../../format/senderName';
 import type { Review } from '../useReview';
 
 type Props = { review: Review; showSource: boolean };

@@ -6,8 +6,8 @@ import { ReadFallback } from '../../../components/connected';
 import { useScreens } from '../../../navigation/useScreens';
 import { listActiveFilters } from '../filters';
 import { newRecords } from '../newRecords';
-import type { Search } from '../searchDevice';
-import type { Results } from '../useResults';
+import type { Search } from '../../../hooks/search/searchDevice';
+import type { Results } from '../../../hooks/search/useResults';
 
 type Props = { search: Search; results: Results; onClearFilters: () => void };
 

@@ -5,7 +5,7 @@ import { Banner } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { selectRecords } from '../../../redux/selectors';
 import { spacing } from '../../../theme';
-import { listHeldRecords } from '../searchDevice';
+import { listHeldRecords } from '../../../hooks/search/searchDevice';
 
 type Props = { onRetry: () => void };
 

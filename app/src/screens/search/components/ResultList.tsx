@@ -16,8 +16,8 @@ import {
 import { List, SkeletonRows } from '../../../components';
 import { useIdBesideList } from '../../../navigation/useScreens';
 import { spacing } from '../../../theme';
-import type { Search } from '../searchDevice';
-import type { Results } from '../useResults';
+import type { Search } from '../../../hooks/search/searchDevice';
+import type { Results } from '../../../hooks/search/useResults';
 import type { Selection } from '../useSelection';
 import { ResultRow } from './ResultRow';
 

@@ -10,10 +10,10 @@ import {
 import { formatNumber } from '../../../format';
 import { spacing } from '../../../theme';
 import { FirstSteps } from '../../agency/FirstSteps';
-import { TodayList } from '../../notes/TodayList';
+import { TodayList } from './TodayList';
 import { listActiveFilters } from '../filters';
-import type { Search } from '../searchDevice';
-import type { Results } from '../useResults';
+import type { Search } from '../../../hooks/search/searchDevice';
+import type { Results } from '../../../hooks/search/useResults';
 import type { Selection } from '../useSelection';
 import { PastSearches } from './PastSearches';
 import { SaveSearchSheet } from './SaveSearchSheet';

@@ -5,7 +5,7 @@ import { Button } from '../../../components';
 import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { formatNumber } from '../../../format';
 import { useServerAction } from '../../../hooks';
-import type { Results } from '../useResults';
+import type { Results } from '../../../hooks/search/useResults';
 
 type Props = { results: Results; onPick: (candidateIds: string[]) => void };
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FooterBar, Text } from '../../../components';
 import { useBulkActions } from '../../bulk/useBulkActions';
 import { ActionTiles } from '../../records/components/ActionTiles';
-import type { Results } from '../useResults';
+import type { Results } from '../../../hooks/search/useResults';
 import type { Selection } from '../useSelection';
 import { SelectAll } from './SelectAll';
 

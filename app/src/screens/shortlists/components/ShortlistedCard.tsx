@@ -21,7 +21,7 @@ import {
 import { useAppSelector } from '../../../hooks';
 import { selectRecords } from '../../../redux/selectors';
 import { spacing } from '../../../theme';
-import { WarningLines } from '../../jobs/adding/WarningLines';
+import { WarningLines } from '../../addToJob/WarningLines';
 import { selectSendingWarnings } from '../selectors';
 
 type Props = {

@@ -8,7 +8,7 @@ import {
   conflictAnswered,
   type Conflict,
 } from '../../../redux/slice/outboxSlice';
-import { useFieldText } from '../../timeline/useFieldText';
+import { useFieldText } from '../../../hooks/useFieldText';
 import { CommandHead } from './CommandHead';
 import { LabelledValue } from './LabelledValue';
 

@@ -10,7 +10,7 @@ import {
 } from '../../../components';
 import { useSyncEngine } from '../../../context/SyncEngineContext';
 import type { Command } from '../../../redux/slice/outboxSlice';
-import { useFieldText } from '../../timeline/useFieldText';
+import { useFieldText } from '../../../hooks/useFieldText';
 import { useRecoveryAction } from '../useRecoveryAction';
 import { CommandHead } from './CommandHead';
 import { LabelledValue } from './LabelledValue';

@@ -8,8 +8,8 @@ import { i18n } from '../../../i18n';
 import { useScreens } from '../../../navigation/useScreens';
 import { selectOnline, selectStages } from '../../../redux/selectors';
 import type { Hue } from '../../../theme';
-import { statusHues } from '../../jobs/components/JobStatusPill';
-import { stageHue } from '../../pipeline/stageHue';
+import { statusHues } from '../../../components/labels/JobStatusPill';
+import { stageHue } from '../../../theme/stageHue';
 
 type Props = { trigger: Trigger };
 

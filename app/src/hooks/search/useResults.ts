@@ -1,0 +1,79 @@
+import type { SearchRow } from '@deskhand/core';
+import { useMemo, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import { useAppSelector } from '../useAppSelector';
+import { usePagedRead, type PagedRead } from '../usePagedRead';
+import { useVisibleSelector } from '../useVisibleSelector';
+import {
+  selectOnline,
+  selectRecords,
+  selectWaitingIds,
+} from '../../redux/selectors';
+import { searchDevice, withOwnChanges, type Search } from './searchDevice';
+
+export type Results = {
+  criteria: Search['criteria'];
+  rows: SearchRow[];
+  total: number;
+  offline: boolean;
+  /** The rows come from this device. */
+  usesCache: boolean;
+  read: PagedRead<'search'>;
+};
+
+const PAGE_SIZE = 30;
+
+/** Returns the ids changed locally since `response`, so that a row does not flicker between syncing and the next response. */
+function useIdsChangedSince(response: unknown): ReadonlySet<string> {
+  // Applications are not searchable, so a move must not render the results.
+  const pendingIds = useAppSelector(
+    state =>
+      [...selectWaitingIds(state)].filter(id => !state.cache.application[id]),
+    shallowEqual,
+  );
+  const [tracked, setTracked] = useState(() => ({
+    response,
+    pendingIds,
+    changedIds: new Set(pendingIds),
+  }));
+  if (tracked.response !== response || tracked.pendingIds !== pendingIds) {
+    const earlierIds = tracked.response === response ? tracked.changedIds : [];
+    setTracked({
+      response,
+      pendingIds,
+      changedIds: new Set([...earlierIds, ...pendingIds]),
+    });
+  }
+  return tracked.changedIds;
+}
+
+export function useResults(search: Search): Results {
+  const read = usePagedRead(
+    'search',
+    { query: { ...search.criteria, limit: PAGE_SIZE } },
+    { live: true, keepPrevious: true },
+  );
+  const offline = !useAppSelector(selectOnline) || read.status === 'offline';
+  const view = useVisibleSelector(selectRecords);
+  const changedIds = useIdsChangedSince(read.data);
+
+  // On a slow network, the first response can take up to the 15 s timeout.
+  const usesCache = offline || (read.status === 'loading' && !read.data);
+
+  const rows = useMemo(
+    () =>
+      usesCache
+        ? searchDevice(view, search)
+        : withOwnChanges(read.items, view, search, changedIds),
+    [usesCache, view, search, read.items, changedIds],
+  );
+  const notLoaded = offline ? 0 : (read.data?.total ?? 0) - read.items.length;
+  return {
+    criteria: search.criteria,
+    rows,
+    total: rows.length + notLoaded,
+    offline,
+    usesCache,
+    read,
+  };
+}
