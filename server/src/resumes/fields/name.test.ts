@@ -89,3 +89,33 @@ test('asks for review of a name with two middle names', () => {
   );
   expect(fields.lastName.confidence).toBeLessThan(0.5);
 });
+
+test.each([
+  ['# 王小明\n软件工程师', '小明', '王'],
+  ['# 个人简历\n姓名：李伟', '伟', '李'],
+  ['# 个人简历\n## 欧阳静怡\n武汉', '静怡', '欧阳'],
+  ['# 陳 美 玲', '美玲', '陳'],
+  ['# 履歴書\nやまだ たろう\n氏名\t山田\u3000太郎', '太郎', '山田'],
+  ['# 東海林 さくら', 'さくら', '東海林'],
+  ['# 佐々木健', '健', '佐々木'],
+  ['# 田中翔', '翔', '田中'],
+  ['# 김민준\n간호사', '민준', '김'],
+  ['# 이력서\n성명: 남궁서연', '서연', '남궁'],
+])(
+  'finds the Chinese, Japanese or Korean name in %j',
+  (top, firstName, lastName) => {
+    const resume = parseTop(`${top}\ncv2027@example.com`);
+    expect(resume).toMatchObject({ firstName, lastName });
+    expect(resume.fields.lastName.confidence).toBeGreaterThanOrEqual(0.5);
+  },
+);
+
+test('asks for review of an unspaced Japanese name with an unknown surname', () => {
+  const resume = parseTop('氏名: 篠原直樹');
+  expect(resume).toMatchObject({ firstName: '直樹', lastName: '篠原' });
+  expect(resume.fields.lastName.confidence).toBeLessThan(0.5);
+});
+
+test('does not take a Chinese job title for a name', () => {
+  expect(parseTop('# 个人简历\n软件工程师').lastName).toBeNull();
+});

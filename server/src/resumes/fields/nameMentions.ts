@@ -1,6 +1,7 @@
 import { maxBy } from '../lists';
 import type { Piece } from '../outline/pieces';
 import { isPlace } from '../phrases/address';
+import { isCjkName } from '../phrases/cjkName';
 import { isGivenName } from '../phrases/nameWords';
 import { isPeriod } from '../phrases/periods';
 import { readPersonName, type PersonName } from '../phrases/personName';
@@ -102,13 +103,15 @@ function readSplitMentions(pieces: Piece[], bodySize: number): Mention[] {
         (piece.lineIndex < 2 && countWords(piece.text) === 1)),
   );
   large.forEach((piece, index) => {
+    // A CJK name may span cells, but not lines.
+    const maxLineGap = isCjkName(piece.text) ? 0 : 3;
     for (const group of [
       large.slice(index, index + 2),
       large.slice(index, index + 3),
     ]) {
       const isOneName = group.every(
         (next, offset) =>
-          next.lineIndex - piece.lineIndex <= 3 * offset &&
+          next.lineIndex - piece.lineIndex <= maxLineGap * offset &&
           (Math.abs(next.size / piece.size - 1) < 0.15 ||
             (countWords(piece.text) === 1 && countWords(next.text) === 1)),
       );

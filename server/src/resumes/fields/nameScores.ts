@@ -1,11 +1,13 @@
 import type { Piece } from '../outline/pieces';
 import { isPlace } from '../phrases/address';
+import { isCjkName } from '../phrases/cjkName';
 import { guessHeadingKind } from '../phrases/headings';
 import { isGivenName } from '../phrases/nameWords';
 import type { PersonName } from '../phrases/personName';
 import { isKnownSkill } from '../phrases/skillVocabulary';
 import { isRoleWord } from '../phrases/phraseKinds';
 import { keyOf, wordsOf } from '../text';
+import { cjkSurnames } from '../words/cjkSurnames';
 import { unnamelyWords } from '../words/names';
 import { legalForm, organisationWords } from '../words/organisations';
 import { regions, streetWords, towns } from '../words/regions';
@@ -26,7 +28,11 @@ export function scoreJoin([first, second]: Piece[]): number {
 }
 
 /** What the words themselves say for or against being a person. */
-export function scoreWording({ first, last }: PersonName): number {
+export function scoreWording({ first, last, isClear }: PersonName): number {
+  if (isCjkName(last + first)) {
+    // Without a known surname or a space, any short word has the shape of a name.
+    return cjkSurnames.has(last) ? 1.5 : isClear ? 0 : -3;
+  }
   const text = `${first} ${last}`;
   const words = wordsOf(text);
   const isGiven = isGivenName(first);

@@ -7,6 +7,7 @@ import {
 } from '../text';
 import { resumeTitle } from '../words/headings';
 import { honorifics } from '../words/names';
+import { isCjkName, splitCjkName } from './cjkName';
 import { divideName } from './nameOrder';
 import {
   isGivenName,
@@ -33,7 +34,7 @@ const titleBeforeName = new RegExp(
 );
 
 /** Keeps the owner's own capitals, unless the word is all in one case. */
-function tidyCase(words: string[], isAllLowerCase: boolean): string {
+function normalizeCase(words: string[], isAllLowerCase: boolean): string {
   return words
     .map(word =>
       isAllLowerCase || isShouted(word)
@@ -90,6 +91,9 @@ export function readPersonName(
         ' ',
       ),
   );
+  if (isCjkName(stripped)) {
+    return splitCjkName(stripped);
+  }
   const [beforeComma = '', ...afterCommas] = stripped
     .split(',')
     .map(part => part.trim());
@@ -130,14 +134,17 @@ export function readPersonName(
   const isAllLowerCase = !/\p{Lu}/u.test(stripped);
   const spoken = first.filter(word => !isInitial(word));
   return {
-    first: tidyCase(spoken.length > 0 ? spoken : first, isAllLowerCase),
-    last: tidyCase(last, isAllLowerCase).replace(/(?<=\p{L}{3})\.$/u, ''),
+    first: normalizeCase(spoken.length > 0 ? spoken : first, isAllLowerCase),
+    last: normalizeCase(last, isAllLowerCase).replace(/(?<=\p{L}{3})\.$/u, ''),
     isClear: isClear && spoken.length > 0,
   };
 }
 
 /** How much of a name shows in an address or file name: 2 for both ends of it, 1 for one, 0 for none. */
 export function echoOfName({ first, last }: PersonName, text: string): number {
+  if (isCjkName(last + first)) {
+    return Number(text.includes(first)) + Number(text.includes(last));
+  }
   const letters = keyOf(text).replaceAll(' ', '');
   const spellings = [letters, letters.replace(/([aou])e/g, '$1')];
   const shows = (part: string): boolean =>

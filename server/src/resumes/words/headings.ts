@@ -6,19 +6,19 @@ export const headingNouns = {
     `references referees referee reference referenzen referencias referências referenze referenties referencje referanslar recommendations testimonials`,
   ),
   contact: wordSet(
-    `contact contacts particulars kontakt kontaktdaten coordonnées contacto contato contatti personalia iletişim persönliches контакты`,
+    `contact contacts particulars kontakt kontaktdaten coordonnées contacto contato contatti personalia iletişim persönliches контакты 基本信息 个人信息 联系方式 基本資料 基本情報 인적사항`,
   ),
   summary: wordSet(
-    `summary profile objective objectives statement overview introduction synopsis about bio profil kurzprofil zusammenfassung objectif perfil resumen extracto objetivo resumo profilo profiel özet podsumowanie`,
+    `summary profile objective objectives statement overview introduction synopsis about bio profil kurzprofil zusammenfassung objectif perfil resumen extracto objetivo resumo profilo profiel özet podsumowanie 自我评价 个人简介 職務要約 자기소개`,
   ),
   experience: wordSet(
-    `experience experiences employment employments jobs positions posts appointments placements assignments berufserfahrung berufserfahrungen erfahrung arbeitserfahrung berufspraxis werdegang expérience expériences parcours experiencia experiências esperienza esperienze werkervaring ervaring doświadczenie deneyim deneyimi arbetslivserfarenhet erhvervserfaring arbeidserfaring experiență опыт`,
+    `experience experiences employment employments jobs positions posts appointments placements assignments berufserfahrung berufserfahrungen erfahrung arbeitserfahrung berufspraxis werdegang expérience expériences parcours experiencia experiências esperienza esperienze werkervaring ervaring doświadczenie deneyim deneyimi arbetslivserfarenhet erhvervserfaring arbeidserfaring experiență опыт 工作经历 工作经验 工作經歷 工作經驗 職歴 職務経歴 경력 경력사항`,
   ),
   education: wordSet(
-    `education qualifications qualification academics academia schooling studies ausbildung bildung bildungsweg schulbildung berufsausbildung studium formation formations études diplômes educación formación estudios educação formação escolaridade istruzione formazione opleiding opleidingen wykształcenie edukacja eğitim utbildning uddannelse utdanning educație образование`,
+    `education qualifications qualification academics academia schooling studies ausbildung bildung bildungsweg schulbildung berufsausbildung studium formation formations études diplômes educación formación estudios educação formação escolaridade istruzione formazione opleiding opleidingen wykształcenie edukacja eğitim utbildning uddannelse utdanning educație образование 教育背景 教育经历 學歷 学歴 학력 학력사항`,
   ),
   skills: wordSet(
-    `skills skill skillset competencies competences competence competency expertise strengths abilities proficiencies proficiency capabilities specialties specialities specialisms specialisations specializations technologies tools toolkit toolbox stack knowledge attributes qualities kenntnisse qualifikationen fähigkeiten kompetenzen fachkenntnisse stärken aptitudes habilidades competencias conocimientos conhecimentos competenze capacità conoscenze capacidades vaardigheden competenties umiejętności beceriler yetenekler yetkinlikler färdigheter kompetenser kompetencer ferdigheter competențe abilități навыки`,
+    `skills skill skillset competencies competences competence competency expertise strengths abilities proficiencies proficiency capabilities specialties specialities specialisms specialisations specializations technologies tools toolkit toolbox stack knowledge attributes qualities kenntnisse qualifikationen fähigkeiten kompetenzen fachkenntnisse stärken aptitudes habilidades competencias conocimientos conhecimentos competenze capacità conoscenze capacidades vaardigheden competenties umiejętności beceriler yetenekler yetkinlikler färdigheter kompetenser kompetencer ferdigheter competențe abilități навыки 技能 专业技能 專業技能 スキル 기술 보유기술`,
   ),
   languages: wordSet(
     `languages language sprachen sprachkenntnisse langues idiomas línguas lingue talen talenkennis języki diller språk sprog limbi языки`,
@@ -108,4 +108,4 @@ export const headingHints: [HeadingKind, RegExp][] = [
 
 /** What a resume calls itself. */
 export const resumeTitle =
-  /(?<![\p{L}@./])(?:curr[ií]cul[ou]m?(?:\s?vitae?)?|r[eé]sum[eé]|c\.?v\.?|bio[- ]?data|lebenslauf|hoja de vida|özgeçmiş|życiorys|резюме|europass|candidate (?:profile|summary|submission))(?![\p{L}@])/iu;
+  /(?<![\p{L}@./])(?:curr[ií]cul[ou]m?(?:\s?vitae?)?|r[eé]sum[eé]|c\.?v\.?|bio[- ]?data|lebenslauf|hoja de vida|özgeçmiş|życiorys|резюме|(?:个人|個人)?(?:简历|簡歷|履歷表?)|履歴書|職務経歴書|이력서|europass|candidate (?:profile|summary|submission))(?![\p{L}@])/iu;

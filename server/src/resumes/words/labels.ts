@@ -3,7 +3,7 @@ import { phraseSet, wordSet } from '../text';
 /** What stands before a value in forms, biodata sheets and contact blocks. */
 export const labelPhrases = {
   name: phraseSet(
-    `name, full name, names, candidate, candidate name, candidate's name, name of candidate, name of the candidate, applicant, applicant name, name of applicant, legal name, complete name, name and surname, name surname, your name, first name(s) / surname(s), first name / surname, nom complet, prénom et nom, nombre completo, nombre y apellidos, nombres y apellidos, nome completo, nome e cognome, naam, imię i nazwisko, ad soyad, adı soyadı, vor- und nachname`,
+    `name, full name, names, candidate, candidate name, candidate's name, name of candidate, name of the candidate, applicant, applicant name, name of applicant, legal name, complete name, name and surname, name surname, your name, first name(s) / surname(s), first name / surname, nom complet, prénom et nom, nombre completo, nombre y apellidos, nombres y apellidos, nome completo, nome e cognome, naam, imię i nazwisko, ad soyad, adı soyadı, vor- und nachname, 姓名, 姓 名, 氏名, 氏 名, 名前, 성명, 성 명, 이름, 이 름`,
   ),
   reversedName: phraseSet(
     `surname(s) / first name(s), surname / first name, surname / name, surname and name, last name / first name, nom et prénom, nom prénom, apellidos y nombres, cognome e nome, name vorname, фио`,
@@ -15,13 +15,13 @@ export const labelPhrases = {
     `last name, surname, surname(s), family name, nachname, familienname, nom, nom de famille, apellido, apellidos, sobrenome, cognome, achternaam, nazwisko, soyadı, фамилия`,
   ),
   email: phraseSet(
-    `e, email, e-mail, mail, email address, e-mail address, email id, e-mail id, mail id, personal email, professional email, work email, courriel, correo, correo electrónico, e-posta`,
+    `e, email, e-mail, mail, email address, e-mail address, email id, e-mail id, mail id, personal email, professional email, work email, courriel, correo, correo electrónico, e-posta, 邮箱, 电子邮箱, 電子郵件, メール, メールアドレス, 이메일`,
   ),
   mobile: phraseSet(
-    `m, c, mob, mob no, mobile, mobile no, mobile number, mobile phone, cell, cell no, cell number, cell phone, cellphone, cellular, hp, whatsapp, handy, mobil, portable, móvil, celular, cel, cellulare, telemóvel, mobiel, gsm`,
+    `m, c, mob, mob no, mobile, mobile no, mobile number, mobile phone, cell, cell no, cell number, cell phone, cellphone, cellular, hp, whatsapp, handy, mobil, portable, móvil, celular, cel, cellulare, telemóvel, mobiel, gsm, 手机, 手機, 携帯, 携帯電話, 휴대폰`,
   ),
   phone: phraseSet(
-    `t, p, h, ph, tel, tel no, telephone, telephone(s), telephone no, telephone number, phone, phone no, phone number, home phone, home tel, work phone, landline, contact no, contact number, contact numbers, call, telefon, telefono, telefone, telefoon, tlf, телефон`,
+    `t, p, h, ph, tel, tel no, telephone, telephone(s), telephone no, telephone number, phone, phone no, phone number, home phone, home tel, work phone, landline, contact no, contact number, contact numbers, call, telefon, telefono, telefone, telefoon, tlf, телефон, 电话, 联系电话, 電話, 電話番号, 전화, 전화번호`,
   ),
   fax: phraseSet(`f, fax, fax no, fax number, telefax, facsimile`),
   location: phraseSet(
@@ -58,7 +58,7 @@ export const labelPhrases = {
     `linkedin, github, website, web, home page, skype, twitter, portfolio`,
   ),
   detail: phraseSet(
-    `date of birth, birth date, birthdate, birthday, dob, d.o.b, born, place of birth, birthplace, birth place, home town, hometown, native place, state of origin, age, sex, gender, nationality, citizenship, marital status, civil status, religion, height, weight, passport, passport no, passport number, visa, visa status, id number, driving licence, driving license, driver's licence, driver's license, notice period, notice, salary, current salary, expected salary, willing to relocate, willing to relocate to, preferred location, preferred locations, preferred work location, preferred job location, desired location, work location, job location, place of issue, industry, position level, monthly salary, duties, responsibilities, key responsibilities, main activities and responsibilities, type of business or sector, business or sector, reason for leaving, middle name, area, area of assignment, bed capacity, hours per week, tipo di azienda o settore, principali mansioni e responsabilità, client, project, geburtsdatum, geburtsort, geboren, familienstand, staatsangehörigkeit, nationalität, date de naissance, lieu de naissance, nationalité, fecha de nacimiento, lugar de nacimiento, nacionalidad, estado civil, data di nascita, data urodzenia`,
+    `date of birth, birth date, birthdate, birthday, dob, d.o.b, born, place of birth, birthplace, birth place, home town, hometown, native place, state of origin, age, sex, gender, nationality, citizenship, marital status, civil status, religion, height, weight, passport, passport no, passport number, visa, visa status, id number, driving licence, driving license, driver's licence, driver's license, notice period, notice, salary, current salary, expected salary, willing to relocate, willing to relocate to, preferred location, preferred locations, preferred work location, preferred job location, desired location, work location, job location, place of issue, industry, position level, monthly salary, duties, responsibilities, key responsibilities, main activities and responsibilities, type of business or sector, business or sector, reason for leaving, middle name, area, area of assignment, bed capacity, hours per week, tipo di azienda o settore, principali mansioni e responsabilità, client, project, geburtsdatum, geburtsort, geboren, familienstand, staatsangehörigkeit, nationalität, date de naissance, lieu de naissance, nationalité, fecha de nacimiento, lugar de nacimiento, nacionalidad, estado civil, data di nascita, data urodzenia, 性别, 性別, 年龄, 民族, 籍贯, 出生年月, 生年月日, ふりがな, フリガナ, 성별, 생년월일`,
   ),
 };
 
