@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import type { DeviceStorage } from '../services/device/deviceStorage';
 import { mergeShards, splitShards } from './fieldShards';
 
@@ -66,6 +67,12 @@ export class SliceStorage {
     return this.stored;
   }
 
+  /** Never rejects: a caller that must know of a failure awaits `save`. */
+  queueWrite(state: State): Promise<void> {
+    this.latest = { ...state };
+    return this.save().catch(() => undefined);
+  }
+
   /** Resolves once the latest state is on the device, and rejects if it could not be put there. */
   save(): Promise<void> {
     const saved = this.writing.then(() => this.writeChanges());
@@ -81,17 +88,14 @@ export class SliceStorage {
 
   readonly engine = {
     getItem: async (): Promise<State> => this.stored,
-    setItem: (_key: string, state: State): Promise<void> => {
-      this.latest = { ...state };
-      // Whoever needs to know of a failure awaits `save`.
-      return this.save().catch(() => undefined);
-    },
+    setItem: (_key: string, state: State): Promise<void> =>
+      this.queueWrite(state),
     removeItem: (key: string): Promise<void> => this.engine.setItem(key, {}),
   };
 
   private async writeChanges(): Promise<void> {
     const state = this.latest;
-    if (state === this.stored) {
+    if (shallowEqual(state, this.stored)) {
       return;
     }
     if (this.closed) {

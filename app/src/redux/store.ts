@@ -32,7 +32,7 @@ export type AppStore = Store<RootState> & {
   close(): Promise<void>;
 };
 
-function persisted<State extends object>(
+function createPersistedReducer<State extends object>(
   slice: { name: string; reducer: Reducer<State> },
   storage: SliceStorage,
   loaded: Partial<State>,
@@ -66,28 +66,32 @@ export async function openStore(
   otherPrefixes: string[],
   membership: Membership,
 ): Promise<AppStore> {
-  const storageOf = (name: string, prefix = keyPrefix): SliceStorage =>
+  const createStorage = (name: string, prefix = keyPrefix): SliceStorage =>
     new SliceStorage(device, prefix + name);
-  const copiesOf = (name: string): SliceStorage[] =>
-    otherPrefixes.map(prefix => storageOf(name, prefix));
-  const outbox = storageOf('outbox');
-  const cache = storageOf('cache');
-  const account = storageOf('account');
+  const listOtherCopies = (name: string): SliceStorage[] =>
+    otherPrefixes.map(prefix => createStorage(name, prefix));
+  const outbox = createStorage('outbox');
+  const cache = createStorage('cache');
+  const account = createStorage('account');
   const [storedOutbox, storedCache, storedAccount] = await Promise.all([
     outbox.load(),
-    loadAny([cache, ...copiesOf('cache')]),
-    loadAny([account, ...copiesOf('account')]),
+    loadAny([cache, ...listOtherCopies('cache')]),
+    loadAny([account, ...listOtherCopies('account')]),
   ]);
 
   const store = configureStore<RootState>({
     reducer: {
-      account: persisted(
+      account: createPersistedReducer(
         { name: 'account', reducer: createAccountReducer(membership) },
         account,
         storedAccount,
       ),
-      cache: persisted(cacheSlice, cache, storedCache),
-      outbox: persisted(outboxSlice, outbox, resumeOutbox(storedOutbox)),
+      cache: createPersistedReducer(cacheSlice, cache, storedCache),
+      outbox: createPersistedReducer(
+        outboxSlice,
+        outbox,
+        resumeOutbox(storedOutbox),
+      ),
       connection: connectionSlice.reducer,
     },
     // These development checks walk every cached record on every action.
@@ -104,15 +108,18 @@ export async function openStore(
   // After rehydration, redux-persist would spend one `throttle` interval on every field before its first write.
   persistor.flush();
 
-  const save = (storage: SliceStorage): Promise<void> => {
-    // `flush` hands the state to the engines at once; only the engine knows whether it was written.
-    persistor.flush();
+  const saveSlice = (storage: SliceStorage): Promise<void> => {
+    // `persistor.flush` would give each slice a new identity, which invalidates every selector.
+    const state = store.getState();
+    outbox.queueWrite(state.outbox);
+    cache.queueWrite(state.cache);
+    account.queueWrite(state.account);
     return storage.save();
   };
   return {
     ...store,
-    saveOutbox: () => save(outbox),
-    saveCache: () => save(cache),
+    saveOutbox: () => saveSlice(outbox),
+    saveCache: () => saveSlice(cache),
     async close() {
       await persistor.flush();
       persistor.pause();
