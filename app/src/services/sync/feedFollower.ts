@@ -1,16 +1,25 @@
 import { ApiError } from '@deskhand/core';
+import { sendable } from '../../redux/commands/order';
 import { cursorExpired, recordsReceived } from '../../redux/slice/cacheSlice';
 import type { AppStore, RootState } from '../../redux/store';
 import { InterruptibleTimer } from './interruptibleTimer';
 import type { Clock } from './clock';
 import type { Reader } from './reader';
 
-const probeGapMs = 2_000;
+const probeIntervalMs = 2_000;
 // Lets a burst of changes arrive as one page, and keeps polling well inside the rate limit.
-const pollGapMs = 200;
+const minPollIntervalMs = 200;
+const pollDelayPerCommandMs = 20;
+const maxPollIntervalMs = 3_000;
 
-// Each page replays the outbox, so pages come less often while a long one drains.
-const gapPerCommandMs = 2;
+/** Each page replays the outbox and renders the screen, so a draining backlog lengthens the interval. */
+function getPollIntervalMs({ outbox }: RootState): number {
+  const commandCount = [...sendable(outbox.commands)].length;
+  return Math.min(
+    minPollIntervalMs + commandCount * pollDelayPerCommandMs,
+    maxPollIntervalMs,
+  );
+}
 
 type ChangesListener = (before: RootState) => void;
 
@@ -44,7 +53,7 @@ export class FeedFollower {
   /** Asks whether the server is there: at once, unless one request keeps failing while the rest get through. */
   probe(): void {
     this.poll.abort();
-    if (this.clock.now() - this.lostAt > probeGapMs) {
+    if (this.clock.now() - this.lostAt > probeIntervalMs) {
       this.timer.interrupt();
     }
     this.lostAt = this.clock.now();
@@ -53,7 +62,7 @@ export class FeedFollower {
   /** Reads one page while paused. */
   async checkOnce(): Promise<void> {
     if (this.state === 'paused') {
-      await this.step().catch(error => this.recover(error));
+      await this.fetchPage().catch(error => this.recover(error));
     }
   }
 
@@ -67,18 +76,18 @@ export class FeedFollower {
     while (this.state !== 'stopped') {
       const gapMs =
         this.state === 'following'
-          ? await this.step().catch(error => this.recover(error))
+          ? await this.fetchPage().catch(error => this.recover(error))
           : undefined;
       await this.timer.wait(gapMs);
     }
   }
 
-  private async step(): Promise<number> {
-    const inDoubt =
+  private async fetchPage(): Promise<number> {
+    const needsHealthCheck =
       this.poll.signal.aborted || !this.store.getState().connection.online;
     this.poll = new AbortController();
     const { signal } = this.poll;
-    if (inDoubt) {
+    if (needsHealthCheck) {
       await this.reader.reach('health', {}, { signal });
     }
     if (!this.hasBasics) {
@@ -95,7 +104,7 @@ export class FeedFollower {
     this.store.dispatch(recordsReceived(page));
     this.listeners.forEach(listener => listener(before));
     this.reader.trim();
-    return pollGapMs + before.outbox.commands.length * gapPerCommandMs;
+    return getPollIntervalMs(before);
   }
 
   private recover(error: unknown): number {
@@ -104,6 +113,6 @@ export class FeedFollower {
       this.store.dispatch(cursorExpired());
       return 0;
     }
-    return (error instanceof ApiError && error.retryAfterMs) || probeGapMs;
+    return (error instanceof ApiError && error.retryAfterMs) || probeIntervalMs;
   }
 }

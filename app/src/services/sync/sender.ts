@@ -32,9 +32,12 @@ type SenderEvents = {
 const retryGapMs = 2_000;
 const maxServerErrors = 5;
 const sweepDelayMs = 500;
-// Each change to the store replays the whole outbox. Filing the answers to a fixed
-// share of a backlog together keeps the work of draining it linear.
-const batchShare = 1 / 8;
+// Limits how many commands are sent again if the app is terminated during a batch.
+const maxBatchSize = 100;
+
+/** Each cache update replays the outbox and renders the screen, so a backlog's responses are stored in batches. */
+const getBatchSize = (commandCount: number): number =>
+  Math.min(Math.max(Math.floor(commandCount / 3), 1), maxBatchSize);
 
 const keysOf = (commands: Command[]): string[] =>
   commands.map(({ key }) => key);
@@ -58,7 +61,7 @@ export class Sender {
 
   async run(): Promise<void> {
     while (!this.stopped) {
-      const batch = this.nextBatch();
+      const batch = this.getNextBatch();
       const pauseMs = batch.length > 0 ? await this.send(batch) : undefined;
       if (pauseMs !== 0) {
         this.events.onStalled();
@@ -105,11 +108,11 @@ export class Sender {
     this.flushResolvers.splice(0).forEach(resolve => resolve());
   }
 
-  private nextBatch(): Command[] {
+  private getNextBatch(): Command[] {
     const { outbox, connection } = this.store.getState();
     // Known to be offline, a command stays untried, so Undo can still take it back.
-    const due = connection.online ? [...sendable(outbox.commands)] : [];
-    const batch = due.slice(0, Math.ceil(due.length * batchShare));
+    const commands = connection.online ? [...sendable(outbox.commands)] : [];
+    const batch = commands.slice(0, getBatchSize(commands.length));
     return batch.every(this.events.isStored) ? batch : [];
   }
 
