@@ -1,4 +1,5 @@
 import { ApiError, type Problem } from '@deskhand/core';
+import { useFocusEffect } from '@react-navigation/native';
 import {
   useCallback,
   useEffect,
@@ -7,7 +8,6 @@ import {
   useState,
 } from 'react';
 import { problemOf, UnreachableError } from '../api/answers';
-import { useScreenFocused } from '../components/hooks/useScreenFocused';
 import { useSyncEngine } from '../context/SyncEngineContext';
 import { selectIsDraining } from '../redux/selectors';
 import { useAppSelector } from './useAppSelector';
@@ -30,14 +30,14 @@ export type Read<Data> = {
 
 export type Load<Data> = (
   signal: AbortSignal,
-  shown: Data | undefined,
+  currentData: Data | undefined,
 ) => Promise<Data>;
 
 type State<Data> = Omit<Read<Data>, 'reload'> & { key: string | undefined };
 
-const liveGapMs = 400;
+const livePollIntervalMs = 400;
 
-function statusOf(error: unknown): ReadStatus {
+function getErrorStatus(error: unknown): ReadStatus {
   if (error instanceof UnreachableError) {
     return 'offline';
   }
@@ -53,7 +53,6 @@ export function useLoaded<Data>(
   { live, keepPrevious }: ReadOptions = {},
 ): Read<Data> & { extend(load: Load<Data>): void } {
   const { store, hold } = useSyncEngine();
-  const focused = useScreenFocused();
   const freshStarts = useAppSelector(state => state.connection.freshStarts);
   const [state, setState] = useState<State<Data>>({
     key: undefined,
@@ -62,58 +61,68 @@ export function useLoaded<Data>(
     problem: undefined,
   });
   const isCurrent = state.key === key;
-  const running = useRef<AbortController>(undefined);
-  const latest = useRef({ key, load, shown: state.data });
+  const abortControllerRef = useRef<AbortController>(undefined);
+  const latest = useRef({ key, load, currentData: state.data });
   useLayoutEffect(() => {
-    latest.current = { key, load, shown: isCurrent ? state.data : undefined };
+    latest.current = {
+      key,
+      load,
+      currentData: isCurrent ? state.data : undefined,
+    };
   });
 
   const run = useCallback(async (loader: Load<Data>) => {
-    const { key: runKey, shown } = latest.current;
-    running.current?.abort();
+    const { key: runKey, currentData } = latest.current;
+    abortControllerRef.current?.abort();
     if (runKey === undefined) {
       return;
     }
-    const { signal } = (running.current = new AbortController());
-    const result = await loader(signal, shown).then(
+    const { signal } = (abortControllerRef.current = new AbortController());
+    const result = await loader(signal, currentData).then(
       data => ({ data, status: 'ready' as const, problem: undefined }),
       (error: unknown) => ({
-        data: shown,
-        status: statusOf(error),
+        data: currentData,
+        status: getErrorStatus(error),
         problem: problemOf(error),
       }),
     );
     if (!signal.aborted) {
-      running.current = undefined;
+      abortControllerRef.current = undefined;
       setState({ key: runKey, ...result });
     }
   }, []);
   const reload = useCallback(() => run(latest.current.load), [run]);
 
-  useEffect(() => {
-    if (focused) {
-      reload();
-    }
-  }, [key, focused, freshStarts, reload]);
-  useEffect(() => () => running.current?.abort(), []);
+  // `useFocusEffect` keeps focus out of state, so that covering a screen does not render it.
+  useFocusEffect(
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- a new `key` or `freshStarts` must reload
+    useCallback(() => void reload(), [key, freshStarts, reload]),
+  );
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
   useEffect(() => hold(state.data), [hold, state.data]);
 
-  useEffect(() => {
-    if (!live || !focused) {
-      return undefined;
-    }
-    let seen = store.getState().cache.cursor;
-    const timer = setInterval(() => {
-      const { cursor } = store.getState().cache;
-      // Every sent command advances the cursor, so a reload during a drain is stale at once.
-      const isDraining = selectIsDraining(store.getState());
-      if (cursor !== seen && !running.current && !isDraining) {
-        seen = cursor;
-        reload();
+  useFocusEffect(
+    useCallback(() => {
+      if (!live) {
+        return undefined;
       }
-    }, liveGapMs);
-    return () => clearInterval(timer);
-  }, [live, focused, store, reload]);
+      let lastCursor = store.getState().cache.cursor;
+      const timer = setInterval(() => {
+        const { cursor } = store.getState().cache;
+        // Every sent command advances the cursor, so a reload during a drain is stale at once.
+        const isDraining = selectIsDraining(store.getState());
+        if (
+          cursor !== lastCursor &&
+          !abortControllerRef.current &&
+          !isDraining
+        ) {
+          lastCursor = cursor;
+          reload();
+        }
+      }, livePollIntervalMs);
+      return () => clearInterval(timer);
+    }, [live, store, reload]),
+  );
 
   return {
     data: isCurrent || keepPrevious ? state.data : undefined,

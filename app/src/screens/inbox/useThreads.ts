@@ -5,7 +5,7 @@ import {
   type ThreadFilter,
 } from '@deskhand/core';
 import { shallowEqual } from 'react-redux';
-import { useAppSelector, usePagedRead, type PagedRead } from '../../hooks';
+import { usePagedRead, useVisibleSelector, type PagedRead } from '../../hooks';
 import { selectMe } from '../../redux/selectors';
 import { selectThreads } from '../../redux/inboxSelectors';
 
@@ -13,7 +13,7 @@ type Scope = { filter: ThreadFilter } | { recordId: string };
 
 export type Threads = { threads: Thread[]; read: PagedRead<'listThreads'> };
 
-function isIn(scope: Scope, thread: Thread, memberId: string): boolean {
+function isInScope(scope: Scope, thread: Thread, memberId: string): boolean {
   if ('recordId' in scope) {
     return recordsConcerned(thread).includes(scope.recordId);
   }
@@ -33,13 +33,13 @@ function isIn(scope: Scope, thread: Thread, memberId: string): boolean {
 export function useThreads(scope: Scope): Threads {
   const read = usePagedRead('listThreads', { query: scope });
   // An older thread that happens to be on the device waits for its page.
-  const readBackTo = (read.hasMore && read.items.at(-1)?.lastAt) || '';
-  const threads = useAppSelector(
+  const oldestLoadedAt = (read.hasMore && read.items.at(-1)?.lastAt) || '';
+  const threads = useVisibleSelector(
     state =>
       selectThreads(state).filter(
         thread =>
-          thread.lastAt >= readBackTo &&
-          isIn(scope, thread, selectMe(state).id),
+          thread.lastAt >= oldestLoadedAt &&
+          isInScope(scope, thread, selectMe(state).id),
       ),
     shallowEqual,
   );
