@@ -8,7 +8,14 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
-import { IconButton, Screen, ScrollBody, Text, TopBar } from '../../components';
+import {
+  Button,
+  IconButton,
+  Screen,
+  ScrollBody,
+  Text,
+  TopBar,
+} from '../../components';
 import { ReadFallback, SyncBanner } from '../../components/connected';
 import { useQueue } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
@@ -22,6 +29,7 @@ import { LinkPrompt } from './components/LinkPrompt';
 import { LinkSheet } from './components/LinkSheet';
 import { MessageCard } from './components/MessageCard';
 import { ThreadMenu } from './components/ThreadMenu';
+import { useRecentEmails } from './useRecentEmails';
 import { useThread } from './useThread';
 
 const ThreadScreen = ({
@@ -33,10 +41,11 @@ const ThreadScreen = ({
   const focused = useIsFocused();
   const { id, savedId } = params;
   const { thread, emails, read } = useThread(id);
+  const { recentEmails, hiddenCount, showAll } = useRecentEmails(emails);
   const [sheet, setSheet] = useState<'menu' | 'link'>();
   const body = useRef<ScrollView>(null);
   const replyTarget = thread && findReplyTarget(emails);
-  const close = (): void => setSheet(undefined);
+  const closeSheet = (): void => setSheet(undefined);
   const chooseLink = (): void => setSheet('link');
 
   const markRead = useEffectEvent(() => {
@@ -52,15 +61,15 @@ const ThreadScreen = ({
   }, [focused, emails.length, thread?.lastAt]);
 
   // A reply comes into view once it is sent and the thread is in front again.
-  const justSent = emails.at(-1)?.version === 0;
-  const owesScroll = useRef(false);
+  const isLastEmailUnsent = emails.at(-1)?.version === 0;
+  const isScrollPending = useRef(false);
   useEffect(() => {
-    owesScroll.current ||= justSent;
-    if (focused && owesScroll.current) {
-      owesScroll.current = false;
+    isScrollPending.current ||= isLastEmailUnsent;
+    if (focused && isScrollPending.current) {
+      isScrollPending.current = false;
       body.current?.scrollToEnd();
     }
-  }, [focused, justSent, emails.length]);
+  }, [focused, isLastEmailUnsent, emails.length]);
 
   return (
     <Screen maxWidth={sizes.form}>
@@ -91,7 +100,15 @@ const ThreadScreen = ({
               matches={read.data?.senderMatches ?? []}
               onChooseLink={chooseLink}
             />
-            {emails.map(email => (
+            {hiddenCount > 0 && (
+              <Button
+                variant="outline"
+                icon="unfold-more-horizontal"
+                label={t('inbox.showEarlier', { count: hiddenCount })}
+                onPress={showAll}
+              />
+            )}
+            {recentEmails.map(email => (
               <MessageCard
                 key={email.id}
                 email={email}
@@ -110,12 +127,16 @@ const ThreadScreen = ({
       {thread && (
         <ThreadMenu
           visible={sheet === 'menu'}
-          onClose={close}
+          onClose={closeSheet}
           thread={thread}
           onChooseLink={chooseLink}
         />
       )}
-      <LinkSheet visible={sheet === 'link'} onClose={close} threadId={id} />
+      <LinkSheet
+        visible={sheet === 'link'}
+        onClose={closeSheet}
+        threadId={id}
+      />
       <JobOffer savedId={savedId} />
     </Screen>
   );

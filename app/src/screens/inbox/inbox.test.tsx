@@ -95,3 +95,33 @@ test('new resumes can be skipped, dismissed and brought back', async () => {
   await press('Undo');
   expect(await screen.findByText('New resumes · 2 left')).toBeVisible();
 });
+
+async function openThreadOfLength(messageCount: number) {
+  const maya = await foundAgency(standIn);
+  await mailTo(maya, { text: 'Message 1', messageId: '<1@x>' });
+  for (let number = 2; number <= messageCount; number++) {
+    await mailTo(maya, { text: `Message ${number}`, inReplyTo: '<1@x>' });
+  }
+  await renderApp(maya, 'inbox');
+  await press(/Night shifts/);
+  await screen.findByText(`Message ${messageCount - 1}`);
+  return maya;
+}
+
+test('a long thread shows its earlier messages on request', async () => {
+  await openThreadOfLength(7);
+  expect(screen.queryByText('Message 1')).toBeNull();
+
+  await press('Show 2 earlier messages');
+
+  expect(await screen.findByText('Message 1')).toBeVisible();
+});
+
+test('a message arriving in a long thread hides no visible message', async () => {
+  const maya = await openThreadOfLength(6);
+
+  await mailTo(maya, { text: 'Message 7', inReplyTo: '<1@x>' });
+  await screen.findByText('Message 7');
+
+  expect(screen.getByText('Message 2')).toBeVisible();
+});
