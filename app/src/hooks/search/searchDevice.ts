@@ -7,31 +7,32 @@ import {
   tokenizeDocument,
   toSearchDocument,
   toSearchRow,
+  type RecordType,
   type SearchableRecord,
   type SearchCriteria,
   type SearchQuery,
   type SearchRow,
+  type SearchTier,
   type TokenizedDocument,
 } from '@deskhand/core';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import type {
-  CacheState,
-  CachedResume,
-  Records,
-} from '../../redux/slice/cacheSlice';
+import type { CacheState, CachedResume } from '../../redux/slice/cacheSlice';
 
 /** Criteria whose words could be read. */
 export type Search = { criteria: SearchCriteria; query: SearchQuery };
 
-type SearchableCache = Records & Pick<CacheState, 'resumes'>;
+export type SearchableCache = Pick<
+  CacheState,
+  RecordType | 'application' | 'resumes'
+>;
 type Match = Parameters<typeof toSearchRow>[1];
 
-const tokenized = weakMapMemoize(
+const tokenizeRecord = weakMapMemoize(
   (record: SearchableRecord): TokenizedDocument =>
     tokenizeDocument(toSearchDocument(record)),
 );
 
-export function listHeldRecords(view: Records): SearchableRecord[] {
+export function listCachedRecords(view: SearchableCache): SearchableRecord[] {
   return recordTypes.flatMap<SearchableRecord>(type =>
     Object.values(view[type]),
   );
@@ -42,13 +43,13 @@ function hasTag(record: SearchableRecord, tag: string): boolean {
   return [...tags, ...skills].map(cleanText).includes(cleanText(tag));
 }
 
-function filterBy(
-  view: Records,
+function createRecordFilter(
+  view: SearchableCache,
   { type, ownerId, tag, jobId }: SearchCriteria,
 ): (record: SearchableRecord) => boolean {
-  const cards = Object.values(view.application).filter(
-    card => card.jobId === jobId,
-  );
+  const cards = jobId
+    ? Object.values(view.application).filter(card => card.jobId === jobId)
+    : [];
   const idsInJob = new Set(cards.map(card => card.candidateId));
   return record =>
     (!type || record.entity === SEARCH_TYPES[type]) &&
@@ -67,14 +68,31 @@ function findCachedResume(
     : undefined;
 }
 
+function findTier(
+  query: SearchQuery,
+  record: SearchableRecord,
+  resume: CachedResume | undefined,
+): SearchTier | null {
+  // The app starts with an empty query, which must not wait for tokenizing.
+  if (!query.hasTerms) {
+    return 'fields';
+  }
+  return matchTier(query, {
+    ...tokenizeRecord(record),
+    packedLongText: resume?.packedWords,
+  });
+}
+
 /** `matchingLine` is computed on render, because computing it for every row costs more than the search. */
 function toLazyRow(query: SearchQuery, match: Match): SearchRow {
+  if (match.tier !== 'longText') {
+    return toSearchRow(query, match);
+  }
+  let matchingLine: string | null | undefined;
   return Object.defineProperty(
     toSearchRow(query, { ...match, tier: 'fields' }),
     'matchingLine',
-    {
-      get: () => toSearchRow(query, match).matchingLine,
-    },
+    { get: () => (matchingLine ??= toSearchRow(query, match).matchingLine) },
   );
 }
 
@@ -90,16 +108,13 @@ function compareTimestamps(a: string, b: string): number {
 export function searchDevice(
   view: SearchableCache,
   { criteria, query }: Search,
-  among = listHeldRecords(view),
+  records = listCachedRecords(view),
 ): SearchRow[] {
-  return among
-    .filter(filterBy(view, criteria))
+  return records
+    .filter(createRecordFilter(view, criteria))
     .flatMap((record): Match | [] => {
       const resume = findCachedResume(view, record);
-      const tier = matchTier(query, {
-        ...tokenized(record),
-        packedLongText: resume?.packedWords,
-      });
+      const tier = findTier(query, record, resume);
       return tier
         ? {
             record,
@@ -125,7 +140,7 @@ export function withOwnChanges(
   changedIds: ReadonlySet<string>,
 ): SearchRow[] {
   const listedIds = new Set(rows.map(row => row.id));
-  const unlisted = listHeldRecords(view).filter(
+  const unlisted = listCachedRecords(view).filter(
     ({ id }) => changedIds.has(id) && !listedIds.has(id),
   );
   const refreshed = rows.flatMap(row => {

@@ -9,7 +9,13 @@ import {
   selectRecords,
   selectWaitingIds,
 } from '../../redux/selectors';
-import { searchDevice, withOwnChanges, type Search } from './searchDevice';
+import type { RootState } from '../../redux/store';
+import {
+  searchDevice,
+  withOwnChanges,
+  type Search,
+  type SearchableCache,
+} from './searchDevice';
 
 export type Results = {
   criteria: Search['criteria'];
@@ -23,12 +29,20 @@ export type Results = {
 
 const PAGE_SIZE = 30;
 
+function selectSearchableCache(state: RootState): SearchableCache {
+  const { candidate, contact, client, job, application, resumes } =
+    selectRecords(state);
+  return { candidate, contact, client, job, application, resumes };
+}
+
 /** Returns the ids changed locally since `response`, so that a row does not flicker between syncing and the next response. */
 function useIdsChangedSince(response: unknown): ReadonlySet<string> {
-  // Applications are not searchable, so a move must not render the results.
+  // Applications and threads are not searchable, so changing one must not render the results.
   const pendingIds = useAppSelector(
     state =>
-      [...selectWaitingIds(state)].filter(id => !state.cache.application[id]),
+      [...selectWaitingIds(state)].filter(
+        id => !state.cache.application[id] && !state.cache.thread[id],
+      ),
     shallowEqual,
   );
   const [tracked, setTracked] = useState(() => ({
@@ -54,7 +68,7 @@ export function useResults(search: Search): Results {
     { live: true, keepPrevious: true },
   );
   const offline = !useAppSelector(selectOnline) || read.status === 'offline';
-  const view = useVisibleSelector(selectRecords);
+  const view = useVisibleSelector(selectSearchableCache, shallowEqual);
   const changedIds = useIdsChangedSince(read.data);
 
   // On a slow network, the first response can take up to the 15 s timeout.

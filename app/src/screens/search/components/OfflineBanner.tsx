@@ -5,14 +5,14 @@ import { Banner } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { selectRecords } from '../../../redux/selectors';
 import { spacing } from '../../../theme';
-import { listHeldRecords } from '../../../hooks/search/searchDevice';
+import { listCachedRecords } from '../../../hooks/search/searchDevice';
 
 type Props = { onRetry: () => void };
 
 export const OfflineBanner = memo(({ onRetry }: Props): ReactElement => {
   const { t } = useTranslation();
   const count = useAppSelector(
-    state => listHeldRecords(selectRecords(state)).length,
+    state => listCachedRecords(selectRecords(state)).length,
   );
   return (
     <Banner
