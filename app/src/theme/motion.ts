@@ -6,6 +6,7 @@ export const motion = {
   exitMs: 160,
   settleMs: 250,
   pulseMs: 800,
+  pulseOpacity: 0.45,
   easeOut: Easing.out(Easing.cubic),
   useNativeDriver: Platform.OS !== 'web',
 } as const;

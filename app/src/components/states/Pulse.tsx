@@ -26,7 +26,7 @@ export const Pulse = ({ style, ...rest }: ViewProps): ReactElement => {
 
   const opacity = phase.interpolate({
     inputRange: [0, 0.5, 1],
-    outputRange: [1, 0.45, 1],
+    outputRange: [1, motion.pulseOpacity, 1],
   });
   return <Animated.View style={[style, { opacity }]} {...rest} />;
 };
