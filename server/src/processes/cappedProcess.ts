@@ -20,7 +20,8 @@ export function startCappedProcess<Request extends object, Answer>(
   const child = fork(script, [String(caps.memoryBytes)], {
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
-    execArgv: [],
+    // A smaller young generation and fewer compiler threads save about 35 MB a process.
+    execArgv: ['--max-semi-space-size=4', '--v8-pool-size=1'],
     // It opens strangers' files, so it gets none of the server's secrets.
     env: {},
   });

@@ -1,11 +1,16 @@
+import { fileURLToPath } from 'node:url';
 import { strToU8, zipSync } from 'fflate';
 import { expect, onTestFinished, test } from 'vitest';
 import { workerPath } from '../builtFiles';
 import { limits } from '../resumes/limits';
 import { createProcessPool } from './processPool';
 
-function startPool(caps, worker = 'resumeText') {
-  const pool = createProcessPool(workerPath(worker), {
+const blockingScript = fileURLToPath(
+  new URL('./blockingWorker.fixture.mjs', import.meta.url),
+);
+
+function startPool(caps, script = workerPath('resumeText')) {
+  const pool = createProcessPool(script, {
     ...limits.text,
     processes: 1,
     ...caps,
@@ -38,13 +43,19 @@ test('a file that takes too long is given up', async () => {
 });
 
 test('a worker that cannot start is an error, and not the fault of the file', async () => {
-  await expect(startPool({}, 'missing').run(request(1))).rejects.toThrow(
-    'is not running',
-  );
+  await expect(
+    startPool({}, workerPath('missing')).run(request(1)),
+  ).rejects.toThrow('is not running');
 });
 
 test('a process that is still warming up takes the next file', async () => {
   const pool = startPool({});
   pool.warm();
   expect((await pool.run(request(1))).reading.text).toBe('Ann Lee');
+});
+
+test('a request queued behind a long one runs in a second process', async () => {
+  const pool = startPool({ processes: 2, timeoutMs: 600_000 }, blockingScript);
+  pool.run({ blocks: true }).catch(() => {});
+  expect(await pool.run({ blocks: false })).toBe('done');
 });

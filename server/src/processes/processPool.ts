@@ -6,29 +6,38 @@ import {
 
 type PoolCaps = ProcessCaps & { processes: number; idleMs: number };
 
-type ProcessPool<Request, Answer> = {
-  /** Answers null when the request crashed its process or hit a cap. */
-  run(request: Request): Promise<Answer | null>;
-  /** Starts the process that the next request will use. */
+type ProcessPool<Request, Response> = {
+  /** Resolves to null if the request crashed its process or exceeded a limit. */
+  run(request: Request): Promise<Response | null>;
+  /** Starts the first process ahead of a request. */
   warm(): void;
   close(): Promise<void>;
 };
 
+// A process costs about 100 MB, so those after the first exist only during a sustained backlog.
+const scaleUpDelayMs = 1_000;
+const scaleDownDelayMs = 3_000;
+
 /** Runs requests in order of arrival, in processes that start on demand and stop when idle. */
-export function createProcessPool<Request extends object, Answer>(
+export function createProcessPool<Request extends object, Response>(
   script: string,
   caps: PoolCaps,
-): ProcessPool<Request, Answer> {
+): ProcessPool<Request, Response> {
   type Slot = {
-    child?: CappedProcess<Request, Answer>;
+    isPrimary: boolean;
+    isBusy: boolean;
+    child?: CappedProcess<Request, Response>;
     idleTimer?: NodeJS.Timeout;
   };
-  const slots = Array.from({ length: caps.processes }, (): Slot => ({}));
-  const free = [...slots];
-  const waiting: ((slot: Slot) => void)[] = [];
+  const slots = Array.from({ length: caps.processes }, (_, index): Slot => ({
+    isPrimary: index === 0,
+    isBusy: false,
+  }));
+  const queue: ((slot: Slot) => void)[] = [];
+  let scaleUpTimer: NodeJS.Timeout | undefined;
   let closed = false;
 
-  function start(slot: Slot): CappedProcess<Request, Answer> {
+  function ensureProcess(slot: Slot): CappedProcess<Request, Response> {
     clearTimeout(slot.idleTimer);
     if (!slot.child?.isAlive()) {
       slot.child = startCappedProcess(script, caps);
@@ -36,38 +45,54 @@ export function createProcessPool<Request extends object, Answer>(
     return slot.child;
   }
 
-  function release(slot: Slot): void {
-    const next = waiting.shift();
-    if (next) {
-      next(slot);
-      return;
-    }
+  function startIdleTimer(slot: Slot): void {
     slot.idleTimer = setTimeout(
       () => void slot.child?.stop(),
-      caps.idleMs,
+      slot.isPrimary ? caps.idleMs : scaleDownDelayMs,
     ).unref();
-    free.push(slot);
+  }
+
+  function dispatchQueue({ scaleUp = false } = {}): void {
+    for (const slot of slots) {
+      const isUsable = slot.isPrimary || slot.child?.isAlive() || scaleUp;
+      if (isUsable && !slot.isBusy && queue.length > 0) {
+        slot.isBusy = true;
+        queue.shift()?.(slot);
+      }
+    }
+    if (queue.length === 0 || scaleUp) {
+      clearTimeout(scaleUpTimer);
+      scaleUpTimer = undefined;
+    } else {
+      scaleUpTimer ??= setTimeout(
+        () => dispatchQueue({ scaleUp: true }),
+        scaleUpDelayMs,
+      );
+    }
   }
 
   return {
     async run(request) {
-      const slot =
-        free.pop() ??
-        (await new Promise<Slot>(resolve => waiting.push(resolve)));
+      const slot = await new Promise<Slot>(resolve => {
+        queue.push(resolve);
+        dispatchQueue();
+      });
       try {
         if (closed) {
           throw new Error('The process pool is closed.');
         }
-        return await start(slot).ask(request);
+        return await ensureProcess(slot).ask(request);
       } finally {
-        release(slot);
+        slot.isBusy = false;
+        startIdleTimer(slot);
+        dispatchQueue();
       }
     },
     warm() {
-      const slot = closed ? undefined : free.pop();
-      if (slot) {
-        start(slot);
-        release(slot);
+      const [primary] = slots;
+      if (primary && !primary.isBusy && !closed) {
+        ensureProcess(primary);
+        startIdleTimer(primary);
       }
     },
     async close() {

@@ -1,12 +1,13 @@
 import { createRequire } from 'node:module';
-import MailComposer from 'nodemailer/lib/mail-composer';
-
-// The package is CommonJS with `exports.default`, which an ES import does not unwrap in Node.
-const { default: MsgReader }: typeof import('@kenjiuno/msgreader') =
-  createRequire(import.meta.url)('@kenjiuno/msgreader');
 
 /** Converts an Outlook .msg file to a MIME message. Rejects if `bytes` is not a .msg file. */
 export async function convertMsgToMime(bytes: Uint8Array): Promise<Buffer> {
+  // Such files are rare, so both libraries load on demand.
+  const { default: MailComposer } =
+    await import('nodemailer/lib/mail-composer');
+  // The package is CommonJS with `exports.default`, which an ES import does not unwrap in Node.
+  const { default: MsgReader }: typeof import('@kenjiuno/msgreader') =
+    createRequire(import.meta.url)('@kenjiuno/msgreader');
   const reader = new MsgReader(new Uint8Array(bytes).buffer);
   reader.parserConfig = { ansiEncoding: 'windows-1252' };
   const message = reader.getFileData();

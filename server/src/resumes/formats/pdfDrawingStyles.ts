@@ -6,6 +6,7 @@ import {
   scratchDouble,
   scratchFloat,
   scratchText,
+  textFunctions,
 } from './pdfium';
 
 /** How one piece of text is drawn. */
@@ -44,12 +45,14 @@ export function readDrawingStyle(
   object: number,
   face: Face,
 ): DrawingStyle | null {
-  pdfium.FPDFText_GetMatrix(textPage, index, scratch);
+  textFunctions.FPDFText_GetMatrix(textPage, index, scratch);
   const turns = Math.atan2(scratchFloat(1), scratchFloat(0)) / (Math.PI / 2);
   const scale = Math.hypot(scratchFloat(2), scratchFloat(3));
   const size =
     Math.round(
-      Math.abs(pdfium.FPDFText_GetFontSize(textPage, index)) * scale * 10,
+      Math.abs(textFunctions.FPDFText_GetFontSize(textPage, index)) *
+        scale *
+        10,
     ) / 10;
   if (
     !(size >= smallestLegibleSize) ||
@@ -58,9 +61,9 @@ export function readDrawingStyle(
     return null;
   }
   const quarterTurns = (Math.round(turns) + 4) % 4;
-  pdfium.FPDFText_GetCharOrigin(textPage, index, scratch, scratch + 8);
+  textFunctions.FPDFText_GetCharOrigin(textPage, index, scratch, scratch + 8);
   const [x, y] = [scratchDouble(0), scratchDouble(1)];
-  const mode = pdfium.FPDFTextObj_GetTextRenderMode(object);
+  const mode = textFunctions.FPDFTextObj_GetTextRenderMode(object);
   return {
     size,
     bold: face.bold || mode === renderMode.fillAndStroke,

@@ -1,5 +1,5 @@
 import { icon } from '../layout/buildLine';
-import { pdfium, scratch, scratchFloat } from './pdfium';
+import { pdfium, scratch, scratchFloat, textFunctions } from './pdfium';
 import {
   readFace,
   readDrawingStyle,
@@ -46,7 +46,7 @@ function readExtent(
   index: number,
   quarterTurns: number,
 ): [number, number] {
-  pdfium.FPDFText_GetLooseCharBox(textPage, index, scratch);
+  textFunctions.FPDFText_GetLooseCharBox(textPage, index, scratch);
   const sideways = quarterTurns % 2 === 1;
   const low = scratchFloat(sideways ? 3 : 0);
   const high = scratchFloat(sideways ? 1 : 2);
@@ -74,7 +74,7 @@ export function readGlyphs(textPage: number, maxCharacters: number): Glyph[] {
   const count = Math.min(pdfium.FPDFText_CountChars(textPage), maxCharacters);
   const faces = new Map<number, Face>();
   const glyphs: Glyph[] = [];
-  let penObject = 0;
+  let previousObject = 0;
   let drawingStyle: DrawingStyle | null = null;
   let spacesBefore = 0;
   let guessedSpace = false;
@@ -82,25 +82,26 @@ export function readGlyphs(textPage: number, maxCharacters: number): Glyph[] {
   let code = 0;
   for (let index = 0; index < count; index++) {
     const previousCode = code;
-    code = pdfium.FPDFText_GetUnicode(textPage, index);
+    code = textFunctions.FPDFText_GetUnicode(textPage, index);
     if (isSameGlyph(previousCode, code)) {
       continue;
     }
     const spelling = spellings.get(code);
     if ((code <= 0x20 && !spelling) || code === 0xa0 || code > 0x10ffff) {
       if ([0x9, 0x20, 0xa0].includes(code)) {
-        guessedSpace = pdfium.FPDFText_IsGenerated(textPage, index) === 1;
+        guessedSpace =
+          textFunctions.FPDFText_IsGenerated(textPage, index) === 1;
         spacesBefore += Number(!guessedSpace);
       }
       continue;
     }
-    const object = pdfium.FPDFText_GetTextObject(textPage, index);
-    if (object !== penObject) {
-      const font = pdfium.FPDFTextObj_GetFont(object);
+    const object = textFunctions.FPDFText_GetTextObject(textPage, index);
+    if (object !== previousObject) {
+      const font = textFunctions.FPDFTextObj_GetFont(object);
       const face = faces.get(font) ?? readFace(font);
       faces.set(font, face);
       drawingStyle = readDrawingStyle(textPage, index, object, face);
-      penObject = object;
+      previousObject = object;
     }
     if (drawingStyle) {
       const [left, right] = readExtent(

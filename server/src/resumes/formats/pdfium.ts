@@ -22,6 +22,22 @@ pdfium.PDFiumExt_Init();
 
 export const runtime: Runtime = pdfium.pdfium;
 
+type TextFunctions = Pick<
+  WrappedPdfiumModule,
+  | 'FPDFText_GetCharOrigin'
+  | 'FPDFText_GetFontSize'
+  | 'FPDFText_GetLooseCharBox'
+  | 'FPDFText_GetMatrix'
+  | 'FPDFText_GetTextObject'
+  | 'FPDFText_GetUnicode'
+  | 'FPDFText_IsGenerated'
+  | 'FPDFTextObj_GetFont'
+  | 'FPDFTextObj_GetTextRenderMode'
+>;
+
+/** The functions called for each character. They take only numbers, so they need no `cwrap`, which costs more than they do. */
+export const textFunctions = runtime.wasmExports as unknown as TextFunctions;
+
 /** Where PDFium writes its answers. Each is read before the next call. */
 export const scratchBytes = 2048;
 export const scratch = runtime.wasmExports.malloc(scratchBytes);

@@ -1,4 +1,5 @@
-import { keyOf, phraseSet, wordSet } from '../text';
+import { phraseSet, wordSet } from '../text';
+import namesByCountry from './countryNames.json';
 import townsByCountry from './towns.json';
 
 const regionsByCountry = {
@@ -62,34 +63,15 @@ function indexByPlace(
   const index = new Map<string, string[]>();
   for (const [table, split] of tables) {
     for (const [country, list] of Object.entries(table)) {
+      // Most places are in one country, and share this array.
+      const onlyCountry = [country];
       for (const place of split(list)) {
-        index.set(place, [...(index.get(place) ?? []), country]);
+        index.set(place, index.get(place)?.concat(country) ?? onlyCountry);
       }
     }
   }
   return index;
 }
-
-const countryNamers = [
-  'en',
-  'de',
-  'fr',
-  'es',
-  'pt',
-  'it',
-  'nl',
-  'pl',
-  'tr',
-  'ro',
-  'sv',
-  'da',
-].map(language => new Intl.DisplayNames(language, { type: 'region' }));
-const namesByCountry = Object.fromEntries(
-  Object.keys(townsByCountry).map(country => [
-    country,
-    countryNamers.map(namer => keyOf(namer.of(country) ?? '')).join(),
-  ]),
-);
 
 /** Each maps a place to the countries that have one so named. Countries count as regions. */
 export const towns = indexByPlace(
@@ -98,7 +80,7 @@ export const towns = indexByPlace(
 );
 export const regions = indexByPlace(
   [regionsByCountry, phraseSet],
-  [namesByCountry, phraseSet],
+  [namesByCountry, list => list.split(',')],
 );
 export const regionCodes = indexByPlace([
   codesByCountry,
