@@ -6,8 +6,17 @@ import { build } from 'esbuild';
 const root = fileURLToPath(new URL('..', import.meta.url));
 const sourceDir = join(root, 'server/src');
 
-// Each of these has hundreds of small modules, which are slow to load unbundled.
-const bundledPackages = ['date-fns', 'kysely', 'libphonenumber-js'];
+// Each of these has many small ES modules, which are slow to load unbundled.
+const bundledPackages = [
+  '@date-fns/tz',
+  'date-fns',
+  'html-to-text',
+  'kysely',
+  'libphonenumber-js',
+  'postal-mime',
+  'uuid',
+  'zod',
+];
 
 /** Bundles the command and each `*.worker.ts`, since threads cannot load TypeScript. */
 export default async function buildServer() {

@@ -3,7 +3,6 @@ import type { Backend } from './backend';
 import { systemClock, type Clock } from './clock';
 import { prepareDataDir } from './dataDir';
 import { openDatabase, type Database } from './db/database';
-import { relaySignals } from './db/postgres/relay';
 import { createMailboxWatchers } from './features/mailbox/watchers';
 import { tasks } from './features/tasks';
 import { openCheckedFileStore } from './files/checkFileStore';
@@ -69,7 +68,8 @@ export async function startServer(
     })
     .catch(createListenErrorHandler('http'));
   const runner = startTaskRunner(backend, tasks);
-  const relaying = relaySignals(database);
+  const relay = database.url ? await import('./db/postgres/relay') : undefined;
+  const relaying = relay?.relaySignals(database);
   await backend.mailboxes.start();
 
   return {

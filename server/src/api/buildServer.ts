@@ -1,15 +1,15 @@
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { errorCodes, type FastifyInstance } from 'fastify';
-import type { z } from 'zod';
 import type { Backend } from '../backend';
-import { notFound, parseOrRefuse } from '../errors';
+import { notFound } from '../errors';
 import { browserApp } from '../http/browserApp';
 import { sendError } from '../http/errorResponses';
 import { registerRequestGuard } from './requestGuard';
 import { limits, megabyte } from '../http/limits';
 import { serveOpenApi } from './openApi';
 import { registerRoutes } from './registerRoutes';
+import { schemaController } from './schemaController';
 
 /** Many HTTP clients announce a content type and then send nothing. */
 function acceptEmptyBodies(app: FastifyInstance): void {
@@ -26,13 +26,6 @@ function acceptEmptyBodies(app: FastifyInstance): void {
   );
 }
 
-/** In `?q=java&type=`, the type is not given. */
-function withoutBlanks(query: object): object {
-  return Object.fromEntries(
-    Object.entries(query).filter(([, value]) => value !== ''),
-  );
-}
-
 export async function buildServer(
   backend: Backend,
   extend?: (app: FastifyInstance) => Promise<void>,
@@ -43,18 +36,8 @@ export async function buildServer(
     requestTimeout: limits.arrivalMs,
     trustProxy: backend.settings.trustedProxies,
     frameworkErrors: sendError,
+    schemaController,
   });
-  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => input => ({
-    value: parseOrRefuse(
-      schema,
-      httpPart === 'querystring' ? withoutBlanks(input) : (input ?? {}),
-    ),
-  }));
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      answer =>
-        JSON.stringify(schema.parse(answer)),
-  );
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw notFound('There is nothing at this address.');

@@ -1,7 +1,6 @@
 import { routes, type Route } from '@deskhand/core';
 import swagger from '@fastify/swagger';
 import type { FastifyInstance, FastifySchema } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { version } from '../../../package.json';
 import { writeHeadersSchema } from './context';
@@ -44,6 +43,8 @@ function describe(
 }
 
 export async function serveOpenApi(app: FastifyInstance): Promise<void> {
+  // Imported by the first request, which keeps it out of the server's start-up.
+  let zodProvider: typeof import('fastify-type-provider-zod');
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -57,8 +58,11 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
       const schema = name
         ? describe(name, routes[name], document.schema)
         : { hide: true };
-      return jsonSchemaTransform({ ...document, schema });
+      return zodProvider.jsonSchemaTransform({ ...document, schema });
     },
   });
-  app.get('/openapi.json', async () => app.swagger());
+  app.get('/openapi.json', async () => {
+    zodProvider = await import('fastify-type-provider-zod');
+    return app.swagger();
+  });
 }

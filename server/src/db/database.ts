@@ -4,9 +4,6 @@ import { join } from 'node:path';
 import { Kysely, type Dialect } from 'kysely';
 import { SetupError } from '../settings';
 import type { Engine } from './engine';
-import { checkPostgres } from './postgres/check';
-import { postgresDialect } from './postgres/dialect';
-import { postgres } from './postgres/engine';
 import { sqliteDialect } from './sqlite/dialect';
 import { sqlite } from './sqlite/engine';
 import type { Schema } from './tables';
@@ -70,6 +67,10 @@ export async function connectDatabase({
   if (!url) {
     return connectSqlite(getSqlitePath(dataDir));
   }
+  // Imported on demand, so that a server on SQLite never loads pg.
+  const { checkPostgres } = await import('./postgres/check');
+  const { postgresDialect } = await import('./postgres/dialect');
+  const { postgres } = await import('./postgres/engine');
   await checkPostgres(url);
   return { ...createDatabase(postgres, postgresDialect(url)), url };
 }

@@ -1,5 +1,4 @@
 import { isUtf8 } from 'node:buffer';
-import { fileTypeFromBuffer } from 'file-type';
 
 export const resumeMimes = {
   pdf: 'application/pdf',
@@ -8,6 +7,7 @@ export const resumeMimes = {
 };
 
 export async function detectMime(bytes: Uint8Array): Promise<string> {
+  const { fileTypeFromBuffer } = await import('file-type');
   // A damaged archive makes the detector throw.
   const known = await fileTypeFromBuffer(bytes).catch(() => undefined);
   return (
