@@ -29,12 +29,14 @@ async function readImportGraph(directory: string): Promise<ImportGraph> {
   );
 }
 
-/** Maps each direct subdirectory of `directory` to the other subdirectories that it imports. */
+/** Maps each direct subdirectory of `directory` to the others that it imports. Each of `nestedPaths` counts as a separate one. */
 function groupBySubdirectory(
   graph: ImportGraph,
   directory: string,
+  nestedPaths: string[] = [],
 ): ImportGraph {
-  const pattern = new RegExp(`^${directory}/([^/]+)/`);
+  const alternatives = [...nestedPaths, '[^/]+'].join('|');
+  const pattern = new RegExp(`^${directory}/(${alternatives})/`);
   const getSubdirectory = (file: string) => pattern.exec(file)?.[1];
   const groupedGraph: ImportGraph = {};
   for (const [file, importedFiles] of Object.entries(graph)) {
@@ -95,3 +97,12 @@ test.each(['app/src/screens'])(
     expect(findCycles(groupBySubdirectory(graph, directory))).toEqual([]);
   },
 );
+
+test('the layers of app/src have no import cycle', async () => {
+  const layerGraph = groupBySubdirectory(
+    await readImportGraph('app/src'),
+    'app/src',
+    ['components/connected', 'navigation/navigators'],
+  );
+  expect(findCycles(layerGraph)).toEqual([]);
+});

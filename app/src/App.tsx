@@ -9,7 +9,7 @@ import { CrashBoundary } from './components/states/CrashBoundary';
 import { SessionProvider } from './context/SessionContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { ToastProvider } from './context/ToastContext';
-import { Root } from './navigation/Root';
+import { Root } from './navigation/navigators/Root';
 
 const App = (): ReactElement => (
   <GestureRoot>

@@ -2,7 +2,7 @@ import {
   setImmediate as nextTurn,
   setTimeout as pause,
 } from 'node:timers/promises';
-import type { DeviceStorage } from '../../app/src/services/device/deviceStorage';
+import type { DeviceStorage } from '../../app/src/redux/sliceStorage';
 
 /** A device's storage, whose reads or writes can be made to fail. */
 export class MemoryStorage implements DeviceStorage {

@@ -1,8 +1,7 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { memo, type ComponentProps, type ReactElement } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
-import type { ColorToken } from '../theme';
+import { useTheme, type ColorToken } from '../theme';
 
 /** Write names out in full: the browser build keeps only the icons it finds as string literals. */
 export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];

@@ -15,7 +15,6 @@ import {
   CurrentTheme,
   themes,
   type Appearance,
-  type Theme,
 } from '../theme/themes';
 
 type AppearanceSetting = {
@@ -70,8 +69,6 @@ export const ThemeProvider = ({
     </AppearanceContext>
   );
 };
-
-export const useTheme = (): Theme => useContext(CurrentTheme);
 
 /** The remembered choice between System, Light and Dark. */
 export function useAppearance(): AppearanceSetting {

@@ -1,8 +1,8 @@
 import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
 import { scenes } from '../../../dev/scenes/catalogue';
-import { linking } from './linking';
-import { screens } from './screens';
-import { tabNames } from './tabs';
+import { linking } from './navigators/linking';
+import { screens } from './navigators/screens';
+import { tabNames } from './navigators/tabs';
 
 const scenePaths = scenes.map(scene => scene.path);
 

@@ -1,6 +1,11 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { shallowEqual } from 'react-redux';
-import type { DeviceStorage } from '../services/device/deviceStorage';
 import { mergeShards, splitShards } from './fieldShards';
+
+export type DeviceStorage = Pick<
+  AsyncStorage,
+  'getItem' | 'setItem' | 'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'
+>;
 
 type State = Record<string, unknown>;
 

@@ -5,18 +5,15 @@ import {
   persistStore,
   type PersistConfig,
 } from 'redux-persist';
-import type { DeviceStorage } from '../services/device/deviceStorage';
-import { newId } from '../services/newId';
 import { createAccountReducer } from './slice/accountSlice';
 import { cacheSlice, type CacheState } from './slice/cacheSlice';
 import { connectionSlice } from './slice/connectionSlice';
 import {
   outboxSlice,
   resumeOutbox,
-  sourceAssigned,
   type OutboxState,
 } from './slice/outboxSlice';
-import { SliceStorage } from './sliceStorage';
+import { SliceStorage, type DeviceStorage } from './sliceStorage';
 
 export type RootState = {
   account: Membership;
@@ -104,7 +101,6 @@ export async function openStore(
       const started = persistStore(store, null, () => resolve(started));
     },
   );
-  store.dispatch(sourceAssigned(newId()));
   // After rehydration, redux-persist would spend one `throttle` interval on every field before its first write.
   persistor.flush();
 

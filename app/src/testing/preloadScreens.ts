@@ -1,5 +1,5 @@
-import { screens } from '../navigation/screens';
-import { tabs } from '../navigation/tabs';
+import { screens } from '../navigation/navigators/screens';
+import { tabs } from '../navigation/navigators/tabs';
 
 /** Evaluates the module of every lazy screen. */
 export async function preloadScreens(): Promise<void> {

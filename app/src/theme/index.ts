@@ -10,3 +10,4 @@ export { appearances } from './themes';
 export type { Appearance, Theme } from './themes';
 export { fonts, fontScales, typography } from './typography';
 export type { TextVariant } from './typography';
+export { useTheme } from './useTheme';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
 import {
   makeStyles,
   radius,
   shadows,
   sizes,
   spacing,
+  useTheme,
   type ColorToken,
 } from '../../theme';
 import { Icon, type IconName } from '../Icon';

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { useTheme } from '../../theme';
 import { ErrorState } from '../states/ErrorState';
 import { loadCalendar, type CalendarModule } from './loadCalendar';
 import type { MonthCalendarProps } from './MonthCalendar';

@@ -6,7 +6,6 @@ import {
   type Ref,
 } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
 import {
   fonts,
   fontScales,
@@ -14,6 +13,7 @@ import {
   makeStyles,
   sizes,
   typography,
+  useTheme,
 } from '../../theme';
 import { ScrollIntoViewContext } from '../layout/ScrollIntoViewContext';
 import { useAutoFocus } from './useAutoFocus';

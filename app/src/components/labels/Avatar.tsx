@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { inkOf, washOf } from '../../theme';
+import { inkOf, washOf, useTheme } from '../../theme';
 import { Text } from '../Text';
 import { hueOfName, initialsOf } from './monogram';
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { inkOf, type Hue } from '../../theme';
+import { inkOf, useTheme, type Hue } from '../../theme';
 
 type Props = { hue: Hue };
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { inkOf, washOf, type Hue } from '../../theme';
+import { inkOf, washOf, useTheme, type Hue } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 
 type Props = { icon: IconName; hue?: Hue; size?: number; round?: boolean };

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { inkOf, radius, spacing, washOf, type Hue } from '../../theme';
+import {
+  inkOf,
+  radius,
+  spacing,
+  washOf,
+  useTheme,
+  type Hue,
+} from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable, type TouchableProps } from '../Touchable';

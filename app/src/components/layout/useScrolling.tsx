@@ -7,8 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../context/ThemeContext';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useTheme } from '../../theme';
 import { scrollKeyboardProps } from '../platformProps';
 
 export type ScrollingOptions = {

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { inkOf, radius, spacing, washOf, type Hue } from '../../theme';
+import {
+  inkOf,
+  radius,
+  spacing,
+  washOf,
+  useTheme,
+  type Hue,
+} from '../../theme';
 import type { Action } from '../action';
 import { LinkButton } from '../buttons/LinkButton';
 import { useAnnouncement } from '../hooks/useAnnouncement';

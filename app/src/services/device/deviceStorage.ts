@@ -1,12 +1,5 @@
-import {
-  createAsyncStorage,
-  type AsyncStorage,
-} from '@react-native-async-storage/async-storage';
-
-export type DeviceStorage = Pick<
-  AsyncStorage,
-  'getItem' | 'setItem' | 'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'
->;
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { DeviceStorage } from '../../redux/sliceStorage';
 
 /**
  * SQLite on phones, IndexedDB in browsers. In browsers a write resolves once

@@ -1,8 +1,16 @@
 import type { Membership } from '@deskhand/core';
-import { outboxAdopted, resumeOutbox } from '../../redux/slice/outboxSlice';
-import { removeStored, SliceStorage } from '../../redux/sliceStorage';
+import {
+  outboxAdopted,
+  resumeOutbox,
+  sourceAssigned,
+} from '../../redux/slice/outboxSlice';
+import {
+  removeStored,
+  SliceStorage,
+  type DeviceStorage,
+} from '../../redux/sliceStorage';
 import { openStore, type AppStore } from '../../redux/store';
-import type { DeviceStorage } from '../device/deviceStorage';
+import { newId } from '../newId';
 import { storageSlots } from './storageSlots';
 
 /** What to remove from the device on closing. After a lost session, unsent work stays for its author. */
@@ -21,24 +29,30 @@ export async function openAccountStorage(
   membership: Membership,
 ): Promise<AccountStorage> {
   const account = `v1|${serverUrl}|${membership.agency.id}|${membership.member.id}|`;
-  const prefixOf = (slot: string): string => `${account}${slot}|`;
-  const own = await storageSlots.claim(account);
+  const getKeyPrefix = (slot: string): string => `${account}${slot}|`;
+  const ownSlot = await storageSlots.claim(account);
 
   async function listOtherSlots(): Promise<string[]> {
     const slots = (await device.getAllKeys())
       .filter(key => key.startsWith(account))
       .map(key => key.slice(account.length, key.indexOf('|', account.length)));
-    return [...new Set(slots)].filter(slot => slot !== own.name);
+    return [...new Set(slots)].filter(slot => slot !== ownSlot.name);
   }
 
   const store = await listOtherSlots()
     .then(others =>
-      openStore(device, prefixOf(own.name), others.map(prefixOf), membership),
+      openStore(
+        device,
+        getKeyPrefix(ownSlot.name),
+        others.map(getKeyPrefix),
+        membership,
+      ),
     )
     .catch((error: unknown) => {
-      own.release();
+      ownSlot.release();
       throw error;
     });
+  store.dispatch(sourceAssigned(newId()));
 
   async function adopt(prefix: string): Promise<void> {
     const abandoned = await new SliceStorage(device, `${prefix}outbox`).load();
@@ -52,7 +66,7 @@ export async function openAccountStorage(
     async adoptAbandoned() {
       for (const slot of await listOtherSlots()) {
         await storageSlots.whileAbandoned(account, slot, () =>
-          adopt(prefixOf(slot)),
+          adopt(getKeyPrefix(slot)),
         );
       }
     },
@@ -60,7 +74,7 @@ export async function openAccountStorage(
       const isRecords = (key: string): boolean =>
         key.startsWith(account) && !key.includes('|outbox');
       const isOwn = (key: string): boolean =>
-        key.startsWith(prefixOf(own.name));
+        key.startsWith(getKeyPrefix(ownSlot.name));
       try {
         await store.close();
         if (wipe !== 'nothing') {
@@ -70,7 +84,7 @@ export async function openAccountStorage(
           );
         }
       } finally {
-        own.release();
+        ownSlot.release();
       }
     },
   };

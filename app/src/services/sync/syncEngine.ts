@@ -1,7 +1,7 @@
 import type { Membership } from '@deskhand/core';
 import type { Api } from '../../api/createApi';
+import type { DeviceStorage } from '../../redux/sliceStorage';
 import type { AppStore } from '../../redux/store';
-import type { DeviceStorage } from '../device/deviceStorage';
 import { openAccountStorage, type Wipe } from './accountStorage';
 import type { Clock } from './clock';
 import { FeedFollower } from './feedFollower';

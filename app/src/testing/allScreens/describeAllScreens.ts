@@ -9,9 +9,9 @@ import {
   renderApp,
   standIn,
 } from '..';
-import { linking } from '../../navigation/linking';
-import { screens } from '../../navigation/screens';
-import { tabNames } from '../../navigation/tabs';
+import { linking } from '../../navigation/navigators/linking';
+import { screens } from '../../navigation/navigators/screens';
+import { tabNames } from '../../navigation/navigators/tabs';
 import { createFixtures, type Fixtures } from './fixtures';
 import { screenCases } from './screenCases';
 

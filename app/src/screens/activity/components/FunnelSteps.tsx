@@ -4,11 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RowGroup, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
 import { formatNumber, joinDetails } from '../../../format';
 import { useAppSelector } from '../../../hooks';
 import { selectStages } from '../../../redux/selectors';
-import { inkOf, radius, spacing, washOf } from '../../../theme';
+import { inkOf, radius, spacing, washOf, useTheme } from '../../../theme';
 import { stageHue } from '../../../theme/stageHue';
 
 type StepProps = {

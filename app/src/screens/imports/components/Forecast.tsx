@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Columns, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
 import { formatNumber } from '../../../format';
-import { inkOf, radius, spacing, washOf } from '../../../theme';
+import { inkOf, radius, spacing, washOf, useTheme } from '../../../theme';
 
 type Props = { forecast: SheetPreview['forecast']; outdated: boolean };
 

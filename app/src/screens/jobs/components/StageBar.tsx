@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Span, Text } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
 import { formatNumber } from '../../../format';
 import { useAppSelector } from '../../../hooks';
 import { selectStages } from '../../../redux/selectors';
-import { inkOf, makeStyles, radius, spacing } from '../../../theme';
+import { inkOf, makeStyles, radius, spacing, useTheme } from '../../../theme';
 import { stageHue } from '../../../theme/stageHue';
 
 type Props = { job: Job };

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
 import { daysSince, formatDay, joinDetails } from '../../../format';
 import { useMemberName, useQueue } from '../../../hooks';
-import { inkOf, radius, spacing, washOf } from '../../../theme';
+import { inkOf, radius, spacing, washOf, useTheme } from '../../../theme';
 
 const hues = { done: 'good', overdue: 'amber', open: 'slate' } as const;
 

@@ -3,7 +3,6 @@ import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { chosenProps, Text, Touchable } from '../../../components';
-import { useTheme } from '../../../context/ThemeContext';
 import {
   fontScales,
   inkOf,
@@ -12,6 +11,7 @@ import {
   spacing,
   useFontScale,
   washOf,
+  useTheme,
   type Hue,
 } from '../../../theme';
 import type { LaneOfCards } from '../lanes';

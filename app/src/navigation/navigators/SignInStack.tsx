@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import CodeScreen from '../screens/auth/CodeScreen';
-import EmailEntryScreen from '../screens/auth/EmailEntryScreen';
-import type { AuthParams } from './types';
+import CodeScreen from '../../screens/auth/CodeScreen';
+import EmailEntryScreen from '../../screens/auth/EmailEntryScreen';
+import type { AuthParams } from '../types';
 
 const Stack = createNativeStackNavigator<AuthParams>();
 

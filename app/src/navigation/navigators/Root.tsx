@@ -5,10 +5,10 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
-import { SyncEngineProvider } from '../context/SyncEngineContext';
-import { useSession } from '../context/SessionContext';
-import { useTheme } from '../context/ThemeContext';
-import SetUpScreen from '../screens/auth/SetUpScreen';
+import { SyncEngineProvider } from '../../context/SyncEngineContext';
+import { useSession } from '../../context/SessionContext';
+import { useTheme } from '../../theme';
+import SetUpScreen from '../../screens/auth/SetUpScreen';
 import { HomeTabs } from './HomeTabs';
 import { linking } from './linking';
 import { SignInStack } from './SignInStack';

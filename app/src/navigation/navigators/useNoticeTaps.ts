@@ -1,6 +1,6 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { notifier } from '../services/notifications/notifier';
+import { notifier } from '../../services/notifications/notifier';
 
 export function useNoticeTaps(): void {
   const linkTo = useLinkTo();

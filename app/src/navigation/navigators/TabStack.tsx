@@ -6,14 +6,14 @@ import {
   Screen,
   useReduceMotion,
   useWideWindow,
-} from '../components';
-import { useAppSelector } from '../hooks';
-import { selectIsManager } from '../redux/selectors';
-import type { LazyScreen } from './createLazyScreen';
+} from '../../components';
+import { useAppSelector } from '../../hooks';
+import { selectIsManager } from '../../redux/selectors';
+import type { LazyScreen } from '../createLazyScreen';
 import { ListBesideDetail } from './ListBesideDetail';
 import { screens } from './screens';
 import { tabs } from './tabs';
-import type { TabName } from './types';
+import type { TabName } from '../types';
 
 type Props = { route: { name: TabName } };
 

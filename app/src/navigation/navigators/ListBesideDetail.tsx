@@ -13,9 +13,9 @@ import {
   type ReactNode,
 } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { makeStyles, sizes } from '../theme';
-import { ListPane } from './useRoomBesideList';
-import { IdBesideList, OpenBesideList } from './useScreens';
+import { makeStyles, sizes } from '../../theme';
+import { ListPane } from '../useRoomBesideList';
+import { IdBesideList, OpenBesideList } from '../useScreens';
 
 type Props = {
   /** Absent on a phone. The stack keeps its place in the tree either way, so resizing loses no draft. */

@@ -3,17 +3,17 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useWideWindow } from '../components';
-import { useAppSelector } from '../hooks';
-import { selectIsManager } from '../redux/selectors';
-import { MoveNotices } from '../screens/pipeline/MoveNotices';
-import { useFailedMailToasts } from '../screens/mail/useFailedMailToasts';
-import { useRefusalToasts } from '../screens/sync/useRefusalToasts';
-import { PausedNotice } from '../screens/triggers/PausedNotice';
+import { useWideWindow } from '../../components';
+import { useAppSelector } from '../../hooks';
+import { selectIsManager } from '../../redux/selectors';
+import { MoveNotices } from '../../screens/pipeline/MoveNotices';
+import { useFailedMailToasts } from '../../screens/mail/useFailedMailToasts';
+import { useRefusalToasts } from '../../screens/sync/useRefusalToasts';
+import { PausedNotice } from '../../screens/triggers/PausedNotice';
 import { HomeDock } from './HomeDock';
 import { tabNames, tabs } from './tabs';
 import { TabStack } from './TabStack';
-import type { TabName } from './types';
+import type { TabName } from '../types';
 import { useNoticeTaps } from './useNoticeTaps';
 
 const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();

@@ -2,13 +2,13 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, TabDock, useWideWindow } from '../components';
-import { useAppSelector } from '../hooks';
-import { selectAttentionCount, selectMe } from '../redux/selectors';
-import { useUnreadCount } from '../screens/inbox/useUnreadCount';
-import { useMentionCount } from '../screens/notes/useMentionCount';
+import { Avatar, TabDock, useWideWindow } from '../../components';
+import { useAppSelector } from '../../hooks';
+import { selectAttentionCount, selectMe } from '../../redux/selectors';
+import { useUnreadCount } from '../../screens/inbox/useUnreadCount';
+import { useMentionCount } from '../../screens/notes/useMentionCount';
 import { tabs } from './tabs';
-import type { TabName } from './types';
+import type { TabName } from '../types';
 
 export const HomeDock = ({
   state,

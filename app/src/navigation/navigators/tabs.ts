@@ -1,8 +1,8 @@
 import type { ComponentType } from 'react';
-import type { IconName } from '../components';
-import SearchScreen from '../screens/search/SearchScreen';
-import { createLazyScreen, type LazyScreen } from './createLazyScreen';
-import type { TabName } from './types';
+import type { IconName } from '../../components';
+import SearchScreen from '../../screens/search/SearchScreen';
+import { createLazyScreen, type LazyScreen } from '../createLazyScreen';
+import type { TabName } from '../types';
 
 type Tab = {
   FirstScreen: ComponentType | LazyScreen<object>;
@@ -17,18 +17,22 @@ export const tabs: Record<TabName, Tab> = {
   // The app starts on Search, so it is not lazy.
   Search: { FirstScreen: SearchScreen, icon: 'magnify', activeIcon: 'magnify' },
   Jobs: {
-    FirstScreen: createLazyScreen(() => import('../screens/jobs/JobsScreen')),
+    FirstScreen: createLazyScreen(
+      () => import('../../screens/jobs/JobsScreen'),
+    ),
     icon: 'briefcase-outline',
     activeIcon: 'briefcase',
   },
   Inbox: {
-    FirstScreen: createLazyScreen(() => import('../screens/inbox/InboxScreen')),
+    FirstScreen: createLazyScreen(
+      () => import('../../screens/inbox/InboxScreen'),
+    ),
     icon: 'email-outline',
     activeIcon: 'email',
   },
   Activity: {
     FirstScreen: createLazyScreen(
-      () => import('../screens/activity/ActivityScreen'),
+      () => import('../../screens/activity/ActivityScreen'),
     ),
     icon: 'chart-box-outline',
     activeIcon: 'chart-box',
@@ -36,7 +40,9 @@ export const tabs: Record<TabName, Tab> = {
     managersOnly: true,
   },
   More: {
-    FirstScreen: createLazyScreen(() => import('../screens/more/MoreScreen')),
+    FirstScreen: createLazyScreen(
+      () => import('../../screens/more/MoreScreen'),
+    ),
     icon: 'dots-horizontal-circle-outline',
     activeIcon: 'dots-horizontal-circle',
   },
