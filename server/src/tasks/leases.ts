@@ -8,22 +8,40 @@ type TaskRow = Rows['tasks'];
 
 export const leaseMs = 30_000;
 
-const listDueTaskIds = prepared(
-  (db, { kind, now }: { kind: string; now: string }) =>
-    db
-      .selectFrom('tasks')
-      .select('id')
-      .where('kind', '=', kind)
-      .where('runAt', '<=', now)
-      .limit(1),
+/** Matching on `attempts` means that only the holder of the latest lease changes the row. */
+function getLeaseKey({ agencyId, id, attempts }: TaskRow): Partial<TaskRow> {
+  return { agencyId, id, attempts };
+}
+
+const deleteLeasedRow = prepared((db, task: TaskRow) =>
+  db.deleteFrom('tasks').where(eb => eb.and(getLeaseKey(task))),
 );
 
-/** Matching on `attempts` means that only the holder of the latest lease changes the row. */
-const heldAs = ({ agencyId, id, attempts }: TaskRow): Partial<TaskRow> => ({
-  agencyId,
-  id,
-  attempts,
-});
+/** Returns a function that lists which of `kinds` have a due task, in one query with one index lookup a kind. */
+export function prepareDueKindsQuery(
+  kinds: string[],
+): (backend: Backend) => Promise<string[]> {
+  const selectDueFlags = prepared((db, { now }: { now: string }) =>
+    db.selectNoFrom(eb =>
+      kinds.map(kind =>
+        eb
+          .exists(
+            eb
+              .selectFrom('tasks')
+              .select('kind')
+              .where('kind', '=', kind)
+              .where('runAt', '<=', now),
+          )
+          .as(kind),
+      ),
+    ),
+  );
+  return async ({ database, clock }) => {
+    const now = clock.now().toISOString();
+    const [isDueByKind] = await selectDueFlags(database.root, { now });
+    return kinds.filter(kind => isDueByKind?.[kind]);
+  };
+}
 
 /** Leases up to `limit` due tasks in one commit. If this process dies, they become due again after `leaseMs`. */
 export async function claimDueTasks(
@@ -32,10 +50,6 @@ export async function claimDueTasks(
   limit: number,
 ): Promise<TaskRow[]> {
   const now = clock.now().toISOString();
-  // Most polls find nothing, and this read is cheaper than an empty update.
-  if ((await listDueTaskIds(database.root, { kind, now })).length === 0) {
-    return [];
-  }
   const claimedRows = await database.root
     .with(
       cte => cte('dueTasks').materialized(),
@@ -69,7 +83,7 @@ export async function claimDueTasks(
   return claimedRows.map(row => decodeRow('tasks', row));
 }
 
-export async function postpone(
+export async function postponeTask(
   { database, clock }: Backend,
   task: TaskRow,
   delayMs: number,
@@ -77,16 +91,13 @@ export async function postpone(
   await database.root
     .updateTable('tasks')
     .set({ runAt: timeAfter(clock.now(), delayMs) })
-    .where(eb => eb.and(heldAs(task)))
+    .where(eb => eb.and(getLeaseKey(task)))
     .execute();
 }
 
-export async function finish(
+export async function deleteTask(
   { database }: Backend,
   task: TaskRow,
 ): Promise<void> {
-  await database.root
-    .deleteFrom('tasks')
-    .where(eb => eb.and(heldAs(task)))
-    .execute();
+  await deleteLeasedRow(database.root, task);
 }

@@ -1,12 +1,10 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 import type { Backend } from '../backend';
-import { hourMs } from '../clock';
-import { AgencyDb } from '../db/agencyDb';
 import { taskSignal } from '../db/signals';
-import type { Rows } from '../db/tables';
-import { write } from '../db/write';
-import { claimDueTasks, finish, leaseMs, postpone } from './leases';
-import type { Task, TaskContext } from './task';
+import { createBatchedWriter } from './batchedWrite';
+import { claimDueTasks, prepareDueKindsQuery } from './leases';
+import { logTaskError, runClaimedTask } from './runClaimedTask';
+import type { Task } from './task';
 
 export type TaskRunner = {
   /** Resolves once nothing is due or running. */
@@ -14,98 +12,72 @@ export type TaskRunner = {
   stop(): Promise<void>;
 };
 
-const pollMs = 1_000;
-
-async function contextOf(
-  backend: Backend,
-  { agencyId, attempts }: Rows['tasks'],
-): Promise<TaskContext> {
-  const agency = await backend.database.root
-    .selectFrom('agencies')
-    .selectAll()
-    .where('id', '=', agencyId)
-    .executeTakeFirstOrThrow();
-  return {
-    db: new AgencyDb(backend.database, agency),
-    write: (work, memberId = null) =>
-      write(backend, { agencyId, memberId }, work),
-    services: backend,
-    attempt: attempts,
-  };
-}
+const pollIntervalMs = 1_000;
 
 export function startTaskRunner(
   backend: Backend,
   tasks: Task<object>[],
 ): TaskRunner {
-  const running = new Map<Promise<void>, string>();
-  let claiming = Promise.resolve();
+  const listDueKinds = prepareDueKindsQuery(tasks.map(task => task.kind));
+  const writeBatched = createBatchedWriter(backend);
+  const kindByExecution = new Map<Promise<void>, string>();
+  let latestPoll = Promise.resolve();
+  let isPollQueued = false;
   let completedCount = 0;
-  let stopped = false;
+  let isStopped = false;
 
-  const report = (err: unknown): void =>
-    backend.log.error({ err }, 'Background work failed');
-
-  async function run(task: Task<object>, row: Rows['tasks']): Promise<void> {
-    const renewal = setInterval(
-      () => postpone(backend, row, leaseMs).catch(report),
-      leaseMs / 3,
-    );
-    const next = await contextOf(backend, row)
-      .then(context => task.run(context, row.payload))
-      .catch((error: unknown) => {
-        report(error);
-        return { againInMs: Math.min(1_000 * 4 ** row.attempts, hourMs) };
-      });
-    clearInterval(renewal);
-    await (next
-      ? postpone(backend, row, next.againInMs)
-      : finish(backend, row));
-  }
-
-  async function fillSlots(): Promise<void> {
-    for (const task of tasks) {
-      const busy = [...running.values()].filter(
-        kind => kind === task.kind,
-      ).length;
-      if (stopped || busy >= task.slots) {
-        continue;
-      }
-      for (const row of await claimDueTasks(
+  async function fillSlots(task: Task<object>): Promise<void> {
+    const freeSlots =
+      task.slots -
+      [...kindByExecution.values()].filter(kind => kind === task.kind).length;
+    if (isStopped || freeSlots <= 0) {
+      return;
+    }
+    for (const row of await claimDueTasks(backend, task.kind, freeSlots)) {
+      const execution = runClaimedTask(
         backend,
-        task.kind,
-        task.slots - busy,
-      )) {
-        const work = run(task, row)
-          .catch(report)
-          .finally(() => {
-            running.delete(work);
-            completedCount += 1;
-            wake();
-          });
-        running.set(work, task.kind);
-      }
+        writeBatched,
+        task,
+        row,
+      ).finally(() => {
+        kindByExecution.delete(execution);
+        completedCount += 1;
+        queuePoll();
+      });
+      kindByExecution.set(execution, task.kind);
     }
   }
 
-  function wake(): void {
-    // SQLite answers without yielding, so a long queue would otherwise starve requests.
-    claiming = claiming
-      .then(() => nextTurn())
-      .then(fillSlots)
-      .catch(report);
+  async function pollTasks(): Promise<void> {
+    // SQLite responds without yielding, so a long queue would otherwise starve requests.
+    await setImmediate();
+    isPollQueued = false;
+    const dueKinds = isStopped ? [] : await listDueKinds(backend);
+    for (const task of tasks.filter(({ kind }) => dueKinds.includes(kind))) {
+      await fillSlots(task);
+    }
   }
 
-  const poll = setInterval(wake, pollMs);
-  backend.database.signals.on(taskSignal, wake);
+  /** Calls made before the queued poll starts share it. */
+  function queuePoll(): void {
+    if (!isPollQueued) {
+      isPollQueued = true;
+      latestPoll = latestPoll
+        .then(pollTasks)
+        .catch(error => logTaskError(backend, error));
+    }
+  }
+
+  const pollTimer = setInterval(queuePoll, pollIntervalMs);
+  backend.database.signals.on(taskSignal, queuePoll);
 
   async function settle(): Promise<void> {
     const completedBefore = completedCount;
-    wake();
-    await claiming;
-    // A task that completes during the claim frees a slot that the claim counted as busy.
-    if (running.size > 0 || completedCount > completedBefore) {
-      await Promise.all(running.keys());
+    queuePoll();
+    await latestPoll;
+    // A task that completes during the poll frees a slot that the poll counted as busy.
+    if (kindByExecution.size > 0 || completedCount > completedBefore) {
+      await Promise.all(kindByExecution.keys());
       await settle();
     }
   }
@@ -113,8 +85,8 @@ export function startTaskRunner(
   return {
     settle,
     stop() {
-      stopped = true;
-      clearInterval(poll);
+      isStopped = true;
+      clearInterval(pollTimer);
       return settle();
     },
   };

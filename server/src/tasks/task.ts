@@ -8,7 +8,11 @@ export type TaskContext = {
   db: AgencyDb;
   /** One transaction, on behalf of a member or of nobody. A task may make several. */
   write<Result>(work: Work<Result>, memberId?: string | null): Promise<Result>;
+  /** Like `write`, but may share its transaction with other tasks' writes, and may run `work` twice. */
+  writeBatched(work: Work<void>, memberId: string | null): Promise<void>;
   services: Services;
+  /** A task may remove its own row in its last write, which saves the runner a commit. */
+  taskId: string;
   /** 1 on the first run. */
   attempt: number;
 };

@@ -5,7 +5,7 @@ import type { TaskContext } from '../../tasks/task';
 import { indexRecord } from '../records/searchIndex';
 import { getFile, type FileRow, type StoredFile } from './service';
 
-const underWay = new Map<string, Promise<ResumeReading>>();
+const pendingReadings = new Map<string, Promise<ResumeReading>>();
 
 /** A request and a task that want the same file at once share one reading. */
 export function startReading(
@@ -18,12 +18,12 @@ export function startReading(
     sender: sender ?? undefined,
   };
   const reading =
-    underWay.get(storageKey) ??
+    pendingReadings.get(storageKey) ??
     services.files
       .read(storageKey)
       .then(bytes => services.resumes.read(bytes, hints))
-      .finally(() => underWay.delete(storageKey));
-  underWay.set(storageKey, reading);
+      .finally(() => pendingReadings.delete(storageKey));
+  pendingReadings.set(storageKey, reading);
   return reading;
 }
 
@@ -52,7 +52,7 @@ export async function saveReading(
   });
 }
 
-/** The body of a task that reads a file. `afterwards` runs even if someone else read it first. */
+/** The whole body of a task that reads a file. `afterwards` runs even if someone else read it first. */
 export async function readInBackground(
   context: TaskContext,
   fileId: string,
@@ -68,5 +68,6 @@ export async function readInBackground(
       ? saveReading(tx, fileId, reading)
       : getFile(tx, fileId));
     await afterwards?.(tx, file);
+    await tx.remove('tasks', context.taskId);
   });
 }

@@ -1,7 +1,7 @@
 import { distinct } from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
-import type { Setback } from '../../mail/sending/transmit';
+import type { SendFailure } from '../../mail/sending/transmit';
 import { logActivity } from '../records/activityLog';
 import { flagAddress } from '../inbox/bounces';
 import { confirmSubmissions } from './submissions';
@@ -12,14 +12,14 @@ type Attempt = {
   number: number;
   isLast: boolean;
   sentAs: Pick<EmailRow, 'from' | 'replyTo'>;
-  setbacks: Setback[];
+  failures: SendFailure[];
 };
 
 /** Each reason once, after the recipients that it concerns. */
-function describe({ setbacks, isLast }: Attempt): string {
-  const lines = distinct(setbacks.map(({ reason }) => reason)).map(reason => {
-    const addresses = setbacks
-      .filter(setback => setback.reason === reason)
+function describeFailures({ failures, isLast }: Attempt): string {
+  const lines = distinct(failures.map(({ reason }) => reason)).map(reason => {
+    const addresses = failures
+      .filter(failure => failure.reason === reason)
       .flatMap(({ address }) => address ?? []);
     return addresses.length > 0
       ? `${isLast ? 'Not' : 'Not yet'} delivered to ${addresses.join(', ')}. ${reason}`
@@ -28,19 +28,19 @@ function describe({ setbacks, isLast }: Attempt): string {
   return lines.join('\n');
 }
 
-function standingAfter(
+function getStatusChanges(
   attempt: Attempt,
   someAccepted: boolean,
 ): Partial<EmailRow> {
-  const { setbacks, isLast } = attempt;
-  if (setbacks.length === 0) {
+  const { failures, isLast } = attempt;
+  if (failures.length === 0) {
     return { status: 'sent', failure: null, reached: null };
   }
   return {
     status: isLast ? 'failed' : 'queued',
-    failure: describe(attempt),
+    failure: describeFailures(attempt),
     ...(someAccepted && { reached: 'some' }),
-    ...(setbacks[0]?.kind === 'unsure' && { reached: 'unknown' }),
+    ...(failures[0]?.kind === 'unconfirmed' && { reached: 'unknown' }),
   };
 }
 
@@ -72,7 +72,7 @@ export async function recordAttempt(
   if (email?.status !== 'queued') {
     return;
   }
-  const owedTo = attempt.setbacks.flatMap(
+  const owedTo = attempt.failures.flatMap(
     ({ address }) => address ?? delivery.owedTo,
   );
   const someAccepted = owedTo.length < delivery.owedTo.length;
@@ -82,13 +82,13 @@ export async function recordAttempt(
   });
   await tx.update('emails', email, {
     ...attempt.sentAs,
-    ...standingAfter(attempt, someAccepted),
+    ...getStatusChanges(attempt, someAccepted),
   });
   if (someAccepted) {
     await logSent(tx, email, delivery.jobId);
     await confirmSubmissions(tx, email.id);
   }
-  for (const { kind, address, reason } of attempt.setbacks) {
+  for (const { kind, address, reason } of attempt.failures) {
     if (kind === 'unknownAddress' && address) {
       await flagAddress(tx, address, reason);
     }

@@ -2,6 +2,7 @@ import type { BodyOf } from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { MemberRow } from '../../db/tables/accounts';
 import type { WriteTx } from '../../db/writeTx';
+import { truncateReferences } from '../../mail/references';
 import { addLink } from '../inbox/links';
 import { getEmail, getThread, listEmails } from '../inbox/threads';
 import { getRecord } from '../records/lookup';
@@ -10,8 +11,6 @@ import { queueEmail } from './queue';
 import { quoteForForward, quoteForReply } from './quotation';
 
 type EmailRow = Rows['emails'];
-
-const maxReferences = 20;
 
 async function findLatestIn(
   tx: WriteTx,
@@ -25,14 +24,12 @@ async function findLatestIn(
   );
 }
 
-/** The first of the chain and its latest, which are what mail programs thread by. */
-function referencesAfter({ references, providerId }: EmailRow): string[] {
-  const chain = references.concat(providerId ?? []);
-  return chain.filter((_, at) => at === 0 || at > chain.length - maxReferences);
+function listReplyReferences({ references, providerId }: EmailRow): string[] {
+  return truncateReferences(references.concat(providerId ?? []));
 }
 
 /** A reply shows on the same record as what it answers, even if that came from an address the record lacks. */
-async function linkLike(
+async function copyMainLink(
   tx: WriteTx,
   reply: EmailRow,
   parent: EmailRow,
@@ -64,10 +61,10 @@ export async function composeEmail(
       recordId: (await getRecord(tx, about.recordType, about.recordId)).id,
     },
     threadId: parent?.threadId ?? threadId ?? undefined,
-    references: parent && referencesAfter(parent),
+    references: parent && listReplyReferences(parent),
     quotation: forwarded
       ? quoteForForward(forwarded, timeZone)
       : answered && quoteForReply(answered, timeZone),
   });
-  return parent ? linkLike(tx, email, parent) : email;
+  return parent ? copyMainLink(tx, email, parent) : email;
 }

@@ -3,7 +3,7 @@ import type { WriteTx } from '../../db/writeTx';
 import { conflict } from '../../errors';
 import { unflagAddresses } from '../inbox/bounces';
 import { getEmail } from '../inbox/threads';
-import { cancelEmail, isOnItsWay, releaseEmail } from './queue';
+import { cancelEmail, isInFlight, releaseEmail } from './queue';
 
 /** Two people pressing Retry send it once. */
 export async function retryEmail(
@@ -26,7 +26,7 @@ export async function discardEmail(
   if (await cancelEmail(tx, id)) {
     return {};
   }
-  if (!email.reached || (await isOnItsWay(tx, id))) {
+  if (!email.reached || (await isInFlight(tx, id))) {
     throw conflict('already_sent', 'Email already sent');
   }
   // Somebody may have read it, so it stays in its thread, with the note of what went wrong.

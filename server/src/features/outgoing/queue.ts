@@ -115,7 +115,7 @@ export async function releaseEmail(
   return tx.update('emails', email, { status: 'queued', failure: null });
 }
 
-export async function isOnItsWay(tx: WriteTx, id: string): Promise<boolean> {
+export async function isInFlight(tx: WriteTx, id: string): Promise<boolean> {
   const task = await tx.find('tasks', id);
   const delivery = await tx.find('deliveries', id);
   return task !== undefined && task.attempts !== delivery?.failedAttempts;
@@ -128,7 +128,7 @@ export async function cancelEmail(tx: WriteTx, id: string): Promise<boolean> {
     return true;
   }
   const isUnsent = email.status === 'queued' || email.status === 'failed';
-  if (!isUnsent || email.reached || (await isOnItsWay(tx, id))) {
+  if (!isUnsent || email.reached || (await isInFlight(tx, id))) {
     return false;
   }
   await eraseEmail(tx, email);

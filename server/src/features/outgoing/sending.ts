@@ -1,7 +1,7 @@
 import type { Address } from 'nodemailer';
 import { minuteMs } from '../../clock';
 import type { Rows } from '../../db/tables';
-import { transmit, type Setback } from '../../mail/sending/transmit';
+import { transmitMessage, type SendFailure } from '../../mail/sending/transmit';
 import type { Task, TaskContext } from '../../tasks/task';
 import { returnAddress, senderAddress } from './addresses';
 import { recordAttempt } from './attempts';
@@ -15,17 +15,19 @@ const retryDelaysMs = [
 ];
 
 /** As an object, an address is never parsed for names or for more addresses. */
-const bare = (address: string): Address => ({ name: '', address });
+const toAddressObject = (address: string): Address => ({ name: '', address });
 
-const lasting = (reason: string): Setback[] => [{ kind: 'lasting', reason }];
+const failPermanently = (reason: string): SendFailure[] => [
+  { kind: 'permanent', reason },
+];
 
-async function deliver(
+async function deliverEmail(
   { db, services: { mailer, files, log } }: TaskContext,
   email: Rows['emails'] & { replyTo: string },
   { owedTo, invitation }: Rows['deliveries'],
-): Promise<Setback[]> {
+): Promise<SendFailure[]> {
   if (!mailer) {
-    return lasting(
+    return failPermanently(
       'No SMTP server is set. Ask whoever runs Deskhand to set one, then retry.',
     );
   }
@@ -38,14 +40,14 @@ async function deliver(
     })),
   ).catch((err: unknown) => log.error({ err }, 'An attachment is unreadable'));
   if (!attachments || attachments.length < email.attachmentIds.length) {
-    return lasting('One of its attachments is no longer available.');
+    return failPermanently('One of its attachments is no longer available.');
   }
   const message = {
-    envelope: { from: email.replyTo, to: owedTo.map(bare) },
+    envelope: { from: email.replyTo, to: owedTo.map(toAddressObject) },
     from: { name: email.fromName, address: email.from },
     replyTo: { name: email.fromName, address: email.replyTo },
-    to: email.to.map(bare),
-    cc: email.cc.map(bare),
+    to: email.to.map(toAddressObject),
+    cc: email.cc.map(toAddressObject),
     subject: email.subject,
     text: email.bodyText,
     messageId: email.providerId ?? undefined,
@@ -60,7 +62,7 @@ async function deliver(
       },
     }),
   };
-  return transmit(mailer, message, log);
+  return transmitMessage(mailer, message, log);
 }
 
 /** If the process dies mid-send, the message goes again under the same Message-ID: a second copy is possible, a lost one is not. */
@@ -68,7 +70,7 @@ export const sendEmailTask: Task<{ emailId: string }> = {
   kind: 'sendEmail',
   slots: 5,
   async run(context, { emailId }) {
-    const { db, write, services, attempt } = context;
+    const { db, writeBatched, services, attempt } = context;
     const email = await db.find('emails', emailId);
     const delivery = await db.find('deliveries', emailId);
     if (email?.status !== 'queued' || !delivery) {
@@ -78,12 +80,19 @@ export const sendEmailTask: Task<{ emailId: string }> = {
       from: senderAddress(services.settings),
       replyTo: await returnAddress(db, services.settings),
     };
-    const setbacks = await deliver(context, { ...email, ...sentAs }, delivery);
-    const againInMs = setbacks.some(({ kind }) => kind === 'passing')
+    const failures = await deliverEmail(
+      context,
+      { ...email, ...sentAs },
+      delivery,
+    );
+    const againInMs = failures.some(({ kind }) => kind === 'transient')
       ? retryDelaysMs[attempt - 1]
       : undefined;
-    const outcome = { number: attempt, sentAs, setbacks, isLast: !againInMs };
-    await write(tx => recordAttempt(tx, delivery, outcome), email.authorId);
+    const outcome = { number: attempt, sentAs, failures, isLast: !againInMs };
+    await writeBatched(
+      tx => recordAttempt(tx, delivery, outcome),
+      email.authorId,
+    );
     return againInMs ? { againInMs } : undefined;
   },
 };

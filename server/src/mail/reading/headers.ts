@@ -1,10 +1,10 @@
 import type { Address, Email } from 'postal-mime';
+import { truncateReferences } from '../references';
 
 type Mailbox = { name: string; email: string };
 
 const maxLineLength = 500;
 const maxMailboxes = 100;
-const maxReferences = 20;
 
 /** Without control characters, nor the direction overrides that can make "fdp.exe" read as "exe.pdf". */
 export function sanitizeLine(text: string): string {
@@ -50,13 +50,12 @@ export function parseMessageIds(header = ''): string[] {
   );
 }
 
-/** The Message-IDs that a message answers, oldest first: the start of the conversation and its latest turns. */
+/** The Message-IDs that a message answers, oldest first. */
 export function listReferences(mail: Email): string[] {
-  const ids = [
+  return truncateReferences([
     ...new Set([
       ...parseMessageIds(findHeader(mail, 'references')),
       ...parseMessageIds(mail.inReplyTo),
     ]),
-  ];
-  return [...ids.slice(0, 1), ...ids.slice(1).slice(1 - maxReferences)];
+  ]);
 }

@@ -3,46 +3,46 @@ import type { NodemailerError, SendMailOptions } from 'nodemailer';
 import type { Mailer } from '../mailer';
 import { explainReply, isUnknownAddressReply } from './smtpReplies';
 
-export type Setback = {
-  /** Only a `passing` one is tried again by itself. After an `unsure` one, the message may have arrived. */
-  kind: 'passing' | 'lasting' | 'unknownAddress' | 'unsure';
+export type SendFailure = {
+  /** Only a `transient` one is tried again by itself. After an `unconfirmed` one, the message may have arrived. */
+  kind: 'transient' | 'permanent' | 'unknownAddress' | 'unconfirmed';
   reason: string;
   /** Set when it concerns one recipient, and not the whole message. */
   address?: string;
 };
 
-function setbackFrom(error: NodemailerError, written: boolean): Setback {
+function classifyError(error: NodemailerError, written: boolean): SendFailure {
   const { code, responseCode, response = '', recipient: address } = error;
   if (!responseCode) {
     if (written) {
       const reason =
         'May have been delivered: the mail server took it and never confirmed. Retry could send it twice.';
-      return { kind: 'unsure', reason };
+      return { kind: 'unconfirmed', reason };
     }
     return code === 'EENVELOPE'
       ? {
-          kind: 'lasting',
+          kind: 'permanent',
           reason: "An address isn't one that mail can be sent to.",
         }
-      : { kind: 'passing', reason: "Couldn't reach the mail server." };
+      : { kind: 'transient', reason: "Couldn't reach the mail server." };
   }
   const reason =
     code === 'EAUTH'
       ? "The mail server didn't accept Deskhand's password. Ask whoever runs Deskhand to check it."
       : explainReply(response);
   if (responseCode < 500) {
-    return { kind: 'passing', reason, address };
+    return { kind: 'transient', reason, address };
   }
   const isUnknown = address && isUnknownAddressReply(response);
-  return { kind: isUnknown ? 'unknownAddress' : 'lasting', reason, address };
+  return { kind: isUnknown ? 'unknownAddress' : 'permanent', reason, address };
 }
 
-/** Hands a message to the mail server once. With no setbacks, it has accepted every recipient. */
-export async function transmit(
+/** Hands a message to the mail server once. With no failures, it has accepted every recipient. */
+export async function transmitMessage(
   mailer: Mailer,
   message: SendMailOptions,
   log: FastifyBaseLogger,
-): Promise<Setback[]> {
+): Promise<SendFailure[]> {
   let written = false;
   const errors = await mailer
     .sendMail({ ...message, onWritten: () => (written = true) })
@@ -55,5 +55,5 @@ export async function transmit(
         return error.rejectedErrors ?? [error];
       },
     );
-  return errors.map(error => setbackFrom(error, written));
+  return errors.map(error => classifyError(error, written));
 }
