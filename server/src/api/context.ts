@@ -16,11 +16,13 @@ import {
 import type { MemberContext, Upload } from '../http/handlers';
 import { once, receiptFor, type Receipt } from '../http/receipts';
 
-export const writeHeadersSchema = z.object({
-  [writeHeaders.key]: z.string().max(200).optional(),
-  [writeHeaders.ageMs]: z.coerce.number().optional(),
-  [writeHeaders.source]: z.string().max(200).optional(),
-});
+export const writeHeadersSchema = z.compile(
+  z.object({
+    [writeHeaders.key]: z.string().max(200).optional(),
+    [writeHeaders.ageMs]: z.coerce.number().optional(),
+    [writeHeaders.source]: z.string().max(200).optional(),
+  }),
+);
 
 // A phone whose clock jumped can claim any age; its edit is then old, not refused.
 const oldestEditMs = 365 * dayMs;

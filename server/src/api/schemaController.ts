@@ -3,7 +3,7 @@ import type {
   FastifySerializerCompiler,
   FastifyServerOptions,
 } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { parseOrRefuse } from '../errors';
 
 /** In `?q=java&type=`, the type is not given. */
@@ -13,19 +13,31 @@ function omitEmptyValues(query: object): object {
   );
 }
 
-const compileValidator: FastifySchemaCompiler<z.ZodType> =
-  ({ schema, httpPart }) =>
-  input => ({
+/** Compiles on first use, because compiling every route's schemas would delay start-up. */
+function compileLazily(schema: z.ZodType): () => z.ZodType {
+  let compiledSchema: z.ZodType | undefined;
+  return () => (compiledSchema ??= z.compile(schema));
+}
+
+const compileValidator: FastifySchemaCompiler<z.ZodType> = ({
+  schema,
+  httpPart,
+}) => {
+  const getSchema = compileLazily(schema);
+  return input => ({
     value: parseOrRefuse(
-      schema,
+      getSchema(),
       httpPart === 'querystring' ? omitEmptyValues(input) : (input ?? {}),
     ),
   });
+};
 
-const compileSerializer: FastifySerializerCompiler<z.ZodType> =
-  ({ schema }) =>
-  response =>
-    JSON.stringify(schema.parse(response));
+const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({
+  schema,
+}) => {
+  const getSchema = compileLazily(schema);
+  return response => JSON.stringify(getSchema().parse(response));
+};
 
 /**
  * Validates and serializes with zod. Unlike `setValidatorCompiler`, this option keeps Fastify from

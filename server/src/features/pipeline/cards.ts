@@ -20,11 +20,18 @@ export async function getNamedMoves(
   jobId: string,
   named: BodyOf<'undoMoves'>['moves'],
 ): Promise<{ moves: NamedMove[]; goneIds: string[] }> {
+  const rows = await tx.findMany(
+    'applications',
+    named.map(move => move.applicationId),
+  );
+  const cardsById = new Map(rows.map(card => [card.id, card]));
   // By card, because two that were named may have been merged into one.
   const moves = new Map<string, NamedMove>();
   const goneIds: string[] = [];
   for (const { applicationId, moveId } of named) {
-    const card = await findSurviving(tx, 'applications', applicationId);
+    const card =
+      cardsById.get(applicationId) ??
+      (await findSurviving(tx, 'applications', applicationId));
     if (card?.jobId === jobId && !card.deletedAt) {
       moves.set(card.id, { card, moveId });
     } else {

@@ -2,7 +2,6 @@ import type { JobStatus } from '@deskhand/core';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { logActivity, type NewActivity } from '../records/activityLog';
-import { fireStageEntered } from '../triggers/events';
 import { stopTriggerMail, type MailFate } from '../triggers/stopping';
 import type { Card } from './cards';
 
@@ -22,8 +21,8 @@ export function logCardActivity(
   });
 }
 
-/** Everything that follows from a card entering a stage, whether added there or moved from where it was `before`. */
-export async function enterStage(
+/** Logs a move if `before` is given, and otherwise an addition to the job. */
+export async function logStageEntry(
   tx: WriteTx,
   card: Card,
   stage: Rows['stages'],
@@ -52,7 +51,6 @@ export async function enterStage(
         }
       : { kind: 'added_to_job', detail: destination },
   );
-  await fireStageEntered(tx, card);
 }
 
 /** Takes back what followed from a move, now that its card is back in `stage`. */

@@ -13,10 +13,11 @@ import { changeJobStatus } from '../jobs/status';
 import { getCardInJob } from '../records/cardLookup';
 import { getRecord } from '../records/lookup';
 import { getStage, listStages } from '../stages/service';
+import { fireStageEntered } from '../triggers/events';
 import { getNamedMoves, type Card, type NamedMove } from './cards';
 import {
-  enterStage,
   logCardActivity,
+  logStageEntry,
   recordPreviousJobStatus,
 } from './history';
 
@@ -49,7 +50,7 @@ async function moveCard(
     previous: { stageId: card.stageId, movedAt: card.movedAt },
     stamps,
   });
-  await enterStage(tx, moved, stage, card);
+  await logStageEntry(tx, moved, stage, card);
   return moved;
 }
 
@@ -79,14 +80,17 @@ async function moveCards(
 ): Promise<{ cards: Card[]; job: Rows['jobs']; fillsJob: boolean }> {
   const stage = await getStage(tx, stageId);
   const cards: Card[] = [];
+  const movedCards: Card[] = [];
   let { stageCounts } = before;
   for (const move of moves) {
     const card = await moveCard(tx, move, stage, reason);
     cards.push(card);
     if (card !== move.card) {
+      movedCards.push(card);
       stageCounts = shiftCount(stageCounts, move.card.stageId, stageId);
     }
   }
+  await fireStageEntered(tx, stageId, movedCards);
   const job =
     stageCounts === before.stageCounts
       ? before

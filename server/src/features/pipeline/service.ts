@@ -12,9 +12,10 @@ import { cancelApplicationInterviews } from '../interviews/service';
 import { getCardInJob } from '../records/cardLookup';
 import { getRecord } from '../records/lookup';
 import { listStages } from '../stages/service';
+import { fireStageEntered } from '../triggers/events';
 import { stopTriggerMail } from '../triggers/stopping';
 import { shiftJobCount } from './cards';
-import { enterStage, logCardActivity } from './history';
+import { logCardActivity, logStageEntry } from './history';
 
 export async function addToJob(
   tx: WriteTx,
@@ -54,7 +55,8 @@ export async function addToJob(
     stamps: {},
   });
   await shiftJobCount(tx, job, null, stage.id);
-  await enterStage(tx, application, stage);
+  await logStageEntry(tx, application, stage);
+  await fireStageEntered(tx, stage.id, [application]);
   return application;
 }
 

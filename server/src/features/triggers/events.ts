@@ -38,14 +38,20 @@ export async function fireCandidateCreated(
   }
 }
 
-/** Every move comes through here, so a stage without a trigger costs one read and no more. */
-export async function fireStageEntered(tx: WriteTx, card: Card): Promise<void> {
+/** Every move calls this, so a stage without a trigger costs one query for all `cards`. */
+export async function fireStageEntered(
+  tx: WriteTx,
+  stageId: string,
+  cards: Card[],
+): Promise<void> {
   const triggers = await listEnabled(tx, {
     event: 'stage_entered',
-    targetValue: card.stageId,
+    targetValue: stageId,
   });
-  for (const trigger of triggers) {
-    await fireForCard(tx, trigger, card, stageCause(card));
+  for (const card of cards) {
+    for (const trigger of triggers) {
+      await fireForCard(tx, trigger, card, stageCause(card));
+    }
   }
 }
 
