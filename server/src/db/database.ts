@@ -1,8 +1,9 @@
-import { EventEmitter } from 'node:events';
+import type { EventEmitter } from 'node:events';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { Kysely, type Dialect } from 'kysely';
+import type { Kysely } from 'kysely';
 import { SetupError } from '../settings';
+import { createDatabase } from './createDatabase';
 import type { Engine } from './engine';
 import { sqliteDialect } from './sqlite/dialect';
 import { sqlite } from './sqlite/engine';
@@ -29,24 +30,6 @@ export type Database = {
 
 /** The settings that say where the database is. */
 export type DatabasePlace = { dataDir: string; databaseUrl?: string };
-
-function createDatabase(engine: Engine, dialect: Dialect): Database {
-  const closing = new AbortController();
-  const signals = new EventEmitter();
-  const closeListeners = new Set<() => void>();
-  closing.signal.addEventListener('abort', () =>
-    closeListeners.forEach(listener => listener()),
-  );
-  // Each long poll adds a listener.
-  EventEmitter.setMaxListeners(Infinity, signals, closing.signal);
-  return {
-    root: new Kysely<Schema>({ dialect }),
-    engine,
-    signals,
-    closing,
-    closeListeners,
-  };
-}
 
 const getSqlitePath = (dataDir: string): string =>
   join(dataDir, 'deskhand.sqlite');

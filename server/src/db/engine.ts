@@ -14,6 +14,8 @@ export type SearchEngine = {
   createTables(db: Kysely<unknown>): Promise<void>;
   writeTokens(tx: WriteTx, docId: bigint, tokens: string): Promise<unknown>;
   removeTokens(tx: WriteTx, docId: bigint): Promise<unknown>;
+  /** Does a bounded amount of the index maintenance that would otherwise stall a later write. */
+  mergeIndex(tx: WriteTx): Promise<unknown>;
   /** Selects the `docId` of each of the agency's documents that fits. */
   selectMatches(db: AgencyDb, pattern: Pattern, type: Scope['type']): Fragment;
   /** Selects one JSON array of `docId - ?` over the rows of `select`, smallest first. */

@@ -1,23 +1,25 @@
 import { Piscina } from 'piscina';
-import { workerPath } from '../../builtFiles';
-import { AgencyDb } from '../agencyDb';
-import type { Database } from '../database';
-import { internals } from '../internals';
+import { workerPath } from '../builtFiles';
+import { AgencyDb } from './agencyDb';
+import type { Database } from './database';
+import { internals } from './internals';
 
 const pools = new WeakMap<Database, Piscina>();
 
-function poolOf(database: Database): Piscina {
-  const running = pools.get(database);
-  if (running) {
-    return running;
+function getPool(database: Database): Piscina {
+  const existingPool = pools.get(database);
+  if (existingPool) {
+    return existingPool;
   }
-  // The second thread is there only while searches overlap.
+  // The second thread exists only while queries overlap.
   const pool = new Piscina({
-    filename: workerPath('search'),
+    filename: workerPath('queries'),
     workerData: database.file,
     minThreads: 1,
     maxThreads: 2,
     idleTimeout: 60_000,
+    // The default young generation grows to 48 MB in each thread.
+    resourceLimits: { maxYoungGenerationSizeMb: 12 },
   });
   database.closing.signal.addEventListener('abort', () => void pool.close());
   pools.set(database, pool);
@@ -25,8 +27,8 @@ function poolOf(database: Database): Piscina {
 }
 
 /**
- * Has the search worker's export `name` do what `read` does, since SQLite blocks
- * its thread and a slow search must not hold up anybody's move.
+ * Runs `read` in a worker thread, where `queries.worker.ts` exports it as `name`. SQLite blocks
+ * its thread, so a slow query on the main thread would delay every other request.
  */
 export function readOffThread<Input, Output>(
   db: AgencyDb,
@@ -44,5 +46,5 @@ export function readOffThread<Input, Output>(
       read(new AgencyDb(database, db.agency, trx), input),
     );
   }
-  return poolOf(database).run({ agency: db.agency, input }, { name });
+  return getPool(database).run({ agency: db.agency, input }, { name });
 }

@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 import { workerData } from 'piscina';
-import { AgencyDb } from '../agencyDb';
-import { connectSqlite } from '../database';
-import type { AgencyRow } from '../tables/accounts';
+import { AgencyDb } from './agencyDb';
+import { createDatabase } from './createDatabase';
+import { sqliteDialect } from './sqlite/dialect';
+import { sqlite } from './sqlite/engine';
+import type { AgencyRow } from './tables/accounts';
 
-const database = connectSqlite(workerData);
+const database = createDatabase(sqlite, sqliteDialect(workerData));
 await sql`pragma query_only = on`.execute(database.root);
 
 /** The worker's end of `readOffThread`. A transaction gives the read one steady view. */

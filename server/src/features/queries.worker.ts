@@ -1,9 +1,11 @@
-import { serveRead } from '../../db/search/reader';
-import { scoreCandidates } from '../../db/search/scoring';
-import { readDuplicates } from '../duplicates/pairs';
-import { readMatches, readPage } from './queries';
+import { serveRead } from '../db/readerThread';
+import { scoreCandidates } from '../db/search/scoring';
+import { countActivity } from './activity/counts';
+import { readDuplicates } from './duplicates/pairs';
+import { readMatches, readPage } from './search/queries';
 
 export const page = serveRead(readPage);
 export const matches = serveRead(readMatches);
-export const weighed = serveRead(scoreCandidates);
+export const candidateScores = serveRead(scoreCandidates);
 export const duplicates = serveRead(readDuplicates);
+export const activityTotals = serveRead(countActivity);

@@ -35,6 +35,8 @@ export const textSearch: SearchEngine = {
     ),
   removeTokens: (tx, docId) =>
     run(tx, 'delete from "searchTokens" where "docId" = ?', [docId]),
+  // Autovacuum merges GIN's pending list in the background.
+  mergeIndex: async () => {},
   selectMatches({ agency }, pattern, type) {
     const { first } = docIdRange(agency.number, type);
     const tsquery = `'${type ? typeToken(first) : agencyToken(first)}' & ${toTsquery(pattern)}`;

@@ -63,6 +63,11 @@ export async function removeDocument(
   }
 }
 
+/** Call once in each transaction of a bulk write. */
+export async function mergeSearchIndex(tx: WriteTx): Promise<void> {
+  await engineOf(tx).search.mergeIndex(tx);
+}
+
 export function listDocumentsAfter(
   tx: WriteTx,
   afterDocId: number,

@@ -50,6 +50,12 @@ export const fts5: SearchEngine = {
     ),
   removeTokens: (tx, docId) =>
     run(tx, 'delete from searchTokens where rowid = ?', [docId]),
+  // FTS5's automerge writes hundreds of pages at once. This writes about 40.
+  mergeIndex: tx =>
+    run(
+      tx,
+      "insert into searchTokens (searchTokens, rank) values ('merge', 40)",
+    ),
   selectMatches({ agency }, pattern, type) {
     const { first, last } = docIdRange(agency.number, type);
     return {

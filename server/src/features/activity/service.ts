@@ -2,6 +2,7 @@ import {
   recordName,
   recordTypes,
   type Activity,
+  type ActivityTotals,
   type AnswerOf,
   type FeedFilter,
   type Page,
@@ -11,6 +12,7 @@ import {
 } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
 import { readPage } from '../../db/paging';
+import { readOffThread } from '../../db/readerPool';
 import type { Rows } from '../../db/tables';
 import { getRecord, tableOf } from '../records/lookup';
 import { countActivity } from './counts';
@@ -68,13 +70,15 @@ export async function listActivity(
   db: AgencyDb,
   query: QueryOf<'listActivity'>,
 ): Promise<AnswerOf<'listActivity'>> {
+  const countTotals = (filter: FeedFilter): Promise<ActivityTotals> =>
+    readOffThread(db, 'activityTotals', countActivity, filter);
+  const previousPeriod = daysBefore(query.from, query.to);
   const feed = await readFeed(db, query);
-  const before = daysBefore(query.from, query.to);
-  return {
-    ...feed,
-    ...(await countActivity(db, query)),
-    previous: before ? await countActivity(db, { ...query, ...before }) : null,
-  };
+  const [totals, previous] = await Promise.all([
+    countTotals(query),
+    previousPeriod ? countTotals({ ...query, ...previousPeriod }) : null,
+  ]);
+  return { ...feed, ...totals, previous };
 }
 
 export async function getTimeline(

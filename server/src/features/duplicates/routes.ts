@@ -1,5 +1,5 @@
 import type { duplicateRoutes } from '@deskhand/core';
-import { readOffThread } from '../../db/search/readerPool';
+import { readOffThread } from '../../db/readerPool';
 import type { Handlers } from '../../http/handlers';
 import { markDifferent } from './differentPeople';
 import { mergeCandidates } from './merge';

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isClosing } from '../../db/isClosing';
+import { mergeSearchIndex } from '../../db/search/indexWriter';
 import type { ImportedRecord, ImportRow } from '../../db/tables/imports';
 import type { WriteTx } from '../../db/writeTx';
 import type { TaskContext } from '../../tasks/task';
@@ -44,6 +45,7 @@ async function saveBatch<Item>(
     counts[await save(batch, queue.shift() as Item)] += 1;
     counts.processed += 1;
   } while (queue.length > 0 && performance.now() < deadline);
+  await mergeSearchIndex(tx);
   await tx.insert('importBatches', {
     ...saved,
     id: `${importId}:${String(processed).padStart(7, '0')}`,

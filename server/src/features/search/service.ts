@@ -6,7 +6,7 @@ import {
   type SearchQuery,
 } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
-import { readOffThread } from '../../db/search/readerPool';
+import { readOffThread } from '../../db/readerPool';
 import { invalid } from '../../errors';
 import { getRecord } from '../records/lookup';
 import { readCursor } from './cursor';

@@ -1,6 +1,6 @@
 import type { Suggestion } from '@deskhand/core';
 import type { AgencyDb } from '../../../db/agencyDb';
-import { readOffThread } from '../../../db/search/readerPool';
+import { readOffThread } from '../../../db/readerPool';
 import {
   scoreCandidates,
   type MetRequirement,
@@ -47,7 +47,7 @@ export async function suggestCandidates(
     .where('jobId', '=', jobId)
     .execute();
   const inJob = new Set(cards.map(card => card.candidateId));
-  const ranked = await readOffThread(db, 'weighed', scoreCandidates, {
+  const ranked = await readOffThread(db, 'candidateScores', scoreCandidates, {
     criteria: criteriaFor(jobRequirements),
     pointsToQualify,
     // With room for those who are left out below.
