@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { validate } from '@deskhand/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { S3Settings } from './files/s3Requests';
 import type { CertificateFiles } from './mail/inboundCertificate';
 

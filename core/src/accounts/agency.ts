@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { currencyField, requiredLine } from '../records/fields';
 import { isSupportedCountry } from '../records/phones';
 import { memberNameField } from './member';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { emailField, paragraphs, requiredLine } from '../records/fields';
 import { syncedFields } from '../records/record';
 

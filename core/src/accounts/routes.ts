@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { listOf, nothingSchema, pageQueryFields } from '../api/lists';
 import { defineRoutes } from '../api/route';
 import { idField, line, requiredLine } from '../records/fields';

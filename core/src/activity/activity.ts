@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { jobStatusSchema } from '../jobs/status';
 import { recordTypeSchema } from '../records/record';
 

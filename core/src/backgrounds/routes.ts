@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { commaSeparated } from '../api/lists';
 import { defineRoutes } from '../api/route';
 import { candidateSchema } from '../candidates/candidate';

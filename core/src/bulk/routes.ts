@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { defineRoutes } from '../api/route';
 import { candidatePatchSchema } from '../candidates/candidate';
 import { templateFieldsSchema } from '../mail/template';

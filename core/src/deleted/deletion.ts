@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { recordTypeSchema } from '../records/record';
 
 /** A line of Recently deleted. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { jobSchema, type Job } from '../jobs/job';
 
 /** All that the public may know of a job. Pages, feeds and webhooks are made from this alone. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { agencySchema } from '../accounts/agency';
 import { nothingSchema } from '../api/lists';
 import { defineRoutes } from '../api/route';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { webAddressField } from './feedSettings';
 
 export const webhookSchema = z.object({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { mappingSchema, sheetTypes } from './mapping';
 
 export const duplicateChoices = ['fill', 'skip', 'add'] as const;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const sheetTypes = ['candidates', 'contacts', 'clients'] as const;
 export type SheetType = (typeof sheetTypes)[number];

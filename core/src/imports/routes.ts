@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { feedFilterSchema } from '../activity/routes';
 import { listOf, pageQueryFields } from '../api/lists';
 import { defineRoutes } from '../api/route';

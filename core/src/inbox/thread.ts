@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Candidate } from '../candidates/candidate';
 import type { Contact } from '../contacts/contact';
 import { fullName } from '../records/person';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { contactIdsField } from '../contacts/contact';
 import { forbidPlaceholders } from '../mail/outgoing';
 import { idField, line, paragraphs } from '../records/fields';

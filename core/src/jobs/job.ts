@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { countryField } from '../accounts/agency';
 import type { FieldErrors } from '../api/errors';
 import { skillsField } from '../candidates/candidate';

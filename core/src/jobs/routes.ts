@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { commaSeparated, listOf, pageQueryFields } from '../api/lists';
 import { defineRoutes } from '../api/route';
 import { idField } from '../records/fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { candidateSchema } from '../candidates/candidate';
 
 /** A candidate who suits a job, and why. */

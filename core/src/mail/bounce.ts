@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { syncedFields } from '../records/record';
 
 /** The flag on an address that mail could not be delivered to. */

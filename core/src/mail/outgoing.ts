@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { personTypeSchema } from '../inbox/email';
 import {
   distinct,

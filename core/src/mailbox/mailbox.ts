@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { emailField, line, orBlank, requiredLine } from '../records/fields';
 
 export const imapPorts = { tls: 993, starttls: 143 } as const;

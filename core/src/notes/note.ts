@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Member } from '../accounts/member';
 import type { FieldErrors } from '../api/errors';
 import { dayField, idField, paragraphs, textList } from '../records/fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { candidateSchema } from '../candidates/candidate';
 import { jobStatusSchema } from '../jobs/status';
 import { dayField, line, orBlank } from '../records/fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { defineRoutes } from '../api/route';
 import { jobSchema } from '../jobs/job';
 import { idField, line, orBlank } from '../records/fields';

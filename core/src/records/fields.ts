@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The length of a name, title or other one-line value. */
 export const maxLineLength = 200;

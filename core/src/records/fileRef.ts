@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { syncedFields } from './record';
 
 export const maxResumeBytes = 10 * 1024 * 1024;

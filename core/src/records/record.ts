@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idField } from './fields';
 
 export const recordTypes = ['candidate', 'contact', 'client', 'job'] as const;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { overwrittenField, type RecordType } from './record';
 
 type Entry<Method, Path, Response> = {

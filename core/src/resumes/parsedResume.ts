@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { candidateSchema } from '../candidates/candidate';
 
 /** A field with less confidence than this is shown in amber for review. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { candidateLimits } from '../candidates/candidate';
 import { idField, line } from '../records/fields';
 import type { RecordType } from '../records/record';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idField, requiredLine } from '../records/fields';
 import { syncedFields } from '../records/record';
 import { searchCriteriaSchema } from './criteria';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { recordName } from '../records/person';
 import { recordTypeSchema } from '../records/record';
 import { toSearchDocument, type SearchableRecord } from './document';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { defineRoutes } from '../api/route';
 import { contactIdsField, contactSchema } from '../contacts/contact';
 import { interviewSchema } from '../interviews/interview';

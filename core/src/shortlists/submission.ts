@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { syncedFields } from '../records/record';
 
 /** A candidate submitted to a client for a job. Retained after the application is removed, as evidence in fee disputes. */

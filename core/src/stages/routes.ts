@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { listOf, shortListQuerySchema } from '../api/lists';
 import { defineRoutes } from '../api/route';
 import { newStageSchema, stagePatchSchema, stageSchema } from './stage';

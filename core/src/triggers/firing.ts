@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { syncedFields } from '../records/record';
 
 /** One trigger going off for one candidate. Its email, if it has one, shares its id. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { FieldErrors } from '../api/errors';
 import { jobStatusSchema } from '../jobs/status';
 import { placeholdersIn, type Placeholder } from '../mail/placeholders';

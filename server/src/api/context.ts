@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { writeHeaders, type Route } from '@deskhand/core';
 import type { FastifyRequest } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Backend } from '../backend';
 import { dayMs } from '../clock';
 import { AgencyDb } from '../db/agencyDb';

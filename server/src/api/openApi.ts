@@ -1,7 +1,7 @@
 import { routes, type Route } from '@deskhand/core';
 import swagger from '@fastify/swagger';
 import type { FastifyInstance, FastifySchema } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 import { version } from '../../../package.json';
 import { writeHeadersSchema } from './context';
 

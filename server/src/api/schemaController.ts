@@ -3,7 +3,7 @@ import type {
   FastifySerializerCompiler,
   FastifyServerOptions,
 } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 import { parseOrRefuse } from '../errors';
 
 /** In `?q=java&type=`, the type is not given. */

@@ -1,4 +1,4 @@
-import { ApiError, displayPhone } from '@deskhand/core';
+import { ApiError, displayPhone, getStoredPhoneKey } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
@@ -45,14 +45,14 @@ function describeClash(
     : { email: `${address} is already in use.` };
 }
 
-/** Only an address that the candidate did not have before can raise the warning. */
+/** Only an address that the candidate did not have before can raise the warning. `fields` must have passed through `withStoredPhones`. */
 export async function refuseDuplicate(
   tx: WriteTx,
   fields: Reachable & { id?: string },
   before?: Rows['candidates'],
 ): Promise<void> {
-  const known = before ? addressesOf(tx, before) : [];
-  const added = addressesOf(tx, fields).filter(
+  const known = before ? addressesOf(tx, before, getStoredPhoneKey) : [];
+  const added = addressesOf(tx, fields, getStoredPhoneKey).filter(
     address => !known.includes(address),
   );
   const match = await findMatch(tx, added, before?.id ?? fields.id);
