@@ -2,7 +2,7 @@ import type { SMTPServerDataStream } from 'smtp-server';
 import { createByteBudget } from '../network/byteBudget';
 import { limits } from './reading/limits';
 
-export class Refusal extends Error {
+export class SmtpError extends Error {
   readonly responseCode: number;
 
   constructor(responseCode: number, message: string) {
@@ -11,8 +11,8 @@ export class Refusal extends Error {
   }
 }
 
-export function tryLater(): Refusal {
-  return new Refusal(451, "The message can't be stored now. Try again later");
+export function createTransientError(): SmtpError {
+  return new SmtpError(451, "The message can't be stored now. Try again later");
 }
 
 type Store = (chunks: Buffer[]) => Promise<void>;
@@ -27,7 +27,7 @@ const tooLarge = `A message can be at most ${limits.messageBytes / 2 ** 20} MB`;
 
 /** Holds arriving messages in memory, within one budget for all connections. */
 export function createIntake(): Intake {
-  const underWay = new Set<Promise<void>>();
+  const pendingMessages = new Set<Promise<void>>();
   const hold = createByteBudget(maxHeldBytes);
 
   const collect = (stream: SMTPServerDataStream, store: Store): Promise<void> =>
@@ -35,10 +35,10 @@ export function createIntake(): Intake {
       stream,
       async chunks => {
         if (stream.sizeExceeded) {
-          throw new Refusal(552, tooLarge);
+          throw new SmtpError(552, tooLarge);
         }
         if (!chunks) {
-          throw tryLater();
+          throw createTransientError();
         }
         await store(chunks);
       },
@@ -47,10 +47,12 @@ export function createIntake(): Intake {
 
   return {
     take(stream, store) {
-      const work = collect(stream, store).finally(() => underWay.delete(work));
-      underWay.add(work);
+      const work = collect(stream, store).finally(() =>
+        pendingMessages.delete(work),
+      );
+      pendingMessages.add(work);
       return work;
     },
-    settle: () => Promise.allSettled(underWay),
+    settle: () => Promise.allSettled(pendingMessages),
   };
 }

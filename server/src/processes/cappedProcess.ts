@@ -3,9 +3,9 @@ import { constants, getPriority, setPriority } from 'node:os';
 
 export type ProcessCaps = { timeoutMs: number; memoryBytes: number };
 
-export type CappedProcess<Request, Answer> = {
-  /** Answers null when the request crashed the process or hit a cap. */
-  ask(request: Request): Promise<Answer | null>;
+export type CappedProcess<Request, Response> = {
+  /** Resolves to null if the request crashed the process or exceeded a limit. */
+  sendRequest(request: Request): Promise<Response | null>;
   isAlive(): boolean;
   stop(): Promise<void>;
 };
@@ -13,10 +13,10 @@ export type CappedProcess<Request, Answer> = {
 const outsideSignals = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
 /** Starts a script that calls `serveRequests`, below the server's priority. */
-export function startCappedProcess<Request extends object, Answer>(
+export function startCappedProcess<Request extends object, Response>(
   script: string,
   caps: ProcessCaps,
-): CappedProcess<Request, Answer> {
+): CappedProcess<Request, Response> {
   const child = fork(script, [String(caps.memoryBytes)], {
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
@@ -43,31 +43,31 @@ export function startCappedProcess<Request extends object, Answer>(
     );
   }
 
-  let deliver: (message: Answer | null) => void;
-  child.on('message', message => deliver(message as Answer));
-  const nextMessage = (): Promise<Answer | null> =>
+  let deliver: (message: Response | null) => void;
+  child.on('message', message => deliver(message as Response));
+  const nextMessage = (): Promise<Response | null> =>
     new Promise(resolve => {
       deliver = resolve;
     });
   const ready = nextMessage();
 
   return {
-    async ask(request) {
+    async sendRequest(request) {
       await ready;
       if (!alive) {
         throw new Error(`${script} is not running.`);
       }
       const timer = setTimeout(() => child.kill('SIGKILL'), caps.timeoutMs);
       child.send(request);
-      const answer = await nextMessage();
+      const response = await nextMessage();
       clearTimeout(timer);
       if (
-        answer === null &&
+        response === null &&
         (stopped || outsideSignals.includes(child.signalCode ?? ''))
       ) {
-        throw new Error(`${script} was stopped before it answered.`);
+        throw new Error(`${script} was stopped before it responded.`);
       }
-      return answer;
+      return response;
     },
     isAlive: () => alive && !child.killed,
     stop() {

@@ -81,7 +81,7 @@ export function createProcessPool<Request extends object, Response>(
         if (closed) {
           throw new Error('The process pool is closed.');
         }
-        return await ensureProcess(slot).ask(request);
+        return await ensureProcess(slot).sendRequest(request);
       } finally {
         slot.isBusy = false;
         startIdleTimer(slot);

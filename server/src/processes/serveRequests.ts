@@ -2,8 +2,8 @@ import { Worker } from 'node:worker_threads';
 import { workerPath } from '../builtFiles';
 
 /** The child's side of `startCappedProcess`. A handler that throws ends the process. */
-export function serveRequests<Request, Answer>(
-  handle: (request: Request) => Promise<Answer>,
+export function serveRequests<Request, Response>(
+  handle: (request: Request) => Promise<Response>,
 ): void {
   new Worker(workerPath('watchdog'), {
     workerData: {

@@ -21,7 +21,7 @@ export async function withReader<Served extends Calls, Result>(
     limits.reader,
   );
   async function call(name: string, ...values: unknown[]): Promise<unknown> {
-    const answer = (await child.ask({ name, values })) ?? {
+    const answer = (await child.sendRequest({ name, values })) ?? {
       refusal: tooCostly,
     };
     if ('refusal' in answer) {

@@ -6,7 +6,7 @@ import { addFile, discardUnlessSaved, storeBytes } from './service';
 import { readUploadTask } from './tasks';
 
 /** Within the 15 s after which the app gives up on a request. */
-const patienceMs = 12_000;
+const readTimeoutMs = 12_000;
 
 /** The answer says whether the file is a resume, unless reading it (a long scan) has to finish later. */
 export const uploadFile: Handler<'uploadFile'> = async context => {
@@ -16,7 +16,7 @@ export const uploadFile: Handler<'uploadFile'> = async context => {
     !stored.unreadable &&
     (await Promise.race([
       startReading(context, stored).catch(() => undefined),
-      delay(patienceMs, undefined, { ref: false }),
+      delay(readTimeoutMs, undefined, { ref: false }),
     ]));
   const writing = write(async tx => {
     const file = await addFile(tx, stored);

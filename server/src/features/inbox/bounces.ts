@@ -2,26 +2,7 @@ import { distinct } from '@deskhand/core';
 import type { WriteTx } from '../../db/writeTx';
 import type { ReadMail } from '../../mail/reading/types';
 import { explainReply } from '../../mail/sending/smtpReplies';
-
-export async function unflagAddresses(
-  tx: WriteTx,
-  addresses: string[],
-): Promise<void> {
-  for (const address of addresses) {
-    for (const { id } of await tx.list('bounces', { address })) {
-      await tx.remove('bounces', id);
-    }
-  }
-}
-
-export async function flagAddress(
-  tx: WriteTx,
-  address: string,
-  reason: string,
-): Promise<void> {
-  await unflagAddresses(tx, [address]);
-  await tx.insert('bounces', { address, reason });
-}
+import { flagAddress } from './bouncedAddresses';
 
 /** Puts a returned message back in the outbox as failed, owed to those it did not reach. */
 export async function failBouncedEmail(

@@ -4,13 +4,14 @@ import { SMTPServer, type SMTPServerEnvelope } from 'smtp-server';
 import type { Backend } from '../../backend';
 import { receiveMail } from './receiving';
 import { followCertificate } from '../../mail/inboundCertificate';
-import { createIntake, Refusal, tryLater } from '../../mail/intake';
-import { limits } from '../../mail/reading/limits';
 import {
-  findRecipient,
-  keepForPostmaster,
-  type Recipient,
-} from '../../mail/recipients';
+  createIntake,
+  SmtpError,
+  createTransientError,
+} from '../../mail/intake';
+import { storePostmasterMail } from '../../mail/postmaster';
+import { limits } from '../../mail/reading/limits';
+import { findRecipient, type Recipient } from '../../mail/recipients';
 
 export type InboundListener = { port: number; stop(): Promise<void> };
 
@@ -25,7 +26,7 @@ export async function startInboundMail(
   async function getRecipient(address: string): Promise<Recipient> {
     const recipient = await findRecipient(backend, address);
     if (!recipient) {
-      throw new Refusal(550, 'No such recipient here');
+      throw new SmtpError(550, 'No such recipient here');
     }
     return recipient;
   }
@@ -43,18 +44,18 @@ export async function startInboundMail(
     for (const { address } of rcptTo) {
       const recipient = await getRecipient(address);
       await (recipient === 'postmaster'
-        ? keepForPostmaster(backend, raw)
+        ? storePostmasterMail(backend, raw)
         : receiveMail(backend, recipient, raw));
     }
   }
 
   /** A fault of ours must never read as a final refusal. */
-  function asReply(err: unknown): Refusal {
-    if (err instanceof Refusal) {
+  function toSmtpError(err: unknown): SmtpError {
+    if (err instanceof SmtpError) {
       return err;
     }
     log.error({ err }, 'Inbound mail could not be stored');
-    return tryLater();
+    return createTransientError();
   }
 
   const certificate =
@@ -77,7 +78,7 @@ export async function startInboundMail(
     onRcptTo({ address }, _session, done) {
       getRecipient(address).then(
         () => done(),
-        error => done(asReply(error)),
+        error => done(toSmtpError(error)),
       );
     },
     onData(stream, { envelope }, done) {
@@ -85,7 +86,8 @@ export async function startInboundMail(
         .take(stream, chunks => deliver(envelope, chunks))
         .then(
           () => done(null, 'Stored'),
-          error => done(stream.errored ? tryLater() : asReply(error)),
+          error =>
+            done(stream.errored ? createTransientError() : toSmtpError(error)),
         );
     },
   });

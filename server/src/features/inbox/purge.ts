@@ -3,7 +3,7 @@ import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { purgeFile } from '../files/purge';
 import { listHolders } from '../records/addresses';
-import { unflagAddresses } from './bounces';
+import { unflagAddresses } from './bouncedAddresses';
 import { removeLink } from './links';
 import { refreshThreadsOf } from './threads';
 

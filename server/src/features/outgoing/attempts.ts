@@ -3,7 +3,7 @@ import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import type { SendFailure } from '../../mail/sending/transmit';
 import { logActivity } from '../records/activityLog';
-import { flagAddress } from '../inbox/bounces';
+import { flagAddress } from '../inbox/bouncedAddresses';
 import { confirmSubmissions } from './submissions';
 
 type EmailRow = Rows['emails'];

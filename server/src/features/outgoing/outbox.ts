@@ -1,7 +1,7 @@
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { conflict } from '../../errors';
-import { unflagAddresses } from '../inbox/bounces';
+import { unflagAddresses } from '../inbox/bouncedAddresses';
 import { getEmail } from '../inbox/threads';
 import { cancelEmail, isInFlight, releaseEmail } from './queue';
 

@@ -8,7 +8,7 @@ import type { Result } from '../../http/handlers';
 import { listPeopleAt } from '../inbox/people';
 import { withAttachments } from '../inbox/queries';
 import { getThread } from '../inbox/threads';
-import { findBounce } from './bounces';
+import { findBounce } from '../inbox/bouncedAddresses';
 
 export async function showOutgoing(
   db: AgencyDb,

@@ -1,7 +1,7 @@
 import type { outgoingRoutes } from '@deskhand/core';
 import type { Handlers } from '../../http/handlers';
 import { senderAddress } from './addresses';
-import { clearBounce } from './bounces';
+import { clearBounce } from '../inbox/bouncedAddresses';
 import { composeEmail } from './compose';
 import { discardEmail, retryEmail } from './outbox';
 import { listOutbox, lookUpAddress, showOutgoing } from './queries';

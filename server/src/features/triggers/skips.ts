@@ -3,7 +3,7 @@ import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
 import type { WriteTx } from '../../db/writeTx';
 import { logActivity } from '../records/activityLog';
-import { findBounce } from '../outgoing/bounces';
+import { findBounce } from '../inbox/bouncedAddresses';
 
 const sentences: Record<MailObstacle, string> = {
   noEmail: 'No email address',

@@ -10,7 +10,7 @@ export type MailReader = {
   close(): Promise<void>;
 };
 
-function undecodable(raw: Buffer): ReadMail {
+function createEmptyMail(raw: Buffer): ReadMail {
   return {
     fingerprint: hash('sha256', raw, 'base64url'),
     message: {
@@ -37,9 +37,9 @@ export function createMailReader(): MailReader {
     limits.reader,
   );
 
-  /** The headers of a message that defeated the reader may still say whose it is. */
-  async function salvage(raw: Buffer): Promise<ReadMail> {
-    const blank = undecodable(raw);
+  /** The headers of a message that failed to parse may still name its sender. */
+  async function readHeadersOnly(raw: Buffer): Promise<ReadMail> {
+    const blank = createEmptyMail(raw);
     const headers = await pool.run(
       raw.subarray(0, raw.indexOf('\r\n\r\n') + 4),
     );
@@ -50,7 +50,7 @@ export function createMailReader(): MailReader {
 
   return {
     async read(raw) {
-      const mail = (await pool.run(raw)) ?? (await salvage(raw));
+      const mail = (await pool.run(raw)) ?? (await readHeadersOnly(raw));
       if (mail.message.decoded !== 'fully') {
         mail.attachments.push({
           name: 'original.eml',

@@ -48,7 +48,7 @@ function opensWithCaption(
   );
 }
 
-const dashBeforeSentence = /(?<=^[\p{L} ]{3,30}) [-–—] (?=[^:]*\.$)/u;
+const dashBeforeSentence = /^([\p{L} ]{3,30}) [-–—] (?=[^:]*\.$)/u;
 
 /** Inserts the colon after a caption that is marked only by bold type or by a dash. */
 function insertCaptionColon({ text, lead, bold }: Cell): string {
@@ -59,7 +59,7 @@ function insertCaptionColon({ text, lead, bold }: Cell): string {
     !isTool(lead);
   return needsColon
     ? `${trimSeparators(lead)}:${text.slice(lead.length)}`
-    : text.replace(dashBeforeSentence, ': ');
+    : text.replace(dashBeforeSentence, '$1: ');
 }
 
 /** The skills on one line of a skills section. */

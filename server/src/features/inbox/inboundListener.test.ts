@@ -3,7 +3,7 @@ import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { deliverMail, foundAgency, serverForFile } from '../testing';
+import { deliverMail, foundAgency, serverForFile } from '../../testing';
 
 const server = await serverForFile();
 const { dataDir } = server.backend.settings;

@@ -21,3 +21,23 @@ export async function clearBounce(
   await tx.remove('bounces', id);
   return {};
 }
+
+export async function unflagAddresses(
+  tx: WriteTx,
+  addresses: string[],
+): Promise<void> {
+  for (const address of addresses) {
+    for (const { id } of await tx.list('bounces', { address })) {
+      await tx.remove('bounces', id);
+    }
+  }
+}
+
+export async function flagAddress(
+  tx: WriteTx,
+  address: string,
+  reason: string,
+): Promise<void> {
+  await unflagAddresses(tx, [address]);
+  await tx.insert('bounces', { address, reason });
+}
