@@ -52,3 +52,20 @@ test.each([
     expect(parseTyped(letterhead, { fileName }).isResume).toBe(expected);
   },
 );
+
+test.each([
+  [
+    'Chinese',
+    '# 张伟\n电话：138 0013 8000\n## 工作经历\n华东物流\t司机\n## 教育背景\n南京职业学院',
+  ],
+  [
+    'Japanese',
+    '# 履歴書\n氏名\t高橋 美咲\n電話\t090-1234-5678\n## 学歴\n東京看護学校\n## 職歴\n中央病院',
+  ],
+  [
+    'Korean',
+    '# 박지훈\n전화: 010-1234-5678\n## 경력\n한빛전자\n## 학력\n부산대학교',
+  ],
+])('a resume written in %s is a resume', (_language, text) => {
+  expect(parseTyped(text).isResume).toBe(true);
+});
