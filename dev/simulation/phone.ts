@@ -82,6 +82,7 @@ export class Phone {
         code === 'duplicate_application' && this.metTwin.add(key),
     });
     this.syncEngine.outbox.onSlidBack(({ key }) => this.slidBack.add(key));
+    this.syncEngine.resume();
   }
 
   /** The app is killed, so whatever it had not yet stored is gone. */

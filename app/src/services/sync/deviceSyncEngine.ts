@@ -52,7 +52,6 @@ async function syncHeadless(): Promise<void> {
     onSignedOut: () => (wipe = 'records'),
   });
   const syncEngine = await openDeviceSyncEngine(api, serverUrl, membership);
-  syncEngine.pause();
   // A foreground launch blocks until this engine closes, so it aborts the check.
   const opening = AppState.addEventListener('change', syncEngine.pause);
   await syncEngine.checkOnce();

@@ -25,9 +25,9 @@ type ChangesListener = (before: RootState) => void;
 
 /** Keeps the cache up to date while the app is in front, and finds the server again when it is lost. */
 export class FeedFollower {
-  private state: 'following' | 'paused' | 'stopped' = 'following';
+  private state: 'following' | 'paused' | 'stopped' = 'paused';
   private hasBasics = false;
-  private poll = new AbortController();
+  private poll: AbortController | undefined;
   private lostAt = -Infinity;
   private readonly timer: InterruptibleTimer;
   private readonly listeners = new Set<ChangesListener>();
@@ -45,14 +45,14 @@ export class FeedFollower {
     if (this.state !== 'stopped') {
       this.state = state;
       // The waiting poll's connection may have died unnoticed.
-      this.poll.abort();
+      this.poll?.abort();
       this.timer.interrupt();
     }
   }
 
   /** Asks whether the server is there: at once, unless one request keeps failing while the rest get through. */
   probe(): void {
-    this.poll.abort();
+    this.poll?.abort();
     if (this.clock.now() - this.lostAt > probeIntervalMs) {
       this.timer.interrupt();
     }
@@ -84,7 +84,7 @@ export class FeedFollower {
 
   private async fetchPage(): Promise<number> {
     const needsHealthCheck =
-      this.poll.signal.aborted || !this.store.getState().connection.online;
+      this.poll?.signal.aborted || !this.store.getState().connection.online;
     this.poll = new AbortController();
     const { signal } = this.poll;
     if (needsHealthCheck) {

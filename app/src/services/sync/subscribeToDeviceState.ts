@@ -7,8 +7,8 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Pauses or resumes `syncEngine` on app state and network changes. Returns an unsubscribe function. */
 export function subscribeToDeviceState(syncEngine: SyncEngine): () => void {
-  if (AppState.currentState === 'background') {
-    syncEngine.pause();
+  if (AppState.currentState !== 'background') {
+    syncEngine.resume();
   }
   const appState = AppState.addEventListener('change', state =>
     state === 'background' ? syncEngine.pause() : syncEngine.resume(),

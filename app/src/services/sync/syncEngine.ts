@@ -14,7 +14,7 @@ export type SyncEngine = Pick<Reader, 'call' | 'receive' | 'hold'> & {
   api: Api;
   store: AppStore;
   outbox: Outbox;
-  /** Call when the app enters the foreground or the network changes. */
+  /** An engine opens paused, so that polling cannot delay the first render. Also call this on entering the foreground or changing network. */
   resume(): void;
   pause(): void;
   /** One exchange with the server while paused, for a background check. */
