@@ -36,6 +36,7 @@ export { TagField } from './fields/TagField';
 export { TextEntry, type TextEntryProps } from './fields/TextEntry';
 
 export { useAnnouncement } from './hooks/useAnnouncement';
+export { useHasBeenTrue } from './hooks/useHasBeenTrue';
 export { useKeyboardHeight } from './hooks/useKeyboardHeight';
 export { useLargeText } from './hooks/useLargeText';
 export { useNarrowWindow } from './hooks/useNarrowWindow';

@@ -1,5 +1,7 @@
-const formatter = new Intl.NumberFormat(undefined, {
-  maximumFractionDigits: 1,
-});
+// Constructing a formatter is slow on phones, so it waits for the first call.
+let formatter: Intl.NumberFormat | undefined;
 
-export const formatNumber = (value: number): string => formatter.format(value);
+export function formatNumber(value: number): string {
+  formatter ??= new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
+  return formatter.format(value);
+}

@@ -15,6 +15,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, spacing } from '../../theme';
 import { useEntrance } from '../hooks/useEntrance';
+import { useHasBeenTrue } from '../hooks/useHasBeenTrue';
 import { useScreenFocused } from '../hooks/useScreenFocused';
 import { useWideWindow } from '../hooks/useWideWindow';
 import { ScrollIntoViewContext } from '../layout/ScrollIntoViewContext';
@@ -97,11 +98,9 @@ const Layer = ({
   );
 };
 
-/** The scrim, motion and focus that sheets and dialogs share. It hides while its screen is covered. */
-export const Overlay = ({
-  visible,
-  ...layer
-}: LayerProps & { visible: boolean }): ReactElement => {
+type Props = LayerProps & { visible: boolean };
+
+const MountedOverlay = ({ visible, ...layer }: Props): ReactElement => {
   const focused = useScreenFocused();
   // In a wide window a list stays in use beside the detail that has the focus.
   const wide = useWideWindow();
@@ -111,6 +110,10 @@ export const Overlay = ({
     </Presence>
   );
 };
+
+/** The scrim, motion and focus that sheets and dialogs share. It hides while its screen is covered. */
+export const Overlay = (props: Props): ReactElement | null =>
+  useHasBeenTrue(props.visible) ? <MountedOverlay {...props} /> : null;
 
 const useStyles = makeStyles(colors => ({
   fill: { flex: 1 },

@@ -37,16 +37,23 @@ export const isStale = (daysInStage: number, stage: Stage): boolean =>
 const hidesCards = ({ text, stale, noted }: BoardFilter): boolean =>
   text.trim() !== '' || stale || noted;
 
-type Order = (a: Application, b: Application) => number;
+type Comparator = (a: Application, b: Application) => number;
 
-const ascending = (a: string, b: string): number =>
+const compareStrings = (a: string, b: string): number =>
   a < b ? -1 : Number(a > b);
-const { compare: alphabetical } = new Intl.Collator();
 
-const orders: Record<BoardFilter['sort'], Order> = {
-  latest: (a, b) => ascending(b.movedAt, a.movedAt),
-  longest: (a, b) => ascending(a.movedAt, b.movedAt),
-  name: (a, b) => alphabetical(fullName(a.candidate), fullName(b.candidate)),
+// Constructing a collator is slow on phones, and most boards are never sorted by name.
+let collator: Intl.Collator | undefined;
+
+function compareNames(a: Application, b: Application): number {
+  collator ??= new Intl.Collator();
+  return collator.compare(fullName(a.candidate), fullName(b.candidate));
+}
+
+const comparators: Record<BoardFilter['sort'], Comparator> = {
+  latest: (a, b) => compareStrings(b.movedAt, a.movedAt),
+  longest: (a, b) => compareStrings(a.movedAt, b.movedAt),
+  name: compareNames,
 };
 
 function passes(
@@ -79,7 +86,7 @@ export function arrangeLanes(
     filtered: hidesCards(filter),
     cards: cards
       .filter(card => card.stageId === stage.id && passes(card, stage, filter))
-      .sort(orders[filter.sort]),
+      .sort(comparators[filter.sort]),
   }));
 }
 

@@ -24,6 +24,7 @@ export const JobList = ({ filter, emptyState }: Props): ReactElement => {
         key={JSON.stringify(filter)}
         layout="cards"
         data={jobs}
+        initialNumToRender={5}
         renderItem={renderJob}
         onRefresh={read.reload}
         onEndReached={read.loadMore}
