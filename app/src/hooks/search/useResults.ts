@@ -20,6 +20,8 @@ import {
 export type Results = {
   criteria: Search['criteria'];
   rows: SearchRow[];
+  /** The search that `rows` answer: the previous one while a response is pending. */
+  rowSearch: Search;
   total: number;
   offline: boolean;
   /** The rows come from this device. */
@@ -74,6 +76,11 @@ export function useResults(search: Search): Results {
   // On a slow network, the first response can take up to the 15 s timeout.
   const usesCache = offline || (read.status === 'loading' && !read.data);
 
+  const [rowSearch, setRowSearch] = useState(search);
+  if (rowSearch !== search && (usesCache || read.status !== 'loading')) {
+    setRowSearch(search);
+  }
+
   const rows = useMemo(
     () =>
       usesCache
@@ -85,6 +92,7 @@ export function useResults(search: Search): Results {
   return {
     criteria: search.criteria,
     rows,
+    rowSearch,
     total: rows.length + notLoaded,
     offline,
     usesCache,

@@ -1,4 +1,4 @@
-import type { SearchCriteria, SearchRow } from '@deskhand/core';
+import { parseQuery, type SearchCriteria } from '@deskhand/core';
 import {
   useCallback,
   useDeferredValue,
@@ -6,35 +6,29 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { Keyboard } from 'react-native';
 import { Screen } from '../../components';
-import { SyncBanner } from '../../components/connected';
-import { useScreens } from '../../navigation/useScreens';
+import { useSettledSearch } from '../../hooks/search/useSettledSearch';
 import { FilterBar } from './components/FilterBar';
-import { NoResults } from './components/NoResults';
-import { OfflineBanner } from './components/OfflineBanner';
 import { QueryBox } from './components/QueryBox';
-import { ResultList } from './components/ResultList';
-import { ResultsHeader } from './components/ResultsHeader';
+import { SearchResults } from './components/SearchResults';
 import { SearchTopBar } from './components/SearchTopBar';
-import { SelectionFooter } from './components/SelectionFooter';
 import { createSessionState } from './createSessionState';
 import type { SearchFilters } from './filters';
-import { useRecentSearches } from './usePastSearches';
-import { useSearch } from '../../hooks/search/useSearch';
+import { useAddRecentSearch } from './usePastSearches';
 import { useSelection } from './useSelection';
 
 const useCriteria = createSessionState<SearchCriteria>({ q: '' });
 
 const SearchScreen = (): ReactElement => {
-  const { openRecord } = useScreens();
   const [criteria, setCriteria] = useCriteria();
   const [filterMenuOpen, setFilterMenuOpen] = useState(false);
-  const { parsed, search, ...results } = useSearch(criteria);
+  const [hasResults, setHasResults] = useState(false);
+  const parsed = useMemo(() => parseQuery(criteria.q), [criteria.q]);
+  const search = useSettledSearch(criteria, parsed.query);
   const selection = useSelection();
-  const { remember } = useRecentSearches();
+  const addRecentSearch = useAddRecentSearch();
 
-  // These props do not change with a keystroke, so it renders only the query box and the results.
+  // These props do not change with a keystroke, so the memoized children skip its render.
   const { type, ownerId, tag, jobId } = criteria;
   const filters = useMemo(
     () => ({ type, ownerId, tag, jobId }),
@@ -44,24 +38,15 @@ const SearchScreen = (): ReactElement => {
     (next: SearchFilters) => setCriteria(({ q }) => ({ ...next, q })),
     [setCriteria],
   );
+  const clearFilters = useCallback(() => setFilters({}), [setFilters]);
   const setQueryText = useCallback(
     (q: string) => setCriteria(previous => ({ ...previous, q })),
     [setCriteria],
   );
+  const openFilterMenu = useCallback(() => setFilterMenuOpen(true), []);
   const closeFilterMenu = useCallback(() => setFilterMenuOpen(false), []);
   const exportCriteria = useDeferredValue(
-    results.rows.length > 0 ? search.criteria : undefined,
-  );
-
-  const openRow = useCallback(
-    (row: SearchRow) => {
-      if (search.query.hasTerms) {
-        remember(search.criteria.q);
-      }
-      Keyboard.dismiss();
-      openRecord(row.type, row.id);
-    },
-    [search, remember, openRecord],
+    hasResults ? search.criteria : undefined,
   );
 
   return (
@@ -71,7 +56,7 @@ const SearchScreen = (): ReactElement => {
         typed={criteria.q}
         parsed={parsed}
         onChange={setQueryText}
-        onSubmit={() => parsed.query?.hasTerms && remember(criteria.q)}
+        onSubmit={() => parsed.query?.hasTerms && addRecentSearch(criteria.q)}
       />
       <FilterBar
         filters={filters}
@@ -79,34 +64,15 @@ const SearchScreen = (): ReactElement => {
         menuOpen={filterMenuOpen}
         onCloseMenu={closeFilterMenu}
       />
-      <SyncBanner
-        hideOffline
-        read={results.rows.length > 0 ? results.read : undefined}
-      />
-      {results.offline && <OfflineBanner onRetry={results.read.reload} />}
-      <ResultList
+      <SearchResults
         search={search}
-        results={results}
         selection={selection}
-        onOpen={openRow}
-        header={
-          <ResultsHeader
-            search={search}
-            results={results}
-            selection={selection}
-            onSearch={setCriteria}
-            onFilter={() => setFilterMenuOpen(true)}
-          />
-        }
-        empty={
-          <NoResults
-            search={search}
-            results={results}
-            onClearFilters={() => setCriteria({ q: criteria.q })}
-          />
-        }
+        onSearch={setCriteria}
+        onQueryUsed={addRecentSearch}
+        onOpenFilters={openFilterMenu}
+        onClearFilters={clearFilters}
+        onHasResultsChange={setHasResults}
       />
-      <SelectionFooter selection={selection} results={results} />
     </Screen>
   );
 };

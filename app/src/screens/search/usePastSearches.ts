@@ -9,30 +9,31 @@ import type { RootState } from '../../redux/store';
 
 type RecentSearches = {
   recent: string[];
-  remember(typed: string): void;
   forgetAll(): void;
 };
 
-const MOST_RECENT = 8;
+const MAX_RECENT_SEARCHES = 8;
 
 /** The queries last acted on, kept on this device until the session ends. */
 export function useRecentSearches(): RecentSearches {
   const { dispatch } = useSyncEngine().store;
   const recent = useAppSelector(state => state.cache.recentSearches);
-  const remember = useCallback(
-    (typed: string) =>
-      dispatch(
-        recentSearchesChanged(
-          [...new Set([typed.trim(), ...recent])].slice(0, MOST_RECENT),
-        ),
-      ),
-    [recent, dispatch],
+  return { recent, forgetAll: () => dispatch(recentSearchesChanged([])) };
+}
+
+/** Does not subscribe to the list, so that opening a result does not render the results again. */
+export function useAddRecentSearch(): (queryText: string) => void {
+  const { store } = useSyncEngine();
+  return useCallback(
+    queryText => {
+      const { recentSearches } = store.getState().cache;
+      const queries = new Set([queryText.trim(), ...recentSearches]);
+      store.dispatch(
+        recentSearchesChanged([...queries].slice(0, MAX_RECENT_SEARCHES)),
+      );
+    },
+    [store],
   );
-  return {
-    recent,
-    remember,
-    forgetAll: () => dispatch(recentSearchesChanged([])),
-  };
 }
 
 const selectSavedSearches = createSelector(

@@ -6,7 +6,7 @@ import {
   ChipRow,
   keepFocusProps,
   MenuSheet,
-  OptionSheet,
+  useHasBeenTrue,
 } from '../../../components';
 import { useAppSelector, useMemberName } from '../../../hooks';
 import { selectRecords } from '../../../redux/selectors';
@@ -17,7 +17,7 @@ import {
   type FilterName,
   type SearchFilters,
 } from '../filters';
-import { useFilterOptions } from '../useFilterOptions';
+import { FilterOptionSheets } from './FilterOptionSheets';
 
 type Props = {
   filters: SearchFilters;
@@ -32,8 +32,10 @@ const types = [undefined, ...(Object.keys(SEARCH_TYPES) as SearchType[])];
 export const FilterBar = memo(
   ({ filters, onChange, menuOpen, onCloseMenu }: Props): ReactElement => {
     const { t } = useTranslation();
-    const [choosing, setChoosing] = useState<FilterName>();
-    const options = useFilterOptions(menuOpen || choosing !== undefined);
+    const [openFilterName, setOpenFilterName] = useState<FilterName>();
+    const hasOpenedSheet = useHasBeenTrue(
+      menuOpen || openFilterName !== undefined,
+    );
     const memberName = useMemberName();
     const job = useAppSelector(
       state => selectRecords(state).job[filters.jobId ?? ''],
@@ -43,11 +45,6 @@ export const FilterBar = memo(
       ownerId: memberName(filters.ownerId ?? null),
       tag: filters.tag,
       jobId: job?.title ?? t('search.filters.someJob'),
-    };
-    const emptyTexts = {
-      ownerId: undefined,
-      tag: t('search.filters.noTags'),
-      jobId: t('search.filters.noJobs'),
     };
 
     return (
@@ -74,7 +71,7 @@ export const FilterBar = memo(
                 label={t(`search.filters.chosen.${name}`, {
                   name: chosen[name],
                 })}
-                onPress={() => setChoosing(name)}
+                onPress={() => setOpenFilterName(name)}
                 {...keepFocusProps}
               />
             ))}
@@ -89,7 +86,7 @@ export const FilterBar = memo(
               label: t(`search.filters.names.${name}`),
               detail: filters[name] && chosen[name],
               icon: filterIcons[name],
-              onPress: () => setChoosing(name),
+              onPress: () => setOpenFilterName(name),
             })),
             active.length > 0 && {
               label: t('common.clearFilters'),
@@ -99,26 +96,15 @@ export const FilterBar = memo(
             },
           ]}
         />
-        {filterNames.map(name => (
-          <OptionSheet
-            key={name}
-            visible={choosing === name}
-            onClose={() => setChoosing(undefined)}
-            title={t(`search.filters.names.${name}`)}
-            options={options[name]}
-            emptyText={emptyTexts[name]}
-            value={filters[name]}
-            onChange={value => onChange({ ...filters, [name]: value })}
-            action={
-              filters[name]
-                ? {
-                    label: t('search.filters.remove'),
-                    onPress: () => onChange({ ...filters, [name]: undefined }),
-                  }
-                : undefined
-            }
+        {hasOpenedSheet && (
+          <FilterOptionSheets
+            filters={filters}
+            openFilterName={openFilterName}
+            isMenuOpen={menuOpen}
+            onChange={onChange}
+            onClose={() => setOpenFilterName(undefined)}
           />
-        ))}
+        )}
       </>
     );
   },

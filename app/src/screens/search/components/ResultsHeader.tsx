@@ -39,11 +39,12 @@ export const ResultsHeader = ({
   const [queryToSave, setQueryToSave] = useState<string>();
   const isNarrowed = query.hasTerms || listActiveFilters(criteria).length > 0;
   const isHome = !isNarrowed && !criteria.type;
-  const count = t(`search.total.${criteria.type ?? 'all'}`, {
-    count: total,
-    total: formatNumber(total),
-  });
-  const summary = isHome ? t('search.recent') : count;
+  const summary = isHome
+    ? t('search.recent')
+    : t(`search.total.${criteria.type ?? 'all'}`, {
+        count: total,
+        total: formatNumber(total),
+      });
   useAnnouncement(summary);
 
   return (
