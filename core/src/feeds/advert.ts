@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { mentionsCompany } from '../clients/companyName';
 import { jobSchema, type Job } from '../jobs/job';
 
 /** All that the public may know of a job. Pages, feeds and webhooks are made from this alone. */
@@ -61,9 +62,6 @@ export function placeOf(
   };
 }
 
-const asWords = (text: string): string =>
-  ` ${text.toLowerCase()} `.replace(/[^\p{L}\p{N}]+/gu, ' ');
-
 /** Whether a job that hides its client spells the name out all the same. */
 export function givesClientAway(
   job: Pick<
@@ -71,13 +69,11 @@ export function givesClientAway(
     'namesClient' | 'clientName' | 'title' | 'location' | 'description'
   >,
 ): boolean {
-  const name = asWords(job.clientName).replace(
-    / (ltd|limited|plc|llp|llc|inc|gmbh) $/,
-    ' ',
-  );
   return (
     !job.namesClient &&
-    name !== ' ' &&
-    asWords(`${job.title} ${job.location} ${job.description}`).includes(name)
+    mentionsCompany(
+      `${job.title} ${job.location} ${job.description}`,
+      job.clientName,
+    )
   );
 }

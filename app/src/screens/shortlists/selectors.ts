@@ -1,4 +1,5 @@
 import {
+  getCompanyKey,
   distinct,
   type Application,
   type Job,
@@ -30,13 +31,12 @@ export const selectSubmissions = (
   card: Application,
 ): Submission[] => selectSubmissionLookup(state)(card);
 
-const normalizeCompanyName = (name: string): string =>
-  `${name.toLowerCase().replace(/[.,]/g, '').trim()} `;
-
-/** Matches on a whole-word prefix, so "Larkfield Pay Ltd" equals "Larkfield Pay". */
-const isSameCompany = (first: string, second: string): boolean =>
-  normalizeCompanyName(first).startsWith(normalizeCompanyName(second)) ||
-  normalizeCompanyName(second).startsWith(normalizeCompanyName(first));
+/** Matches on a whole-word prefix, so "Acme Pay UK" equals "Acme Pay". */
+function isSameCompany(first: string, second: string): boolean {
+  const firstKey = `${getCompanyKey(first)} `;
+  const secondKey = `${getCompanyKey(second)} `;
+  return firstKey.startsWith(secondKey) || secondKey.startsWith(firstKey);
+}
 
 /** Warnings for a candidate who works at the client, is marked do-not-contact or was already submitted. */
 export function selectSendingWarnings(

@@ -1,10 +1,8 @@
-import { fullName } from '@deskhand/core';
+import { fullName, getCompanyKey } from '@deskhand/core';
 import type { CandidateRow } from '../../db/tables/records';
 import type { WriteTx } from '../../db/writeTx';
 
-const legalForm = / (ltd|limited|plc|llp|llc|inc|corp|gmbh|ag|bv|sa)$/;
-
-function plainWords(text: string): string[] {
+function listNormalizedWords(text: string): string[] {
   const plain = text
     .normalize('NFKD')
     .toLowerCase()
@@ -13,13 +11,13 @@ function plainWords(text: string): string[] {
 }
 
 /** Equal for one name at one employer, whatever the case, accents, order of names or "Ltd". */
-export function nameKeyOf(candidate: CandidateRow): string | undefined {
-  const employer = plainWords(candidate.employer ?? '').join(' ');
-  if (!employer || candidate.deletedAt) {
+export function getNameKey(candidate: CandidateRow): string | undefined {
+  const employer = candidate.employer ?? '';
+  if (listNormalizedWords(employer).length === 0 || candidate.deletedAt) {
     return undefined;
   }
-  const name = plainWords(fullName(candidate)).sort().join(' ');
-  return `${name}/${employer.replace(legalForm, '')}`;
+  const name = listNormalizedWords(fullName(candidate)).sort().join(' ');
+  return `${name}/${getCompanyKey(employer)}`;
 }
 
 export async function saveNameKey(
@@ -27,8 +25,8 @@ export async function saveNameKey(
   candidate: CandidateRow,
   before: CandidateRow | undefined,
 ): Promise<void> {
-  const key = nameKeyOf(candidate);
-  const earlier = before && nameKeyOf(before);
+  const key = getNameKey(candidate);
+  const earlier = before && getNameKey(before);
   if (key === earlier) {
     return;
   }

@@ -2,7 +2,7 @@ import type { DuplicatePair, PageQuery } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
 import type { CandidateRow } from '../../db/tables/records';
 import type { Result } from '../../http/handlers';
-import { nameKeyOf } from '../candidates/nameKey';
+import { getNameKey } from '../candidates/nameKey';
 import { addressesOf } from '../records/addresses';
 
 type Holder = { key: string; id: string };
@@ -80,8 +80,8 @@ function sharedBy(
       .filter(address => theirs.includes(address))
       .map(address => (isEmail(address) ? 'email' : 'phone')),
   );
-  const nameKey = nameKeyOf(candidate);
-  if (nameKey && nameKey === nameKeyOf(other)) {
+  const nameKey = getNameKey(candidate);
+  if (nameKey && nameKey === getNameKey(other)) {
     shared.add('nameAndEmployer');
   }
   return [...shared];

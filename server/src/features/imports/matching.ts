@@ -1,3 +1,4 @@
+import { getCompanyKey } from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
 import type { Rows } from '../../db/tables';
 import { fold, wordsOf } from '../../resumes/text';
@@ -34,21 +35,7 @@ export async function findSamePerson(
   return undefined;
 }
 
-/** Equal for "Hart & Sons Ltd." and "hart and sons". */
-export function companyKey(name: string): string {
-  const words = fold(name)
-    .replace(/&/g, ' and ')
-    .replace(/[.']/g, '')
-    .match(/[\p{L}\p{M}\p{N}+#]+/gu);
-  return (
-    words
-      ?.join(' ')
-      .replace(/ (ltd|limited|inc|llc|llp|plc|corp|gmbh|bv|sa|srl)$/, '') ??
-    name
-  );
-}
-
-/** The ids of the agency's clients, by `companyKey`. */
+/** The ids of the agency's clients, by `getCompanyKey`. */
 export async function readClientIds(
   db: AgencyDb,
 ): Promise<Map<string, string>> {
@@ -57,5 +44,5 @@ export async function readClientIds(
     .select(['id', 'name'])
     .where('deletedAt', 'is', null)
     .execute();
-  return new Map(clients.map(({ id, name }) => [companyKey(name), id]));
+  return new Map(clients.map(({ id, name }) => [getCompanyKey(name), id]));
 }

@@ -1,14 +1,13 @@
-import type { SheetPreview, SheetType } from '@deskhand/core';
+import {
+  getCompanyKey,
+  type SheetPreview,
+  type SheetType,
+} from '@deskhand/core';
 import type { AgencyDb } from '../../db/agencyDb';
 import type { ImportRow } from '../../db/tables/imports';
 import type { AcceptedRow, ReadRow, RowFields } from '../../sheets/types';
 import type { TaskContext } from '../../tasks/task';
-import {
-  companyKey,
-  findSamePerson,
-  isSamePerson,
-  readClientIds,
-} from './matching';
+import { findSamePerson, isSamePerson, readClientIds } from './matching';
 import { withSheet, type Sheet } from './sheet';
 
 const checkedRows = 5_000;
@@ -33,7 +32,8 @@ async function createDuplicateCheck(
 ): Promise<(row: AcceptedRow) => Promise<boolean>> {
   if (type === 'clients') {
     const known = new Set((await readClientIds(db)).keys());
-    return async ({ name }) => known.size === known.add(companyKey(name)).size;
+    return async ({ name }) =>
+      known.size === known.add(getCompanyKey(name)).size;
   }
   const earlier = new Map<string, RowFields>();
   return async row => {

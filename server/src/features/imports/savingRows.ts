@@ -3,6 +3,7 @@ import {
   blankCandidate,
   blankClient,
   blankContact,
+  getCompanyKey,
   type SheetChoices,
   type SheetType,
 } from '@deskhand/core';
@@ -15,7 +16,7 @@ import type { Batch, Outcome } from './batches';
 import { findMissingFields } from './missingFields';
 import { addImportNotes, noteBodies } from './importNotes';
 import { getRepository } from './repositories';
-import { companyKey, findSamePerson } from './matching';
+import { findSamePerson } from './matching';
 
 type Type = ImportedRecord['type'];
 
@@ -85,7 +86,7 @@ async function findClient(
 ): Promise<RecordRow<'client'> | undefined> {
   const client = await tx.find(
     'clients',
-    clientIds.get(companyKey(name)) ?? '',
+    clientIds.get(getCompanyKey(name)) ?? '',
   );
   return client?.deletedAt ? undefined : client;
 }
@@ -97,7 +98,7 @@ async function createClient(
   { clientIds }: Rules,
 ): Promise<RecordRow> {
   const client = await create(batch, 'client', fields, noteBodies(note));
-  clientIds.set(companyKey(fields.name), client.id);
+  clientIds.set(getCompanyKey(fields.name), client.id);
   return client;
 }
 
