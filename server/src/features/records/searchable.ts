@@ -6,7 +6,7 @@ export function toSearchable(
   type: RecordType,
   row: RecordRow,
 ): SearchableRecord {
-  return { ...row, entity: type } as SearchableRecord;
+  return { entity: type, ...row } as SearchableRecord;
 }
 
 export function resumeFileIdOf(record: SearchableRecord): string | null {
