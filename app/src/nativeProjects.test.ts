@@ -64,6 +64,19 @@ describe('the Android project', () => {
     ]);
   });
 
+  // Notifee declares these in a prebuilt library, whose manifest the test above cannot read.
+  it.each([
+    'ACCESS_NOTIFICATION_POLICY',
+    'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+    'FOREGROUND_SERVICE',
+    'SCHEDULE_EXACT_ALARM',
+  ])("removes Notifee's unused permission %s", permission => {
+    expect(manifest['uses-permission']).toContainEqual({
+      name: `android.permission.${permission}`,
+      node: 'remove',
+    });
+  });
+
   it('takes deskhand:// links and may look for apps that take ours', () => {
     const filters = manifest.application.activity['intent-filter'];
     expect(filters.map(filter => filter.data?.scheme)).toContain('deskhand');
