@@ -19,8 +19,6 @@ const archivedTables: TableName[] = [
   'applications',
   'submissions',
   'interviews',
-  'submissions',
-  'interviews',
   'notes',
   'emails',
   'emailLinks',

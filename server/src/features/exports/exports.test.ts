@@ -94,3 +94,14 @@ test("the agency's archive holds its records and files, and imports as it is", a
     position,
   });
 });
+
+test("the agency's archive contains each path once", async () => {
+  const maya = await foundAgency(server);
+  const { body } = await maya.attempt('exportAgency', {});
+
+  const paths = [];
+  unzipSync(body, { filter: ({ name }) => paths.push(name) > 0 });
+
+  expect(paths).toContain('data/interviews.jsonl');
+  expect(paths).toEqual([...new Set(paths)]);
+});
