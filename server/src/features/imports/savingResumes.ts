@@ -1,13 +1,11 @@
 import {
-  blankCandidate,
-  candidatePatchSchema,
   maxResumeBytes,
   resumeTooLarge,
   reviewThreshold,
-  type ParsedFieldName,
 } from '@deskhand/core';
 import type { WriteTx } from '../../db/writeTx';
 import type { ResumeDetails } from '../../resumes';
+import { getConfidentFields } from '../candidates/confidentFields';
 import { candidates } from '../candidates/repository';
 import { keepResumeVersion } from '../candidates/resumes';
 import type { FileRow, StoredFile } from '../files/service';
@@ -27,16 +25,6 @@ export function findRejection(file: StoredFile): string | undefined {
   return file.size > maxResumeBytes
     ? resumeTooLarge
     : "This isn't a PDF or Word file.";
-}
-
-/** Leaves out what a review would show in amber, since nobody will check it. */
-function sureFields(
-  resume: ResumeDetails,
-): ReturnType<typeof candidatePatchSchema.parse> {
-  const sure = Object.entries(resume.fields)
-    .filter(([, { confidence }]) => confidence >= reviewThreshold)
-    .map(([field]) => [field, resume[field as ParsedFieldName]]);
-  return candidatePatchSchema.parse(Object.fromEntries(sure));
 }
 
 function isConfident({ fields }: ResumeDetails): boolean {
@@ -74,8 +62,7 @@ export async function saveResume(
     return 'waiting';
   }
   const { id } = await candidates.createUnlogged(tx, {
-    ...blankCandidate,
-    ...withStoredPhones(tx, sureFields(resume)),
+    ...withStoredPhones(tx, getConfidentFields(resume)),
     resumeFileId: file.id,
     noteCount: 0,
   });

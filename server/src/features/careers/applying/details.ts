@@ -1,14 +1,11 @@
 import {
   blankCandidate,
-  candidatePatchSchema,
   distinct,
   parsedResumeSchema,
-  reviewThreshold,
   type Applicant,
-  type CandidateFields,
-  type ParsedFieldName,
 } from '@deskhand/core';
 import type { ResumeDetails } from '../../../resumes';
+import { isFieldConfident } from '../../candidates/confidentFields';
 
 const typedFields = ['firstName', 'lastName', 'email', 'phone'] as const;
 const furtherFields = [
@@ -19,10 +16,6 @@ const furtherFields = [
 const nothingRead: ResumeDetails = parsedResumeSchema
   .omit({ fileId: true })
   .parse({ ...blankCandidate, confidence: 0, fields: {} });
-
-function isSure({ fields }: ResumeDetails, name: ParsedFieldName): boolean {
-  return (fields[name]?.confidence ?? 0) >= reviewThreshold;
-}
 
 /** What the visitor typed comes before what their resume says, whose own email and phone become further ones. */
 export function withTypedDetails(
@@ -35,25 +28,11 @@ export function withTypedDetails(
     details.fields[name] = { confidence: 1, source: 'Typed by the applicant' };
   }
   for (const [main, further] of furtherFields) {
-    if (isSure(resume, main)) {
+    if (isFieldConfident(resume, main)) {
       const all = [details[main] ?? '', resume[main] ?? '', ...resume[further]];
       details[further] = distinct(all).slice(1);
       details.fields[further] ??= resume.fields[main];
     }
   }
   return details;
-}
-
-/** Nobody reviews this candidate, so what the parser doubts is left out. */
-export function candidateFrom(details: ResumeDetails): CandidateFields {
-  const sure = (Object.keys(details.fields) as ParsedFieldName[]).filter(
-    name =>
-      isSure(details, name) &&
-      candidatePatchSchema.shape[name].safeParse(details[name]).success,
-  );
-  return {
-    ...blankCandidate,
-    ...Object.fromEntries(sure.map(name => [name, details[name]])),
-    source: 'Website',
-  };
 }

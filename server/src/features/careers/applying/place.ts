@@ -3,6 +3,7 @@ import type { Rows } from '../../../db/tables';
 import type { WriteTx } from '../../../db/writeTx';
 import type { ResumeDetails } from '../../../resumes';
 import { logActivity } from '../../records/activityLog';
+import { getConfidentFields } from '../../candidates/confidentFields';
 import { candidates } from '../../candidates/repository';
 import { keepResumeVersion } from '../../candidates/resumes';
 import type { FileRow } from '../../files/service';
@@ -15,7 +16,7 @@ import {
   listHolders,
   withStoredPhones,
 } from '../../records/addresses';
-import { candidateFrom, withTypedDetails } from './details';
+import { withTypedDetails } from './details';
 import { describeSubmission, type Submission } from './submission';
 
 type Owner = Rows['members'];
@@ -28,7 +29,8 @@ async function addToPipeline(
 ): Promise<void> {
   const { job, fileId } = submission;
   const { id } = await candidates.create(tx, {
-    ...candidateFrom(details),
+    ...getConfidentFields(details),
+    source: 'Website',
     resumeFileId: fileId,
     ownerId: owner.id,
     noteCount: 0,
