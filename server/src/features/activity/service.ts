@@ -66,17 +66,24 @@ export async function readFeed(
   return addRecordNames(db, await readPage(entries, 'position', 'desc', query));
 }
 
+export function getActivityTotals(
+  db: AgencyDb,
+  filter: FeedFilter,
+): Promise<ActivityTotals> {
+  return readOffThread(db, 'activityTotals', countActivity, filter);
+}
+
 export async function listActivity(
   db: AgencyDb,
   query: QueryOf<'listActivity'>,
 ): Promise<AnswerOf<'listActivity'>> {
-  const countTotals = (filter: FeedFilter): Promise<ActivityTotals> =>
-    readOffThread(db, 'activityTotals', countActivity, filter);
   const previousPeriod = daysBefore(query.from, query.to);
   const feed = await readFeed(db, query);
   const [totals, previous] = await Promise.all([
-    countTotals(query),
-    previousPeriod ? countTotals({ ...query, ...previousPeriod }) : null,
+    getActivityTotals(db, query),
+    previousPeriod
+      ? getActivityTotals(db, { ...query, ...previousPeriod })
+      : null,
   ]);
   return { ...feed, ...totals, previous };
 }

@@ -1,13 +1,13 @@
-import { fullName, getCompanyKey } from '@deskhand/core';
+import { cleanText, fullName, getCompanyKey } from '@deskhand/core';
 import type { CandidateRow } from '../../db/tables/records';
 import type { WriteTx } from '../../db/writeTx';
 
 function listNormalizedWords(text: string): string[] {
-  const plain = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]|['’.]/g, '');
-  return plain.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return (
+    cleanText(text)
+      .replace(/['.]/g, '')
+      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
+  );
 }
 
 /** Equal for one name at one employer, whatever the case, accents, order of names or "Ltd". */

@@ -9,9 +9,8 @@ import type { AgencyDb } from '../../db/agencyDb';
 import { notFound } from '../../errors';
 import type { Download, MemberContext } from '../../http/handlers';
 import { csvMime, csvStream } from '../../sheets/csv';
-import { countActivity } from '../activity/counts';
 import { readPeriod } from '../activity/period';
-import { readFeed } from '../activity/service';
+import { getActivityTotals, readFeed } from '../activity/service';
 import { logExport } from './logExport';
 
 type NameOf = (memberId: string | null) => string;
@@ -32,7 +31,7 @@ async function* countPages(
   filter: FeedFilter,
   nameOf: NameOf,
 ): Pages {
-  const { counts } = await countActivity(db, filter);
+  const { counts } = await getActivityTotals(db, filter);
   yield counts.map(row => [
     nameOf(row.memberId),
     ...tallies.map(tally => String(row[tally])),

@@ -31,9 +31,13 @@ async function createDuplicateCheck(
   type: SheetType,
 ): Promise<(row: AcceptedRow) => Promise<boolean>> {
   if (type === 'clients') {
-    const known = new Set((await readClientIds(db)).keys());
-    return async ({ name }) =>
-      known.size === known.add(getCompanyKey(name)).size;
+    const seenKeys = new Set((await readClientIds(db)).keys());
+    return async ({ name }) => {
+      const key = getCompanyKey(name);
+      const isDuplicate = seenKeys.has(key);
+      seenKeys.add(key);
+      return isDuplicate;
+    };
   }
   const earlier = new Map<string, RowFields>();
   return async row => {

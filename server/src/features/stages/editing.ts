@@ -8,8 +8,8 @@ import { getStage, listStages } from './service';
 
 type StageRow = Rows['stages'];
 
-/** Only the original stage counts placements, so any further terminal one is a way out. */
-function findExplanation(
+/** Only the default Placed stage counts placements, so any other terminal stage is a rejection. */
+function getKindFields(
   isTerminal: boolean,
 ): Pick<StageRow, 'isTerminal' | 'kind'> {
   return { isTerminal, kind: isTerminal ? 'rejected' : 'active' };
@@ -40,13 +40,13 @@ async function saveOrder(tx: WriteTx, stages: StageRow[]): Promise<void> {
   }
 }
 
-async function placeAmong(
+async function insertStageAt(
   tx: WriteTx,
   stage: StageRow,
   others: StageRow[],
-  place: number,
+  index: number,
 ): Promise<Result<'updateStage'>> {
-  await saveOrder(tx, others.toSpliced(place, 0, stage));
+  await saveOrder(tx, others.toSpliced(index, 0, stage));
   return { ...(await getStage(tx, stage.id)), stages: await listStages(tx) };
 }
 
@@ -70,9 +70,9 @@ export async function createStage(
     name,
     order,
     isInterview: isInterview && !isTerminal,
-    ...findExplanation(isTerminal),
+    ...getKindFields(isTerminal),
   });
-  return placeAmong(tx, stage, others, order);
+  return insertStageAt(tx, stage, others, order);
 }
 
 export async function updateStage(
@@ -91,9 +91,9 @@ export async function updateStage(
   const stage = await tx.update('stages', before, {
     name,
     isInterview: isInterview && !isTerminal,
-    ...(changesKind && findExplanation(isTerminal)),
+    ...(changesKind && getKindFields(isTerminal)),
   });
-  return placeAmong(tx, stage, others, order);
+  return insertStageAt(tx, stage, others, order);
 }
 
 export async function deleteStage(

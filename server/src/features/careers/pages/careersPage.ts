@@ -1,4 +1,4 @@
-import type { Advert, QueryOf } from '@deskhand/core';
+import { cleanText, type Advert, type QueryOf } from '@deskhand/core';
 import type { PublicResponse } from '../../../http/publicResponses';
 import { listAdverts } from '../../feeds/adverts';
 import type { Site } from '../../feeds/site';
@@ -8,15 +8,12 @@ import { renderPage } from './render';
 /** A shorter list is quicker to read than to search. */
 const searchableFrom = 7;
 
-const fold = (text: string): string =>
-  text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
-
-function matches(advert: Advert, q: string): boolean {
+function matchesQuery(advert: Advert, q: string): boolean {
   const { title, location, city, region, workplace, skills } = advert;
-  const text = fold(
+  const text = cleanText(
     [title, location, city, region, workplace, ...skills].join(' '),
   );
-  return fold(q)
+  return cleanText(q)
     .split(' ')
     .every(word => text.includes(word));
 }
@@ -26,7 +23,7 @@ export async function careersPage(
   { q = '', embed }: QueryOf<'getFeed'>,
 ): Promise<PublicResponse> {
   const all = await listAdverts(site, 'publishToWebsite');
-  const found = all.filter(advert => matches(advert, q));
+  const found = all.filter(advert => matchesQuery(advert, q));
   const total = `${all.length} open ${all.length === 1 ? 'job' : 'jobs'}`;
   const intro =
     site.settings.intro || `See the jobs that ${site.name} is recruiting for.`;
