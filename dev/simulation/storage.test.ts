@@ -116,6 +116,16 @@ describe('resume text', () => {
     await store.saveCache();
   }
 
+  function receiveDeletion(phone, { id, version }) {
+    phone.syncEngine.store.dispatch(
+      recordsReceived({
+        changes: [
+          { type: 'candidate', id, version: version + 1, record: null },
+        ],
+      }),
+    );
+  }
+
   async function createPhoneWithResume() {
     const { phone, id } = await phoneWithCandidate();
     phone.network.signal = 'none';
@@ -129,6 +139,7 @@ describe('resume text', () => {
     await cacheResume(phone, { ...candidate, id: 'other' }, 'Auditor');
     const { resumes } = phone.state.cache;
     await phone.restart();
+    await phone.syncEngine.store.loadResumes();
     expect(Object.keys(resumes)).toHaveLength(2);
     expect(phone.state.cache.resumes).toEqual(resumes);
   });
@@ -142,16 +153,33 @@ describe('resume text', () => {
     expect(writtenText).not.toContain('Payroll clerk');
   });
 
+  test('does not delay opening the store', async () => {
+    const { phone } = await createPhoneWithResume();
+    await phone.restart();
+    expect(phone.state.cache.resumes).toEqual({});
+  });
+
+  test('survives a cache write that is requested before it has loaded', async () => {
+    const { phone, candidate } = await createPhoneWithResume();
+    await phone.restart();
+    phone.syncEngine.store.dispatch(recentSearchesChanged(['kotlin']));
+    await phone.syncEngine.store.saveCache();
+    await phone.restart();
+    await phone.syncEngine.store.loadResumes();
+    expect(phone.state.cache.resumes).toHaveProperty(candidate.id);
+  });
+
+  test('is erased when its candidate is deleted before it has loaded', async () => {
+    const { phone, candidate } = await createPhoneWithResume();
+    await phone.restart();
+    receiveDeletion(phone, candidate);
+    await phone.syncEngine.store.saveCache();
+    expect(storedText(phone)).not.toContain('Payroll clerk');
+  });
+
   test('is erased from storage when its candidate is deleted', async () => {
     const { phone, candidate } = await createPhoneWithResume();
-    const { id, version } = candidate;
-    phone.syncEngine.store.dispatch(
-      recordsReceived({
-        changes: [
-          { type: 'candidate', id, version: version + 1, record: null },
-        ],
-      }),
-    );
+    receiveDeletion(phone, candidate);
     await phone.syncEngine.store.saveCache();
     expect(storedText(phone)).not.toContain('Payroll clerk');
   });

@@ -6,7 +6,7 @@ type Fields = Record<string, unknown>;
 const shardedFields = ['resumes', 'application'];
 
 /** Returns `resumes` for the shard name `resumes.a`. */
-const getFieldName = (shardName: string): string =>
+export const getFieldName = (shardName: string): string =>
   shardName.split('.')[0] ?? shardName;
 
 /**

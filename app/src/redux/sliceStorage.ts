@@ -1,6 +1,6 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { shallowEqual } from 'react-redux';
-import { mergeShards, splitShards } from './fieldShards';
+import { getFieldName, mergeShards, splitShards } from './fieldShards';
 
 export type DeviceStorage = Pick<
   AsyncStorage,
@@ -40,23 +40,30 @@ export class SliceStorage {
   private stored: State = {};
   /** `stored` as it was written, with its large fields split into shards. */
   private storedFields: State = {};
-  private latest: State = {};
+  private latest: State | undefined;
   private writing: Promise<unknown> = Promise.resolve();
   private closed = false;
 
   constructor(
     private readonly device: DeviceStorage,
     private readonly key: string,
+    /** Awaited before each write. It may queue a later state, which is then the one written. */
+    private readonly beforeWrite?: () => Promise<void>,
   ) {}
 
-  async load(): Promise<State> {
+  /** Reads the fields that pass `fieldFilter`. A write drops any field that has not been read. */
+  async load(
+    fieldFilter: (name: string) => boolean = () => true,
+  ): Promise<State> {
     const manifest: Manifest = JSON.parse(
       (await this.device.getItem(this.key)) ?? '{}',
     );
-    const fields = Object.entries(manifest).map(([field, count]) => ({
-      field,
-      keys: rowKeys(this.key, field, count),
-    }));
+    const fields = Object.entries(manifest)
+      .filter(([field]) => fieldFilter(getFieldName(field)))
+      .map(([field, count]) => ({
+        field,
+        keys: rowKeys(this.key, field, count),
+      }));
     // One read, so that another tab's write cannot fall between two fields.
     const rows = await this.device.getMany(fields.flatMap(({ keys }) => keys));
     const storedFields: State = {};
@@ -66,10 +73,11 @@ export class SliceStorage {
         storedFields[field] = JSON.parse(text);
       }
     }
+    const state = mergeShards(storedFields);
     this.manifest = manifest;
-    this.storedFields = storedFields;
-    this.stored = this.latest = mergeShards(storedFields);
-    return this.stored;
+    this.storedFields = { ...this.storedFields, ...storedFields };
+    this.stored = { ...this.stored, ...state };
+    return state;
   }
 
   /** Never rejects: a caller that must know of a failure awaits `save`. */
@@ -99,8 +107,9 @@ export class SliceStorage {
   };
 
   private async writeChanges(): Promise<void> {
+    await this.beforeWrite?.();
     const state = this.latest;
-    if (shallowEqual(state, this.stored)) {
+    if (!state || shallowEqual(state, this.stored)) {
       return;
     }
     if (this.closed) {

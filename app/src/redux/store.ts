@@ -6,7 +6,7 @@ import {
   type PersistConfig,
 } from 'redux-persist';
 import { createAccountReducer } from './slice/accountSlice';
-import { cacheSlice, type CacheState } from './slice/cacheSlice';
+import { cacheSlice, resumesLoaded, type CacheState } from './slice/cacheSlice';
 import { connectionSlice } from './slice/connectionSlice';
 import {
   outboxSlice,
@@ -26,6 +26,8 @@ export type AppStore = Store<RootState> & {
   /** Each resolves once that slice is on the device, and rejects if it is not. */
   saveOutbox(): Promise<void>;
   saveCache(): Promise<void>;
+  /** Resume text is most of the cache, so the store opens without it. The cache's first write also loads it. */
+  loadResumes(): Promise<void>;
   close(): Promise<void>;
 };
 
@@ -45,10 +47,13 @@ function createPersistedReducer<State extends object>(
   return persistReducer(config, slice.reducer) as unknown as Reducer<State>;
 }
 
-/** The first copy that can be read. What the server said is simply fetched again if there is none. */
-async function loadAny(copies: SliceStorage[]): Promise<object> {
+/** Loads the first of `copies` that is readable and not empty. Without one, the server's data is fetched again. */
+async function loadFirstCopy(
+  copies: SliceStorage[],
+  fieldFilter?: (name: string) => boolean,
+): Promise<object> {
   for (const copy of copies) {
-    const state = await copy.load().catch(() => ({}));
+    const state = await copy.load(fieldFilter).catch(() => ({}));
     if (Object.keys(state).length > 0) {
       return state;
     }
@@ -68,12 +73,14 @@ export async function openStore(
   const listOtherCopies = (name: string): SliceStorage[] =>
     otherPrefixes.map(prefix => createStorage(name, prefix));
   const outbox = createStorage('outbox');
-  const cache = createStorage('cache');
+  const cache = new SliceStorage(device, `${keyPrefix}cache`, loadResumes);
+  const cacheCopies = [cache, ...listOtherCopies('cache')];
+  let resumeLoad: Promise<void> | undefined;
   const account = createStorage('account');
   const [storedOutbox, storedCache, storedAccount] = await Promise.all([
     outbox.load(),
-    loadAny([cache, ...listOtherCopies('cache')]),
-    loadAny([account, ...listOtherCopies('account')]),
+    loadFirstCopy(cacheCopies, name => name !== 'resumes'),
+    loadFirstCopy([account, ...listOtherCopies('account')]),
   ]);
 
   const store = configureStore<RootState>({
@@ -101,8 +108,17 @@ export async function openStore(
       const started = persistStore(store, null, () => resolve(started));
     },
   );
-  // After rehydration, redux-persist would spend one `throttle` interval on every field before its first write.
-  persistor.flush();
+
+  function loadResumes(): Promise<void> {
+    resumeLoad ??= loadFirstCopy(cacheCopies, name => name === 'resumes').then(
+      ({ resumes = {} }: Partial<CacheState>) => {
+        store.dispatch(resumesLoaded(resumes));
+        // Replaces any queued state that lacks the resumes.
+        persistor.flush();
+      },
+    );
+    return resumeLoad;
+  }
 
   const saveSlice = (storage: SliceStorage): Promise<void> => {
     // `persistor.flush` would give each slice a new identity, which invalidates every selector.
@@ -116,6 +132,7 @@ export async function openStore(
     ...store,
     saveOutbox: () => saveSlice(outbox),
     saveCache: () => saveSlice(cache),
+    loadResumes,
     async close() {
       await persistor.flush();
       persistor.pause();

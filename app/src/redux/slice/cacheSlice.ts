@@ -174,6 +174,12 @@ export const cacheSlice = createSlice({
         state.resumes[candidateId] = resume;
       }
     },
+    /** Skips the candidates that were removed or fetched again since the store opened. */
+    resumesLoaded(state, { payload }: PayloadAction<CacheState['resumes']>) {
+      const { candidate, resumes } = original(state) ?? state;
+      const entries = Object.entries(payload).filter(([id]) => candidate[id]);
+      state.resumes = { ...Object.fromEntries(entries), ...resumes };
+    },
     recordPrefetched(state, { payload }: PayloadAction<string>) {
       state.prefetchQueue = state.prefetchQueue.filter(
         ({ id }) => id !== payload,
@@ -191,4 +197,5 @@ export const {
   cursorExpired,
   recordPrefetched,
   resumeFetched,
+  resumesLoaded,
 } = cacheSlice.actions;

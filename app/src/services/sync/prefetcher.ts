@@ -44,36 +44,41 @@ function ignoreNotFound(error: unknown): undefined {
 /** Fetches each viewed record's related data once, most recent first. The change feed then keeps it current. */
 export class Prefetcher {
   private stopped = false;
-  private readonly storeChangeAlarm: InterruptibleTimer;
-  private readonly delayAlarm: InterruptibleTimer;
+  private loop: Promise<void> | undefined;
+  private readonly storeChangeTimer: InterruptibleTimer;
+  private readonly delayTimer: InterruptibleTimer;
 
   constructor(
     private readonly reader: Reader,
     private readonly store: AppStore,
     clock: Clock,
   ) {
-    this.storeChangeAlarm = new InterruptibleTimer(clock);
-    this.delayAlarm = new InterruptibleTimer(clock);
-    store.subscribe(() => this.storeChangeAlarm.interrupt());
-    this.runLoop();
+    this.storeChangeTimer = new InterruptibleTimer(clock);
+    this.delayTimer = new InterruptibleTimer(clock);
+    store.subscribe(() => this.storeChangeTimer.interrupt());
+  }
+
+  /** Waits for the stored resumes, so that none is fetched again. Later calls have no effect. */
+  start(): void {
+    this.loop ??= this.store.loadResumes().then(() => this.runLoop());
   }
 
   stop(): void {
     this.stopped = true;
-    this.storeChangeAlarm.interrupt();
-    this.delayAlarm.interrupt();
+    this.storeChangeTimer.interrupt();
+    this.delayTimer.interrupt();
   }
 
   private async runLoop(): Promise<void> {
     while (!this.stopped) {
       try {
         if (await this.prefetchNextItem()) {
-          await this.delayAlarm.wait(prefetchIntervalMs);
+          await this.delayTimer.wait(prefetchIntervalMs);
         } else {
-          await this.storeChangeAlarm.wait();
+          await this.storeChangeTimer.wait();
         }
       } catch {
-        await this.delayAlarm.wait(retryDelayMs);
+        await this.delayTimer.wait(retryDelayMs);
       }
     }
   }

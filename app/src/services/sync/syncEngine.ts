@@ -14,7 +14,7 @@ export type SyncEngine = Pick<Reader, 'call' | 'receive' | 'hold'> & {
   api: Api;
   store: AppStore;
   outbox: Outbox;
-  /** An engine opens paused, so that polling cannot delay the first render. Also call this on entering the foreground or changing network. */
+  /** An engine opens paused, so that polling and prefetching cannot delay the first render. Also call this on entering the foreground or changing network. */
   resume(): void;
   pause(): void;
   /** One exchange with the server while paused, for a background check. */
@@ -81,6 +81,7 @@ export async function openSyncEngine({
     hold: reader.hold,
     resume() {
       feed.setState('following');
+      prefetcher.start();
       adoptAbandoned();
     },
     pause() {
