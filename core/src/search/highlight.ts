@@ -51,6 +51,9 @@ export function markMatches(
   field: WordField,
   text: string,
 ): TextPart[] {
+  if (!query.hasTerms) {
+    return splitAtSpans(text, []);
+  }
   const spans = locate(listWantedTests(query.tiers.longText), field, text);
   return splitAtSpans(text, toOriginalSpans(text, spans));
 }
