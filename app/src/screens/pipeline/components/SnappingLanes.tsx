@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { spacing } from '../../../theme';
+import { ScrollView, View } from 'react-native';
+import { makeStyles, radius, spacing } from '../../../theme';
 import type { BoardState } from '../useBoard';
 import { useLaneScroll } from '../useLaneScroll';
 import { AfterCards } from './AfterCards';
@@ -12,6 +12,7 @@ type Props = { board: BoardState; lanes: LaneProps[] };
 
 /** The board on a phone: one lane at a time, with the next one peeking. */
 export const SnappingLanes = ({ board, lanes }: Props): ReactElement => {
+  const styles = useStyles();
   const { laneWidth, scrollProps } = useLaneScroll(board);
   const { laneIndex } = board;
 
@@ -32,9 +33,7 @@ export const SnappingLanes = ({ board, lanes }: Props): ReactElement => {
       >
         {lanes.map((lane, index) => (
           <View key={lane.stage.id} style={[styles.slot, { width: laneWidth }]}>
-            <DeferredMount
-              isVisible={index === laneIndex || index === laneIndex + 1}
-            >
+            <DeferredMount isVisible={index === laneIndex}>
               <Lane key={lane.sort} {...lane} />
             </DeferredMount>
           </View>
@@ -44,6 +43,13 @@ export const SnappingLanes = ({ board, lanes }: Props): ReactElement => {
   );
 };
 
-const styles = StyleSheet.create({
-  slot: { height: '100%', marginLeft: spacing.gutter },
-});
+const useStyles = makeStyles(colors => ({
+  // Has the lane's background, which shows until a deferred lane mounts.
+  slot: {
+    height: '100%',
+    marginLeft: spacing.gutter,
+    borderTopLeftRadius: radius.dock,
+    borderTopRightRadius: radius.dock,
+    backgroundColor: colors.lane,
+  },
+}));
