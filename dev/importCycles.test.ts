@@ -90,7 +90,7 @@ test.each(['core/src', 'server/src', 'app/src'])(
   },
 );
 
-test.each(['app/src/screens'])(
+test.each(['core/src', 'server/src', 'server/src/features', 'app/src/screens'])(
   'the subdirectories of %s have no import cycle',
   async directory => {
     const graph = await readImportGraph(directory);

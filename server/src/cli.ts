@@ -2,7 +2,8 @@
 import { program } from 'commander';
 import { description, version } from '../../package.json';
 import { readEnvironment } from './commands/environment';
-import { readSettings, SetupError, type Settings } from './settings';
+import { readSettings, type Settings } from './settings';
+import { SetupError } from './setupError';
 
 const settingsHelp = `
 Settings come from environment variables, or a .env file in the current folder:

@@ -1,7 +1,8 @@
 import { accessSync, constants, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { SetupError, type Settings } from './settings';
+import type { Settings } from './settings';
+import { SetupError } from './setupError';
 
 export const filesDirIn = (dataDir: string): string => join(dataDir, 'files');
 

@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parse } from 'dotenv';
 import { expect, onTestFinished, test } from 'vitest';
-import { environmentSchema, readSettings } from './settings';
+import { environmentSchema } from './environmentSchema';
+import { readSettings } from './settings';
 import { startTestServer } from './testing';
 
 const PUBLIC_URL = 'https://desk.example.com';

@@ -1,18 +1,12 @@
 import type { Entities, RecordType } from '@deskhand/core';
 import { useEffect } from 'react';
+import { getRecordRoute } from '../api/getRecordRoute';
 import { useSyncEngine } from '../context/SyncEngineContext';
 import { selectRecords } from '../redux/selectors';
 import { recordViewed } from '../redux/slice/cacheSlice';
 import { useAppSelector } from './useAppSelector';
 import type { Read } from './useLoaded';
 import { useRead } from './useRead';
-
-const readRoutes = {
-  candidate: 'getCandidate',
-  contact: 'getContact',
-  client: 'getClient',
-  job: 'getJob',
-} as const;
 
 /** A record with the user's unsent edits: shown from the cache at once, read again, and kept for offline use. */
 export function useRecord<Type extends RecordType>(
@@ -25,7 +19,7 @@ export function useRecord<Type extends RecordType>(
   ) as Entities[Type] | undefined;
   const onlyOnDevice = record?.version === 0;
   const read = useRead(
-    readRoutes[type as RecordType],
+    getRecordRoute('get', type as RecordType),
     id && !onlyOnDevice ? { params: { id } } : undefined,
   );
 

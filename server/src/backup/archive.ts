@@ -6,7 +6,7 @@ import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { extract, pack, type Pack } from 'tar-stream';
 import { writeFileAtomically } from '../files/atomicWrite';
-import { SetupError } from '../settings';
+import { SetupError } from '../setupError';
 
 export type Entry = { name: string; bytes: Buffer };
 export type AddEntry = (entry: Entry) => Promise<void>;

@@ -1,6 +1,6 @@
 import { statSync } from 'node:fs';
 import { migrationNames } from '../db/migrations';
-import { SetupError } from '../settings';
+import { SetupError } from '../setupError';
 import { createCorruptArchiveError, readArchive } from './archive';
 import {
   currentFormatVersion,

@@ -15,7 +15,7 @@ import { rebuildSearchIndex } from '../features/search/rebuild';
 import { failOverduePausedMail } from '../features/triggers/overdue';
 import type { FileStore } from '../files/fileStore';
 import { randomCode } from '../crypto/randomCode';
-import { SetupError } from '../settings';
+import { SetupError } from '../setupError';
 import { readArchive } from './archive';
 import type { CheckedBackup } from './checkBackup';
 import {

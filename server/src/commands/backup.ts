@@ -6,7 +6,8 @@ import { writeBackup } from '../backup/writeBackup';
 import { findDatabase } from '../db/database';
 import { getSchemaStatus } from '../db/upgrade';
 import { openFileStore } from '../files/fileStore';
-import { SetupError, type Settings } from '../settings';
+import type { Settings } from '../settings';
+import { SetupError } from '../setupError';
 import { createShutdownSignal } from './shutdownSignal';
 
 function assertPathAvailable(path: string): void {

@@ -6,7 +6,8 @@ import {
   checkPorts,
 } from '../doctor/network';
 import { checkDatabase, checkFiles } from '../doctor/storage';
-import { SetupError, type Settings } from '../settings';
+import type { Settings } from '../settings';
+import { SetupError } from '../setupError';
 
 const checks = {
   Settings: checkAccess,

@@ -1,17 +1,15 @@
 import { readFileSync, statSync } from 'node:fs';
 import { parse } from 'dotenv';
-import { SetupError } from '../settings';
+import { ensureString } from 'ensure-string';
+import { SetupError } from '../setupError';
 
 function readEnvFile(): string {
   if (!statSync('.env', { throwIfNoEntry: false })?.isFile()) {
     return '';
   }
   try {
-    const bytes = readFileSync('.env');
-    // Windows editors start with a byte order mark, and PowerShell writes UTF-16.
-    return new TextDecoder(bytes[0] === 0xff ? 'utf-16' : 'utf-8').decode(
-      bytes,
-    );
+    // PowerShell writes UTF-16.
+    return ensureString(readFileSync('.env'));
   } catch (cause) {
     throw SetupError.because("The file .env can't be read", cause);
   }

@@ -6,7 +6,8 @@ import { holdingDataDir } from '../dataDir';
 import { connectDatabase } from '../db/database';
 import { checkSecretKey } from '../doctor/storage';
 import { openCheckedFileStore } from '../files/checkFileStore';
-import { SetupError, type Settings } from '../settings';
+import type { Settings } from '../settings';
+import { SetupError } from '../setupError';
 
 const describeBackup = ({ manifest, fileCount }: CheckedBackup): string =>
   `${describeContents(manifest, fileCount)}, as of ${manifest.createdAt}`;

@@ -2,7 +2,7 @@ import type { EventEmitter } from 'node:events';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Kysely } from 'kysely';
-import { SetupError } from '../settings';
+import { SetupError } from '../setupError';
 import { createDatabase } from './createDatabase';
 import type { Engine } from './engine';
 import { sqliteDialect } from './sqlite/dialect';

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { SetupError } from '../settings';
+import { SetupError } from '../setupError';
 import type { Database, Unscoped } from './database';
 import { hasTable } from './listTables';
 

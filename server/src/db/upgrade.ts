@@ -1,5 +1,5 @@
 import { DEFAULT_MIGRATION_TABLE, sql } from 'kysely';
-import { SetupError } from '../settings';
+import { SetupError } from '../setupError';
 import type { Database } from './database';
 import { hasTable } from './listTables';
 import { latestMigration, migrate, migrationNames } from './migrations';

@@ -1,4 +1,4 @@
-import { SetupError } from '../settings';
+import { SetupError } from '../setupError';
 
 /** Only the level `problem` makes `deskhand doctor` exit with code 1. */
 export type Finding = { level: 'ok' | 'note' | 'problem'; text: string };

@@ -9,7 +9,8 @@ import {
 } from '../network/listenFailure';
 import { readCertificate } from '../mail/inboundCertificate';
 import { verifyMailServer } from '../mail/mailer';
-import { SetupError, type Settings } from '../settings';
+import type { Settings } from '../settings';
+import { SetupError } from '../setupError';
 import { createFinding, type Finding } from './finding';
 
 const renewalWarningMs = 14 * dayMs;

@@ -8,7 +8,8 @@ import { getSchemaStatus } from '../db/upgrade';
 import { findPassword } from '../features/mailbox/account';
 import { checkFileStore } from '../files/checkFileStore';
 import { findBytes, openFileStore } from '../files/fileStore';
-import { SetupError, type Settings } from '../settings';
+import type { Settings } from '../settings';
+import { SetupError } from '../setupError';
 import { createFinding, type Finding } from './finding';
 
 const bytesPerGigabyte = 1024 ** 3;

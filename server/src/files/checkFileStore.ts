@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { SetupError, type Settings } from '../settings';
+import type { Settings } from '../settings';
+import { SetupError } from '../setupError';
 import { openFileStore, type FileStore } from './fileStore';
 
 /** Stores, reads, lists and removes a small file, which is all that the server ever asks of the store. */

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { createSecureContext } from 'node:tls';
 import { isDeepStrictEqual } from 'node:util';
 import type { FastifyBaseLogger } from 'fastify';
-import { SetupError } from '../settings';
+import { SetupError } from '../setupError';
 
 export type CertificateFiles = { certFile: string; keyFile: string };
 type Certificate = { cert: string; key: string };

@@ -1,4 +1,4 @@
-import { SetupError } from '../settings';
+import { SetupError } from '../setupError';
 
 export const listenerSettingNames = {
   http: 'PORT and BIND_ADDRESS',

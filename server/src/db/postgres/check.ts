@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { SetupError } from '../../settings';
+import { SetupError } from '../../setupError';
 import { connectionConfig } from './connection';
 
 const oldestVersion = 15;

@@ -2,7 +2,7 @@ import { readdir, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
 import { writeFileAtomically } from '../../files/atomicWrite';
-import { SetupError } from '../../settings';
+import { SetupError } from '../../setupError';
 import type { Unscoped } from '../database';
 
 export const upgradeCopyName = 'before-upgrade.sqlite';
