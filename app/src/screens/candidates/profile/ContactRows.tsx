@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Row, RowGroup, type IconName } from '../../../components';
 import { useToast } from '../../../context/ToastContext';
+import { useSharing } from '../../../hooks/useSharing';
 import { useAppSelector } from '../../../hooks';
 import { selectAgency } from '../../../redux/selectors';
 import { openWebLink } from '../../../services/contactLinks';
-import { copyText } from '../../../services/sharing';
 import { AddressRow } from '../../mail/AddressRow';
 import type { useContactActions } from '../../notes/useContactActions';
 
@@ -29,14 +29,10 @@ export const ContactRows = ({
 }: ContactProps): ReactElement => {
   const { t } = useTranslation();
   const { showToast } = useToast();
+  const { copy } = useSharing();
   const { country } = useAppSelector(selectAgency);
   const emails = distinct([candidate.email ?? '', ...candidate.otherEmails]);
   const phones = distinct([candidate.phone ?? '', ...candidate.otherPhones]);
-
-  async function copy(text: string): Promise<void> {
-    await copyText(text);
-    showToast({ message: t('common.copied') });
-  }
 
   async function follow(link: string): Promise<void> {
     if (!(await openWebLink(link))) {

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Text } from '../../../components';
-import { useToast } from '../../../context/ToastContext';
+import { useSharing } from '../../../hooks/useSharing';
 import { useAppSelector } from '../../../hooks';
 import { selectAgency } from '../../../redux/selectors';
-import { copyText, shareText } from '../../../services/sharing';
 import { makeStyles, radius, spacing } from '../../../theme';
 
 type Props = { onUse?: () => void };
@@ -13,20 +12,18 @@ type Props = { onUse?: () => void };
 export const InboundAddress = ({ onUse }: Props): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { showToast } = useToast();
   const { inboundAddress } = useAppSelector(selectAgency);
 
-  const sayCopied = (): void => showToast({ message: t('common.copied') });
-  async function copy(): Promise<void> {
-    await copyText(inboundAddress);
+  const { copy, share } = useSharing();
+
+  async function copyAddress(): Promise<void> {
+    await copy(inboundAddress);
     onUse?.();
-    sayCopied();
   }
-  async function share(): Promise<void> {
+
+  async function shareAddress(): Promise<void> {
     onUse?.();
-    if ((await shareText(inboundAddress)) === 'copied') {
-      sayCopied();
-    }
+    await share(inboundAddress);
   }
 
   return (
@@ -39,13 +36,13 @@ export const InboundAddress = ({ onUse }: Props): ReactElement => {
       <Button
         icon="content-copy"
         label={t('inbox.address.copy')}
-        onPress={copy}
+        onPress={copyAddress}
       />
       <Button
         variant="quiet"
         icon="share-variant-outline"
         label={t('common.share')}
-        onPress={share}
+        onPress={shareAddress}
       />
     </View>
   );

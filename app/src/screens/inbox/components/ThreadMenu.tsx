@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '../../../components';
 import { useToast } from '../../../context/ToastContext';
+import { useSharing } from '../../../hooks/useSharing';
 import { useQueue } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
-import { copyText } from '../../../services/sharing';
 import { senderName } from '../../../format/senderName';
 
 type Props = {
@@ -23,6 +23,7 @@ export const ThreadMenu = ({
   const { t } = useTranslation();
   const { back } = useScreens();
   const { showToast } = useToast();
+  const { copy } = useSharing();
   const queue = useQueue();
   const { id, archived, from, links } = thread;
 
@@ -64,10 +65,7 @@ export const ThreadMenu = ({
         from !== '' && {
           label: t('inbox.thread.copySender'),
           icon: 'content-copy',
-          onPress: () =>
-            copyText(from).then(() =>
-              showToast({ message: t('common.copied') }),
-            ),
+          onPress: () => copy(from),
         },
         {
           label: t('inbox.linking.link'),
