@@ -1,7 +1,7 @@
 import { afterAll, expect, test, vi } from 'vitest';
 import { getScene, scenes } from '../dev/scenes/catalogue';
 import { setDisplay } from '../dev/scenes/display';
-import { startSceneRunner } from '../dev/scenes/sceneRunner';
+import { startSceneRunner, type SceneOptions } from '../dev/scenes/sceneRunner';
 import { waitForStableDom } from '../dev/scenes/waitForStableDom';
 import { expectText, tap } from './support';
 import {
@@ -41,8 +41,10 @@ test.concurrent.each(scenes)('$name is accessible at 320 wide', async scene => {
   });
 });
 
-test('nothing slides during a move when the user prefers reduced motion', async () => {
-  const movedElementCount = await runner.runScene(
+function countSlidesDuringMove(
+  reducedMotion: SceneOptions['reducedMotion'],
+): Promise<number> {
+  return runner.runScene(
     getScene('board'),
     page =>
       countMovedElements(page, async () => {
@@ -52,8 +54,14 @@ test('nothing slides during a move when the user prefers reduced motion', async 
         await expectText(page, 'Moved to Screening');
         await waitForStableDom(page);
       }),
-    { reducedMotion: 'reduce' },
+    { reducedMotion },
   );
+}
 
-  expect(movedElementCount).toBe(0);
+test('elements slide during a move by default', async () => {
+  expect(await countSlidesDuringMove('no-preference')).toBeGreaterThan(0);
+});
+
+test('nothing slides during a move when the user prefers reduced motion', async () => {
+  expect(await countSlidesDuringMove('reduce')).toBe(0);
 });

@@ -67,7 +67,7 @@ test("the careers page takes a manager's logo and colour", async () => {
     tap(page, 'Open'),
   ]);
   await expectText(site, 'No open jobs right now');
-  await site.waitForFunction('document.images[0].naturalWidth === 1');
+  await site.waitForFunction(() => document.images[0].naturalWidth === 1);
   expect(
     await site.evaluate(
       'getComputedStyle(document.querySelector(".hero")).backgroundColor',

@@ -57,6 +57,9 @@ export async function createSceneFixtures(
       clientId: jobs[0]?.clientId,
       contactId: contacts[0]?.id,
       candidateId: candidate?.id,
+      conflictCandidateId: candidates.find(
+        ({ firstName }) => firstName === 'Paula',
+      )?.id,
       resumeFileId: candidate?.resumeFileId,
       cardId: cards.find(card => card.candidateId === candidate?.id)?.id,
       placedCardId: cards.find(card => card.stageId === placedStageId)?.id,

@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import type { SceneFixtures } from './fixtures';
 
 /** `sample` and `empty` are the managers of those agencies. `newcomer` is signed in, with no agency. */
 export type AccountName = 'sample' | 'empty' | 'newcomer' | 'signedOut';
@@ -13,7 +14,7 @@ export type Scene = {
   /** Makes every API request fail with status 500, or never complete. */
   apiFault?: 'error' | 'pending';
   /** Runs after `path` has loaded. */
-  interact?: (page: Page) => Promise<void>;
+  interact?: (page: Page, fixtures: SceneFixtures) => Promise<void>;
   /** Text that is visible once the scene has rendered. */
   expectedText: string | RegExp;
 };

@@ -27,6 +27,7 @@ export type SceneRunner = {
 };
 
 const defaultFontSizePx = 16;
+const skeletonTimeoutMs = 30_000;
 
 const errorResponse = {
   status: 500,
@@ -39,9 +40,9 @@ const errorResponse = {
 };
 
 // A paged list keeps a skeleton after its last row, so those below the viewport are ignored.
-const noVisibleSkeletonExpression = `[...document.querySelectorAll('[aria-label=Loading]')]
+const hasVisibleSkeletonExpression = `[...document.querySelectorAll('[aria-label=Loading]')]
   .map(element => element.getBoundingClientRect())
-  .every(({ top, height }) => height === 0 || top >= innerHeight)`;
+  .some(({ top, height }) => height > 0 && top < innerHeight)`;
 
 function resolvePath(
   { name, path }: Scene,
@@ -87,10 +88,23 @@ async function injectApiFault(
   );
 }
 
+// `page.waitForFunction` polls a string with `eval`, which the app's Content Security Policy blocks.
+async function waitForNoSkeleton(page: Page): Promise<void> {
+  const deadline = Date.now() + skeletonTimeoutMs;
+  while (await page.evaluate(hasVisibleSkeletonExpression)) {
+    if (Date.now() > deadline) {
+      throw new Error(
+        `A skeleton is still visible after ${skeletonTimeoutMs} ms at ${page.url()}`,
+      );
+    }
+    await page.waitForTimeout(100);
+  }
+}
+
 async function waitForContent(page: Page, scene: Scene): Promise<void> {
   await page.getByRole('heading').first().waitFor();
   if (scene.apiFault !== 'pending') {
-    await page.waitForFunction(noVisibleSkeletonExpression);
+    await waitForNoSkeleton(page);
   }
   await waitForStableDom(page);
 }
@@ -108,14 +122,19 @@ async function navigateTo(page: Page, url: string): Promise<void> {
   }
 }
 
-async function openScene(page: Page, scene: Scene, url: string): Promise<void> {
+async function openScene(
+  page: Page,
+  scene: Scene,
+  serverUrl: string,
+  fixtures: SceneFixtures,
+): Promise<void> {
   if (scene.apiFault) {
     await injectApiFault(page, scene.apiFault);
   }
-  await navigateTo(page, url);
+  await navigateTo(page, serverUrl + resolvePath(scene, fixtures));
   if (scene.interact) {
     await waitForContent(page, scene);
-    await scene.interact(page);
+    await scene.interact(page, fixtures);
     // Clears the hover style of the last control that was clicked.
     await page.mouse.move(0, 0);
   }
@@ -150,7 +169,7 @@ export async function startSceneRunner(): Promise<SceneRunner> {
       const page = await pagePool.acquirePage(reuseKey);
       try {
         await applyOptions(page, options);
-        await openScene(page, scene, server.url + resolvePath(scene, fixtures));
+        await openScene(page, scene, server.url, fixtures);
         return await inspect(page);
       } catch (error) {
         await page.screenshot({ path: `screenshots/failed/${scene.name}.png` });

@@ -33,9 +33,7 @@ it('waits longer with an action, which may raise the next toast', async () => {
     action: { label: 'Undo', onPress: undo },
   });
   wait(9000);
-  expect(
-    screen.getByText('Moved · Undo also stops the email'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Moved Undo also stops the email')).toBeOnTheScreen();
 
   await userEvent.press(screen.getByRole('button', { name: 'Undo' }));
   expect(screen.getByText('Moved back')).toBeOnTheScreen();

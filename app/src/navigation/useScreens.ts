@@ -28,6 +28,7 @@ export const OpenBesideList = createContext<
   ((name: string, params?: object) => void) | null
 >(null);
 export const IdBesideList = createContext<string | undefined>(undefined);
+export const ScreenBesideList = createContext<string | undefined>(undefined);
 
 const recordScreens = {
   candidate: 'Candidate',

@@ -1,5 +1,6 @@
 import { tap } from '../../support/pageActions';
 import type { Scene } from '../scene';
+import { stubMailbox } from '../stubMailbox';
 
 export const settingsScenes: Scene[] = [
   {
@@ -94,6 +95,30 @@ export const settingsScenes: Scene[] = [
     name: 'mailbox',
     path: '/app/more/mailbox',
     expectedText: 'Fastmail',
+  },
+  {
+    name: 'mailbox-connected',
+    path: '/app/more/mailbox',
+    interact: page => stubMailbox(page),
+    expectedText: 'Last checked',
+  },
+  {
+    name: 'mailbox-failing',
+    path: '/app/more/mailbox',
+    interact: page =>
+      stubMailbox(page, {
+        status: 'needs_password',
+        failure: 'The password was not accepted.',
+        missed: [
+          {
+            uid: 7,
+            reason: 'too_large',
+            receivedAt: new Date().toISOString(),
+            sizeBytes: 42_000_000,
+          },
+        ],
+      }),
+    expectedText: 'The password was not accepted.',
   },
   {
     name: 'mailbox-form',

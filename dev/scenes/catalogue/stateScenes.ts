@@ -1,4 +1,4 @@
-import { tap } from '../../support/pageActions';
+import { expectText, fill, tap } from '../../support/pageActions';
 import type { Scene } from '../scene';
 
 export const stateScenes: Scene[] = [
@@ -50,6 +50,13 @@ export const stateScenes: Scene[] = [
     expectedText: 'Jobs',
   },
   {
+    name: 'loading-search',
+    path: '/app/search',
+    account: 'empty',
+    apiFault: 'pending',
+    expectedText: 'Search',
+  },
+  {
     name: 'error-activity',
     path: '/app/activity',
     apiFault: 'error',
@@ -81,5 +88,32 @@ export const stateScenes: Scene[] = [
       await tap(page, /^Sync/);
     },
     expectedText: 'Noor Haddad',
+  },
+  {
+    name: 'sync-conflict',
+    path: '/app/search/candidate/:conflictCandidateId',
+    async interact(page, { sample, pathParams }) {
+      await page.context().setOffline(true);
+      await expectText(page, "You're offline");
+      await tap(page, 'Edit');
+      await fill(page, 'Current title', 'Lead Data Analyst');
+      await tap(page, 'Save candidate');
+      await expectText(page, 'Waiting to sync');
+      // Makes the gap between the two edits exceed any request latency.
+      // `page.clock` is not used, because it would outlive this scene in the pooled page.
+      await page.evaluate(
+        '{ const getTime = Date.now; Date.now = () => getTime() + 60_000; }',
+      );
+      // Two edits, so that the title also changes when the scene runs again.
+      for (const title of ['Analyst', 'Senior Data Analyst']) {
+        await sample.manager.call('updateCandidate', {
+          params: { id: pathParams.conflictCandidateId ?? '' },
+          body: { title },
+        });
+      }
+      await page.context().setOffline(false);
+      await tap(page, 'Review');
+    },
+    expectedText: 'Keep theirs',
   },
 ];

@@ -89,7 +89,12 @@ export const Dialog = ({
 };
 
 const useStyles = makeStyles(colors => ({
-  dialog: { borderRadius: radius.sheet, backgroundColor: colors.card },
+  dialog: {
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
   content: { gap: spacing.lg, padding: spacing.xl, paddingBottom: spacing.md },
   question: { alignItems: 'center', gap: spacing.sm },
   line: { alignSelf: 'stretch' },

@@ -8,6 +8,7 @@ import {
   type Hue,
   type TextVariant,
 } from '../../theme';
+import { useLargeText } from '../hooks/useLargeText';
 import { Icon, type IconName } from '../Icon';
 import { IconTile } from '../labels/IconTile';
 import { Text } from '../Text';
@@ -25,6 +26,8 @@ export type RowProps = TouchableProps & {
   hue?: Hue;
   leading?: ReactNode;
   value?: string;
+  /** Shown at the end, or below the subtitle under large text. */
+  pill?: ReactNode;
   trailing?: ReactNode;
   /** A control of its own at the end, kept outside the row's button. */
   action?: ReactNode;
@@ -42,6 +45,7 @@ export const Row = ({
   hue,
   leading,
   value,
+  pill,
   trailing,
   action,
   chevron,
@@ -51,7 +55,8 @@ export const Row = ({
   ...touch
 }: RowProps): ReactElement => {
   const styles = useStyles();
-  const look = [
+  const isPillBelow = useLargeText() && Boolean(pill);
+  const rowStyle = [
     styles.row,
     !!subtitle && styles.tall,
     !!children && styles.topAligned,
@@ -93,9 +98,11 @@ export const Row = ({
             {subtitle}
           </Text>
         ) : null}
+        {isPillBelow && <View style={styles.pillBelow}>{pill}</View>}
         {children ? <View style={styles.extra}>{children}</View> : null}
       </View>
       {!children && valueText}
+      {!isPillBelow && pill}
       {trailing}
       {chevron && <Icon name="chevron-right" style={styles.chevron} />}
     </>
@@ -106,14 +113,14 @@ export const Row = ({
       {touch.onPress ? (
         <Touchable
           feedback="tint"
-          style={look}
+          style={rowStyle}
           activeStyle={selected ? styles.selected : undefined}
           {...touch}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={look} {...touch}>
+        <View style={rowStyle} {...touch}>
           {content}
         </View>
       )}
@@ -140,6 +147,7 @@ const useStyles = makeStyles(colors => ({
   disabled: { opacity: 0.6 },
   titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   words: { flex: 1, minWidth: 0 },
+  pillBelow: { flexDirection: 'row', marginTop: spacing.xs },
   extra: { marginTop: 6, gap: 6 },
   value: { maxWidth: '45%', textAlign: 'right' },
   chevron: { marginLeft: -spacing.sm },

@@ -4,6 +4,7 @@ import { sizes, spacing, type Hue } from '../../theme';
 import type { Action } from '../action';
 import { Button, type ButtonVariant } from '../buttons/Button';
 import type { IconName } from '../Icon';
+import { useNarrowWindow } from '../hooks/useNarrowWindow';
 import { IconTile } from '../labels/IconTile';
 import { Text } from '../Text';
 import { CardsDrawing } from './CardsDrawing';
@@ -31,38 +32,44 @@ export const EmptyState = ({
   secondaryAction,
   compact,
   children,
-}: Props): ReactElement => (
-  <View style={[styles.state, !compact && styles.filling]}>
-    {icon ? (
-      <IconTile round icon={icon} hue={hue} size={compact ? 48 : 64} />
-    ) : (
-      !compact && <CardsDrawing />
-    )}
-    <View collapsable={false} aria-live="polite" style={styles.words}>
-      <Text
-        role="heading"
-        aria-level={2}
-        textBreakStrategy="balanced"
-        variant={compact ? 'strong' : 'heading'}
-        centered
-      >
-        {title}
-      </Text>
-      {detail ? (
-        <Text color="inkSoft" centered>
-          {detail}
+}: Props): ReactElement => {
+  // On the smallest phones the drawing would push the action under the tab dock.
+  const hasDrawing = !useNarrowWindow() && !compact;
+  return (
+    <View style={[styles.state, !compact && styles.filling]}>
+      {icon ? (
+        <IconTile round icon={icon} hue={hue} size={compact ? 48 : 64} />
+      ) : (
+        hasDrawing && <CardsDrawing />
+      )}
+      <View collapsable={false} aria-live="polite" style={styles.words}>
+        <Text
+          role="heading"
+          aria-level={2}
+          textBreakStrategy="balanced"
+          variant={compact ? 'strong' : 'heading'}
+          centered
+        >
+          {title}
         </Text>
-      ) : null}
-    </View>
-    {(action || secondaryAction) && (
-      <View style={[styles.actions, !compact && !icon && styles.broad]}>
-        {action && <Button variant={compact ? 'tint' : 'solid'} {...action} />}
-        {secondaryAction && <Button variant="quiet" {...secondaryAction} />}
-        {children}
+        {detail ? (
+          <Text color="inkSoft" centered>
+            {detail}
+          </Text>
+        ) : null}
       </View>
-    )}
-  </View>
-);
+      {(action || secondaryAction) && (
+        <View style={[styles.actions, !compact && !icon && styles.broad]}>
+          {action && (
+            <Button variant={compact ? 'tint' : 'solid'} {...action} />
+          )}
+          {secondaryAction && <Button variant="quiet" {...secondaryAction} />}
+          {children}
+        </View>
+      )}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   state: {

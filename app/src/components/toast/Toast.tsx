@@ -49,7 +49,7 @@ export const Toast = ({ toast, onDone }: Props): ReactElement => {
         <Icon name={ICONS[tone]} size={22} color="toastInk" />
         <Text variant="strong" color="toastInk" style={styles.words}>
           {message}
-          {detail ? <Text color="toastInk">{` ·\n${detail}`}</Text> : null}
+          {detail ? <Text color="toastInk">{`\n${detail}`}</Text> : null}
         </Text>
       </Touchable>
       {action && (

@@ -15,7 +15,7 @@ import {
 import { useWindowDimensions, View } from 'react-native';
 import { makeStyles, sizes } from '../../theme';
 import { ListPane } from '../useRoomBesideList';
-import { IdBesideList, OpenBesideList } from '../useScreens';
+import { IdBesideList, OpenBesideList, ScreenBesideList } from '../useScreens';
 
 type Props = {
   /** Absent on a phone. The stack keeps its place in the tree either way, so resizing loses no draft. */
@@ -56,7 +56,9 @@ export const ListBesideDetail = ({
       {list ? (
         <View style={[styles.list, folded && styles.folded]}>
           <OpenBesideList value={open}>
-            <IdBesideList value={params?.id}>{list}</IdBesideList>
+            <ScreenBesideList value={state.routes[1]?.name}>
+              <IdBesideList value={params?.id}>{list}</IdBesideList>
+            </ScreenBesideList>
           </OpenBesideList>
         </View>
       ) : null}

@@ -7,6 +7,7 @@ import {
   EmptyState,
   List,
   matchesTyped,
+  Pill,
   Row,
   SearchBox,
 } from '../../components';
@@ -53,10 +54,12 @@ const JobChoice = ({
           ? t('jobs.adding.someAlready', { count: addedCount })
           : null,
       )}
-      value={allAdded ? t('jobs.adding.already') : undefined}
-      trailing={
-        !allAdded &&
-        job.status !== 'open' && <JobStatusPill status={job.status} />
+      pill={
+        allAdded ? (
+          <Pill hue="slate" label={t('jobs.adding.already')} />
+        ) : (
+          job.status !== 'open' && <JobStatusPill status={job.status} />
+        )
       }
       disabled={allAdded}
       onPress={() => onChoose(job)}

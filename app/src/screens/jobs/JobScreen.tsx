@@ -25,7 +25,7 @@ import { sizes, spacing } from '../../theme';
 import { NotesSection } from '../notes/NotesSection';
 import { Board } from '../pipeline/Board';
 import { BoardTools } from '../pipeline/components/BoardTools';
-import { widthOfLanes } from '../pipeline/components/DraggableLanes';
+import { getPreferredBoardWidth } from '../pipeline/components/DraggableLanes';
 import { JobBar } from './components/JobBar';
 import { useBoardControls } from '../pipeline/useBoardControls';
 import { RecordFallback } from '../records';
@@ -51,7 +51,7 @@ const JobSections = ({ job, menuItems, firstSection }: Props): ReactElement => {
   const cramped =
     useLargeText() || height < tallEnough[wide ? 'wide' : 'phone'];
   const board = useBoardControls(job);
-  const besideList = useRoomBesideList(widthOfLanes(board.laneCount));
+  const besideList = useRoomBesideList(getPreferredBoardWidth(board.laneCount));
   const [chosen, setChosen] = useState(firstSection);
 
   const detailsAbove = wide && !cramped;

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { version } from '../../../package.json';
 import {
   Avatar,
-  Row,
   RowGroup,
   Screen,
   ScrollBody,
@@ -13,7 +12,7 @@ import {
 import { SyncBanner } from '../../components/connected';
 import { joinDetails } from '../../format';
 import { useAppSelector } from '../../hooks';
-import { useScreens } from '../../navigation/useScreens';
+import { ScreenRow } from '../../navigation/ScreenRow';
 import { selectAgency, selectMe } from '../../redux/selectors';
 import { FirstSteps } from '../agency/FirstSteps';
 import { AgencyRows } from './components/AgencyRows';
@@ -22,7 +21,6 @@ import { SignOutRow } from './components/SignOutRow';
 
 const MoreScreen = (): ReactElement => {
   const { t } = useTranslation();
-  const { open } = useScreens();
   const me = useAppSelector(selectMe);
   const agency = useAppSelector(selectAgency);
 
@@ -32,20 +30,18 @@ const MoreScreen = (): ReactElement => {
       <SyncBanner />
       <ScrollBody underDock>
         <RowGroup>
-          <Row
+          <ScreenRow
             leading={<Avatar name={me.name} size={52} />}
             title={me.name}
             titleVariant="lead"
             subtitle={joinDetails(t(`team.roles.${me.role}`), agency.name)}
-            chevron
-            onPress={() => open('Profile')}
+            screen="Profile"
           />
-          <Row
-            chevron
+          <ScreenRow
             icon="calendar-clock-outline"
             hue="amber"
             title={t('notes.followUps.title')}
-            onPress={() => open('FollowUps')}
+            screen="FollowUps"
           />
         </RowGroup>
         <FirstSteps />

@@ -77,7 +77,7 @@ const TeamScreen = (): ReactElement => {
             numberOfLines={isLargeText ? undefined : 1}
             title={item.name || item.email}
             subtitle={item.name ? item.email : t('team.notJoined')}
-            trailing={<StandingPill member={item} />}
+            pill={<StandingPill member={item} />}
             onPress={() => choose(item.id)}
           />
         )}

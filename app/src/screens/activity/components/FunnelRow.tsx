@@ -16,7 +16,7 @@ export const FunnelRow = (): ReactElement => {
         icon="filter-variant"
         hue="violet"
         title={t('activity.funnel.title')}
-        trailing={
+        pill={
           count > 0 && (
             <Pill hue="amber" label={t('activity.quiet.count', { count })} />
           )

@@ -31,7 +31,7 @@ export const QuietJobs = (): ReactElement | null => {
               job.clientName,
               memberName(job.ownerId, 'first'),
             )}
-            trailing={
+            pill={
               <Pill
                 hue="amber"
                 label={t('activity.quiet.days', {

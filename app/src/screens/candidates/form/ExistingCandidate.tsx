@@ -24,7 +24,7 @@ export const ExistingCandidate = ({
         t('records.owner', { name: owner }),
         formatRelativeTime(candidate.deletedAt ?? candidate.createdAt),
       )}
-      trailing={
+      pill={
         candidate.deletedAt ? (
           <Pill hue="bad" label={t('candidates.duplicate.deleted')} />
         ) : (

@@ -10,6 +10,7 @@ import {
 import { ReadFallback, SyncBanner } from '../../../components/connected';
 import { useRecord, type Read } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
+import { sizes } from '../../../theme';
 import { RecordFallback } from '../../records';
 
 type Props<Item> = {
@@ -39,7 +40,7 @@ export function ClientListPage<Item>({
     return <RecordFallback type="client" read={client} />;
   }
   return (
-    <Screen>
+    <Screen maxWidth={sizes.form}>
       <TopBar
         title={t(`clients.${list}.of`, { name: client.data.name })}
         onBack={back}

@@ -23,7 +23,7 @@ export const JobRow = ({ job }: Props): ReactElement => {
         t('clients.jobs.candidates', { count }),
       )}
       numberOfLines={2}
-      trailing={<JobStatusPill status={job.status} />}
+      pill={<JobStatusPill status={job.status} />}
       onPress={() => openRecord('job', job.id)}
     />
   );

@@ -40,7 +40,7 @@ export const MergedPipelines = ({
                 ? t('merge.laterMove')
                 : job.clientName
             }
-            trailing={<Pill label={stage.name} hue={stageHue(stage, stages)} />}
+            pill={<Pill label={stage.name} hue={stageHue(stage, stages)} />}
           />
         ))}
       </RowGroup>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { chosenProps, Inline, Touchable } from '../../../components';
-import { makeStyles, radius, sizes } from '../../../theme';
+import { makeStyles, radius, sizes, spacing } from '../../../theme';
 
 type Props = { value: string; onChange: (color: string) => void };
 
@@ -29,7 +29,7 @@ export const Swatches = ({ value, onChange }: Props): ReactElement => {
   }
 
   return (
-    <Inline>
+    <Inline gap={spacing.xs}>
       {[...labels].map(([color, label]) => (
         <Touchable
           key={color}

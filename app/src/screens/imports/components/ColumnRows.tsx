@@ -48,7 +48,7 @@ export const ColumnRows = ({
             subtitle={joinDetails(...examples)}
             numberOfLines={1}
             chevron
-            trailing={
+            pill={
               <View style={styles.target}>
                 <Pill
                   hue={hues[target] ?? 'brand'}

@@ -42,7 +42,7 @@ export const PastImports = (): ReactNode => {
                 formatShortTime(createdAt),
               )}
               numberOfLines={2}
-              trailing={
+              pill={
                 status !== 'done' && (
                   <View>
                     <Pill

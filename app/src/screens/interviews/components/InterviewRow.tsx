@@ -28,7 +28,7 @@ export const InterviewRow = ({ interview }: Props): ReactElement => {
       numberOfLines={2}
       title={name}
       subtitle={joinDetails(job?.title, job?.clientName)}
-      trailing={
+      pill={
         <Pill hue={isPast ? 'slate' : 'violet'} label={formatTime(startsAt)} />
       }
       onPress={() => open('Interview', { jobId, cardId: card.id, id })}

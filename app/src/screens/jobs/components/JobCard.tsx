@@ -7,6 +7,7 @@ import {
   Divider,
   Inline,
   Text,
+  useLargeText,
   useWideWindow,
 } from '../../../components';
 import { WaitingMark } from '../../../components/connected';
@@ -23,6 +24,7 @@ export const JobCard = memo(({ job }: Props): ReactElement => {
   const { openRecord } = useScreens();
   const chosenId = useIdBesideList();
   const inNarrowPane = useWideWindow();
+  const isLargeText = useLargeText();
 
   return (
     <Card
@@ -30,7 +32,7 @@ export const JobCard = memo(({ job }: Props): ReactElement => {
       onPress={() => openRecord('job', job.id)}
     >
       <View style={styles.head}>
-        {!inNarrowPane && <Avatar firm name={job.clientName} />}
+        {!inNarrowPane && !isLargeText && <Avatar firm name={job.clientName} />}
         <View style={styles.words}>
           <Text variant={inNarrowPane ? 'strong' : 'lead'} numberOfLines={3}>
             {job.title}

@@ -49,10 +49,14 @@ export const JobFilters = ({ filter, onChange }: Props): ReactElement => {
           aria-live="polite"
           style={styles.words}
         >
-          {joinDetails(
-            t('jobs.list.jobs', { count: total, number: formatNumber(total) }),
-            t('jobs.list.open', { number: formatNumber(counts.open ?? 0) }),
-          )}
+          {total > 0 &&
+            joinDetails(
+              t('jobs.list.jobs', {
+                count: total,
+                number: formatNumber(total),
+              }),
+              t('jobs.list.open', { number: formatNumber(counts.open ?? 0) }),
+            )}
         </Text>
         <OwnerToggle
           ownerId={filter.ownerId}

@@ -1,10 +1,12 @@
 import { fullName, type EmailMessage } from '@deskhand/core';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Avatar, Button, MetaItem, Row, Text } from '../../../components';
 import { useAppSelector } from '../../../hooks';
 import { useIdBesideList, useScreens } from '../../../navigation/useScreens';
 import { selectRecords } from '../../../redux/selectors';
+import { makeStyles, spacing } from '../../../theme';
 import type { NamedDraft } from '../drafts';
 import { formatSubjectPreview } from '../formatSubjectPreview';
 import { selectPersonFinder } from '../selectors';
@@ -42,31 +44,36 @@ const OutboxRow = ({
 export const UnsentRow = ({ email }: { email: EmailMessage }): ReactElement => {
   const { t } = useTranslation();
   const { open } = useScreens();
+  const styles = useStyles();
   const { retry } = useUnsentActions();
   const selected = useIdBesideList() === email.threadId;
   const hasFailed = email.status === 'failed';
   return (
-    <OutboxRow
-      mail={email}
-      selected={selected}
-      onPress={() => open('Thread', { id: email.threadId })}
-      action={
-        hasFailed && (
-          <Button
-            variant="tint"
-            label={t('common.retry')}
-            onPress={() => retry(email.id)}
-          />
-        )
-      }
-    >
-      <SendStatus email={email} />
+    <>
+      <OutboxRow
+        mail={email}
+        selected={selected}
+        onPress={() => open('Thread', { id: email.threadId })}
+        action={
+          hasFailed && (
+            <Button
+              variant="tint"
+              label={t('common.retry')}
+              onPress={() => retry(email.id)}
+            />
+          )
+        }
+      >
+        <SendStatus email={email} />
+      </OutboxRow>
       {hasFailed && email.failure ? (
-        <Text variant="meta" color="inkSoft" numberOfLines={4}>
-          {email.failure}
-        </Text>
+        <View style={[styles.failure, selected && styles.selected]}>
+          <Text variant="meta" color="inkSoft" numberOfLines={4}>
+            {email.failure}
+          </Text>
+        </View>
       ) : null}
-    </OutboxRow>
+    </>
   );
 };
 
@@ -82,3 +89,8 @@ export const DraftRow = ({ draft }: { draft: NamedDraft }): ReactElement => {
     </OutboxRow>
   );
 };
+
+const useStyles = makeStyles(colors => ({
+  failure: { paddingHorizontal: spacing.cardX, paddingBottom: spacing.cardY },
+  selected: { backgroundColor: colors.brandWash },
+}));

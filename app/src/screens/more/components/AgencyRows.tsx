@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Row, RowGroup, SectionLabel } from '../../../components';
+import { RowGroup, SectionLabel } from '../../../components';
 import { useAppSelector } from '../../../hooks';
-import { useScreens } from '../../../navigation/useScreens';
+import { ScreenRow } from '../../../navigation/ScreenRow';
 import { selectStages, selectTeam } from '../../../redux/selectors';
 import { MailboxRow } from '../../mailbox/components/MailboxRow';
 
 export const AgencyRows = (): ReactElement => {
   const { t } = useTranslation();
-  const { open } = useScreens();
   const team = useAppSelector(selectTeam);
   const stages = useAppSelector(selectStages);
 
@@ -17,50 +16,44 @@ export const AgencyRows = (): ReactElement => {
     <View>
       <SectionLabel label={t('more.agency')} />
       <RowGroup>
-        <Row
-          chevron
+        <ScreenRow
           icon="account-multiple-outline"
           hue="brand"
           title={t('team.title')}
           value={t('more.people', { count: team.length })}
-          onPress={() => open('Team')}
+          screen="Team"
         />
-        <Row
-          chevron
+        <ScreenRow
           icon="view-column-outline"
           hue="violet"
           title={t('more.stages')}
           value={String(stages.length)}
-          onPress={() => open('Stages')}
+          screen="Stages"
         />
         <MailboxRow />
-        <Row
-          chevron
+        <ScreenRow
           icon="email-fast-outline"
           hue="pink"
           title={t('triggers.title')}
-          onPress={() => open('Triggers')}
+          screen="Triggers"
         />
-        <Row
-          chevron
+        <ScreenRow
           icon="text-box-outline"
           hue="teal"
           title={t('templates.title')}
-          onPress={() => open('Templates')}
+          screen="Templates"
         />
-        <Row
-          chevron
+        <ScreenRow
           icon="rss"
           hue="teal"
           title={t('feeds.title')}
-          onPress={() => open('Feeds')}
+          screen="Feeds"
         />
-        <Row
-          chevron
+        <ScreenRow
           icon="domain"
           hue="slate"
           title={t('agency.title')}
-          onPress={() => open('Agency')}
+          screen="Agency"
         />
       </RowGroup>
     </View>

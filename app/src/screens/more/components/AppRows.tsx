@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Row, RowGroup, SectionLabel } from '../../../components';
+import { RowGroup, SectionLabel } from '../../../components';
 import { useAppSelector } from '../../../hooks';
-import { useScreens } from '../../../navigation/useScreens';
+import { ScreenRow } from '../../../navigation/ScreenRow';
 import {
   selectAttentionCount,
   selectIsManager,
@@ -14,7 +14,6 @@ import { NotificationsRow } from './NotificationsRow';
 
 export const AppRows = (): ReactElement => {
   const { t } = useTranslation();
-  const { open } = useScreens();
   const isManager = useAppSelector(selectIsManager);
   const unsynced = useAppSelector(selectUnsyncedCount);
   const needsAttention = useAppSelector(selectAttentionCount) > 0;
@@ -25,8 +24,7 @@ export const AppRows = (): ReactElement => {
       <RowGroup>
         <AppearanceRow />
         <NotificationsRow />
-        <Row
-          chevron
+        <ScreenRow
           icon={needsAttention ? 'sync-alert' : 'sync'}
           hue={needsAttention ? 'amber' : 'slate'}
           title={t('sync.title')}
@@ -35,35 +33,31 @@ export const AppRows = (): ReactElement => {
               ? t('more.needsALook')
               : t('more.unsynced', { count: unsynced })
           }
-          onPress={() => open('Sync')}
+          screen="Sync"
         />
-        <Row
-          chevron
+        <ScreenRow
           icon="swap-vertical"
           hue="slate"
           title={t(isManager ? 'imports.title' : 'imports.import')}
-          onPress={() => open('ImportExport')}
+          screen="ImportExport"
         />
-        <Row
-          chevron
+        <ScreenRow
           icon="call-merge"
           hue="slate"
           title={t('merge.list.title')}
-          onPress={() => open('Duplicates')}
+          screen="Duplicates"
         />
-        <Row
-          chevron
+        <ScreenRow
           icon="delete-restore"
           hue="slate"
           title={t('more.recentlyDeleted')}
-          onPress={() => open('RecentlyDeleted')}
+          screen="RecentlyDeleted"
         />
-        <Row
-          chevron
+        <ScreenRow
           icon="information-outline"
           hue="slate"
           title={t('more.about.title')}
-          onPress={() => open('About')}
+          screen="About"
         />
       </RowGroup>
     </View>

@@ -133,7 +133,7 @@ export const CardFace = ({
       <View style={styles.line}>
         {age}
         {notes}
-        {sentIcon}
+        {!interviewItem && sentIcon}
         <View style={styles.end}>{interviewItem ?? outcomeItem}</View>
       </View>
     </>
@@ -149,7 +149,7 @@ const useStyles = makeStyles(colors => ({
     gap: spacing.xs,
   },
   grow: { flex: 1 },
-  end: { flex: 1, alignItems: 'flex-end' },
+  end: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   outcome: { alignSelf: 'flex-start', maxWidth: '100%' },
   tick: {
     alignItems: 'center',

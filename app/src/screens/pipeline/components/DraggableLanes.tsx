@@ -16,11 +16,14 @@ type Props = {
   onDrop(ids: string[], stage: Stage): void;
 };
 
-const narrowestLane = 120;
+const minLaneWidth = 120;
+/** Below this, cards truncate names of ordinary length. */
+const preferredLaneWidth = 150;
 
-/** The width that this many lanes need if none is to scroll out of sight. */
-export const widthOfLanes = (count: number): number =>
-  count * (narrowestLane + spacing.sm) - spacing.sm + 2 * spacing.gutter;
+export const getPreferredBoardWidth = (laneCount: number): number =>
+  laneCount * (preferredLaneWidth + spacing.sm) -
+  spacing.sm +
+  2 * spacing.gutter;
 
 /** The board in a wide window: every lane at once, and cards that drag between them. */
 export const DraggableLanes = ({
@@ -96,7 +99,7 @@ export const DraggableLanes = ({
 const styles = StyleSheet.create({
   board: { flexGrow: 1, padding: spacing.gutter, paddingBottom: spacing.md },
   row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
-  slot: { width: narrowestLane, flexGrow: 1 },
+  slot: { width: minLaneWidth, flexGrow: 1 },
   ghost: {
     position: 'absolute',
     top: 0,

@@ -17,7 +17,7 @@ type Props = { actions: readonly ActionTile[] };
 
 export const ActionTiles = ({ actions }: Props): ReactElement => {
   const styles = useStyles();
-  const inPairs = useLargeText();
+  const isLargeText = useLargeText();
   const isCompact = useNarrowWindow();
   return (
     <View style={[styles.tiles, isCompact && styles.compactTiles]}>
@@ -31,7 +31,7 @@ export const ActionTiles = ({ actions }: Props): ReactElement => {
             style={[
               styles.tile,
               (isCompact || actions.length > 4) && styles.narrowTile,
-              inPairs && styles.half,
+              isLargeText && styles.largeTextTile,
               disabled && styles.disabled,
             ]}
           >
@@ -51,7 +51,6 @@ const useStyles = makeStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
-    maxWidth: sizes.form,
   },
   compactTiles: { gap: spacing.xs },
   tile: {
@@ -68,6 +67,11 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.brandWash,
   },
   narrowTile: { minWidth: '15%', paddingHorizontal: spacing.xs },
-  half: { minWidth: '40%' },
+  largeTextTile: {
+    minWidth: '40%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    gap: spacing.sm,
+  },
   disabled: { backgroundColor: colors.well, opacity: 0.7 },
 }));

@@ -1,8 +1,8 @@
 import { fullName, maxResumeBytes, type Job } from '@deskhand/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { Button, Columns, IconButton } from '../../../components';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button, IconButton, Inline } from '../../../components';
 import { FormScreen } from '../../../components/connected';
 import { useQueue } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
@@ -74,7 +74,7 @@ export const ReviewForm = ({
   };
 
   const triageLabel = t(job ? 'resumes.new.saveToJob' : 'common.save');
-  const others = triage && [
+  const secondaryActions = triage && [
     job && { label: t('common.save'), onPress: () => saveInto(null) },
     triage.onSkip && { label: t('resumes.new.skip'), onPress: triage.onSkip },
     { label: t('resumes.new.dismiss'), onPress: triage.onDismiss },
@@ -96,20 +96,21 @@ export const ReviewForm = ({
       header={<ReviewBanner form={form} />}
       aside={sideBySide && resume && <FileText fileId={file.id} />}
       footer={
-        others && (
-          <Columns gap={spacing.sm}>
-            {others.map(
+        secondaryActions && (
+          <Inline gap={spacing.sm}>
+            {secondaryActions.map(
               action =>
                 action && (
                   <Button
                     key={action.label}
                     variant="tint"
                     disabled={form.busy}
+                    style={styles.secondaryButton}
                     {...action}
                   />
                 ),
             )}
-          </Columns>
+          </Inline>
         )
       }
     >
@@ -124,3 +125,7 @@ export const ReviewForm = ({
     </FormScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  secondaryButton: { flexGrow: 1, minWidth: '28%' },
+});

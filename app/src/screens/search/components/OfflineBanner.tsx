@@ -26,5 +26,9 @@ export const OfflineBanner = memo(({ onRetry }: Props): ReactElement => {
 });
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+  banner: {
+    marginHorizontal: spacing.gutter,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
+  },
 });

@@ -2,7 +2,13 @@ import type { SearchQuery, SearchRow } from '@deskhand/core';
 import { Fragment, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { keepFocusProps, MetaItem, Text, Touchable } from '../../../components';
+import {
+  keepFocusProps,
+  MetaItem,
+  Text,
+  Touchable,
+  useLargeText,
+} from '../../../components';
 import { WaitingMark } from '../../../components/connected';
 import { formatRelativeTime } from '../../../format';
 import { makeStyles, spacing } from '../../../theme';
@@ -42,6 +48,7 @@ export const ResultRow = memo(
     onLongPress,
   }: Props): ReactElement => {
     const styles = useStyles();
+    const isLargeText = useLargeText();
     const details = rowDetails(row, query);
     const { matchingLine } = row;
     const tinted = checked || chosen;
@@ -65,7 +72,10 @@ export const ResultRow = memo(
         <ResultPicture row={row} checked={checked} />
         <View style={styles.words}>
           <View style={styles.heading}>
-            <Text variant="strong" style={styles.name}>
+            <Text
+              variant="strong"
+              style={isLargeText ? styles.largeName : styles.name}
+            >
               <MarkedText
                 query={query}
                 field={row.type === 'job' ? 'title' : 'name'}
@@ -131,7 +141,8 @@ const useStyles = makeStyles(colors => ({
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
-  // Under large text the time drops below, rather than squeeze the name further.
   name: { flexGrow: 1, flexBasis: '50%' },
+  // Without a flex basis, the time wraps to the next line before the name does.
+  largeName: { flexGrow: 1, maxWidth: '100%' },
   line: { marginTop: 6 },
 }));

@@ -49,7 +49,10 @@ export const ResultsHeader = ({
 
   return (
     <>
-      <View style={styles.header} {...keepFocusProps}>
+      <View
+        style={[styles.header, rows.length === 0 && styles.withoutSummary]}
+        {...keepFocusProps}
+      >
         {isHome && <PastSearches onSearch={onSearch} />}
         {isHome && <FirstSteps />}
         {isHome && <TodayList />}
@@ -104,6 +107,7 @@ export const ResultsHeader = ({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingTop: spacing.xs },
+  withoutSummary: { paddingBottom: spacing.md },
   // The links' touch targets overhang, which keeps the line as slim as a label.
   summary: {
     flexDirection: 'row',

@@ -1,7 +1,12 @@
 import { markMatches, type SearchQuery, type SearchRow } from '@deskhand/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Inline, Tag, useNarrowWindow } from '../../../components';
+import {
+  Inline,
+  Tag,
+  useNarrowWindow,
+  useWideWindow,
+} from '../../../components';
 
 type Props = { row: SearchRow; query: SearchQuery };
 
@@ -11,13 +16,15 @@ const CHARACTERS_PER_LINE = { narrow: 16, regular: 26 };
 
 /** The skills and tags that matched, then as many other skills as fit beside them. */
 export const SkillTags = ({ row, query }: Props): ReactElement | null => {
+  const isNarrowWindow = useNarrowWindow();
+  const isInListPane = useWideWindow();
   const maxLength =
-    CHARACTERS_PER_LINE[useNarrowWindow() ? 'narrow' : 'regular'];
-  const matching = (field: 'skills' | 'tags'): string[] =>
+    CHARACTERS_PER_LINE[isNarrowWindow || isInListPane ? 'narrow' : 'regular'];
+  const listMatches = (field: 'skills' | 'tags'): string[] =>
     row[field].filter(label =>
       markMatches(query, field, label).some(part => part.marked),
     );
-  const matched = [...matching('skills'), ...matching('tags')];
+  const matched = [...listMatches('skills'), ...listMatches('tags')];
   const shown = [...new Set([...matched, ...row.skills])]
     .slice(0, MOST_TAGS)
     .filter(

@@ -31,7 +31,7 @@ const Entry = ({ entry }: { entry: TriggerLogEntry }): ReactElement => {
       title={name}
       subtitle={joinDetails(entry.templateName, entry.jobTitle)}
       numberOfLines={1}
-      trailing={
+      pill={
         <Pill hue={hues[status]} label={t(`triggers.log.statuses.${status}`)} />
       }
       onPress={() =>

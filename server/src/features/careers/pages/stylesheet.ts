@@ -18,9 +18,9 @@ main { flex: 1; }
   background: var(--card); box-shadow: 0 2px 8px #0000000d; }
 
 header { background: var(--card); border-bottom: 1px solid var(--line); }
-header .wrap { display: flex; align-items: center; justify-content: space-between; gap: 1rem; padding-block: 0.625rem; }
+header .wrap { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 0 1rem; padding-block: 0.625rem; }
 header a { display: flex; align-items: center; gap: 0.375rem; min-height: 44px; font-weight: 600; text-decoration: none; }
-header .agency { gap: 0.75rem; color: var(--ink); font-size: 1.0625rem; line-height: 1.3; }
+header .agency { flex: 1 1 10rem; gap: 0.75rem; color: var(--ink); font-size: 1.0625rem; line-height: 1.3; }
 .back { flex: none; font-size: 0.875rem; }
 .initial { display: grid; flex: none; place-items: center; width: 40px; height: 40px; border-radius: 11px;
   background: var(--fill); color: var(--onFill); font-size: 1.25rem; font-weight: 700; }
