@@ -8,6 +8,7 @@ import {
   countMovedElements,
   findAxeViolations,
   findHorizontalOverflow,
+  findLabelMismatches,
   findSmallTargets,
 } from './support/accessibility';
 
@@ -21,6 +22,7 @@ test.concurrent.each(scenes)('$name is accessible at 320 wide', async scene => {
     scene,
     async page => {
       const smallTargets = await findSmallTargets(page);
+      const labelMismatches = await findLabelMismatches(page);
       const overflow = await findHorizontalOverflow(page);
       const lightViolations = await findAxeViolations(page);
       await setDisplay(page, { viewportName: '320', colorScheme: 'dark' });
@@ -28,17 +30,31 @@ test.concurrent.each(scenes)('$name is accessible at 320 wide', async scene => {
         'color-contrast',
         'link-in-text-block',
       ]);
-      return { smallTargets, overflow, lightViolations, darkViolations };
+      return {
+        smallTargets,
+        labelMismatches,
+        overflow,
+        lightViolations,
+        darkViolations,
+      };
     },
     { viewportName: '320' },
   );
 
   expect(problems).toEqual({
     smallTargets: [],
+    labelMismatches: [],
     overflow: [],
     lightViolations: [],
     darkViolations: [],
   });
+});
+
+test('findLabelMismatches reports a name that omits the visible label', async () => {
+  const page = await runner.browser.newPage();
+  await page.setContent('<button aria-label="Submit">Send</button>');
+
+  expect(await findLabelMismatches(page)).toEqual(['"Send" is named "Submit"']);
 });
 
 function countSlidesDuringMove(

@@ -2,7 +2,7 @@ import type { AnswerOf, Mailbox } from '@deskhand/core';
 import { subDays } from 'date-fns/subDays';
 import type { Page } from 'playwright-core';
 
-/** Stubs `GET /mailbox` for `page`, because scenes run without an IMAP server. */
+/** Stubs `GET /mailbox` and reloads `page`, because scenes run without an IMAP server. */
 export async function stubMailbox(
   page: Page,
   overrides: Partial<Mailbox> = {},
@@ -30,4 +30,5 @@ export async function stubMailbox(
     url => url.pathname === '/mailbox',
     route => route.fulfill({ json }),
   );
+  await page.reload();
 }

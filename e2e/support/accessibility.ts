@@ -19,6 +19,7 @@ const axeOptions: axe.RunOptions = {
   resultTypes: ['violations'],
   rules: {
     // Requires all visible text in the name, including a tab's badge and a card's initials.
+    // `findLabelMismatches` checks the same criterion without them.
     'label-content-name-mismatch': { enabled: false },
   },
 };
@@ -41,6 +42,30 @@ export async function findAxeViolations(
       nodes.map(
         node => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`,
       ),
+    );
+}
+
+/** WCAG 2.5.3: lists the controls whose `aria-label` omits their label, which is their first text with a letter. */
+export function findLabelMismatches(page: Page): Promise<string[]> {
+  return page
+    .locator(`:is(${targetSelector})[aria-label]:not(textarea, select)`)
+    .filter({ visible: true })
+    .evaluateAll(elements =>
+      elements.flatMap(element => {
+        const walker = document.createTreeWalker(
+          element,
+          NodeFilter.SHOW_TEXT,
+          node =>
+            /\p{L}/u.test(node.textContent) &&
+            !node.parentElement.closest('[aria-hidden=true]')
+              ? NodeFilter.FILTER_ACCEPT
+              : NodeFilter.FILTER_SKIP,
+        );
+        const label = walker.nextNode()?.textContent.trim() ?? '';
+        return element.ariaLabel.toLowerCase().includes(label.toLowerCase())
+          ? []
+          : [`"${label}" is named "${element.ariaLabel}"`];
+      }),
     );
 }
 

@@ -62,6 +62,7 @@ export const PickerBox = ({
         <FieldBox invalid={!!frame.error} disabled={disabled}>
           {leading}
           <Text
+            aria-hidden={!text}
             variant="entry"
             color={text ? 'ink' : 'inkSoft'}
             numberOfLines={2}
