@@ -109,3 +109,14 @@ test('a sole member renames their agency, then deletes it with their account', a
   await expectText(phone, 'Work email');
   expect((await maya.attempt('getMe')).status).toBe(401);
 });
+
+test("a recruiter who opens a link to a manager's screen keeps the tabs", async () => {
+  const recruiter = await addRecruiter(server, await foundAgency(server));
+  const page = await openPhone(recruiter, 'more');
+  await expectText(page, 'Sign out');
+
+  await page.goto(`${server.url}/app/more/team`);
+
+  await expectText(page, 'Sign out');
+  expect(await page.getByRole('tab').count()).toBe(4);
+});

@@ -4,9 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, TabDock, useWideWindow } from '../../components';
 import { useAppSelector } from '../../hooks';
-import { selectAttentionCount, selectMe } from '../../redux/selectors';
+import {
+  selectAttentionCount,
+  selectIsManager,
+  selectMe,
+} from '../../redux/selectors';
 import { useUnreadCount } from '../../screens/inbox/useUnreadCount';
 import { useMentionCount } from '../../screens/notes/useMentionCount';
+import { listPermittedScreens } from './screens';
 import { tabs } from './tabs';
 import type { TabName } from '../types';
 
@@ -18,6 +23,7 @@ export const HomeDock = ({
   const { t } = useTranslation();
   const wide = useWideWindow();
   const me = useAppSelector(selectMe);
+  const isManager = useAppSelector(selectIsManager);
   const badges: Partial<Record<TabName, number>> = {
     Search: useMentionCount(),
     Inbox: useUnreadCount(),
@@ -25,12 +31,16 @@ export const HomeDock = ({
   };
 
   const current = state.routes[state.index];
-  const covered =
-    !current ||
-    (getFocusedRouteNameFromRoute(current) ?? 'First') !== 'First' ||
+  if (!current) {
+    return null;
+  }
+  // After a deep link, this may name a screen that the member's stack does not have.
+  const focusedName = getFocusedRouteNameFromRoute(current);
+  const isCovered =
+    listPermittedScreens(isManager).some(([name]) => name === focusedName) ||
     // A first screen sets this while its own footer takes the dock's place.
     descriptors[current.key]?.options.tabBarStyle;
-  if (!current || (covered && !wide)) {
+  if (isCovered && !wide) {
     return null;
   }
 

@@ -11,7 +11,7 @@ import { useAppSelector } from '../../hooks';
 import { selectIsManager } from '../../redux/selectors';
 import type { LazyScreen } from '../createLazyScreen';
 import { ListBesideDetail } from './ListBesideDetail';
-import { screens } from './screens';
+import { listPermittedScreens } from './screens';
 import { tabs } from './tabs';
 import type { TabName } from '../types';
 
@@ -44,24 +44,22 @@ export const TabStack = ({ route: { name: tab } }: Props): ReactElement => {
           )
         }
       </Stack.Screen>
-      {Object.entries(screens)
-        .filter(([, screen]) => isManager || !screen.managersOnly)
-        .map(([name, { component, form }]) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component as LazyScreen<object>}
-            options={{
-              animation: reduceMotion
-                ? 'fade'
-                : form
-                  ? 'slide_from_bottom'
-                  : 'slide_from_right',
-              // From iOS 26 a right swipe anywhere goes back by default, which conflicts with swiping or dragging a card.
-              fullScreenGestureEnabled: form || split ? false : undefined,
-            }}
-          />
-        ))}
+      {listPermittedScreens(isManager).map(([name, { component, form }]) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component as LazyScreen<object>}
+          options={{
+            animation: reduceMotion
+              ? 'fade'
+              : form
+                ? 'slide_from_bottom'
+                : 'slide_from_right',
+            // From iOS 26 a right swipe anywhere goes back by default, which conflicts with swiping or dragging a card.
+            fullScreenGestureEnabled: form || split ? false : undefined,
+          }}
+        />
+      ))}
     </Stack.Navigator>
   );
 };

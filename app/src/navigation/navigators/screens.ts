@@ -16,7 +16,7 @@ import { resumeScreens } from '../../screens/resumes/screens';
 import { shortlistScreens } from '../../screens/shortlists/screens';
 import { triggerScreens } from '../../screens/triggers/screens';
 import type { ScreenTable } from '../screenTable';
-import type { ScreenParams } from '../types';
+import type { ScreenName, ScreenParams } from '../types';
 
 export const screens: ScreenTable<ScreenParams> = {
   ...activityScreens,
@@ -37,3 +37,10 @@ export const screens: ScreenTable<ScreenParams> = {
   ...shortlistScreens,
   ...triggerScreens,
 };
+
+export const listPermittedScreens = (
+  isManager: boolean,
+): [name: string, screen: (typeof screens)[ScreenName]][] =>
+  Object.entries(screens).filter(
+    ([, screen]) => isManager || !screen.managersOnly,
+  );
