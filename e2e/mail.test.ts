@@ -91,7 +91,7 @@ test('a draft survives a restart, and mail written offline goes on reconnecting'
   await phone.context().setOffline(true);
   await tap(phone, 'Send');
   await phone
-    .getByRole('button', { name: /Directions.*sends when you're online/ })
+    .getByRole('button', { name: /Directions.*Sends when you're online/ })
     .waitFor();
 
   await phone.context().setOffline(false);

@@ -69,7 +69,7 @@ test('search results are emailed one by one, also from offline', async () => {
   await tap(page, /^Book a call/, 'radio');
   await page.context().setOffline(true);
   await tap(page, 'Send 1 email');
-  await expectText(page, "sends when you're online");
+  await expectText(page, "Sends when you're online");
 
   await page.context().setOffline(false);
   expect((await server.mailbox.take(amara.email)).text).toMatch(/^Hi Amara,/);

@@ -4,7 +4,7 @@ import type { SceneFixtures } from './fixtures';
 /** `sample` and `empty` are the managers of those agencies. `newcomer` is signed in, with no agency. */
 export type AccountName = 'sample' | 'empty' | 'newcomer' | 'signedOut';
 
-/** One state of one screen. Scenes share a server, so a scene that saves anything goes offline first. */
+/** One state of one screen. Scenes share a server, so a scene that saves anything goes offline first or has its own record. */
 export type Scene = {
   name: string;
   /** URL path. Each `:name` is replaced with that value from `createSceneFixtures`. */

@@ -128,7 +128,12 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.card,
   },
   tall: { height: 640 },
-  floating: { paddingVertical: spacing.md, borderRadius: radius.sheet },
+  floating: {
+    paddingVertical: spacing.md,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
   grabber: {
     alignSelf: 'center',
     width: 40,

@@ -50,7 +50,13 @@ export const MailboxHealth = ({ mailbox, onChanged }: Props): ReactElement => {
     <>
       <View style={styles.head}>
         <IconTile round icon="email-sync-outline" size={64} />
-        <Text role="heading" aria-level={2} variant="heading" centered>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="lead"
+          centered
+          style={styles.address}
+        >
           {mailbox.address}
         </Text>
         <Inline>
@@ -97,4 +103,5 @@ export const MailboxHealth = ({ mailbox, onChanged }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   head: { alignItems: 'center', gap: spacing.sm },
+  address: { alignSelf: 'stretch' },
 });

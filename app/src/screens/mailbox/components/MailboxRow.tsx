@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Inline } from '../../../components';
 import { ScreenRow } from '../../../navigation/ScreenRow';
 import { useMailbox } from '../useMailbox';
 import { StatusPill } from './StatusPill';
@@ -13,8 +14,13 @@ export const MailboxRow = (): ReactElement => {
       icon="email-sync-outline"
       hue="sky"
       title={t('mailbox.title')}
-      pill={status && <StatusPill status={status} />}
       screen="Mailbox"
-    />
+    >
+      {status && (
+        <Inline>
+          <StatusPill status={status} />
+        </Inline>
+      )}
+    </ScreenRow>
   );
 };
