@@ -32,6 +32,8 @@ const columnWidths: Record<Tally, number> = {
   placements: 84,
 };
 const columnsThatFit = 4;
+/** A larger count would wrap in the narrowest column, so the table becomes cards. */
+const maxTableCount = 9_999;
 
 /** A phone has room for four counts, so the table shows the set that holds the charted one. */
 function columnsAround(measure: Tally): Tally[] {
@@ -47,14 +49,17 @@ export const CountsTable = ({
 }: Props): ReactElement => {
   const { t } = useTranslation();
   const memberName = useMemberName();
-  const largeText = useLargeText();
+  const isLargeText = useLargeText();
   const isNarrow = useNarrowWindow();
   const rowStyle = [styles.row, !isNarrow && styles.paddedRow];
   const columns = columnsAround(measure);
   const ranked = [...counts].sort((a, b) => b[measure] - a[measure]);
-  const heading = (tally: Tally): string => t(`activity.tallies.${tally}`);
+  const getHeading = (tally: Tally): string => t(`activity.tallies.${tally}`);
+  const hasLargeCount = counts.some(row =>
+    columns.some(tally => row[tally] > maxTableCount),
+  );
 
-  if (largeText) {
+  if (isLargeText || hasLargeCount) {
     return (
       <>
         {ranked.map(({ memberId, ...row }) => (
@@ -67,7 +72,7 @@ export const CountsTable = ({
               <Row
                 key={tally}
                 chevron
-                title={heading(tally)}
+                title={getHeading(tally)}
                 titleVariant="body"
                 value={formatNumber(row[tally])}
                 onPress={() => onOpen(memberId, tally)}
@@ -96,7 +101,7 @@ export const CountsTable = ({
             color={tally === measure ? 'brandInk' : 'inkSoft'}
             style={{ width: columnWidths[tally] }}
           >
-            {heading(tally)}
+            {getHeading(tally)}
           </Text>
         ))}
       </View>
@@ -117,7 +122,7 @@ export const CountsTable = ({
             <Touchable
               key={tally}
               feedback="tint"
-              aria-label={`${memberName(memberId)}, ${heading(tally)}: ${row[tally]}`}
+              aria-label={`${memberName(memberId)}, ${getHeading(tally)}: ${row[tally]}`}
               style={[styles.count, { width: columnWidths[tally] }]}
               onPress={() => onOpen(memberId, tally)}
             >
