@@ -36,3 +36,29 @@ test("a recruiter sees the agency's new name without asking, and saves a signatu
   await maya.call('updateAgency', { body: { name: 'Northern Talent' } });
   await screen.findByText('Recruiter · Northern Talent');
 });
+
+test('signing out asks before discarding an email draft', async () => {
+  await renderApp(await foundAgency(standIn), 'more/compose');
+  await fill('Message', 'Half an email');
+  await press('Close');
+
+  await press('Sign out');
+
+  expect(
+    await screen.findByText('You have 1 unfinished email or note'),
+  ).toBeOnTheScreen();
+});
+
+test('signing out asks before discarding a note draft', async () => {
+  const maya = await foundAgency(standIn);
+  const { id } = await addCandidate(maya);
+  await renderApp(maya, `more/candidate/${id}?section=notes`);
+  await fill('Note', 'Half a note');
+  await press('Back');
+
+  await press('Sign out');
+
+  expect(
+    await screen.findByText('You have 1 unfinished email or note'),
+  ).toBeOnTheScreen();
+});

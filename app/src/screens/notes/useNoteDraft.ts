@@ -1,6 +1,7 @@
 import type { Note } from '@deskhand/core';
 import { useAppSelector, useDraft } from '../../hooks';
 import { selectTeam } from '../../redux/selectors';
+import type { RootState } from '../../redux/store';
 import { mentionsIn } from './mentionText';
 
 type Values = Pick<Note, 'body' | 'mentions' | 'dueOn' | 'assigneeId'>;
@@ -18,8 +19,22 @@ export type NoteDraft = {
 
 const blank: Values = { body: '', mentions: [], dueOn: null, assigneeId: null };
 
+const draftPrefixes = ['note ', 'call '] as const;
+type DraftName = `${(typeof draftPrefixes)[number]}${string}`;
+
+/** Counts the unsaved notes, note edits and call logs that contain text. */
+export const selectNoteDraftCount = ({ outbox }: RootState): number =>
+  Object.entries(outbox.drafts).filter(
+    ([name, draft]) =>
+      draftPrefixes.some(prefix => name.startsWith(prefix)) &&
+      (draft as Partial<Values>).body?.trim(),
+  ).length;
+
 /** A note being written, which survives leaving the screen and restarting the app. */
-export function useNoteDraft(name: string, initial: Values = blank): NoteDraft {
+export function useNoteDraft(
+  name: DraftName,
+  initial: Values = blank,
+): NoteDraft {
   const team = useAppSelector(selectTeam);
   const [typed, setTyped] = useDraft<Partial<Values>>(name);
   const values = { ...initial, ...typed };

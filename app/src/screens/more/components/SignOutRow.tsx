@@ -5,16 +5,21 @@ import { useSyncEngine } from '../../../context/SyncEngineContext';
 import { useAppSelector } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { selectUnsyncedCount } from '../../../redux/selectors';
+import { selectDrafts } from '../../mail/drafts';
+import { selectNoteDraftCount } from '../../notes/useNoteDraft';
 
 export const SignOutRow = (): ReactElement => {
   const { t } = useTranslation();
   const { open } = useScreens();
   const { signOut, resume } = useSyncEngine();
-  const count = useAppSelector(selectUnsyncedCount);
-  const [asking, setAsking] = useState(false);
+  const unsyncedCount = useAppSelector(selectUnsyncedCount);
+  const draftCount = useAppSelector(
+    state => selectDrafts(state).length + selectNoteDraftCount(state),
+  );
+  const [isConfirming, setIsConfirming] = useState(false);
 
   const syncNow = (): void => {
-    setAsking(false);
+    setIsConfirming(false);
     resume();
     open('Sync');
   };
@@ -27,19 +32,27 @@ export const SignOutRow = (): ReactElement => {
           hue="bad"
           titleColor="badInk"
           title={t('more.signOut.label')}
-          onPress={() => (count > 0 ? setAsking(true) : signOut())}
+          onPress={() =>
+            unsyncedCount + draftCount > 0 ? setIsConfirming(true) : signOut()
+          }
         />
       </RowGroup>
       <Dialog
-        visible={asking}
-        onClose={() => setAsking(false)}
+        visible={isConfirming}
+        onClose={() => setIsConfirming(false)}
         icon="cloud-alert-outline"
         hue="amber"
-        title={t('more.signOut.unsynced', { count })}
+        title={
+          unsyncedCount > 0
+            ? t('more.signOut.unsynced', { count: unsyncedCount })
+            : t('more.signOut.drafts', { count: draftCount })
+        }
         message={t('more.signOut.consequence')}
         cancelLabel={t('more.signOut.stay')}
         actions={[
-          { label: t('more.signOut.syncNow'), onPress: syncNow },
+          ...(unsyncedCount > 0
+            ? [{ label: t('more.signOut.syncNow'), onPress: syncNow }]
+            : []),
           {
             label: t('more.signOut.discard'),
             variant: 'danger',
