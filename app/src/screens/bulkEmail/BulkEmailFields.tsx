@@ -39,9 +39,8 @@ export const BulkEmailFields = ({ form, candidate }: Props): ReactElement => {
   );
   const subjects = { sender, agency, job, candidate, person: undefined };
   const { options, choose, dialog } = useTemplateChoice({
-    draft: blankDraft,
+    rawDraft: { ...blankDraft, subject, bodyText },
     subjects,
-    hasOwnText: () => bodyText.trim() !== '' && !template,
     change(content) {
       form.set('subject', content.subject ?? '');
       form.set('bodyText', content.bodyText ?? '');

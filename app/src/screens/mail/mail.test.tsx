@@ -64,3 +64,29 @@ test('a template takes placeholders from chips, and refuses an unknown one', asy
     body: '{{client.name}}',
   });
 });
+
+async function chooseTemplate(name: RegExp): Promise<void> {
+  await press(/^Template/);
+  await fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+test('a template asks before replacing a typed subject', async () => {
+  await renderApp(await foundAgency(standIn), 'inbox/compose');
+  await write('Subject', 'Monday at ten');
+
+  await chooseTemplate(/^Book a call/);
+  await press('Keep my text');
+
+  expect(screen.getByLabelText('Subject')).toHaveDisplayValue('Monday at ten');
+});
+
+test('a template replaces an unedited template without asking', async () => {
+  await renderApp(await foundAgency(standIn), 'inbox/compose');
+  await chooseTemplate(/^Book a call/);
+
+  await chooseTemplate(/^Interview invite/);
+
+  expect(
+    await screen.findByRole('button', { name: 'Template, Interview invite' }),
+  ).toBeOnTheScreen();
+});

@@ -3,7 +3,6 @@ import {
   fillPlaceholders,
   newEmailSchema,
   type FieldErrors,
-  type Template,
 } from '@deskhand/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,12 +19,12 @@ import { useUnsentActions } from './useUnsentActions';
 export type Writing = {
   /** With its placeholders filled, as it will be sent. */
   draft: MailDraft;
+  /** As stored, with its placeholders unfilled. */
+  rawDraft: MailDraft;
   subjects: DraftSubjects;
   /** What is wrong with it, shown only once Send has been tried. */
   errors: FieldErrors;
   change(changes: Partial<MailDraft>): void;
-  /** Whether a template would replace words of the user's own. */
-  hasOwnText(templates: Template[]): boolean;
   /** Answers with the way to bring it back. */
   discard(): () => void;
   /** Resolves true once the message is safe in the outbox. */
@@ -92,12 +91,10 @@ export function useMailDraft(name: string, start: MailDraft): Writing {
 
   return {
     draft: { ...stored, ...wording },
+    rawDraft: stored,
     subjects,
     errors: tried ? check() : {},
     change: changes => setStored({ ...stored, ...changes }),
-    hasOwnText: templates =>
-      stored.bodyText.trim() !== '' &&
-      templates.every(({ body }) => body !== stored.bodyText),
     discard,
     send,
   };

@@ -20,11 +20,10 @@ const maxQuickReplies = 2;
 
 export function useTemplateChoice(
   {
-    draft,
+    rawDraft,
     subjects,
     change,
-    hasOwnText,
-  }: Pick<Writing, 'draft' | 'subjects' | 'change' | 'hasOwnText'>,
+  }: Pick<Writing, 'rawDraft' | 'subjects' | 'change'>,
   onIncomplete?: () => void,
 ): TemplateChoice {
   const { t } = useTranslation();
@@ -33,8 +32,14 @@ export function useTemplateChoice(
   const isComplete = (template: Template): boolean =>
     renderTemplate(template, subjects).missing.length === 0;
 
+  const keepsSubject = rawDraft.threadId ?? rawDraft.forwardId;
+  const isCustomText = (text: string, field: 'subject' | 'body'): boolean =>
+    text.trim() !== '' && templates.every(template => template[field] !== text);
+  const hasCustomText =
+    isCustomText(rawDraft.bodyText, 'body') ||
+    (!keepsSubject && isCustomText(rawDraft.subject, 'subject'));
+
   function apply(template: Template): void {
-    const keepsSubject = draft.threadId ?? draft.forwardId;
     setAsked(undefined);
     change({
       templateId: template.id,
@@ -58,7 +63,7 @@ export function useTemplateChoice(
       .slice(0, maxQuickReplies),
     choose(id) {
       const template = templates.find(other => other.id === id);
-      if (template && !hasOwnText(templates)) {
+      if (template && !hasCustomText) {
         apply(template);
       } else {
         setAsked(template);
