@@ -5,6 +5,7 @@ import {
 } from '../../../../dev/support/inboundMail';
 import {
   addCandidate,
+  fill,
   foundAgency,
   press,
   renderApp,
@@ -95,6 +96,25 @@ test('new resumes can be skipped, dismissed and brought back', async () => {
   await press('Undo');
   expect(await screen.findByText('New resumes · 2 left')).toBeVisible();
 });
+
+test.each(['Skip', 'Dismiss'])(
+  '%s asks before discarding corrections to a new resume',
+  async action => {
+    const maya = await foundAgency(standIn);
+    for (const name of ['Ida Berg', 'Per Lund']) {
+      await mailTo(maya, {
+        attachments: [await resumeAttachment(name, ['07700 900418'])],
+      });
+    }
+    await renderApp(maya, 'inbox/new-resumes');
+    await fill('Last name', 'Bergman');
+
+    await press(action);
+    await press('Discard');
+
+    expect(await screen.findByDisplayValue('Lund')).toBeOnTheScreen();
+  },
+);
 
 async function openThreadOfLength(messageCount: number) {
   const maya = await foundAgency(standIn);

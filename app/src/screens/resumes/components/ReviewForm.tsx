@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, IconButton, Inline } from '../../../components';
-import { FormScreen } from '../../../components/connected';
+import { DiscardDialog, FormScreen } from '../../../components/connected';
 import { useQueue } from '../../../hooks';
 import { useScreens } from '../../../navigation/useScreens';
 import { newId } from '../../../services/newId';
@@ -51,6 +51,7 @@ export const ReviewForm = ({
   const [job, setJob] = useState(suggestedJob);
   // The duplicate sheet can come between the button and the saving.
   const jobToJoin = useRef(job);
+  const [pendingExit, setPendingExit] = useState<{ exit: () => void }>();
 
   const form = useCandidateForm({
     parsed: resume ?? undefined,
@@ -73,11 +74,27 @@ export const ReviewForm = ({
     form.save();
   };
 
+  // Skip and Dismiss replace the form without navigating, so `FormScreen` cannot intercept them.
+  function confirmExit(exit: () => void): void {
+    if (Object.keys(form.changes).length > 0) {
+      setPendingExit({ exit });
+    } else {
+      exit();
+    }
+  }
+
+  const onSkip = triage?.onSkip;
   const triageLabel = t(job ? 'resumes.new.saveToJob' : 'common.save');
   const secondaryActions = triage && [
     job && { label: t('common.save'), onPress: () => saveInto(null) },
-    triage.onSkip && { label: t('resumes.new.skip'), onPress: triage.onSkip },
-    { label: t('resumes.new.dismiss'), onPress: triage.onDismiss },
+    onSkip && {
+      label: t('resumes.new.skip'),
+      onPress: () => confirmExit(onSkip),
+    },
+    {
+      label: t('resumes.new.dismiss'),
+      onPress: () => confirmExit(triage.onDismiss),
+    },
   ];
 
   return (
@@ -122,6 +139,11 @@ export const ReviewForm = ({
       />
       <QuickFields form={form} />
       <DuplicateSheet form={form} />
+      <DiscardDialog
+        visible={pendingExit !== undefined}
+        onKeep={() => setPendingExit(undefined)}
+        onDiscard={() => pendingExit?.exit()}
+      />
     </FormScreen>
   );
 };
