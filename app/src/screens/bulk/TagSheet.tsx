@@ -8,7 +8,8 @@ type Props = {
   visible: boolean;
   subtitle: string;
   onClose: () => void;
-  onAdd: (tags: string[]) => void;
+  /** Resolves with whether the tags were saved. */
+  onAdd: (tags: string[]) => Promise<boolean>;
 };
 
 export const TagSheet = ({ onAdd, ...sheet }: Props): ReactElement => {
@@ -16,6 +17,12 @@ export const TagSheet = ({ onAdd, ...sheet }: Props): ReactElement => {
   const [typed, setTyped] = useState<string[]>([]);
   const checked = validate(candidatePatchSchema, { tags: typed });
   const tags = (checked.ok && checked.value.tags) || [];
+
+  async function addTags(): Promise<void> {
+    if (await onAdd(tags)) {
+      setTyped([]);
+    }
+  }
 
   return (
     <Sheet
@@ -25,10 +32,7 @@ export const TagSheet = ({ onAdd, ...sheet }: Props): ReactElement => {
         <Button
           label={t('bulk.addTags')}
           disabled={tags.length === 0}
-          onPress={() => {
-            setTyped([]);
-            onAdd(tags);
-          }}
+          onPress={addTags}
         />
       }
     >

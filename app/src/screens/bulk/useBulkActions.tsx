@@ -31,11 +31,13 @@ export function useBulkActions(
   const disabled = unavailable || !online;
   const close = (): void => setAsking(undefined);
 
-  async function apply(change: BulkChange): Promise<void> {
+  async function applyChange(change: BulkChange): Promise<boolean> {
     close();
-    if (await bulk.apply(candidateIds, change)) {
+    const succeeded = await bulk.apply(candidateIds, change);
+    if (succeeded) {
       onDone();
     }
+    return succeeded;
   }
 
   function chooseJob(): void {
@@ -94,13 +96,13 @@ export function useBulkActions(
           visible={asking === 'tag'}
           onClose={close}
           subtitle={candidates}
-          onAdd={tags => apply({ action: 'tag', tags })}
+          onAdd={tags => applyChange({ action: 'tag', tags })}
         />
         <OwnerSheet
           visible={asking === 'owner'}
           onClose={close}
           subtitle={candidates}
-          onChange={ownerId => apply({ action: 'assign', ownerId })}
+          onChange={ownerId => applyChange({ action: 'assign', ownerId })}
         />
         <Dialog
           visible={asking === 'delete'}
@@ -113,7 +115,7 @@ export function useBulkActions(
             {
               label: t('common.delete'),
               variant: 'danger',
-              onPress: () => apply({ action: 'delete' }),
+              onPress: () => applyChange({ action: 'delete' }),
             },
           ]}
         />
