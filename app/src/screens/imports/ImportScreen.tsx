@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Screen, ScrollBody, TopBar } from '../../components';
 import { ReadFallback, SyncBanner } from '../../components/connected';
 import { useRead } from '../../hooks';
+import { usePolling } from '../../hooks/usePolling';
 import type { ScreenProps } from '../../navigation/types';
 import { useScreens } from '../../navigation/useScreens';
 import { sizes } from '../../theme';
@@ -10,7 +11,7 @@ import { ImportOutcomes } from './components/ImportOutcomes';
 import { ImportStatus } from './components/ImportStatus';
 import { UndoImport } from './components/UndoImport';
 
-const pollMs = 700;
+const pollIntervalMs = 700;
 
 const ImportScreen = ({
   route: { params },
@@ -21,13 +22,11 @@ const ImportScreen = ({
   const { data: run, reload } = read;
   const isUndone = run?.status === 'undoing' || run?.status === 'undone';
 
-  useEffect(() => {
-    if (run?.status !== 'running' && run?.status !== 'undoing') {
-      return undefined;
-    }
-    const timer = setTimeout(reload, pollMs);
-    return () => clearTimeout(timer);
-  }, [run, reload]);
+  usePolling(
+    read,
+    pollIntervalMs,
+    run?.status === 'running' || run?.status === 'undoing',
+  );
 
   return (
     <Screen maxWidth={sizes.form}>
