@@ -1,4 +1,7 @@
-export function splitIntoBatches(ids: string[], size: number): string[][] {
+export function splitIntoBatches(
+  ids: readonly string[],
+  size: number,
+): string[][] {
   return Array.from({ length: Math.ceil(ids.length / size) }, (_, index) =>
     ids.slice(index * size, (index + 1) * size),
   );

@@ -22,7 +22,7 @@ export type { DayRange } from './calendar/MonthCalendar';
 
 export { CodeField } from './fields/CodeField';
 export { DateField } from './fields/DateField';
-export { Field, type FieldProps } from './fields/Field';
+export { Field, getInputHeight, type FieldProps } from './fields/Field';
 export { FieldBox } from './fields/FieldBox';
 export { FieldError } from './fields/FieldError';
 export { FieldFrame } from './fields/FieldFrame';

@@ -1,5 +1,11 @@
-import type { Job, JobStatus } from '@deskhand/core';
+import {
+  jobStatusSchema,
+  takesCandidates,
+  type Job,
+  type JobStatus,
+} from '@deskhand/core';
 import { shallowEqual } from 'react-redux';
+import { useLoadAllPages } from './useLoadAllPages';
 import { usePagedRead, type PagedRead } from './usePagedRead';
 import { useVisibleSelector } from './useVisibleSelector';
 import { selectRecords } from '../redux/selectors';
@@ -40,4 +46,14 @@ export function useJobList(filter: JobFilter): {
     shallowEqual,
   );
   return { jobs, read };
+}
+
+const statusesTakingCandidates =
+  jobStatusSchema.options.filter(takesCandidates);
+
+/** Every job that takes candidates. Loads all pages, because job pickers search on the device. */
+export function useJobsTakingCandidates(): ReturnType<typeof useJobList> {
+  const list = useJobList({ statuses: statusesTakingCandidates });
+  useLoadAllPages(list.read);
+  return list;
 }

@@ -30,7 +30,7 @@ export const OpenBesideList = createContext<
 export const IdBesideList = createContext<string | undefined>(undefined);
 export const ScreenBesideList = createContext<string | undefined>(undefined);
 
-const recordScreens = {
+export const recordScreens = {
   candidate: 'Candidate',
   contact: 'Contact',
   client: 'Client',

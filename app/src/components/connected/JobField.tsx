@@ -1,9 +1,9 @@
-import { jobStatusSchema, takesCandidates, type Job } from '@deskhand/core';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { Job } from '@deskhand/core';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '../fields/SelectField';
 import { joinDetails } from '../../format';
-import { useJobList } from '../../hooks/useJobList';
+import { useJobsTakingCandidates } from '../../hooks/useJobList';
 
 type Props = {
   job: Job | null;
@@ -14,8 +14,6 @@ type Props = {
   onChange: (job: Job | null) => void;
 };
 
-const statuses = jobStatusSchema.options.filter(takesCandidates);
-
 export const JobField = ({
   job,
   label,
@@ -24,9 +22,7 @@ export const JobField = ({
   onChange,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { jobs, read } = useJobList({ statuses });
-  const loadNextPage = useEffectEvent(read.loadMore);
-  useEffect(() => loadNextPage(), [read.hasMore, read.items]);
+  const { jobs } = useJobsTakingCandidates();
   const choices = job ? [job, ...jobs.filter(({ id }) => id !== job.id)] : jobs;
 
   return (

@@ -1,3 +1,4 @@
+import { signInCodeLength } from '@deskhand/core';
 import type { ReactElement, Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import { fontScales, makeStyles, spacing, typography } from '../../theme';
@@ -17,8 +18,6 @@ type Props = {
   ref?: Ref<TextInput>;
 };
 
-const CODE_LENGTH = 6;
-
 /** Six cells drawn under one real input, so that paste and autofill work. */
 export const CodeField = ({
   label,
@@ -34,13 +33,13 @@ export const CodeField = ({
   function change(text: string): void {
     // Typing or pasting after a refused code starts a new one.
     const restarts =
-      error && value.length === CODE_LENGTH && text.startsWith(value);
+      error && value.length === signInCodeLength && text.startsWith(value);
     const code = text
-      .slice(restarts ? CODE_LENGTH : 0)
+      .slice(restarts ? signInCodeLength : 0)
       .replace(/\D/g, '')
-      .slice(0, CODE_LENGTH);
+      .slice(0, signInCodeLength);
     onChange(code);
-    if (code.length === CODE_LENGTH && (restarts || code !== value)) {
+    if (code.length === signInCodeLength && (restarts || code !== value)) {
       onComplete(code);
     }
   }
@@ -49,7 +48,7 @@ export const CodeField = ({
     <FieldFrame hideLabel label={label} error={error}>
       <View style={styles.field}>
         <View aria-hidden style={styles.cells}>
-          {Array.from({ length: CODE_LENGTH }, (_, index) => {
+          {Array.from({ length: signInCodeLength }, (_, index) => {
             const awaited = focused && index === value.length;
             return (
               <FieldBox

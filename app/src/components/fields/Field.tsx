@@ -17,8 +17,8 @@ export type FieldProps = FieldFrameProps &
     maxLines?: number;
   };
 
-const heightOf = (lines: number): number =>
-  sizes.control + (lines - 1) * typography.entry.lineHeight;
+export const getInputHeight = (lineCount: number): number =>
+  sizes.control + (lineCount - 1) * typography.entry.lineHeight;
 
 export const Field = ({
   label,
@@ -36,8 +36,8 @@ export const Field = ({
 }: FieldProps): ReactElement => {
   const [focused, focusHandlers] = useFocusState(input);
   const heights = input.multiline && {
-    minHeight: heightOf(minLines),
-    maxHeight: heightOf(maxLines),
+    minHeight: getInputHeight(minLines),
+    maxHeight: getInputHeight(maxLines),
   };
 
   return (

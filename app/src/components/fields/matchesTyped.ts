@@ -1,10 +1,11 @@
-const fold = (text: string): string =>
+/** Removes accents and converts `text` to lower case. */
+export const normalizeText = (text: string): string =>
   text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 
 /** Whether every typed word occurs in the text, whatever its case and accents. */
 export function matchesTyped(text: string, typed: string): boolean {
-  const folded = fold(text);
-  return fold(typed)
+  const normalizedText = normalizeText(text);
+  return normalizeText(typed)
     .split(/\s+/)
-    .every(word => folded.includes(word));
+    .every(word => normalizedText.includes(word));
 }

@@ -1,5 +1,5 @@
-import { jobStatusSchema, takesCandidates, type Job } from '@deskhand/core';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import type { Job } from '@deskhand/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -16,7 +16,7 @@ import { joinDetails } from '../../format';
 import { useAppSelector } from '../../hooks';
 import { spacing } from '../../theme';
 import { JobStatusPill } from '../../components/labels/JobStatusPill';
-import { useJobList } from '../../hooks/useJobList';
+import { useJobsTakingCandidates } from '../../hooks/useJobList';
 import { selectBackgroundOf } from './backgrounds';
 import { WarningLines } from './WarningLines';
 
@@ -25,8 +25,6 @@ type Props = {
   onChoose: (job: Job) => void;
   onNewJob: () => void;
 };
-
-const statuses = jobStatusSchema.options.filter(takesCandidates);
 
 const JobChoice = ({
   job,
@@ -73,12 +71,7 @@ const JobChoice = ({
 export const JobChoices = ({ onNewJob, ...choice }: Props): ReactElement => {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const { jobs, read } = useJobList({ statuses });
-
-  // The search runs on the device, so it needs every page.
-  const { hasMore, loadMore, items } = read;
-  const loadNextPage = useEffectEvent(loadMore);
-  useEffect(() => loadNextPage(), [hasMore, items]);
+  const { jobs, read } = useJobsTakingCandidates();
 
   return (
     <>

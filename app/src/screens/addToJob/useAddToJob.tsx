@@ -1,8 +1,7 @@
-import { maxBackgrounds, type Job } from '@deskhand/core';
+import type { Job } from '@deskhand/core';
 import { useState, type ReactNode } from 'react';
 import { useSyncEngine } from '../../context/SyncEngineContext';
-import type { Read } from '../../hooks';
-import { useLoaded } from '../../hooks/useLoaded';
+import { useBackgrounds } from '../../hooks/useBackgrounds';
 import { selectOnline } from '../../redux/selectors';
 import { selectBackgroundOf, type Background } from './backgrounds';
 import { useQueueCards } from './useQueueCards';
@@ -13,20 +12,6 @@ type Adding = {
   add(job: Job, candidateIds: readonly string[]): Promise<void>;
   dialog: ReactNode;
 };
-
-/** Brings these people, their cards and those cards' jobs onto the device. */
-function useBackgrounds(candidateIds: readonly string[]): Read<unknown> {
-  const { call } = useSyncEngine();
-  return useLoaded(candidateIds.join() || undefined, async signal => {
-    const answers: unknown[] = [];
-    for (let start = 0; start < candidateIds.length; start += maxBackgrounds) {
-      const batch = candidateIds.slice(start, start + maxBackgrounds);
-      const query = { candidateIds: batch.join(',') };
-      answers.push(await call('getBackgrounds', { query }, { signal }));
-    }
-    return answers;
-  });
-}
 
 /** `onOffer` is everyone who might be added, so that their warnings are ready by the time of the tap. */
 export function useAddToJob(

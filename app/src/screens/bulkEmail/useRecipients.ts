@@ -1,16 +1,10 @@
-import {
-  maxBackgrounds,
-  type CardCandidate,
-  type MailObstacle,
-} from '@deskhand/core';
+import type { CardCandidate, MailObstacle } from '@deskhand/core';
 import { shallowEqual } from 'react-redux';
-import { useSyncEngine } from '../../context/SyncEngineContext';
 import { useAppSelector } from '../../hooks';
-import { useLoaded } from '../../hooks/useLoaded';
+import { useBackgrounds } from '../../hooks/useBackgrounds';
 import { selectRecords } from '../../redux/selectors';
 import { useJobCards } from '../../hooks/useJobCards';
 import { selectObstacle } from '../triggers/selectors';
-import { splitIntoBatches } from '../../api/splitIntoBatches';
 import type { BulkEmailSelection } from './useBulkEmailSelection';
 
 export type Recipients = {
@@ -24,18 +18,7 @@ export function useRecipients({
   candidateIds,
   jobId,
 }: BulkEmailSelection): Recipients {
-  const { call } = useSyncEngine();
-  useLoaded(candidateIds.join(), signal =>
-    Promise.all(
-      splitIntoBatches(candidateIds, maxBackgrounds).map(ids =>
-        call(
-          'getBackgrounds',
-          { query: { candidateIds: ids.join() } },
-          { signal },
-        ),
-      ),
-    ),
-  );
+  useBackgrounds(candidateIds);
   const candidates = useAppSelector(state => selectRecords(state).candidate);
   const boardCandidates = new Map(
     useJobCards(jobId ?? '').map(card => [card.candidateId, card.candidate]),

@@ -1,7 +1,7 @@
 import { maxPageSize } from '@deskhand/core';
-import { useEffect, useEffectEvent } from 'react';
 import { toDay } from '../../format';
 import { useAppSelector, usePagedRead, type Read } from '../../hooks';
+import { useLoadAllPages } from '../../hooks/useLoadAllPages';
 import { useToday } from '../notes/useToday';
 import { selectInterviewsWithCards, type InterviewWithCard } from './selectors';
 
@@ -14,8 +14,7 @@ export function useInterviews(ownerId: string | undefined): {
   const read = usePagedRead('listInterviews', {
     query: { limit: maxPageSize },
   });
-  const loadNextPage = useEffectEvent(read.loadMore);
-  useEffect(() => loadNextPage(), [read.items]);
+  useLoadAllPages(read);
   const interviews = useAppSelector(selectInterviewsWithCards).filter(
     interview =>
       toDay(interview.startsAt) >= today &&

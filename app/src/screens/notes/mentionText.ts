@@ -1,4 +1,5 @@
 import type { Member } from '@deskhand/core';
+import { normalizeText } from '../../components/fields/matchesTyped';
 
 type Teammate = Pick<Member, 'id' | 'name'>;
 
@@ -14,9 +15,6 @@ const maxTypedLength = 40;
 // An @ inside a word belongs to an email address.
 const startsMention = (body: string, at: number): boolean =>
   !wordCharacter.test(body.charAt(at - 1));
-
-const fold = (text: string): string =>
-  text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 
 export function splitAtMentions(body: string, team: Teammate[]): Run[] {
   const longestFirst = team
@@ -97,7 +95,7 @@ export function mentionBeingTyped(
 export function findTyped(name: string, typed: string): number | undefined {
   const wordStarts = [...name.matchAll(/[^\s-]+/g)].map(({ index }) => index);
   return wordStarts.find(start =>
-    fold(name.slice(start)).startsWith(fold(typed)),
+    normalizeText(name.slice(start)).startsWith(normalizeText(typed)),
   );
 }
 

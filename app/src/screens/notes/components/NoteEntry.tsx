@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   FieldBox,
   FieldError,
+  getInputHeight,
   IconButton,
   Inline,
   RemovableTag,
@@ -12,7 +13,7 @@ import {
 } from '../../../components';
 import { formatDay, formatNumber, joinDetails } from '../../../format';
 import { useMemberName } from '../../../hooks';
-import { sizes, spacing, typography } from '../../../theme';
+import { spacing } from '../../../theme';
 import { useMentionTyping } from '../useMentionTyping';
 import type { NoteDraft } from '../useNoteDraft';
 import { FollowUpSheet } from './FollowUpSheet';
@@ -25,9 +26,6 @@ type Props = Pick<TextEntryProps, 'ref' | 'autoFocus' | 'onShortcutSubmit'> & {
   /** A button beside the box. */
   children?: ReactNode;
 };
-
-const heightOfLines = (lines: number): number =>
-  sizes.control + (lines - 1) * typography.entry.lineHeight;
 
 /** The note box: @ lists teammates, and the calendar sets a follow-up. */
 export const NoteEntry = ({
@@ -69,8 +67,8 @@ export const NoteEntry = ({
             value={body}
             {...mentions.input}
             style={{
-              minHeight: heightOfLines(minLines),
-              maxHeight: heightOfLines(6),
+              minHeight: getInputHeight(minLines),
+              maxHeight: getInputHeight(6),
             }}
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}

@@ -13,7 +13,7 @@ import { stageHue } from '../../../theme/stageHue';
 
 type Props = { trigger: Trigger };
 
-function getActivityIcon(
+function getTitleAndHue(
   { event, targetValue }: Trigger,
   stages: Stage[],
 ): { title: string; hue: Hue } {
@@ -44,17 +44,18 @@ export const TriggerRow = ({ trigger }: Props): ReactElement => {
   const { run } = useServerAction();
   const online = useAppSelector(selectOnline);
   const template = useAppSelector(state => state.cache.template[templateId]);
-  const look = getActivityIcon(trigger, useAppSelector(selectStages));
+  const { title, hue } = getTitleAndHue(trigger, useAppSelector(selectStages));
 
   return (
     <Row
-      {...look}
+      title={title}
+      hue={hue}
       icon="email-fast-outline"
       subtitle={t('triggers.sends', { template: template?.name })}
       onPress={() => open('TriggerForm', { id })}
       action={
         <Switch
-          label={t('triggers.switch', { event: look.title })}
+          label={t('triggers.switch', { event: title })}
           checked={trigger.enabled}
           disabled={!online}
           onChange={enabled =>
