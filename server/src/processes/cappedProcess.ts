@@ -16,12 +16,12 @@ const outsideSignals = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 export function startCappedProcess<Request extends object, Response>(
   script: string,
   caps: ProcessCaps,
+  execArgv: string[] = [],
 ): CappedProcess<Request, Response> {
   const child = fork(script, [String(caps.memoryBytes)], {
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
-    // A smaller young generation and fewer compiler threads save about 35 MB a process.
-    execArgv: ['--max-semi-space-size=4', '--v8-pool-size=1'],
+    execArgv,
     // It opens strangers' files, so it gets none of the server's secrets.
     env: {},
   });

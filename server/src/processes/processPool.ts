@@ -18,6 +18,9 @@ type ProcessPool<Request, Response> = {
 const scaleUpDelayMs = 1_000;
 const scaleDownDelayMs = 3_000;
 
+// A smaller young generation and fewer compiler threads save up to 30 MB a process.
+const lowMemoryFlags = ['--max-semi-space-size=4', '--v8-pool-size=1'];
+
 /** Runs requests in order of arrival, in processes that start on demand and stop when idle. */
 export function createProcessPool<Request extends object, Response>(
   script: string,
@@ -40,7 +43,7 @@ export function createProcessPool<Request extends object, Response>(
   function ensureProcess(slot: Slot): CappedProcess<Request, Response> {
     clearTimeout(slot.idleTimer);
     if (!slot.child?.isAlive()) {
-      slot.child = startCappedProcess(script, caps);
+      slot.child = startCappedProcess(script, caps, lowMemoryFlags);
     }
     return slot.child;
   }
