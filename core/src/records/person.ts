@@ -3,8 +3,14 @@ import type { FieldErrors } from '../api/errors';
 type Named = { firstName: string; lastName: string };
 type Person = Named & { email: string | null; phone: string | null };
 
+/** Kana, Han and Hangul. */
+const cjkText = /^[\u3005\u3041-\u30ff\u3400-\u9fff\uac00-\ud7a3]+$/;
+
+/** A name in Chinese, Japanese or Korean script is written surname first, without a space. */
 export function fullName({ firstName, lastName }: Named): string {
-  return `${firstName} ${lastName}`.trim();
+  return cjkText.test(lastName + firstName)
+    ? lastName + firstName
+    : `${firstName} ${lastName}`.trim();
 }
 
 /** What a candidate, contact, client or job is called. */
