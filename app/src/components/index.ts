@@ -1,11 +1,7 @@
 export type { Action } from './action';
 export { Icon, type IconName } from './Icon';
 export { Logo } from './Logo';
-export {
-  chosenProps,
-  keepFocusProps,
-  scrollKeyboardProps,
-} from './platformProps';
+export { chosenProps, keepFocusProps } from './platformProps';
 export { Span, Text } from './Text';
 export { Touchable, type TouchableProps } from './Touchable';
 
@@ -44,7 +40,6 @@ export { useReduceMotion } from './hooks/useReduceMotion';
 export { useWideWindow } from './hooks/useWideWindow';
 
 export { Avatar } from './labels/Avatar';
-export { Badge } from './labels/Badge';
 export { Dot } from './labels/Dot';
 export { IconTile } from './labels/IconTile';
 export { MetaItem } from './labels/MetaItem';

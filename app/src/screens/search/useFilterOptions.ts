@@ -1,5 +1,5 @@
 import { distinct, maxPageSize } from '@deskhand/core';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { Option } from '../../components';
 import {
   useAppSelector,
@@ -7,6 +7,7 @@ import {
   useRead,
   useVisibleSelector,
 } from '../../hooks';
+import { useLoadAllPages } from '../../hooks/useLoadAllPages';
 import { selectRecords, selectTeam } from '../../redux/selectors';
 import type { FilterName } from './filters';
 
@@ -29,8 +30,7 @@ export function useFilterOptions(
     isChoosing ? { query: { limit } } : undefined,
   );
   // The sheet's own search box can only find jobs that have been read.
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- once for each page, not each render
-  useEffect(() => jobs.loadMore(), [jobs.items]);
+  useLoadAllPages(jobs);
 
   return useMemo(() => {
     const tags = distinct([
