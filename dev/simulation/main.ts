@@ -35,6 +35,6 @@ for (let run = 0; run < Number(values.seeds); run += 1) {
 await server.stop();
 console.log(`\n${tally.passed} seeds passed and ${tally.failed} failed.`);
 console.log(
-  `SavedAction changes: ${tally.applied} applied, ${tally.overwritten} shown as overwritten, ${tally.refused} shown as refused or waiting behind a refusal.`,
+  `Saved changes: ${tally.applied} applied, ${tally.overwritten} shown as overwritten, ${tally.refused} shown as refused or waiting behind a refusal.`,
 );
 process.exitCode = tally.failed > 0 ? 1 : 0;
